@@ -1,0 +1,5 @@
+import type {Coordinate} from '../models/position';
+
+export interface MapViewProps {
+  center: Coordinate;
+}

@@ -1,0 +1,4 @@
+/** Thrown by `Database` and `FileSystem` writes when the disk has no space. */
+export class StorageFullError extends Error {
+  name = 'StorageFullError';
+}
