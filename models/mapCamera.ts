@@ -1,0 +1,174 @@
+import type {BoundingBox, Coordinate} from './position';
+
+/** At zoom `z` the Web Mercator world is `256 * 2 ** z` dp wide. */
+export interface MapCamera {
+  center: Coordinate;
+  zoom: number;
+}
+
+export interface MapRegion extends MapCamera {
+  bounds: BoundingBox;
+}
+
+/** A point to centre, or coordinates to fit. No `zoom` keeps the current one. */
+export type MapTarget =
+  {center: Coordinate; zoom?: number} | {coordinates: readonly Coordinate[]};
+
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+/** The edges of a map, in dp, that cards or sheets cover. */
+export interface MapPadding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface MapViewport {
+  size: MapSize;
+  padding: MapPadding;
+}
+
+/** Web Mercator, from 0 at the north-west corner of the world to 1. */
+export interface WorldPoint {
+  x: number;
+  y: number;
+}
+
+export const MIN_ZOOM = 4;
+export const STREET_ZOOM = 16;
+export const MAX_ZOOM = 19;
+export const TILE_SIZE_DP = 256;
+export const NORWAY_CAMERA: MapCamera = {center: {lat: 65, lon: 15}, zoom: 4};
+
+/** Keeps a marker on a fitted coordinate inside the map. */
+const FIT_MARGIN_DP = 32;
+const MIN_FIT_SIZE_DP = 48;
+const EQUATOR_LENGTH_M = 40_075_016.686;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export function projectCoordinate({lat, lon}: Coordinate): WorldPoint {
+  const mercatorY = Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE));
+  return {x: lon / 360 + 0.5, y: 0.5 - mercatorY / (2 * Math.PI)};
+}
+
+export function unprojectPoint({x, y}: WorldPoint): Coordinate {
+  const mercatorY = (0.5 - y) * 2 * Math.PI;
+  return {
+    lat: Math.atan(Math.sinh(mercatorY)) / RADIANS_PER_DEGREE,
+    lon: (x - 0.5) * 360,
+  };
+}
+
+const getWorldSizeDp = (zoom: number): number => TILE_SIZE_DP * 2 ** zoom;
+
+export function getMetresPerDp({center, zoom}: MapCamera): number {
+  const parallelLengthM =
+    EQUATOR_LENGTH_M * Math.cos(center.lat * RADIANS_PER_DEGREE);
+  return parallelLengthM / getWorldSizeDp(zoom);
+}
+
+function offsetCenter(
+  {center, zoom}: MapCamera,
+  rightDp: number,
+  downDp: number,
+): Coordinate {
+  const {x, y} = projectCoordinate(center);
+  const worldSizeDp = getWorldSizeDp(zoom);
+  return unprojectPoint({
+    x: x + rightDp / worldSizeDp,
+    y: y + downDp / worldSizeDp,
+  });
+}
+
+export function getRegion(camera: MapCamera, size: MapSize): MapRegion {
+  const northWest = offsetCenter(camera, -size.width / 2, -size.height / 2);
+  const southEast = offsetCenter(camera, size.width / 2, size.height / 2);
+  return {
+    ...camera,
+    bounds: {
+      minLat: southEast.lat,
+      minLon: northWest.lon,
+      maxLat: northWest.lat,
+      maxLon: southEast.lon,
+    },
+  };
+}
+
+/** The north-west and south-east corners around `coordinates`. */
+export function getCorners(
+  coordinates: readonly Coordinate[],
+): [Coordinate, Coordinate] {
+  const northWest = {lat: -Infinity, lon: Infinity};
+  const southEast = {lat: Infinity, lon: -Infinity};
+  for (const {lat, lon} of coordinates) {
+    northWest.lat = Math.max(northWest.lat, lat);
+    northWest.lon = Math.min(northWest.lon, lon);
+    southEast.lat = Math.min(southEast.lat, lat);
+    southEast.lon = Math.max(southEast.lon, lon);
+  }
+  return [northWest, southEast];
+}
+
+/** A target that fits the whole circle. */
+export function getCircleTarget(
+  center: Coordinate,
+  radiusM: number,
+): MapTarget {
+  const camera = {center, zoom: 0};
+  const radiusDp = radiusM / getMetresPerDp(camera);
+  return {
+    coordinates: [
+      offsetCenter(camera, -radiusDp, -radiusDp),
+      offsetCenter(camera, radiusDp, radiusDp),
+    ],
+  };
+}
+
+function fitCoordinates(
+  coordinates: readonly Coordinate[],
+  {size, padding}: MapViewport,
+): MapCamera {
+  if (coordinates.length === 0) {
+    return NORWAY_CAMERA;
+  }
+  const [northWest, southEast] = getCorners(coordinates);
+  const start = projectCoordinate(northWest);
+  const end = projectCoordinate(southEast);
+  const getZoom = (visibleDp: number, worldSpan: number): number => {
+    const fitDp = Math.max(visibleDp - 2 * FIT_MARGIN_DP, MIN_FIT_SIZE_DP);
+    return Math.log2(fitDp / (worldSpan * TILE_SIZE_DP));
+  };
+  const zoom = Math.min(
+    getZoom(size.width - padding.left - padding.right, end.x - start.x),
+    getZoom(size.height - padding.top - padding.bottom, end.y - start.y),
+    STREET_ZOOM,
+  );
+  return {
+    center: unprojectPoint({
+      x: (start.x + end.x) / 2,
+      y: (start.y + end.y) / 2,
+    }),
+    zoom: Math.max(zoom, MIN_ZOOM),
+  };
+}
+
+/** The camera that shows `target` in the middle of the uncovered area. */
+export function resolveCamera(
+  target: MapTarget,
+  viewport: MapViewport,
+  currentZoom = STREET_ZOOM,
+): MapCamera {
+  const camera =
+    'coordinates' in target
+      ? fitCoordinates(target.coordinates, viewport)
+      : {center: target.center, zoom: target.zoom ?? currentZoom};
+  const {top, right, bottom, left} = viewport.padding;
+  return {
+    center: offsetCenter(camera, (right - left) / 2, (bottom - top) / 2),
+    zoom: camera.zoom,
+  };
+}
