@@ -1,0 +1,39 @@
+from importlib import import_module
+from importlib.util import find_spec
+from typing import Any
+
+from django.core.management.base import BaseCommand, CommandParser
+from django.db import transaction
+
+from demo.models import LoadedSeed
+
+# Modules of demo.seeds, in dependency order. Each defines create_demo_data().
+SEED_NAMES = [
+    "accounts",
+    "roads",
+    "projects",
+    "registry",
+    "registrations",
+    "workorders",
+    "tracks",
+    "route_coverage",
+]
+
+
+class Command(BaseCommand):
+    help = "Loads the demo data. A seed that has already run on this database is skipped."
+
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("--only", nargs="+", choices=SEED_NAMES, default=SEED_NAMES)
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        for name in SEED_NAMES:
+            if name in options["only"] and find_spec(f"demo.seeds.{name}"):
+                self.load_seed(name)
+
+    @transaction.atomic
+    def load_seed(self, name: str) -> None:
+        _, is_new = LoadedSeed.objects.get_or_create(name=name)
+        if is_new:
+            import_module(f"demo.seeds.{name}").create_demo_data()
+            self.stdout.write(f"Loaded demo data: {name}")

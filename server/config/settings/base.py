@@ -1,0 +1,238 @@
+"""Settings that every environment shares. Deployment values come from the environment."""
+
+from pathlib import Path
+from typing import Any
+
+import django_stubs_ext
+import environ
+from celery.schedules import crontab
+from csp.constants import NONE, SELF
+
+django_stubs_ext.monkeypatch()
+
+BASE_DIR = Path(__file__).resolve().parents[2]
+env = environ.Env()
+
+ASSETS_DIRECTORY = BASE_DIR.parent / "assets"
+DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", str(BASE_DIR / "var")))
+# The origin of links in e-mails.
+PUBLIC_URL: str = env.str("PUBLIC_URL", "http://localhost:8000").rstrip("/")
+
+# Road data
+NVDB_BASE_URL: str = env.str("NVDB_BASE_URL", "https://nvdbapiles.atlas.vegvesen.no")
+NVDB_CLIENT_NAME: str = env.str("NVDB_CLIENT_NAME", "Vegmeter")
+TILE_CACHE_DIRECTORY = Path(env.str("TILE_CACHE_DIRECTORY", str(DATA_DIRECTORY / "tiles")))
+TILE_CACHE_MAX_BYTES: int = env.int("TILE_CACHE_MAX_BYTES", 10**9)
+
+INSTALLED_APPS = [
+    "common",
+    "accounts",
+    "projects",
+    "roads",
+    "roads.tiles",
+    "registry",
+    "workorders",
+    "registrations",
+    "tracks",
+    "route_coverage",
+    "sync",
+    "search",
+    "portal",
+    "django.contrib.admin",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.humanize",
+    "django.contrib.messages",
+    "django.contrib.postgres",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
+    "django.forms",
+    "csp",
+    "django_filters",
+    "django_htmx",
+    "drf_spectacular",
+    "rest_framework",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "csp.middleware.CSPMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.locale.LocaleMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "django_htmx.middleware.HtmxMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+ASGI_APPLICATION = "config.asgi.application"
+
+FORM_RENDERER = "django.forms.renderers.TemplatesSetting"
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.i18n",
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ],
+        },
+    },
+]
+
+# Database. Persistent connections exhaust PostgreSQL under ASGI, so the pool replaces them.
+DATABASES = {"default": env.db_url("DATABASE_URL", "postgres:///vegmeter")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": env.int("DATABASE_POOL_SIZE", 10),
+    "max_idle": 60,
+}
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+# Live updates and background jobs
+REDIS_URL: str = env.str("REDIS_URL", "redis://127.0.0.1:6379/0")
+REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", "vegmeter")
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # socket_timeout must exceed the layer's blocking read of 5 s.
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2, "socket_timeout": 15}],
+            "prefix": f"{REDIS_KEY_PREFIX}:live",
+        },
+    },
+}
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
+    "socket_connect_timeout": 2,
+    # Longer than a mirror run, which Redis would otherwise deliver a second time.
+    "visibility_timeout": 12 * 60 * 60,
+}
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TIMEZONE = "Europe/Oslo"
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_BEAT_SCHEDULE = {
+    "schedule-mirrors": {
+        "task": "roads.tasks.schedule_mirrors",
+        "schedule": crontab(day_of_week="sunday", hour=1, minute=0),
+    },
+    "delete-expired-sign-in-data": {
+        "task": "accounts.tasks.delete_expired_sign_in_data",
+        "schedule": crontab(hour=4, minute=0),
+    },
+}
+
+# Accounts
+AUTH_USER_MODEL = "accounts.User"
+AUTHENTICATION_BACKENDS = ["accounts.throttling.ThrottledModelBackend"]
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": f"django.contrib.auth.password_validation.{name}"}
+    for name in (
+        "UserAttributeSimilarityValidator",
+        "MinimumLengthValidator",
+        "CommonPasswordValidator",
+        "NumericPasswordValidator",
+    )
+]
+LOGIN_URL = "/portal/sign-in"
+LOGIN_REDIRECT_URL = "/portal/"
+LOGOUT_REDIRECT_URL = LOGIN_URL
+
+CONTENT_SECURITY_POLICY = {
+    "DIRECTIVES": {
+        "default-src": [SELF],
+        "img-src": [SELF, "data:"],
+        "base-uri": [NONE],
+        "form-action": [SELF],
+        "frame-ancestors": [NONE],
+        "object-src": [NONE],
+    },
+}
+
+# Languages and time
+LANGUAGE_CODE = "en"
+LANGUAGES = [("en", "English"), ("nb", "Norsk bokmål")]
+TIME_ZONE = "Europe/Oslo"
+
+# Files. Uploads have no URL of their own: views serve them after authorisation.
+MEDIA_ROOT = DATA_DIRECTORY / "media"
+STATIC_URL = "/static/"
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+if bucket_name := env.str("S3_BUCKET", ""):
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {"bucket_name": bucket_name, "endpoint_url": env.str("S3_ENDPOINT_URL", None)},
+    }
+# A work order form posts up to 5,000 object ids.
+DATA_UPLOAD_MAX_NUMBER_FIELDS = 6000
+
+# Mail
+vars().update(env.email_url("EMAIL_URL", "smtp://localhost:25"))
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", "Vegmeter <no-reply@localhost>")
+EMAIL_TIMEOUT = 10
+
+# API
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["common.permissions.DenyAll"],
+    "DEFAULT_PARSER_CLASSES": ["common.parsers.CamelCaseJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["common.renderers.CamelCaseJSONRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "common.renderers.FirstRendererNegotiation",
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "common.schema.ApiSchema",
+    "DEFAULT_THROTTLE_RATES": {"tiles": "3000/min"},
+    # uvicorn has already resolved X-Forwarded-For for trusted proxies.
+    "NUM_PROXIES": 0,
+    "EXCEPTION_HANDLER": "common.errors.handle_exception",
+    # Serializers keep datetime objects, and the renderer writes them in UTC.
+    "DATETIME_FORMAT": None,
+    "COERCE_DECIMAL_TO_STRING": False,
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "URL_FORMAT_OVERRIDE": None,
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Vegmeter API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_NAME_OVERRIDES": {
+        "Role": "accounts.models.Role",
+        "LicenceStatus": "accounts.models.LicenceStatus",
+    },
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "common.schema.convert_schema_to_camel_case",
+    ],
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "common.log_formatting.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        },
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", "INFO")},
+    # These loggers install their own handlers, which would bypass the redaction.
+    "loggers": {
+        name: {"handlers": [], "propagate": True}
+        for name in ("django", "django.server", "uvicorn", "uvicorn.access")
+    },
+}
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False

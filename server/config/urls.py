@@ -1,0 +1,17 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("common.urls")),
+    path("", include("accounts.urls")),
+    path("", include("projects.urls")),
+    path("", include("roads.urls")),
+    path("", include("roads.tiles.urls")),
+    path("", include("registry.urls")),
+    path("", include("workorders.urls")),
+    path("", include("registrations.urls")),
+    path("", include("tracks.urls")),
+    path("", include("route_coverage.urls")),
+    path("", include("sync.urls")),
+    path("", include("search.urls")),
+    path("portal/", include("portal.urls")),
+]
