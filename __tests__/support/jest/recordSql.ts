@@ -1,0 +1,32 @@
+/** With SQL_LOG_DIRECTORY set, records the input of dev/checks/checkSql.ts. */
+import {writeFileSync} from 'node:fs';
+import path from 'node:path';
+import type {Database} from 'sql.js';
+import type {RecordedStatement} from '../../../dev/checks/checkSql';
+import {allStatements} from '../../../dev/standIns/SqlJsStorage';
+
+function readSchema(connection: Database): string[] {
+  const [result] = connection.exec(
+    "SELECT sql FROM sqlite_master WHERE name NOT GLOB 'sqlite_*'",
+  );
+  return result?.values.map(([sql]) => String(sql)) ?? [];
+}
+
+function recordStatements(outputDirectory: string): void {
+  const statements = new Map<string, RecordedStatement>();
+  allStatements.subscribe(({sql, connection}) => {
+    if (!statements.has(sql)) {
+      statements.set(sql, {sql, schema: readSchema(connection)});
+    }
+  });
+  afterAll(() =>
+    writeFileSync(
+      path.join(outputDirectory, `${crypto.randomUUID()}.json`),
+      JSON.stringify([...statements.values()]),
+    ),
+  );
+}
+
+if (process.env.SQL_LOG_DIRECTORY) {
+  recordStatements(process.env.SQL_LOG_DIRECTORY);
+}

@@ -1,0 +1,92 @@
+import {createNotFoundError, HttpError} from './HttpError';
+
+interface Entry<Item> {
+  orgId: string;
+  item: Item;
+  changeIndex: number;
+}
+
+export interface PullPage<Item> {
+  items: Item[];
+  removedIds: string[];
+  cursor: string;
+  hasMore: boolean;
+}
+
+/** One table, scoped by organisation, with the pull protocol's cursor. */
+export class RecordStore<Item extends {id: string}> {
+  pageSize = 500;
+  private lastChangeIndex = 0;
+  private readonly entries = new Map<string, Entry<Item>>();
+
+  /** Inserts or replaces. Another organisation's id answers 404. */
+  saveRecord(orgId: string, item: Item): Item {
+    if ((this.entries.get(item.id)?.orgId ?? orgId) !== orgId) {
+      throw createNotFoundError();
+    }
+    this.lastChangeIndex += 1;
+    this.entries.set(item.id, {orgId, item, changeIndex: this.lastChangeIndex});
+    return item;
+  }
+
+  /** Edits a record of any organisation, as a test's stand-in for the portal. */
+  updateRecord(id: string, changes: Partial<Item>): Item {
+    const entry = this.entries.get(id);
+    if (!entry) {
+      throw createNotFoundError();
+    }
+    return this.saveRecord(entry.orgId, {...entry.item, ...changes});
+  }
+
+  /** Makes the next pull return the record again, if it exists. */
+  markChanged(id: string): void {
+    if (this.entries.has(id)) {
+      this.updateRecord(id, {});
+    }
+  }
+
+  findRecord(orgId: string, id: string): Item | undefined {
+    const entry = this.entries.get(id);
+    return entry?.orgId === orgId ? entry.item : undefined;
+  }
+
+  /** Like `findRecord`, but a missing record answers 404. */
+  getRecord(orgId: string, id: string): Item {
+    const item = this.findRecord(orgId, id);
+    if (!item) {
+      throw createNotFoundError();
+    }
+    return item;
+  }
+
+  /** In order of creation; without `orgId`, those of every organisation. */
+  listRecords(orgId?: string): Item[] {
+    return [...this.entries.values()]
+      .filter(entry => orgId === undefined || entry.orgId === orgId)
+      .map(entry => entry.item);
+  }
+
+  getPullPage(
+    orgId: string,
+    since: string | undefined,
+    isVisible: (item: Item) => boolean = () => true,
+  ): PullPage<Item> {
+    const sinceIndex = Number(since ?? 0);
+    if (!Number.isInteger(sinceIndex)) {
+      throw new HttpError(400, 'invalid_cursor', `since is invalid: ${since}`);
+    }
+    const changes = [...this.entries.values()]
+      .filter(entry => entry.orgId === orgId)
+      .filter(entry => entry.changeIndex > sinceIndex)
+      .sort((first, second) => first.changeIndex - second.changeIndex);
+    const page = changes.slice(0, this.pageSize);
+    const items = page.map(entry => entry.item);
+    const hiddenItems = since ? items.filter(item => !isVisible(item)) : [];
+    return {
+      items: items.filter(isVisible),
+      removedIds: hiddenItems.map(item => item.id),
+      cursor: String(page.at(-1)?.changeIndex ?? sinceIndex),
+      hasMore: changes.length > page.length,
+    };
+  }
+}

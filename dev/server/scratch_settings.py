@@ -1,0 +1,6 @@
+"""Settings of the servers that tests and benchmarks start on a scratch database."""
+
+from dev_settings import *  # noqa: F403
+
+# Each test signs in with an account of its own, and PBKDF2 is slow by design.
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]

@@ -1,0 +1,50 @@
+import type {Permissions} from '../../device/Permissions';
+import {
+  PERMISSION_NAMES,
+  type PermissionName,
+  type PermissionStatus,
+  type PermissionStatuses,
+} from '../../models/permission';
+import {EventEmitter} from '../../utils/EventEmitter';
+
+export function buildPermissionStatuses(
+  status: PermissionStatus,
+): PermissionStatuses {
+  return Object.fromEntries(
+    PERMISSION_NAMES.map(name => [name, status]),
+  ) as PermissionStatuses;
+}
+
+export class FakePermissions implements Permissions {
+  readonly statuses = buildPermissionStatuses('granted');
+  /** The user's answer to the system dialog of a `requestable` permission. */
+  readonly responses = buildPermissionStatuses('granted');
+  readonly requestedNames: PermissionName[] = [];
+  readonly requests = new EventEmitter();
+  settingsOpenCount = 0;
+
+  setStatuses(statuses: Partial<PermissionStatuses>): void {
+    Object.assign(this.statuses, statuses);
+  }
+
+  isGranted(name: PermissionName): boolean {
+    return this.statuses[name] === 'granted';
+  }
+
+  async checkPermission(name: PermissionName): Promise<PermissionStatus> {
+    return this.statuses[name];
+  }
+
+  async requestPermission(name: PermissionName): Promise<PermissionStatus> {
+    this.requestedNames.push(name);
+    if (this.statuses[name] === 'requestable') {
+      this.statuses[name] = this.responses[name];
+    }
+    this.requests.emit();
+    return this.statuses[name];
+  }
+
+  async openSystemSettings(): Promise<void> {
+    this.settingsOpenCount += 1;
+  }
+}
