@@ -79,6 +79,8 @@ class User(AbstractBaseUser, PermissionsMixin):
     display_name = models.CharField(max_length=80)
     role = models.CharField(max_length=20, choices=Role, default=Role.FIELD_WORKER)
     language = models.CharField(max_length=2, choices=settings.LANGUAGES, default="nb")
+    # Incremented when project grants change, which makes the user's phones pull everything again.
+    access_version = models.PositiveIntegerField(default=0, editable=False)
     is_active = models.BooleanField(default=True)
     is_staff = models.BooleanField(default=False, help_text="Allows sign-in to Django admin.")
     created_at = models.DateTimeField(auto_now_add=True)

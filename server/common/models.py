@@ -2,6 +2,7 @@ import uuid
 from collections.abc import Iterable
 from typing import Any, ClassVar, NoReturn, Self, TypeVar
 
+from django.conf import settings
 from django.db import models
 from django.http import Http404
 from django.utils import timezone
@@ -89,6 +90,33 @@ def _add_change_fields(options: dict[str, Any]) -> dict[str, Any]:
     if not options.get("update_fields"):
         return options
     return options | {"update_fields": {*options["update_fields"], *CHANGE_FIELDS}}
+
+
+class AuthoredModel(ChangeTrackedModel):
+    """A record that a phone creates under its own id, and that only its author changes there."""
+
+    created_by = models.ForeignKey(
+        settings.AUTH_USER_MODEL, on_delete=models.PROTECT, related_name="+"
+    )
+    # By the device's clock, which can be wrong. `received_at` is by the server's.
+    created_at = models.DateTimeField(default=timezone.now)
+    received_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    class Meta(ChangeTrackedModel.Meta):
+        abstract = True
+
+
+class Tombstone(models.Model):
+    """A deletion that arrived before its record. The record is stored as deleted if it follows."""
+
+    user = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="+")
+    record_id = models.UUIDField()
+
+    class Meta:
+        constraints = [models.UniqueConstraint("user", "record_id", name="tombstone_unique")]
+
+    def __str__(self) -> str:
+        return str(self.record_id)
 
 
 class AppendOnlyModel(models.Model):

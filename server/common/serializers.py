@@ -1,4 +1,5 @@
 import math
+import re
 from collections.abc import Mapping
 from datetime import UTC, datetime
 from typing import Any
@@ -6,6 +7,25 @@ from typing import Any
 from rest_framework import serializers
 
 from common.camel_case import to_snake_case
+
+UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
+
+
+class UserTextField(serializers.CharField):
+    """Text typed on a phone. `max_length` counts code points.
+
+    PostgreSQL cannot store NUL or a lone surrogate. They are replaced rather than refused, because
+    the user saved the text offline and may be days past correcting it.
+    """
+
+    def __init__(self, **kwargs: Any) -> None:
+        # JavaScript and Python disagree on what is whitespace, so only the phone trims.
+        super().__init__(trim_whitespace=False, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        return UNSTORABLE_CHARACTERS.sub(
+            "\N{REPLACEMENT CHARACTER}", super().to_internal_value(data)
+        )
 
 
 class FiniteFloatField(serializers.FloatField):
@@ -39,6 +59,22 @@ class DeviceTimeField(serializers.DateTimeField):
         if not 1900 <= time.year < 3000:
             self.fail("overflow")
         return time
+
+
+class ChangeTrackedSerializer(serializers.Serializer[Any]):
+    """The response fields of a ChangeTrackedModel."""
+
+    id = serializers.UUIDField()
+    updated_at = serializers.DateTimeField()
+    deleted = serializers.BooleanField()
+
+
+class AuthoredSerializer(ChangeTrackedSerializer):
+    """The response fields of an AuthoredModel. Use it with `select_related("created_by")`."""
+
+    created_by = serializers.UUIDField(source="created_by_id")
+    created_by_name = serializers.CharField(source="created_by.display_name")
+    created_at = serializers.DateTimeField()
 
 
 class ErrorSerializer(serializers.Serializer[Any]):

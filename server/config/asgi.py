@@ -1,8 +1,14 @@
 import os
 
-from channels.routing import ProtocolTypeRouter
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
+http_application = get_asgi_application()
 
-application = ProtocolTypeRouter({"http": get_asgi_application()})
+# The consumers import models, which get_asgi_application() must load first.
+from sync.routing import websocket_urlpatterns  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
+)

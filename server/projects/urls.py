@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from projects.views import ProjectListView
+
+urlpatterns = [path("projects", ProjectListView.as_view(), name="projects")]

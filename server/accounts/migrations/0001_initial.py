@@ -61,6 +61,7 @@ class Migration(migrations.Migration):
                         max_length=2,
                     ),
                 ),
+                ("access_version", models.PositiveIntegerField(default=0, editable=False)),
                 ("is_active", models.BooleanField(default=True)),
                 (
                     "is_staff",

@@ -211,6 +211,12 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "Role": "accounts.models.Role",
         "LicenceStatus": "accounts.models.LicenceStatus",
+        "RoadCategory": "roads.models.RoadCategory",
+        "PartType": "roads.models.PartType",
+        "TrafficGroup": "roads.models.TrafficGroup",
+        "SearchResultKind": "search.results.SearchResultKind",
+        "RegistrationType": "registrations.models.RegistrationType",
+        "OutboxOperation": "sync.models.Operation",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",

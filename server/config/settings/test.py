@@ -5,6 +5,7 @@ from config.settings.base import DATABASES, STORAGES
 
 SECRET_KEY = get_random_secret_key()
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+ALLOWED_HOSTS = ["testserver", "localhost"]
 PUBLIC_URL = "http://testserver"
 NVDB_BASE_URL = "http://nvdb.invalid"
 

@@ -1,0 +1,139 @@
+"""WebSockets that announce which topics changed. They never carry record content."""
+
+import asyncio
+import json
+from enum import IntEnum
+from importlib import import_module
+from typing import Any
+
+from channels.auth import get_user
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from django.conf import settings
+from django.db import DatabaseError
+
+from accounts.models import AccessToken, LicenceStatus, User
+from accounts.permissions import CanReadFieldData
+from common.live import Topic, get_group_name
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+# A phone that uploads a week of work must not cause one pull per record on every other phone.
+BATCH_INTERVAL_SECONDS = 0.5
+
+
+class CloseCode(IntEnum):
+    UNAUTHENTICATED = 4401
+    FORBIDDEN = 4403
+    TIMEOUT = 4408
+    UNAVAILABLE = 4503
+
+
+class LiveConsumer(AsyncJsonWebsocketConsumer):
+    def __init__(self) -> None:
+        super().__init__()
+        self.groups: list[str] = []
+        self.pending_topics: set[str] = set()
+        self.flush_task: asyncio.Task[None] | None = None
+
+    async def load_user(self) -> User | None:
+        raise NotImplementedError
+
+    def is_allowed(self, user: User) -> bool:
+        return user.role in CanReadFieldData.roles
+
+    async def authorise_user(self) -> User | None:
+        """Returns the user, or closes the socket. Each batch repeats it, to notice a revocation."""
+        try:
+            user = await self.load_user()
+        except DatabaseError:
+            await self.close(CloseCode.UNAVAILABLE)
+            raise
+        if user is not None and self.is_allowed(user):
+            return user
+        await self.close(CloseCode.UNAUTHENTICATED if user is None else CloseCode.FORBIDDEN)
+        return None
+
+    async def join_organisation(self) -> None:
+        if user := await self.authorise_user():
+            # Channels leaves the groups in this list on disconnect.
+            self.groups = [get_group_name(user.organisation_id)]
+            await self.channel_layer.group_add(self.groups[0], self.channel_name)
+            await self.send_json({"type": "ready"})
+
+    async def forward_change(self, event: dict[str, str]) -> None:
+        self.pending_topics.add(event["topic"])
+        if self.flush_task is None:
+            self.flush_task = asyncio.create_task(self.flush_topics())
+
+    async def flush_topics(self) -> None:
+        while self.pending_topics:
+            topics, self.pending_topics = self.pending_topics, set()
+            if Topic.LICENCE in topics:
+                # Sent before the authorisation, which closes the socket of a revoked licence.
+                await self.send_change(Topic.LICENCE)
+            if not await self.authorise_user():
+                return
+            for topic in sorted(topics - {Topic.LICENCE}):
+                await self.send_change(topic)
+            await asyncio.sleep(BATCH_INTERVAL_SECONDS)
+        self.flush_task = None
+
+    async def send_change(self, topic: str) -> None:
+        await self.send_json({"type": "changed", "topic": topic})
+
+    async def disconnect(self, code: int) -> None:
+        if self.flush_task is not None:
+            self.flush_task.cancel()
+
+
+class AppConsumer(LiveConsumer):
+    """Takes `{"token": ...}` as its first frame, which keeps the token out of URLs and logs."""
+
+    key: str | None = None
+
+    async def connect(self) -> None:
+        await self.accept()
+        self.timeout_task = asyncio.create_task(self.close_after_timeout())
+
+    async def close_after_timeout(self) -> None:
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        await self.close(CloseCode.TIMEOUT)
+
+    async def receive(
+        self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any
+    ) -> None:
+        if self.key is None:
+            self.timeout_task.cancel()
+            self.key = _parse_key(text_data or "")
+            await self.join_organisation()
+
+    async def load_user(self) -> User | None:
+        token = await database_sync_to_async(AccessToken.objects.find_by_key)(self.key or "")
+        return token.user if token else None
+
+    def is_allowed(self, user: User) -> bool:
+        return super().is_allowed(user) and user.licence_status == LicenceStatus.ACTIVE
+
+    async def disconnect(self, code: int) -> None:
+        self.timeout_task.cancel()
+        await super().disconnect(code)
+
+
+class PortalConsumer(LiveConsumer):
+    async def connect(self) -> None:
+        await self.accept()
+        await self.join_organisation()
+
+    async def load_user(self) -> User | None:
+        # The session in the scope caches its data, which would hide a sign-out.
+        session_store = import_module(settings.SESSION_ENGINE).SessionStore
+        scope: Any = {"session": session_store(self.scope["session"].session_key)}
+        user = await get_user(scope)
+        return user if isinstance(user, User) else None
+
+
+def _parse_key(frame: str) -> str:
+    try:
+        return str(json.loads(frame)["token"])
+    except (KeyError, RecursionError, TypeError, ValueError):
+        return ""
