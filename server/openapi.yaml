@@ -47,6 +47,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /categories:
+    get:
+      operationId: pullCategories
+      parameters:
+      - name: since
+        in: query
+        description: The cursor of the previous page. Omit it for the first pull.
+        schema:
+          type: string
+      tags:
+      - categories
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCategoryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -96,8 +122,422 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /photos:
+    get:
+      operationId: pullPhotos
+      parameters:
+      - name: since
+        in: query
+        description: The cursor of the previous page. Omit it for the first pull.
+        schema:
+          type: string
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPhotoList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: uploadPhoto
+      description: Stores a photo. A repeated `id` answers 200 with the stored photo.
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}/image:
+    get:
+      operationId: getPhotoImage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}/thumbnail:
+    get:
+      operationId: getPhotoThumbnail
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /projects:
+    get:
+      operationId: pullProjects
+      parameters:
+      - name: since
+        in: query
+        description: The cursor of the previous page. Omit it for the first pull.
+        schema:
+          type: string
+      tags:
+      - projects
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProjectList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /registrations:
+    get:
+      operationId: pullRegistrations
+      parameters:
+      - name: since
+        in: query
+        description: The cursor of the previous page. Omit it for the first pull.
+        schema:
+          type: string
+      tags:
+      - registrations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRegistrationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /roaddata/areas:
+    get:
+      operationId: listRoadAreas
+      tags:
+      - roaddata
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RoadArea'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /roaddata/areas/{code}/segments:
+    get:
+      operationId: getSegmentPage
+      description: A replaced version is served for 7 more days, then gives 410 `version_gone`.
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: integer
+        required: true
+      - in: query
+        name: page
+        schema:
+          type: integer
+          minimum: 1
+          default: 1
+      - in: query
+        name: version
+        schema:
+          type: string
+          minLength: 1
+        description: Defaults to the active version.
+      tags:
+      - roaddata
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SegmentPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /route:
+    get:
+      operationId: findRoute
+      description: Gives 404 with `no_route`, `origin_off_network` or `destination_off_network`.
+      parameters:
+      - in: query
+        name: fromLat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: fromLon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: toLat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: toLon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - route
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Route'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /search:
+    get:
+      operationId: searchDestinations
+      description: Finds road references, road names, objects and projects.
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+        required: true
+      tags:
+      - search
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResponse'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync/outbox:
+    post:
+      operationId: sendOutboxItem
+      description: Applies one change. `create` and `update` are both upserts, and
+        a repeat is harmless.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OutboxItemRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Acknowledgement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Acknowledgement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The item's `entityId`.
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - updatedAt
+    Bounds:
+      type: object
+      properties:
+        minLat:
+          type: number
+          format: double
+        minLon:
+          type: number
+          format: double
+        maxLat:
+          type: number
+          format: double
+        maxLon:
+          type: number
+          format: double
+      required:
+      - maxLat
+      - maxLon
+      - minLat
+      - minLon
+    Category:
+      type: object
+      description: The response fields of a ChangeTrackedModel.
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        key:
+          type: string
+        type:
+          $ref: '#/components/schemas/RegistrationType'
+        nameEn:
+          type: string
+        nameNb:
+          type: string
+        sortOrder:
+          type: integer
+      required:
+      - deleted
+      - id
+      - key
+      - nameEn
+      - nameNb
+      - sortOrder
+      - type
+      - updatedAt
     Error:
       type: object
       properties:
@@ -168,6 +608,779 @@ components:
       required:
       - email
       - password
+    Municipality:
+      type: object
+      properties:
+        number:
+          type: integer
+        name:
+          type: string
+      required:
+      - name
+      - number
+    OutOfRange:
+      type: object
+      properties:
+        requestedMetre:
+          type: integer
+        fromMetre:
+          type: integer
+        toMetre:
+          type: integer
+      required:
+      - fromMetre
+      - requestedMetre
+      - toMetre
+    OutboxItemRequest:
+      oneOf:
+      - $ref: '#/components/schemas/ProjectOutboxItemRequest'
+      - $ref: '#/components/schemas/RegistrationOutboxItemRequest'
+      - $ref: '#/components/schemas/PhotoOutboxItemRequest'
+      discriminator:
+        propertyName: entity
+        mapping:
+          project: '#/components/schemas/ProjectOutboxItemRequest'
+          registration: '#/components/schemas/RegistrationOutboxItemRequest'
+          photo: '#/components/schemas/PhotoOutboxItemRequest'
+    OutboxOperation:
+      enum:
+      - create
+      - update
+      - delete
+      type: string
+    PaginatedCategoryList:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Changed records that the user may not see. Delete any copy.
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - items
+      - removedIds
+      - cursor
+      - hasMore
+    PaginatedPhotoList:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Changed records that the user may not see. Delete any copy.
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - items
+      - removedIds
+      - cursor
+      - hasMore
+    PaginatedProjectList:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Project'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Changed records that the user may not see. Delete any copy.
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - items
+      - removedIds
+      - cursor
+      - hasMore
+    PaginatedRegistrationList:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Registration'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Changed records that the user may not see. Delete any copy.
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - items
+      - removedIds
+      - cursor
+      - hasMore
+    PartType:
+      enum:
+      - KD
+      - SD
+      type: string
+    Photo:
+      type: object
+      description: The response fields of an AuthoredModel. Use it with `select_related("created_by")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        createdBy:
+          type: string
+          format: uuid
+        createdByName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        registrationId:
+          type: string
+          format: uuid
+          nullable: true
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        remoteKey:
+          type: string
+        width:
+          type: integer
+        height:
+          type: integer
+        stampText:
+          type: string
+        takenAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+      required:
+      - createdAt
+      - createdBy
+      - createdByName
+      - deleted
+      - height
+      - id
+      - lat
+      - lon
+      - projectId
+      - registrationId
+      - remoteKey
+      - stampText
+      - takenAt
+      - updatedAt
+      - width
+    PhotoOutboxItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The idempotency key.
+        entityId:
+          type: string
+          format: uuid
+        op:
+          $ref: '#/components/schemas/OutboxOperation'
+        entity:
+          type: string
+          minLength: 1
+        payload:
+          $ref: '#/components/schemas/PhotoPayloadRequest'
+      required:
+      - entity
+      - entityId
+      - id
+      - op
+      - payload
+    PhotoPayloadRequest:
+      type: object
+      description: The only fields of a photo that can change after its upload.
+      properties:
+        registrationId:
+          type: string
+          format: uuid
+          nullable: true
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - projectId
+      - registrationId
+    PhotoUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+        registrationId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        stampText:
+          type: string
+          minLength: 1
+          maxLength: 300
+        takenAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - file
+      - id
+      - takenAt
+    Project:
+      type: object
+      description: The response fields of an AuthoredModel. Use it with `select_related("created_by")`.
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        centerLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        centerLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 50000
+          minimum: 50
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        createdBy:
+          type: string
+          format: uuid
+        createdByName:
+          type: string
+        orgId:
+          type: string
+          format: uuid
+      required:
+      - centerLat
+      - centerLon
+      - createdAt
+      - createdBy
+      - createdByName
+      - deleted
+      - id
+      - name
+      - orgId
+      - radiusM
+      - updatedAt
+    ProjectOutboxItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The idempotency key.
+        entityId:
+          type: string
+          format: uuid
+        op:
+          $ref: '#/components/schemas/OutboxOperation'
+        entity:
+          type: string
+          minLength: 1
+        payload:
+          $ref: '#/components/schemas/ProjectPayloadRequest'
+      required:
+      - entity
+      - entityId
+      - id
+      - op
+      - payload
+    ProjectPayloadRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        centerLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        centerLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 50000
+          minimum: 50
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - centerLat
+      - centerLon
+      - createdAt
+      - name
+      - radiusM
+    Registration:
+      type: object
+      description: The response fields of an AuthoredModel. Use it with `select_related("created_by")`.
+      properties:
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        objectId:
+          type: string
+          format: uuid
+          nullable: true
+        workOrderId:
+          type: string
+          format: uuid
+          nullable: true
+        type:
+          $ref: '#/components/schemas/RegistrationType'
+        category:
+          type: string
+          description: A category's `key`.
+          maxLength: 80
+        comment:
+          type: string
+          maxLength: 2000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        roadRef:
+          allOf:
+          - $ref: '#/components/schemas/RoadReference'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        createdBy:
+          type: string
+          format: uuid
+        createdByName:
+          type: string
+      required:
+      - accuracyM
+      - category
+      - comment
+      - createdAt
+      - createdBy
+      - createdByName
+      - deleted
+      - id
+      - lat
+      - lon
+      - objectId
+      - projectId
+      - roadRef
+      - type
+      - updatedAt
+      - workOrderId
+    RegistrationOutboxItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The idempotency key.
+        entityId:
+          type: string
+          format: uuid
+        op:
+          $ref: '#/components/schemas/OutboxOperation'
+        entity:
+          type: string
+          minLength: 1
+        payload:
+          $ref: '#/components/schemas/RegistrationPayloadRequest'
+      required:
+      - entity
+      - entityId
+      - id
+      - op
+      - payload
+    RegistrationPayloadRequest:
+      type: object
+      properties:
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        objectId:
+          type: string
+          format: uuid
+          nullable: true
+        workOrderId:
+          type: string
+          format: uuid
+          nullable: true
+        type:
+          $ref: '#/components/schemas/RegistrationType'
+        category:
+          type: string
+          description: A category's `key`.
+          maxLength: 80
+        comment:
+          type: string
+          maxLength: 2000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        roadRef:
+          allOf:
+          - $ref: '#/components/schemas/RoadReferenceRequest'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - accuracyM
+      - category
+      - comment
+      - createdAt
+      - lat
+      - lon
+      - objectId
+      - projectId
+      - roadRef
+      - type
+      - workOrderId
+    RegistrationType:
+      enum:
+      - condition
+      - damage
+      - deviation
+      - work_performed
+      type: string
+    RoadArea:
+      type: object
+      properties:
+        areaCode:
+          type: string
+        name:
+          type: string
+        version:
+          type: string
+        publishedAt:
+          type: string
+          format: date-time
+        sizeBytes:
+          type: integer
+          description: Gzipped segment pages and overview tiles.
+        tileSizeBytes:
+          type: integer
+        segmentCount:
+          type: integer
+        pageCount:
+          type: integer
+        bounds:
+          $ref: '#/components/schemas/Bounds'
+        coverage:
+          type: array
+          items:
+            type: string
+            description: Encoded polyline with precision 6.
+          description: Closed rings that together contain the county's roads.
+        municipalities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Municipality'
+          readOnly: true
+      required:
+      - areaCode
+      - bounds
+      - coverage
+      - municipalities
+      - name
+      - pageCount
+      - publishedAt
+      - segmentCount
+      - sizeBytes
+      - tileSizeBytes
+      - version
+    RoadCategory:
+      enum:
+      - E
+      - R
+      - F
+      - K
+      - P
+      - S
+      type: string
+    RoadPart:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/PartType'
+        number:
+          type: integer
+        anchorMetre:
+          type: integer
+      required:
+      - anchorMetre
+      - number
+      - type
+    RoadPartRequest:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/PartType'
+        number:
+          type: integer
+        anchorMetre:
+          type: integer
+      required:
+      - anchorMetre
+      - number
+      - type
+    RoadReference:
+      type: object
+      properties:
+        label:
+          type: string
+          maxLength: 80
+        municipality:
+          type: integer
+          minimum: 0
+          nullable: true
+        roadCategory:
+          $ref: '#/components/schemas/RoadCategory'
+        roadNumber:
+          type: integer
+          minimum: 0
+        section:
+          type: integer
+          minimum: 0
+        subsection:
+          type: integer
+          minimum: 0
+        part:
+          allOf:
+          - $ref: '#/components/schemas/RoadPart'
+          nullable: true
+        metre:
+          type: integer
+        roadName:
+          type: string
+          maxLength: 200
+        distanceM:
+          type: number
+          format: double
+          minimum: 0
+        dataVersion:
+          type: string
+          maxLength: 64
+      required:
+      - dataVersion
+      - distanceM
+      - label
+      - metre
+      - municipality
+      - part
+      - roadCategory
+      - roadName
+      - roadNumber
+      - section
+      - subsection
+    RoadReferenceRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 80
+        municipality:
+          type: integer
+          minimum: 0
+          nullable: true
+        roadCategory:
+          $ref: '#/components/schemas/RoadCategory'
+        roadNumber:
+          type: integer
+          minimum: 0
+        section:
+          type: integer
+          minimum: 0
+        subsection:
+          type: integer
+          minimum: 0
+        part:
+          allOf:
+          - $ref: '#/components/schemas/RoadPartRequest'
+          nullable: true
+        metre:
+          type: integer
+        roadName:
+          type: string
+          maxLength: 200
+        distanceM:
+          type: number
+          format: double
+          minimum: 0
+        dataVersion:
+          type: string
+          maxLength: 64
+      required:
+      - dataVersion
+      - distanceM
+      - label
+      - metre
+      - municipality
+      - part
+      - roadCategory
+      - roadName
+      - roadNumber
+      - section
+      - subsection
+    RoadSegment:
+      type: object
+      properties:
+        id:
+          type: string
+        roadCategory:
+          $ref: '#/components/schemas/RoadCategory'
+        roadNumber:
+          type: integer
+        section:
+          type: integer
+        subsection:
+          type: integer
+        part:
+          allOf:
+          - $ref: '#/components/schemas/RoadPart'
+          nullable: true
+        fromMetre:
+          type: number
+          format: double
+          description: The metre at the first vertex.
+        toMetre:
+          type: number
+          format: double
+        municipality:
+          type: integer
+        roadName:
+          type: string
+        trafficGroup:
+          $ref: '#/components/schemas/TrafficGroup'
+        isTunnel:
+          type: boolean
+        geometry:
+          type: string
+          description: Encoded polyline with precision 6.
+      required:
+      - fromMetre
+      - geometry
+      - id
+      - isTunnel
+      - municipality
+      - part
+      - roadCategory
+      - roadName
+      - roadNumber
+      - section
+      - subsection
+      - toMetre
+      - trafficGroup
     Role:
       enum:
       - field_worker
@@ -175,6 +1388,106 @@ components:
       - client
       - licence_admin
       type: string
+    Route:
+      type: object
+      properties:
+        distanceM:
+          type: integer
+        durationS:
+          type: integer
+          description: Estimated from the road categories.
+        hasFerry:
+          type: boolean
+        geometry:
+          type: string
+          description: Encoded polyline with precision 6.
+      required:
+      - distanceM
+      - durationS
+      - geometry
+      - hasFerry
+    SearchResponse:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+      required:
+      - results
+    SearchResult:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/SearchResultKind'
+        label:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set for an object or a project.
+        detail:
+          type: string
+        municipality:
+          type: integer
+          nullable: true
+        municipalityName:
+          type: string
+        distanceM:
+          type: integer
+          nullable: true
+        outOfRange:
+          allOf:
+          - $ref: '#/components/schemas/OutOfRange'
+          nullable: true
+          description: When set, the label and position are the nearest valid metre's.
+      required:
+      - detail
+      - distanceM
+      - id
+      - kind
+      - label
+      - lat
+      - lon
+      - municipality
+      - municipalityName
+      - outOfRange
+    SearchResultKind:
+      enum:
+      - reference
+      - road
+      - roadName
+      - object
+      - project
+      type: string
+    SegmentPage:
+      type: object
+      properties:
+        areaCode:
+          type: string
+        version:
+          type: string
+        page:
+          type: integer
+        pageCount:
+          type: integer
+        segments:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoadSegment'
+      required:
+      - areaCode
+      - page
+      - pageCount
+      - segments
+      - version
     Session:
       type: object
       properties:
@@ -185,6 +1498,11 @@ components:
       required:
       - token
       - user
+    TrafficGroup:
+      enum:
+      - K
+      - G
+      type: string
     User:
       type: object
       properties:
