@@ -1,0 +1,8 @@
+import {Platform} from 'react-native';
+
+export function setPlatform(name: 'android' | 'ios', version = 36): void {
+  Object.defineProperties(Platform, {
+    OS: {value: name, configurable: true},
+    Version: {value: version, configurable: true},
+  });
+}
