@@ -1,0 +1,97 @@
+from dataclasses import dataclass
+from itertools import groupby
+
+import numpy as np
+
+from roads.geometry import (
+    Coordinate,
+    Vertices,
+    decode_vertices,
+    encode_polyline,
+    list_coordinates,
+    simplify_vertices,
+)
+from roads.models import Segment, TravelDirection
+from roads.references.labels import ReferenceRange
+from roads.references.positions import merge_intervals
+from roads.routing.graph import estimate_duration_s
+
+DISPLAY_TOLERANCE_M = 1.0
+
+
+@dataclass(frozen=True)
+class Leg:
+    """The part of a segment between two fractions of its length, in the order driven."""
+
+    segment: Segment
+    start_fraction: float
+    end_fraction: float
+
+    @property
+    def is_permitted(self) -> bool:
+        direction = self.segment.travel_direction
+        return (
+            direction == TravelDirection.BOTH
+            or direction * (self.end_fraction - self.start_fraction) >= 0
+        )
+
+    @property
+    def distance_m(self) -> float:
+        return self.segment.length_m * abs(self.end_fraction - self.start_fraction)
+
+    @property
+    def duration_s(self) -> float:
+        return estimate_duration_s(
+            self.distance_m, self.segment.road_category, is_ferry=self.segment.is_ferry
+        )
+
+    @property
+    def metre_interval(self) -> tuple[float, float]:
+        low, high = sorted([self.start_fraction, self.end_fraction])
+        return self.segment.get_metre(low), self.segment.get_metre(high)
+
+    def build_vertices(self) -> Vertices:
+        span = self.end_fraction - self.start_fraction
+        # All legs but the first and the last are whole segments, which need no measuring.
+        if abs(span) == 1:
+            return decode_vertices(self.segment.geometry)[:: int(span)]
+        return self.segment.line.slice_vertices(self.start_fraction, self.end_fraction)
+
+
+@dataclass(frozen=True)
+class Route:
+    legs: list[Leg]
+
+    @property
+    def distance_m(self) -> int:
+        return round(sum(leg.distance_m for leg in self.legs))
+
+    @property
+    def duration_s(self) -> int:
+        return round(sum(leg.duration_s for leg in self.legs))
+
+    @property
+    def has_ferry(self) -> bool:
+        return any(leg.segment.is_ferry and leg.distance_m > 0 for leg in self.legs)
+
+    @property
+    def points(self) -> list[Coordinate]:
+        return list_coordinates(self._build_vertices())
+
+    @property
+    def geometry(self) -> str:
+        return encode_polyline(self._build_vertices())
+
+    @property
+    def ranges(self) -> list[ReferenceRange]:
+        """The stretches in the order driven, each with its lowest metre first."""
+        legs = (leg for leg in self.legs if leg.segment.is_matchable and leg.distance_m > 0)
+        return [
+            ReferenceRange(stretch, *interval)
+            for stretch, group in groupby(legs, lambda leg: leg.segment.stretch)
+            for interval in merge_intervals(leg.metre_interval for leg in group)
+        ]
+
+    def _build_vertices(self) -> Vertices:
+        vertices = np.concatenate([leg.build_vertices() for leg in self.legs])
+        return simplify_vertices(vertices, DISPLAY_TOLERANCE_M)
