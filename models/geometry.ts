@@ -91,3 +91,18 @@ export function isInBounds(
 export function formatCoordinate({lat, lon}: Coordinate): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
+
+/** Nearest first. Without `origin`, the order is unchanged. */
+export function sortByDistance<Item>(
+  items: readonly Item[],
+  origin: Coordinate | null,
+  getCoordinate: (item: Item) => Coordinate,
+): Item[] {
+  return items
+    .map(item => ({
+      item,
+      distanceM: origin ? getDistanceM(origin, getCoordinate(item)) : 0,
+    }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({item}) => item);
+}

@@ -1,4 +1,5 @@
 import polyline from '@mapbox/polyline';
+import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import {nearestPointOnLine} from '@turf/nearest-point-on-line';
 import {
   METRES_PER_DEGREE,
@@ -115,4 +116,12 @@ export function interpolatePath(path: Path, fraction: number): Coordinate {
     remainingM -= edgeLengthM;
   }
   return path[path.length - 1];
+}
+
+/** `ring` must end at its first coordinate. */
+export function isInsideRing(ring: Path, coordinate: Coordinate): boolean {
+  return booleanPointInPolygon(toLonLat(coordinate), {
+    type: 'Polygon',
+    coordinates: [ring.map(toLonLat)],
+  });
 }

@@ -1,8 +1,9 @@
+import {SECOND_MS} from '../utils/time';
 import type {Fix} from './position';
 import {getMatchedReference, type RoadMatch} from './roadMatching';
 import type {RoadReference} from './roadReference';
 
-export const STALE_FIX_AGE_MS = 10_000;
+export const STALE_FIX_AGE_MS = 10 * SECOND_MS;
 const MAX_GOOD_ACCURACY_M = 25;
 
 export interface MatchedPosition {
@@ -34,4 +35,16 @@ export function getFreshFix(state: PositionState): Fix | null {
 
 export function getFreshReference(state: PositionState): RoadReference | null {
   return state.status === 'fresh' ? getMatchedReference(state.match) : null;
+}
+
+/** Returns `state` itself unless `ageMs` changes what it reports. */
+export function applyFixAge(
+  state: PositionState,
+  ageMs: number,
+): PositionState {
+  if (!('fix' in state) || ageMs < STALE_FIX_AGE_MS) {
+    return state;
+  }
+  const ageS = Math.floor(ageMs / SECOND_MS);
+  return ageS === state.ageS ? state : {...state, status: 'stale', ageS};
 }

@@ -1,0 +1,170 @@
+/**
+ * Chooses the road for each fix of a drive with the Viterbi algorithm. Every
+ * candidate carries the cost of the cheapest sequence of roads that ends on it,
+ * so one noisy fix cannot change the road and lasting evidence always does.
+ * Costs are negative log-likelihoods.
+ */
+import {degreesToRadians} from '@turf/helpers';
+import {getBearingDeg} from './geometry';
+import {findNearestEdge} from './path';
+import type {Fix} from './position';
+import type {Candidate} from './roadMatching';
+import {isSameStretch} from './roadReference';
+import type {RoadSegment} from './roadSegment';
+
+/** Below walking pace, a change of position is GPS drift. */
+const MAX_STATIONARY_SPEED_MPS = 0.5;
+/** Below this speed, the GPS course is noise. */
+const MIN_HEADING_SPEED_MPS = 2;
+const MIN_VEHICLE_SPEED_MPS = 3;
+
+/** Even an exact fix lies a lane width from the centre line. */
+const MIN_POSITION_DEVIATION_M = 4;
+/** Includes the lag of the GPS course in a curve. */
+const HEADING_DEVIATION_RAD = degreesToRadians(20);
+/** A plough clears a cycle path at 15 to 30 km/h; nothing does so at 80. */
+const CYCLE_PATH_SPEED_DEVIATION_MPS = 10;
+
+const MAX_JUNCTION_GAP_M = 1;
+/** Probability 1 in 3. */
+const TURN_COST = 1;
+/** Probability 1 in 400: a change between roads that do not meet. */
+const DISCONTINUITY_COST = 6;
+/** Probability 1 in 50: a vehicle leaves the carriageway for a cycle path. */
+const CYCLE_PATH_ENTRY_COST = 4;
+
+interface Hypothesis {
+  segment: RoadSegment;
+  cost: number;
+}
+
+export interface RoadSelection {
+  /** Null while no road is near. */
+  segment: RoadSegment | null;
+  hypotheses: Hypothesis[];
+}
+
+function getGaussianCost(value: number, standardDeviation: number): number {
+  return (value / standardDeviation) ** 2 / 2;
+}
+
+function isVehicleOnCyclePath(segment: RoadSegment, fix: Fix): boolean {
+  return (
+    segment.trafficGroup === 'G' && (fix.speedMps ?? 0) >= MIN_VEHICLE_SPEED_MPS
+  );
+}
+
+function getHeadingCost({segment, edgeIndex}: Candidate, fix: Fix): number {
+  if (fix.headingDeg === null || (fix.speedMps ?? 0) < MIN_HEADING_SPEED_MPS) {
+    return 0;
+  }
+  const {path} = segment;
+  const bearingDeg = getBearingDeg(path[edgeIndex], path[edgeIndex + 1]);
+  // The sine treats both driving directions alike.
+  const deviation = Math.sin(degreesToRadians(fix.headingDeg - bearingDeg));
+  return getGaussianCost(deviation, HEADING_DEVIATION_RAD);
+}
+
+function getObservationCost(candidate: Candidate, fix: Fix): number {
+  const distanceCost = getGaussianCost(
+    candidate.distanceM,
+    Math.max(fix.accuracyM, MIN_POSITION_DEVIATION_M),
+  );
+  const speedCost = isVehicleOnCyclePath(candidate.segment, fix)
+    ? getGaussianCost(fix.speedMps ?? 0, CYCLE_PATH_SPEED_DEVIATION_MPS)
+    : 0;
+  return distanceCost + getHeadingCost(candidate, fix) + speedCost;
+}
+
+function hasEndOn({path}: RoadSegment, other: RoadSegment): boolean {
+  return [path[0], path[path.length - 1]].some(
+    end => findNearestEdge(other.path, end).distanceM <= MAX_JUNCTION_GAP_M,
+  );
+}
+
+function getTransitionCost(
+  from: RoadSegment,
+  to: RoadSegment,
+  fix: Fix,
+): number {
+  if (isSameStretch(from, to)) {
+    return 0;
+  }
+  const isConnected = hasEndOn(from, to) || hasEndOn(to, from);
+  const isCyclePathEntry =
+    from.trafficGroup === 'K' && isVehicleOnCyclePath(to, fix);
+  return (
+    (isConnected ? TURN_COST : DISCONTINUITY_COST) +
+    (isCyclePathEntry ? CYCLE_PATH_ENTRY_COST : 0)
+  );
+}
+
+/** `previous` is sorted by cost, which allows the early exit. */
+function getArrivalCost(
+  previous: Hypothesis[],
+  segment: RoadSegment,
+  fix: Fix,
+): number {
+  let minCost = previous.length > 0 ? Infinity : 0;
+  for (const hypothesis of previous) {
+    if (hypothesis.cost >= minCost) {
+      break;
+    }
+    const transitionCost = getTransitionCost(hypothesis.segment, segment, fix);
+    minCost = Math.min(minCost, hypothesis.cost + transitionCost);
+  }
+  return minCost;
+}
+
+function updateHypotheses(
+  previous: Hypothesis[],
+  candidates: Candidate[],
+  fix: Fix,
+): Hypothesis[] {
+  return candidates
+    .map(candidate => ({
+      segment: candidate.segment,
+      cost:
+        getArrivalCost(previous, candidate.segment, fix) +
+        getObservationCost(candidate, fix),
+    }))
+    .sort((first, second) => first.cost - second.cost);
+}
+
+function findStationarySegment(
+  {segment: currentSegment}: RoadSelection,
+  candidates: Candidate[],
+  {speedMps}: Fix,
+): RoadSegment | undefined {
+  const isStationary = speedMps !== null && speedMps < MAX_STATIONARY_SPEED_MPS;
+  if (!isStationary || !currentSegment) {
+    return undefined;
+  }
+  return candidates
+    .map(({segment}) => segment)
+    .find(segment => isSameStretch(segment, currentSegment));
+}
+
+/**
+ * `candidates` are sorted by distance. `previous` is null for the first fix,
+ * which gets the strictly nearest road.
+ */
+export function selectRoad(
+  previous: RoadSelection | null,
+  candidates: Candidate[],
+  fix: Fix,
+): RoadSelection {
+  if (!previous) {
+    return {
+      segment: candidates[0]?.segment ?? null,
+      hypotheses: updateHypotheses([], candidates, fix),
+    };
+  }
+  const stationarySegment = findStationarySegment(previous, candidates, fix);
+  if (stationarySegment) {
+    // Drift is no evidence, so it must not accumulate in the hypotheses.
+    return {segment: stationarySegment, hypotheses: previous.hypotheses};
+  }
+  const hypotheses = updateHypotheses(previous.hypotheses, candidates, fix);
+  return {segment: hypotheses[0]?.segment ?? null, hypotheses};
+}
