@@ -1,0 +1,66 @@
+export default {
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  delete: 'Delete',
+  edit: 'Edit',
+  loading: 'Loading',
+  ok: 'OK',
+  retry: 'Retry',
+  save: 'Save',
+  search: 'Search',
+  tryAgain: 'Try again',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  loadFailed: {
+    title: 'Could not load',
+    message: 'Nothing is lost. Try again, or restart the app.',
+  },
+  startFailed: {
+    title: 'Vegmeter could not start',
+    message:
+      'Your data is still on this phone. Check that the phone has free space, then try again.',
+  },
+  errors: {
+    network: {
+      title: 'No connection',
+      message:
+        'The server could not be reached. Try again when you have coverage.',
+    },
+    server: {
+      title: 'The server did not answer as expected',
+      message: 'Nothing is lost. Try again in a moment.',
+    },
+    storageFull: {
+      title: 'The phone is full',
+      message:
+        'Free up some space, then try again. What you entered is still here.',
+    },
+    unknown: {
+      title: 'That did not work',
+      message: 'Nothing was changed. Try again.',
+    },
+  },
+  dateRange: {
+    title: 'Date',
+    any: 'Any date',
+    today: 'Today',
+    lastWeek: 'Last 7 days',
+    lastMonth: 'Last 30 days',
+    nextWeek: 'Next 7 days',
+    nextMonth: 'Next 30 days',
+    custom: 'Choose dates',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    apply: 'Show these dates',
+  },
+  tabs: {
+    navigator: 'Navigator',
+    register: 'Register',
+    tracking: 'Tracking',
+    workOrders: 'Work Orders',
+    settings: 'Settings',
+  },
+};

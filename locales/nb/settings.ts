@@ -1,0 +1,42 @@
+import en from '../en/settings';
+
+export default {
+  title: 'Innstillinger',
+  fieldWork: 'I felt',
+  display: 'Visning',
+  account: 'Konto',
+  gpsInterval: {
+    title: 'GPS-intervall',
+    value: 'Hvert {{seconds}}. sekund eller 10 m',
+    description:
+      'Sporet får et punkt etter denne tiden eller etter 10 meter, det som kommer først.',
+    seconds: '{{seconds}} s',
+    decrease: 'Kortere intervall',
+    increase: 'Lengre intervall',
+  },
+  photoQuality: {
+    title: 'Bildekvalitet',
+    low: 'Lav',
+    lowDescription: 'Lastes opp raskest ved svak dekning',
+    standard: 'Standard',
+    standardDescription: 'Passer til det meste av dokumentasjon',
+    high: 'Høy',
+    highDescription: 'Viser fine sprekker og liten tekst',
+  },
+  language: {
+    title: 'Språk',
+    system: 'Som telefonen',
+    en: 'English',
+    nb: 'Norsk bokmål',
+  },
+  colorScheme: {
+    title: 'Utseende',
+    system: 'Som telefonen',
+    light: 'Lyst',
+    dark: 'Mørkt',
+  },
+  organisation: 'Organisasjon',
+  role: 'Rolle',
+  roadDataCredit: en.roadDataCredit,
+  basemapCredit: 'Kystlinje og kommuner: Kartverket, CC BY 4.0.',
+} satisfies typeof en;

@@ -1,0 +1,11 @@
+import {z} from 'zod';
+
+export const credentialsSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .pipe(z.email({pattern: z.regexes.unicodeEmail})),
+  password: z.string().min(1),
+});
+
+export type Credentials = z.infer<typeof credentialsSchema>;

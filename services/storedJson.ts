@@ -1,0 +1,17 @@
+import type {KeyValueStore} from '../device/KeyValueStore';
+
+export async function readJson<Value>(
+  store: KeyValueStore,
+  key: string,
+): Promise<Value | null> {
+  const text = await store.getItem(key);
+  return text === null ? null : JSON.parse(text);
+}
+
+export function writeJson(
+  store: KeyValueStore,
+  key: string,
+  value: unknown,
+): Promise<void> {
+  return store.setItem(key, JSON.stringify(value));
+}
