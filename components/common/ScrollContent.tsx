@@ -1,0 +1,22 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {spacing} from './theme';
+
+interface ScrollContentProps {
+  children: ReactNode;
+}
+
+/** A screen's scrolling body, with the standard padding and gaps. */
+const ScrollContent = ({children}: ScrollContentProps) => (
+  <ScrollView
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={styles.content}>
+    {children}
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  content: {padding: spacing.lg, gap: spacing.md},
+});
+
+export default ScrollContent;

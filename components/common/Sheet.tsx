@@ -1,0 +1,87 @@
+import {type ReactNode, useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Modalize} from 'react-native-modalize';
+import {Portal, Text} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import IconAction from './IconAction';
+import {MAX_CONTENT_WIDTH, spacing, useAppTheme} from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+const SheetModal = ({title, onClose, children}: SheetProps) => {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const modal = useRef<Modalize>(null);
+
+  useEffect(() => modal.current?.open(), []);
+
+  return (
+    <Modalize
+      ref={modal}
+      adjustToContentHeight
+      handlePosition="inside"
+      modalTopOffset={insets.top + spacing.lg}
+      onClosed={onClose}
+      scrollViewProps={{keyboardShouldPersistTaps: 'handled'}}
+      handleStyle={{backgroundColor: colors.divider}}
+      modalStyle={[styles.modal, {backgroundColor: colors.card}]}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
+        <View style={styles.header}>
+          <Text variant="titleLarge" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconAction
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        {children}
+      </View>
+    </Modalize>
+  );
+};
+
+/**
+ * A bottom sheet that is open while it is mounted. It renders in a portal, so
+ * `children` have no navigation context.
+ */
+const Sheet = (props: SheetProps) => (
+  <Portal>
+    <SheetModal {...props} />
+  </Portal>
+);
+
+const styles = StyleSheet.create({
+  modal: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    borderTopLeftRadius: spacing.xl,
+    borderTopRightRadius: spacing.xl,
+  },
+  content: {
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.lg + spacing.xs,
+    gap: spacing.md,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.md,
+    marginBottom: -spacing.xs,
+  },
+  title: {flex: 1},
+});
+
+export default Sheet;

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {FailedUpload, OutboxEntity} from '../../models/outbox';
+import ActionButton from '../common/ActionButton';
+import ContentCard from '../common/ContentCard';
+import InlineAlert from '../common/InlineAlert';
+import ListRow from '../common/ListRow';
+import {spacing} from '../common/theme';
+import {useFormatter} from '../common/useFormatter';
+import {getFailureReason} from '../../models/uploadFailure';
+
+const ICON_BY_ENTITY: Record<OutboxEntity, string> = {
+  project: 'folder-marker-outline',
+  registration: 'map-marker-plus',
+  photo: 'camera',
+  track: 'map-marker-path',
+  workOrder: 'clipboard-check',
+};
+
+interface FailedUploadCardProps {
+  upload: FailedUpload;
+  onRetry(): void;
+}
+
+const FailedUploadCard = ({upload, onRetry}: FailedUploadCardProps) => {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const entityName = t(`sync.entities.${upload.entity}`);
+
+  return (
+    <ContentCard isFullBleed>
+      <ListRow
+        icon={ICON_BY_ENTITY[upload.entity]}
+        tone="error"
+        title={upload.title || entityName}
+        description={`${entityName} · ${formatter.formatDateTime(upload.queuedAt)}`}
+        trailing={
+          <ActionButton
+            variant="tonal"
+            label={t('common.retry')}
+            onPress={onRetry}
+          />
+        }
+      />
+      <View style={styles.reason}>
+        <InlineAlert
+          tone="error"
+          message={t(`sync.reasons.${getFailureReason(upload)}`)}
+        />
+      </View>
+    </ContentCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  reason: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+});
+
+export default FailedUploadCard;

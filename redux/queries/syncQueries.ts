@@ -1,0 +1,29 @@
+import type {FailedUpload, OutboxCounts} from '../../models/outbox';
+import {
+  countOutboxRecords,
+  listFailedUploads,
+} from '../../services/database/repositories/outboxRepository';
+import {localApi} from './localApi';
+
+const EMPTY_COUNTS: OutboxCounts = {pendingCount: 0, failedCount: 0};
+
+const syncApi = localApi.injectEndpoints({
+  endpoints: build => ({
+    outboxCounts: build.query<OutboxCounts, void>({
+      query: () => services =>
+        countOutboxRecords(services.getUserServices().database),
+      providesTags: ['outbox'],
+    }),
+    failedUploads: build.query<FailedUpload[], void>({
+      query: () => services =>
+        listFailedUploads(services.getUserServices().database),
+      providesTags: ['outbox'],
+    }),
+  }),
+});
+
+export const {useFailedUploadsQuery} = syncApi;
+
+export function useOutboxCounts(): OutboxCounts {
+  return syncApi.useOutboxCountsQuery().data ?? EMPTY_COUNTS;
+}

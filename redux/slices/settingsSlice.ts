@@ -1,0 +1,15 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {DEFAULT_SETTINGS, type Settings} from '../../models/settings';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged: (_state, action: PayloadAction<Settings>) =>
+      action.payload,
+  },
+  selectors: {selectSettings: state => state},
+});
+
+export const {settingsChanged} = settingsSlice.actions;
+export const {selectSettings} = settingsSlice.selectors;
