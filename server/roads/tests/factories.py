@@ -1,80 +1,12 @@
-"""Builds records in NVDB's format and publishes them through the real importer."""
+"""Publishes test networks through the real importer."""
 
-from itertools import count
-
-from roads.geometry import Coordinate, get_metre_scale
 from roads.mirror.services import publish_network
 from roads.models import RoadArea
-from roads.references.parsing import parse_range
+from roads.tests.nvdb_records import ORIGIN, build_record, get_coordinate
 
-ORIGIN = Coordinate(lat=67.25, lon=15.4)
-PART_KEYS = {"KD": ("kryssystem", "kryssdel"), "SD": ("sideanlegg", "sideanleggsdel")}
-
-_link_numbers = count(1)
-
-
-def get_coordinate(east_m, north_m):
-    lon_scale, lat_scale = get_metre_scale(ORIGIN.lat).tolist()
-    return Coordinate(ORIGIN.lat + north_m / lat_scale, ORIGIN.lon + east_m / lon_scale)
-
-
-def build_record(
-    label="EV6 S141D1 m0-1000",
-    points_m=None,
-    *,
-    coordinates=None,
-    name="",
-    phase="V",
-    direction="MED",
-    traffic_group="K",
-    medium=None,
-    **overrides,
-):
-    """Return a segment record for the range `label`.
-
-    `points_m` are (east, north) offsets from ORIGIN; by default metre N lies N metres north of it.
-    Records that share an end point share a node. `overrides` replace top-level NVDB fields.
-    """
-    reference_range = parse_range(label)
-    points_m = points_m or [(0, reference_range.from_metre), (0, reference_range.to_metre)]
-    coordinates = coordinates or [get_coordinate(*point) for point in points_m]
-    vertices = [f"{lat:.8f} {lon:.8f} 10" for lat, lon in coordinates]
-    return {
-        "referanse": f"{next(_link_numbers)}-1-1",
-        "startnode": vertices[0],
-        "sluttnode": vertices[-1],
-        "type": "HOVED",
-        "detaljnivå": "Vegtrase og kjørebane",
-        "typeVeg": "Enkel bilveg" if traffic_group == "K" else "Gang- og sykkelveg",
-        "feltoversikt": ["1", "2"],
-        "geometri": {"wkt": f"LINESTRING Z ({','.join(vertices)})", "srid": 4326, "medium": medium},
-        "kommune": reference_range.stretch.municipality or 1841,
-        "vegsystemreferanse": _build_reference(reference_range, phase, direction, traffic_group),
-        **({"adresse": {"navn": name}} if name else {}),
-        **overrides,
-    }
+__all__ = ["ORIGIN", "build_record", "get_coordinate", "publish_records"]
 
 
 def publish_records(records, *, code=18, name="Nordland", allow_shrink=False):
     area, _ = RoadArea.objects.get_or_create(code=code, defaults={"name": name})
     return publish_network(area, records, allow_shrink=allow_shrink)
-
-
-def _build_reference(reference_range, phase, direction, traffic_group):
-    stretch = reference_range.stretch
-    road = {"vegkategori": stretch.road_category, "fase": phase, "nummer": stretch.road_number}
-    section = {"strekning": stretch.section, "delstrekning": stretch.subsection}
-    metres = {
-        "fra_meter": reference_range.from_metre,
-        "til_meter": reference_range.to_metre,
-        "retning": direction,
-        "trafikantgruppe": traffic_group,
-    }
-    if stretch.part is None:
-        return {"vegsystem": road, "strekning": section | metres}
-    part_key, number_key = PART_KEYS[stretch.part.type]
-    return {
-        "vegsystem": road,
-        "strekning": section | {"meter": stretch.part.anchor_metre, "retning": "MED"},
-        part_key: metres | {number_key: stretch.part.number},
-    }
