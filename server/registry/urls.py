@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from registry.views import RegistryObjectListView
+
+urlpatterns = [path("objects", RegistryObjectListView.as_view(), name="objects")]

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from workorders.views import WorkOrderListView
+
+urlpatterns = [path("workorders", WorkOrderListView.as_view(), name="workorders")]
