@@ -32,6 +32,7 @@ const SheetModal = ({title, onClose, children}: SheetProps) => {
       handleStyle={{backgroundColor: colors.divider}}
       modalStyle={[styles.modal, {backgroundColor: colors.card}]}>
       <View
+        testID="sheet"
         role="dialog"
         aria-modal
         aria-label={title}

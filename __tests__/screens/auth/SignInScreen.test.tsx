@@ -1,0 +1,52 @@
+import {screen} from '@testing-library/react-native';
+import {renderApp} from '../../support/renderApp';
+import {pressButton, submitSignIn} from '../../support/userActions';
+
+test('wrong credentials give an inline message', async () => {
+  const app = await renderApp();
+
+  await submitSignIn(app.user.email, 'wrong');
+
+  expect(screen.getByText('Wrong e-mail or password')).toBeOnTheScreen();
+});
+
+test.each([
+  [{type: 'offline'}, 'No connection'],
+  [{type: 'captivePortal'}, 'No connection'],
+  [{type: 'status', status: 429}, /Too many attempts/],
+  [{type: 'status', status: 500}, /Could not sign in/],
+])('fault %j gives the message %s', async (fault, expected) => {
+  const app = await renderApp();
+  app.server.faults.add(fault);
+
+  await submitSignIn(app.user.email);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('an empty form names both missing fields', async () => {
+  await renderApp();
+
+  await pressButton('Sign in');
+
+  expect(screen.getByText('Enter your e-mail address')).toBeOnTheScreen();
+  expect(screen.getByText('Enter your password')).toBeOnTheScreen();
+});
+
+test('spaces around the e-mail address are ignored', async () => {
+  const app = await renderApp();
+
+  await submitSignIn(` ${app.user.email} `);
+
+  expect(app.services.session.current.get().user).toEqual(app.user);
+});
+
+test('Forgot password opens the reset page of the portal', async () => {
+  const app = await renderApp();
+
+  await pressButton('Forgot password?');
+
+  expect(app.phone.system.openedUrls).toEqual([
+    `${app.services.device.apiBaseUrl}/portal/password-reset`,
+  ]);
+});

@@ -1,0 +1,120 @@
+import {screen} from '@testing-library/react-native';
+import {TEST_PASSWORD} from '../../../dev/fakeServer/FakeAccounts';
+import {DAY_MS} from '../../../utils/time';
+import {
+  getAppliedIds,
+  launchOutboxApp,
+  queueChange,
+} from '../../support/outboxItems';
+import {actAsync, renderApp} from '../../support/renderApp';
+import {storeRoadData} from '../../support/roadData';
+import {restartApp} from '../../support/testApp';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../../support/userActions';
+
+let app;
+
+beforeEach(async () => {
+  app = await launchOutboxApp();
+  await storeRoadData(app);
+  await renderApp(app);
+  await openTab('Settings');
+});
+
+function queueFailingChange(status) {
+  app.server.faults.add({
+    path: '/sync/outbox',
+    type: 'status',
+    status,
+    count: 1,
+  });
+  return actAsync(() => queueChange(app, 'a'));
+}
+
+test('the language changes at once', async () => {
+  await pressButton(/Language/);
+
+  await selectOption('Norsk bokmål');
+
+  expect(screen.getByText('Bildekvalitet')).toBeOnTheScreen();
+});
+
+test('the GPS interval is kept across a restart', async () => {
+  await pressButton(/GPS interval/);
+  await pressButton('Longer interval');
+  screen.unmount();
+
+  const {services} = await restartApp(app);
+
+  expect(services.settings.values.get().gpsIntervalS).toBe(6);
+});
+
+test('a failed upload is shown with its reason', async () => {
+  await queueFailingChange(400);
+
+  expect(screen.getByText(/The server refused its content/)).toBeOnTheScreen();
+});
+
+test('Retry sends a failed upload', async () => {
+  await queueFailingChange(400);
+
+  await pressButton('Retry');
+
+  expect(getAppliedIds(app)).toEqual(['a']);
+});
+
+test('a blocked permission opens the system settings', async () => {
+  await actAsync(() => {
+    app.phone.lifecycle.setForeground(false);
+    app.phone.permissions.setStatuses({camera: 'blocked'});
+    app.phone.lifecycle.setForeground(true);
+  });
+  await pressButton(/Permissions/);
+
+  await pressButton('Open settings: Camera');
+
+  expect(app.phone.permissions.settingsOpenCount).toBe(1);
+});
+
+test('sign-out uploads pending records first', async () => {
+  await queueFailingChange(500);
+  await pressButton('Sign out');
+
+  await pressButton('Sign out');
+
+  expect(getAppliedIds(app)).toEqual(['a']);
+  expect(screen.getByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
+});
+
+test('sign-out asks again with the count of records that stay pending', async () => {
+  await actAsync(() => app.phone.network.setOnline(false));
+  await actAsync(() => queueChange(app, 'a'));
+  await pressButton('Sign out');
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText('1 record is not uploaded')).toBeOnTheScreen();
+});
+
+test('the banner for a refused token leads through sign-in and back', async () => {
+  app.server.accounts.revokeUserTokens(app.user.id);
+  await pressButton('Sync now');
+
+  await pressButton('Sign in again to sync');
+  await enterText('Password', TEST_PASSWORD);
+  await pressButton('Sign in');
+
+  expect(screen.getByText(/Last synced/)).toBeOnTheScreen();
+});
+
+test('a banner warns after 5 days without a licence check', async () => {
+  app.clock.setTime(app.clock.now() + 5 * DAY_MS);
+
+  await actAsync(() => app.phone.network.setOnline(false));
+
+  expect(screen.getByText(/Go online before 22 Jan, 09:00/)).toBeOnTheScreen();
+});
