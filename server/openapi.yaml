@@ -122,6 +122,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /objects:
+    get:
+      operationId: pullObjects
+      parameters:
+      - name: since
+        in: query
+        description: The cursor of the previous page. Omit it for the first pull.
+        schema:
+          type: string
+      tags:
+      - objects
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRegistryObjectList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /photos:
     get:
       operationId: pullPhotos
@@ -349,6 +375,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /roaddata/areas/{code}/tiles:
+    get:
+      operationId: getOverviewPage
+      description: The county's tiles up to zoom 10 in both themes, versioned like
+        its segment pages.
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: integer
+        required: true
+      - in: query
+        name: page
+        schema:
+          type: integer
+          minimum: 1
+          default: 1
+      - in: query
+        name: version
+        schema:
+          type: string
+          minLength: 1
+        description: Defaults to the active version.
+      tags:
+      - roaddata
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OverviewPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /route:
     get:
       operationId: findRoute
@@ -465,6 +531,79 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Acknowledgement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tiles/{theme}/{zoom}/{x}/{y}.png:
+    get:
+      operationId: getTile
+      description: A 512 px Web Mercator tile. It shows only open data, so it needs
+        no token.
+      parameters:
+      - in: path
+        name: theme
+        schema:
+          type: string
+          enum:
+          - dark
+          - light
+        required: true
+      - in: path
+        name: x
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: y
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: zoom
+        schema:
+          type: integer
+        required: true
+      tags:
+      - tiles
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            image/png:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /workorders:
+    get:
+      operationId: pullWorkOrders
+      parameters:
+      - name: since
+        in: query
+        description: The cursor of the previous page. Omit it for the first pull.
+        schema:
+          type: string
+      tags:
+      - workorders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkOrderList'
           description: ''
         4XX:
           description: The request was refused.
@@ -648,6 +787,41 @@ components:
       - update
       - delete
       type: string
+    OverviewPage:
+      type: object
+      properties:
+        page:
+          type: integer
+        pageCount:
+          type: integer
+        tiles:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverviewTile'
+      required:
+      - page
+      - pageCount
+      - tiles
+    OverviewTile:
+      type: object
+      properties:
+        theme:
+          $ref: '#/components/schemas/ThemeEnum'
+        zoom:
+          type: integer
+        x:
+          type: integer
+        y:
+          type: integer
+        png:
+          type: string
+          description: Base64.
+      required:
+      - png
+      - theme
+      - x
+      - y
+      - zoom
     PaginatedCategoryList:
       type: object
       properties:
@@ -721,6 +895,50 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Registration'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Changed records that the user may not see. Delete any copy.
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - items
+      - removedIds
+      - cursor
+      - hasMore
+    PaginatedRegistryObjectList:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/RegistryObject'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Changed records that the user may not see. Delete any copy.
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - items
+      - removedIds
+      - cursor
+      - hasMore
+    PaginatedWorkOrderList:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrder'
         removedIds:
           type: array
           items:
@@ -1152,6 +1370,61 @@ components:
       - deviation
       - work_performed
       type: string
+    RegistryObject:
+      type: object
+      description: The response fields of a ChangeTrackedModel.
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        orgId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          description: The key of a known kind, or else free text.
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        roadRef:
+          type: string
+          nullable: true
+          readOnly: true
+          description: A label or a range.
+        externalId:
+          type: string
+          description: The id in NVDB or the imported file, or empty.
+        attributes:
+          type: object
+          additionalProperties:
+            type: string
+        lastWorkAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - attributes
+      - deleted
+      - externalId
+      - id
+      - kind
+      - lastWorkAt
+      - lat
+      - lon
+      - name
+      - orgId
+      - roadRef
+      - updatedAt
     RoadArea:
       type: object
       properties:
@@ -1498,6 +1771,11 @@ components:
       required:
       - token
       - user
+    ThemeEnum:
+      enum:
+      - light
+      - dark
+      type: string
     TrafficGroup:
       enum:
       - K
@@ -1528,6 +1806,98 @@ components:
       - orgId
       - orgName
       - role
+    WorkOrder:
+      type: object
+      description: The response fields of an AuthoredModel. Use it with `select_related("created_by")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        createdBy:
+          type: string
+          format: uuid
+        createdByName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        orgId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        description:
+          type: string
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        status:
+          $ref: '#/components/schemas/WorkOrderStatusEnum'
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+        assigneeName:
+          type: string
+        assignedAt:
+          type: string
+          format: date-time
+        objectIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        completionComment:
+          type: string
+        completionConflictAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When added objects kept a completed order in progress.
+      required:
+      - assignedAt
+      - assigneeId
+      - assigneeName
+      - completedAt
+      - completionComment
+      - completionConflictAt
+      - createdAt
+      - createdBy
+      - createdByName
+      - deleted
+      - description
+      - dueDate
+      - id
+      - objectIds
+      - orgId
+      - projectId
+      - startedAt
+      - status
+      - title
+      - updatedAt
+    WorkOrderStatusEnum:
+      enum:
+      - assigned
+      - in_progress
+      - completed
+      type: string
   securitySchemes:
     tokenAuth:
       type: http
