@@ -16,6 +16,8 @@ export interface TileOverlay {
   cacheMaxAgeS: number;
   /** Reads only the cache, and enlarges a lower zoom for a missing tile. */
   isOffline: boolean;
+  /** No tile of a lower zoom is shown or enlarged. */
+  minZoom: number;
 }
 
 export interface PolylineOverlay {
@@ -23,8 +25,9 @@ export interface PolylineOverlay {
   coordinates: readonly Coordinate[];
   color: string;
   widthDp: number;
-  isDashed: boolean;
-  /** From 1; the tiles are at 0. */
+  /** The lengths of a dash and of a gap. */
+  dashPatternDp?: readonly number[];
+  /** From 2; the background and the tiles are below. */
   zIndex: number;
 }
 
@@ -34,13 +37,15 @@ export interface CircleOverlay {
   radiusM: number;
   fillColor: string;
   strokeColor: string;
+  strokeWidthDp: number;
   zIndex: number;
 }
 
 export interface MarkerOverlay {
   id: string;
   coordinate: Coordinate;
-  accessibilityLabel: string;
+  /** A marker without it is part of the base map, and hidden from screen readers. */
+  accessibilityLabel?: string;
   content: ReactElement;
   /** Changes when `content` looks different: Android draws it to a bitmap. */
   contentKey: string;
@@ -64,7 +69,9 @@ export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   accessibilityLabel: string;
   initialTarget: MapTarget;
+  size: MapSize;
   padding: MapPadding;
+  isDark: boolean;
   isInteractive: boolean;
   /** Shown where no tile is available. */
   backgroundColor: string;

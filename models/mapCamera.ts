@@ -1,3 +1,4 @@
+import {getBounds, getBoundsAround} from './geometry';
 import type {BoundingBox, Coordinate} from './position';
 
 /** At zoom `z` the Web Mercator world is `256 * 2 ** z` dp wide. */
@@ -63,7 +64,8 @@ export function unprojectPoint({x, y}: WorldPoint): Coordinate {
   };
 }
 
-const getWorldSizeDp = (zoom: number): number => TILE_SIZE_DP * 2 ** zoom;
+export const getWorldSizeDp = (zoom: number): number =>
+  TILE_SIZE_DP * 2 ** zoom;
 
 export function getMetresPerDp({center, zoom}: MapCamera): number {
   const parallelLengthM =
@@ -98,34 +100,30 @@ export function getRegion(camera: MapCamera, size: MapSize): MapRegion {
   };
 }
 
-/** The north-west and south-east corners around `coordinates`. */
-export function getCorners(
-  coordinates: readonly Coordinate[],
-): [Coordinate, Coordinate] {
-  const northWest = {lat: -Infinity, lon: Infinity};
-  const southEast = {lat: Infinity, lon: -Infinity};
-  for (const {lat, lon} of coordinates) {
-    northWest.lat = Math.max(northWest.lat, lat);
-    northWest.lon = Math.min(northWest.lon, lon);
-    southEast.lat = Math.min(southEast.lat, lat);
-    southEast.lon = Math.max(southEast.lon, lon);
-  }
-  return [northWest, southEast];
+export function getBoundsTarget(bounds: BoundingBox): MapTarget {
+  return {
+    coordinates: [
+      {lat: bounds.maxLat, lon: bounds.minLon},
+      {lat: bounds.minLat, lon: bounds.maxLon},
+    ],
+  };
 }
 
-/** A target that fits the whole circle. */
 export function getCircleTarget(
   center: Coordinate,
   radiusM: number,
 ): MapTarget {
-  const camera = {center, zoom: 0};
-  const radiusDp = radiusM / getMetresPerDp(camera);
-  return {
-    coordinates: [
-      offsetCenter(camera, -radiusDp, -radiusDp),
-      offsetCenter(camera, radiusDp, radiusDp),
-    ],
-  };
+  return getBoundsTarget(getBoundsAround(center, radiusM));
+}
+
+/** Equal for targets that give the same camera; null for an empty target. */
+export function getTargetKey(target: MapTarget | undefined): string | null {
+  if (target && 'center' in target) {
+    return [target.center.lat, target.center.lon, target.zoom].join();
+  }
+  return target?.coordinates.length
+    ? Object.values(getBounds(target.coordinates)).join()
+    : null;
 }
 
 function fitCoordinates(
@@ -135,9 +133,9 @@ function fitCoordinates(
   if (coordinates.length === 0) {
     return NORWAY_CAMERA;
   }
-  const [northWest, southEast] = getCorners(coordinates);
-  const start = projectCoordinate(northWest);
-  const end = projectCoordinate(southEast);
+  const bounds = getBounds(coordinates);
+  const start = projectCoordinate({lat: bounds.maxLat, lon: bounds.minLon});
+  const end = projectCoordinate({lat: bounds.minLat, lon: bounds.maxLon});
   const getZoom = (visibleDp: number, worldSpan: number): number => {
     const fitDp = Math.max(visibleDp - 2 * FIT_MARGIN_DP, MIN_FIT_SIZE_DP);
     return Math.log2(fitDp / (worldSpan * TILE_SIZE_DP));

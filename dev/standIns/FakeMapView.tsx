@@ -4,14 +4,13 @@ import type {MapViewProps} from '../../device/MapView';
 import {getRegion, resolveCamera} from '../../models/mapCamera';
 
 export const FAKE_MAP_TEST_ID = 'map';
-const SIZE = {width: 390, height: 700};
 
 /**
  * Copies its props and camera to a host view, where tests read the overlays
  * and fire the events.
  */
 const FakeMapView = ({ref, ...props}: MapViewProps) => {
-  const viewport = {size: SIZE, padding: props.padding};
+  const viewport = {size: props.size, padding: props.padding};
   const [camera, setCamera] = useState(() =>
     resolveCamera(props.initialTarget, viewport),
   );
@@ -20,9 +19,11 @@ const FakeMapView = ({ref, ...props}: MapViewProps) => {
       setCamera(current => resolveCamera(target, viewport, current.zoom)),
   }));
 
-  const reportRegion = useEffectEvent(props.onRegionChange);
+  const reportRegion = useEffectEvent(() =>
+    props.onRegionChange(getRegion(camera, props.size)),
+  );
   useEffect(() => {
-    reportRegion(getRegion(camera, SIZE));
+    reportRegion();
   }, [camera]);
 
   const hostProps = {...props, camera, onCameraChange: setCamera};
@@ -33,6 +34,7 @@ const FakeMapView = ({ref, ...props}: MapViewProps) => {
           key={marker.id}
           accessibilityRole={marker.onPress ? 'button' : 'image'}
           accessibilityLabel={marker.accessibilityLabel}
+          aria-hidden={!marker.accessibilityLabel}
           onPress={() => marker.onPress?.()}>
           {marker.content}
         </Pressable>

@@ -1,0 +1,9 @@
+import type en from '../en/map';
+
+export default {
+  label: 'Kart',
+  ownPosition: 'Din posisjon',
+  pin: 'Valgt posisjon',
+  scale: 'Målestokk: {{distance}}',
+  credit: '© Statens vegvesen (NLOD), Kartverket',
+} satisfies typeof en;

@@ -1,0 +1,105 @@
+import mapStyle from '../../assets/mapStyle.json';
+import {getBounds} from '../../models/geometry';
+import {
+  getRoadClass,
+  joinSegments,
+  sortByImportance,
+  type MapRoad,
+} from '../../models/mapRoads';
+import {
+  placeStreetLabels,
+  type StreetLabel,
+} from '../../models/mapStreetLabels';
+import {
+  getRangeBounds,
+  listTiles,
+  type MapTheme,
+  type TileRange,
+} from '../../models/mapTile';
+import type {BoundingBox} from '../../models/position';
+import type {RoadCategory} from '../../models/roadReference';
+import type {RoadNetwork} from '../roadData/RoadNetwork';
+import type {TileCache} from './TileCache';
+
+/** What the map draws from stored segments where it has no tile. */
+export interface StoredMap {
+  zoom: number;
+  hasCasings: boolean;
+  roads: MapRoad[];
+  labels: StreetLabel[];
+}
+
+interface StoredMapSources {
+  cache: TileCache;
+  network: Pick<RoadNetwork, 'findSegmentsInBounds'>;
+}
+
+/** Below this zoom, the county's overview tiles are sharp enough. */
+export const MIN_STORED_MAP_ZOOM = 12;
+export const MAX_ROAD_POLYLINE_COUNT = 400;
+const MAX_SEGMENT_COUNT = 3000;
+const MIN_MUNICIPAL_ZOOM = 13;
+const MIN_DETAIL_ZOOM = 15;
+
+function getCategories(zoom: number): RoadCategory[] | undefined {
+  if (zoom >= MIN_DETAIL_ZOOM) {
+    return undefined;
+  }
+  return zoom >= MIN_MUNICIPAL_ZOOM ? ['E', 'R', 'F', 'K'] : ['E', 'R', 'F'];
+}
+
+function doBoundsIntersect(first: BoundingBox, second: BoundingBox): boolean {
+  return (
+    first.minLat <= second.maxLat &&
+    first.maxLat >= second.minLat &&
+    first.minLon <= second.maxLon &&
+    first.maxLon >= second.minLon
+  );
+}
+
+async function findAreasWithoutTile(
+  cache: TileCache,
+  theme: MapTheme,
+  range: TileRange,
+): Promise<BoundingBox[]> {
+  const tiles = listTiles(range);
+  const isCached = await Promise.all(
+    tiles.map(tile => cache.hasAnyTile(theme, [tile])),
+  );
+  return tiles
+    .filter((_, index) => !isCached[index])
+    .map(tile => getRangeBounds({northWest: tile, southEast: tile}));
+}
+
+/** Leaves out the roads on cached tiles, whose labels they would cover. */
+export async function loadStoredMap(
+  {cache, network}: StoredMapSources,
+  theme: MapTheme,
+  range: TileRange,
+): Promise<StoredMap | null> {
+  const {zoom} = range.northWest;
+  const areas = await findAreasWithoutTile(cache, theme, range);
+  if (areas.length === 0) {
+    return null;
+  }
+  const segments = await network.findSegmentsInBounds(getRangeBounds(range), {
+    limit: MAX_SEGMENT_COUNT,
+    categories: getCategories(zoom),
+  });
+  const visibleSegments = segments.filter(segment => {
+    const bounds = getBounds(segment.path);
+    return (
+      mapStyle.roads[getRoadClass(segment)].minZoom <= zoom &&
+      areas.some(area => doBoundsIntersect(area, bounds))
+    );
+  });
+  const hasCasings = zoom >= MIN_DETAIL_ZOOM;
+  const maxRoadCount = MAX_ROAD_POLYLINE_COUNT / (hasCasings ? 2 : 1);
+  const roads = sortByImportance(joinSegments(visibleSegments)).slice(
+    0,
+    maxRoadCount,
+  );
+  const labels =
+    zoom >= MIN_DETAIL_ZOOM ? placeStreetLabels(roads, areas, zoom) : [];
+  return {zoom, hasCasings, roads, labels};
+}
