@@ -7,12 +7,15 @@ const phones: FakePhone[] = [];
 
 afterEach(() => phones.splice(0).forEach(phone => phone.terminateApp()));
 
-/** The phone's app is terminated when the test ends. */
+export function terminateAfterTest(phone: FakePhone): void {
+  phones.push(phone);
+}
+
 export function createTestPhone(
   clock: Clock,
   connection: ServerConnection,
 ): FakePhone {
   const phone = new FakePhone({clock, connection, graphics: nodeGraphics});
-  phones.push(phone);
+  terminateAfterTest(phone);
   return phone;
 }

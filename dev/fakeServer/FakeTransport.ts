@@ -31,10 +31,10 @@ export class FakeTransport {
   httpAdapter: AxiosAdapter = async config => {
     const request = parseRequest(config);
     this.requests.push(request);
-    const response = await Promise.race([
+    const response = await waitUnlessAborted(
       this.sendRequest(request, config),
-      rejectOnAbort(config),
-    ]);
+      config,
+    );
     return convertResponse(response, config);
   };
 
@@ -86,12 +86,17 @@ function createTimeoutError(config: RequestConfig): AxiosError {
   return new AxiosError(message, AxiosError.ECONNABORTED, config);
 }
 
-function rejectOnAbort(config: RequestConfig): Promise<never> {
-  return new Promise((_resolve, reject) =>
-    config.signal?.addEventListener?.('abort', () =>
-      reject(new CanceledError()),
-    ),
-  );
+function waitUnlessAborted(
+  response: Promise<FakeResponse>,
+  {signal}: RequestConfig,
+): Promise<FakeResponse> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => reject(new CanceledError());
+    signal?.addEventListener?.('abort', handleAbort);
+    response
+      .finally(() => signal?.removeEventListener?.('abort', handleAbort))
+      .then(resolve, reject);
+  });
 }
 
 function parseRequest(config: RequestConfig): FakeRequest {

@@ -43,8 +43,8 @@ export class DjangoServer {
     return {name, args: [PYTHON_PATH, ...args], environment: this.environment};
   }
 
-  runManagementCommand(name: string, ...args: string[]): Promise<void> {
-    return this.processes.runCommand(
+  async runManagementCommand(name: string, ...args: string[]): Promise<void> {
+    await this.processes.runCommand(
       this.buildCommand(name, ['-m', 'django', name, ...args]),
     );
   }

@@ -20,8 +20,7 @@ export interface Command {
 
 /** Child processes that are stopped together, at the latest with this one. */
 export class ProcessGroup {
-  /** Reports a service that exits before `stop`. */
-  readonly failures = new EventEmitter<Error>();
+  private readonly failures = new EventEmitter<Error>();
   private firstFailure: Error | null = null;
   private isStopping = false;
   private readonly children = new Set<ChildProcess>();
@@ -30,8 +29,8 @@ export class ProcessGroup {
     process.once('exit', () => this.sendSignal('SIGTERM'));
   }
 
-  /** Rejects with the last lines of output unless the exit code is 0. */
-  async runCommand({name, args, environment}: Command): Promise<void> {
+  /** Resolves to the last line of standard output if the exit code is 0. */
+  async runCommand({name, args, environment}: Command): Promise<string> {
     if (this.isStopping) {
       throw new Error(`${name} was not started: its group has been stopped`);
     }
@@ -41,9 +40,11 @@ export class ProcessGroup {
       stdio: ['ignore', 'pipe', 'pipe'],
     });
     let lastLines: string[] = [];
+    let result = '';
     [child.stdout, child.stderr].forEach(input =>
       createInterface({input}).on('line', line => {
         lastLines = [...lastLines, line].slice(-ERROR_LINE_COUNT);
+        result = input === child.stdout ? line : result;
         this.logLine(`[${name}] ${line}`);
       }),
     );
@@ -54,6 +55,7 @@ export class ProcessGroup {
       const output = lastLines.join('\n');
       throw new Error(`${name} exited with ${exitCode ?? signal}\n${output}`);
     }
+    return result;
   }
 
   /** Starts a process that runs until `stop`, and waits for `readyUrl`. */
@@ -72,6 +74,11 @@ export class ProcessGroup {
       }
       await sleep(POLL_INTERVAL_MS);
     }
+  }
+
+  /** Resolves when a service exits before `stop`. */
+  async waitForFailure(): Promise<Error> {
+    return this.firstFailure ?? new Promise(this.failures.subscribe);
   }
 
   async stop(): Promise<void> {

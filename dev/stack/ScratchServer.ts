@@ -12,7 +12,9 @@ import {
 import {DjangoServer} from './DjangoServer';
 import {ROOT_DIRECTORY} from './paths';
 import {findFreePort, getLoopbackUrl} from './ports';
+import {checkBackingServices} from './prerequisites';
 import {ProcessGroup} from './ProcessGroup';
+import {exitHandlers} from './runScript';
 
 const LOG_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/logs');
 
@@ -58,14 +60,21 @@ export class ScratchServer extends DjangoServer {
     ]);
   }
 
-  async stop(): Promise<void> {
+  /** Runs `python ARGS...` on this database and parses its last line as JSON. */
+  async runPythonScript<Result>(...args: string[]): Promise<Result> {
+    const command = this.buildCommand('python', args);
+    return JSON.parse(await this.processes.runCommand(command));
+  }
+
+  stop = async (): Promise<void> => {
+    exitHandlers.delete(this.stop);
     await this.processes.stop();
     await Promise.all([
       dropDatabase(this.databaseName),
       deleteRedisKeys(this.environment.REDIS_KEY_PREFIX),
       rm(this.dataDirectory, {recursive: true, force: true}),
     ]);
-  }
+  };
 }
 
 /**
@@ -76,6 +85,7 @@ export async function createScratchServer(
   setUp: (server: ScratchServer) => Promise<void>,
   templateName?: string,
 ): Promise<ScratchServer> {
+  await checkBackingServices();
   const suffix = randomBytes(4).toString('hex');
   const server = new ScratchServer(
     `${DEVELOPMENT_DATABASE_NAME}_scratch_${suffix}`,
@@ -83,6 +93,7 @@ export async function createScratchServer(
     await findFreePort(),
   );
   await createDatabase(server.databaseName, templateName);
+  exitHandlers.add(server.stop);
   try {
     await mkdir(LOG_DIRECTORY, {recursive: true});
     await mkdir(server.mailDirectory, {recursive: true});

@@ -14,8 +14,10 @@ function buildPortalCommand(...options: string[]): Command {
   ]);
 }
 
-export function buildPortalBundle(processes: ProcessGroup): Promise<void> {
-  return processes.runCommand(buildPortalCommand());
+export async function buildPortalBundle(
+  processes: ProcessGroup,
+): Promise<void> {
+  await processes.runCommand(buildPortalCommand());
 }
 
 export function watchPortalBundle(processes: ProcessGroup): Promise<void> {

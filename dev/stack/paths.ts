@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -9,3 +10,10 @@ export const REFERENCE_DATA_DIRECTORY = path.resolve(
   ROOT_DIRECTORY,
   process.env.REFERENCE_DATA_DIRECTORY ?? '../shared',
 );
+
+export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+
+export function findReferencePath(relativePath: string): string | null {
+  const filePath = path.join(REFERENCE_DATA_DIRECTORY, relativePath);
+  return existsSync(filePath) ? filePath : null;
+}

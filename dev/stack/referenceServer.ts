@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {existsSync, readdirSync, readFileSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {
   createDatabase,
@@ -9,7 +9,8 @@ import {
   setDatabaseComment,
 } from './backingServices';
 import {loadBasemap, startNvdbServer} from './demoData';
-import {REFERENCE_DATA_DIRECTORY, ROOT_DIRECTORY} from './paths';
+import {findReferencePath, ROOT_DIRECTORY} from './paths';
+import {UsageError} from './runScript';
 import {
   createScratchServer,
   startScratchServer,
@@ -19,9 +20,11 @@ import {
 export const REFERENCE_AREA_CODES = ['18', '46', '50', '55'];
 
 export function getReferencePath(relativePath: string): string {
-  const filePath = path.join(REFERENCE_DATA_DIRECTORY, relativePath);
-  if (!existsSync(filePath)) {
-    throw new Error(`${filePath} is missing. Set REFERENCE_DATA_DIRECTORY.`);
+  const filePath = findReferencePath(relativePath);
+  if (!filePath) {
+    throw new UsageError(
+      `Set REFERENCE_DATA_DIRECTORY to a directory that contains ${relativePath}.`,
+    );
   }
   return filePath;
 }

@@ -26,6 +26,12 @@ export function getTestStack(): TestStack {
   return JSON.parse(process.env.TEST_STACK);
 }
 
+export function setTestStack(server: ScratchServer, previewUrl = ''): void {
+  const {url: serverUrl, fixtureUrl, mailDirectory} = server;
+  const stack: TestStack = {serverUrl, fixtureUrl, previewUrl, mailDirectory};
+  process.env.TEST_STACK = JSON.stringify(stack);
+}
+
 async function loadData(
   server: ScratchServer,
   {hasDemoData}: TestStackOptions,
@@ -61,12 +67,6 @@ export async function setUpTestStack(
     ]);
     await Promise.all([server.startServing(), server.startWorker()]);
   });
-  const stack: TestStack = {
-    serverUrl: scratchServer.url,
-    fixtureUrl: scratchServer.fixtureUrl,
-    previewUrl: getLoopbackUrl(previewPort),
-    mailDirectory: scratchServer.mailDirectory,
-  };
-  process.env.TEST_STACK = JSON.stringify(stack);
-  return () => scratchServer.stop();
+  setTestStack(scratchServer, getLoopbackUrl(previewPort));
+  return scratchServer.stop;
 }

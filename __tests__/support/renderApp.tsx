@@ -1,0 +1,40 @@
+import {act, render} from '@testing-library/react-native';
+import App from '../../App';
+import {createFakeCameraView} from '../../dev/standIns/FakeCameraView';
+import {flushPromises} from '../../dev/standIns/FakeClock';
+import FakeDatePicker from '../../dev/standIns/FakeDatePicker';
+import FakeMapView from '../../dev/standIns/FakeMapView';
+import SvgGradient from '../../dev/standIns/SvgGradient';
+import SvgLineChart from '../../dev/standIns/SvgLineChart';
+import {createStore, type AppStore} from '../../redux/createStore';
+import {launchApp, type TestApp} from './testApp';
+
+/** Runs `action` and lets the services and the screen react to it. */
+export async function actAsync(
+  action: () => unknown = () => {},
+): Promise<void> {
+  await act(async () => {
+    await action();
+    await flushPromises();
+  });
+}
+
+/** Renders the whole app on the services of `app`, by default a fresh install. */
+export async function renderApp<Launched extends TestApp = TestApp>(
+  app?: Launched,
+): Promise<Launched & {store: AppStore}> {
+  const launchedApp = app ?? ((await launchApp()) as Launched);
+  const {services, phone} = launchedApp;
+  const store = createStore(services);
+  const components = {
+    CameraView: createFakeCameraView(phone.fileSystem),
+    DatePicker: FakeDatePicker,
+    Gradient: SvgGradient,
+    LineChart: SvgLineChart,
+    MapView: FakeMapView,
+  };
+  const dependencies = {device: services.device, components};
+  render(<App dependencies={dependencies} services={services} store={store} />);
+  await actAsync();
+  return {...launchedApp, store};
+}

@@ -1,0 +1,5 @@
+import {setUpTestStack} from '../stack/testStack';
+
+export default function startBrowserStack(): Promise<() => Promise<void>> {
+  return setUpTestStack({hasFrontend: true, hasDemoData: true});
+}
