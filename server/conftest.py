@@ -2,6 +2,8 @@ import pytest
 from hypothesis import settings as hypothesis_settings
 from rest_framework.test import APIClient
 
+from accounts.tests.factories import UserFactory
+
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50)
 hypothesis_settings.load_profile("seeded")
 
@@ -9,6 +11,14 @@ hypothesis_settings.load_profile("seeded")
 @pytest.fixture
 def api_client(db):
     return APIClient()
+
+
+@pytest.fixture
+def user(api_client):
+    """A licensed field worker who is signed in on `api_client`."""
+    user = UserFactory()
+    api_client.force_authenticate(user)
+    return user
 
 
 @pytest.fixture(autouse=True)

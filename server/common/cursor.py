@@ -31,7 +31,7 @@ class Cursor:
     is_initial: bool = False
 
     @classmethod
-    def decode(cls, text: str, scope: str) -> Self:
+    def decode(cls, text: str, scope: str, current_snapshot: str) -> Self:
         """Restarts from the beginning for a void cursor, which is slow but never loses a change."""
         if not text:
             return cls(scope, is_initial=True)
@@ -39,7 +39,10 @@ class Cursor:
             cursor = cls(**signing.Signer(salt=SIGNING_SALT).unsign_object(text))
         except signing.BadSignature:
             return cls(scope)
-        return cursor if cursor.scope == scope else cls(scope)
+        # A snapshot from the future means that the database was rolled back to a backup.
+        latest_snapshot = cursor.started_snapshot or cursor.delivered_snapshot or current_snapshot
+        is_from_future = _get_xmax(latest_snapshot) > _get_xmax(current_snapshot)
+        return cls(scope) if cursor.scope != scope or is_from_future else cursor
 
     def encode(self) -> str:
         return signing.Signer(salt=SIGNING_SALT).sign_object(asdict(self), compress=True)
@@ -59,6 +62,10 @@ class Cursor:
             last_row = _build_row(Value(transaction_id), Value(UUID(record_id)))
             condition &= Q(GreaterThan(_build_row("transaction_id", "id"), last_row))
         return condition
+
+
+def _get_xmax(snapshot: str) -> int:
+    return int(snapshot.split(":")[1])
 
 
 def _build_row(*expressions: Any) -> Func:

@@ -11,6 +11,7 @@ from rest_framework.serializers import as_serializer_error
 from rest_framework.settings import api_settings
 
 from common.camel_case import to_camel_case
+from common.limits import JSON_REQUEST_MAX_BYTES
 
 
 class ApiError(exceptions.APIException):
@@ -43,6 +44,9 @@ def _convert_django_error(error: Exception) -> Exception:
             return exceptions.NotFound()
         case django_exceptions.PermissionDenied():
             return exceptions.PermissionDenied()
+        case django_exceptions.RequestDataTooBig():
+            detail = f"A JSON request can be at most {JSON_REQUEST_MAX_BYTES // 10**6} MB."
+            return ApiError("request_too_large", detail, status_code=413)
         case django_exceptions.ValidationError():
             return exceptions.ValidationError(as_serializer_error(error))
     return error

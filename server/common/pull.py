@@ -26,7 +26,7 @@ class PullPagination(BasePagination):
         # The snapshot precedes the query, so a change between them is repeated rather than lost.
         cluster_id, snapshot = take_snapshot()
         scope = f"{cluster_id}:{user.pk}:{user.role}:{user.access_version}"
-        cursor = Cursor.decode(request.query_params.get("since", ""), scope)
+        cursor = Cursor.decode(request.query_params.get("since", ""), scope, snapshot)
         started_snapshot = cursor.started_snapshot or snapshot
 
         candidates: QuerySet[Any] = queryset

@@ -1,4 +1,6 @@
+from django.contrib import admin
 from django.urls import include, path
+from django.views.generic import RedirectView
 
 urlpatterns = [
     path("", include("common.urls")),
@@ -14,4 +16,6 @@ urlpatterns = [
     path("", include("sync.urls")),
     path("", include("search.urls")),
     path("portal/", include("portal.urls")),
+    path("admin/", admin.site.urls),
+    path("", RedirectView.as_view(url="/portal/"), name="root"),
 ]

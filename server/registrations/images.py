@@ -51,7 +51,7 @@ def _decode_image(file: "File[bytes]") -> Image.Image:
     image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
     if image.width * image.height > PHOTO_MAX_PIXELS:
         raise PhotoTooLargeError
-    ImageOps.exif_transpose(image, in_place=True)
+    image = ImageOps.exif_transpose(image)
     # Wide-gamut photos need their profile, but it does not apply after a change of mode.
     icc_profile = image.info.get("icc_profile") if image.mode == "RGB" else None
     if image.mode != "RGB":

@@ -12,6 +12,8 @@ from common import limits
 from common.live import Topic
 from common.models import AppendOnlyModel, AuthoredModel, ChangeTrackedModel, ChangeTrackedQuerySet
 from projects.models import Project, build_visibility_filter
+from registry.models import RegistryObject
+from workorders.models import WorkOrder
 
 
 class RegistrationType(models.TextChoices):
@@ -71,7 +73,7 @@ class Category(ChangeTrackedModel):
 
 class RegistrationQuerySet(ChangeTrackedQuerySet["Registration"]):
     def visible_to(self, user: User) -> Self:
-        return self.filter(build_visibility_filter(user, "project"))
+        return self.filter(build_visibility_filter(user, "project", "work_order__project"))
 
 
 class Registration(AuthoredModel):
@@ -80,8 +82,16 @@ class Registration(AuthoredModel):
     project = models.ForeignKey(
         Project, null=True, blank=True, on_delete=models.PROTECT, related_name="registrations"
     )
-    registry_object_id = models.UUIDField(null=True, blank=True)
-    work_order_id = models.UUIDField(null=True, blank=True)
+    registry_object = models.ForeignKey(
+        RegistryObject,
+        null=True,
+        blank=True,
+        on_delete=models.PROTECT,
+        related_name="registrations",
+    )
+    work_order = models.ForeignKey(
+        WorkOrder, null=True, blank=True, on_delete=models.PROTECT, related_name="registrations"
+    )
     type = models.CharField(max_length=20, choices=RegistrationType)
     category = models.CharField(max_length=limits.CATEGORY_MAX_LENGTH, blank=True)
     comment = models.TextField(max_length=limits.COMMENT_MAX_LENGTH, blank=True)
@@ -91,6 +101,11 @@ class Registration(AuthoredModel):
     accuracy_m = models.FloatField(null=True, blank=True)
     # The fields of RoadReferenceSerializer as captured; labels change between data versions.
     road_ref = models.JSONField(null=True, blank=True)
+    # The order that a supervisor made from this finding. registrations.findings maintains both.
+    follow_up_order = models.ForeignKey(
+        WorkOrder, null=True, editable=False, on_delete=models.PROTECT, related_name="findings"
+    )
+    resolved_at = models.DateTimeField(null=True, editable=False)
 
     objects = RegistrationQuerySet.as_manager()
 

@@ -12,7 +12,7 @@ from common.serializers import (
     LongitudeField,
     UserTextField,
 )
-from registrations.models import Photo, RegistrationType
+from registrations.models import Photo, Registration, RegistrationType
 from roads.models import RoadCategory
 from roads.serializers import RoadPartSerializer
 
@@ -56,8 +56,17 @@ class RegistrationPayloadSerializer(serializers.Serializer[Any]):
     created_at = DeviceTimeField()
 
 
+class FollowUpSerializer(serializers.Serializer[Registration]):
+    work_order_id = serializers.UUIDField(source="follow_up_order_id")
+    title = serializers.CharField(source="follow_up_order.title")
+    resolved_at = serializers.DateTimeField(allow_null=True)
+
+    def get_attribute(self, instance: Registration) -> Registration | None:
+        return instance if instance.follow_up_order_id else None
+
+
 class RegistrationSerializer(RegistrationPayloadSerializer, AuthoredSerializer):
-    pass
+    follow_up = FollowUpSerializer(allow_null=True)
 
 
 class PhotoPayloadSerializer(serializers.Serializer[Any]):

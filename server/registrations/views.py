@@ -50,7 +50,8 @@ class RegistrationListView(PullView):
     serializer_class = RegistrationSerializer
 
     def get_queryset(self) -> RegistrationQuerySet:
-        return Registration.objects.visible_to(get_user(self.request)).select_related("created_by")
+        registrations = Registration.objects.visible_to(get_user(self.request))
+        return registrations.select_related("created_by", "follow_up_order")
 
 
 @extend_schema_view(get=extend_schema(operation_id="pullPhotos"))

@@ -8,6 +8,8 @@ import environ
 from celery.schedules import crontab
 from csp.constants import NONE, SELF
 
+from common.limits import JSON_REQUEST_MAX_BYTES
+
 django_stubs_ext.monkeypatch()
 
 BASE_DIR = Path(__file__).resolve().parents[2]
@@ -122,6 +124,8 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = "Europe/Oslo"
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
+    "send-assignment-mails": {"task": "workorders.tasks.send_assignment_mails", "schedule": 60},
+    "resume-imports": {"task": "registry.tasks.resume_imports", "schedule": 60},
     "schedule-mirrors": {
         "task": "roads.tasks.schedule_mirrors",
         "schedule": crontab(day_of_week="sunday", hour=1, minute=0),
@@ -176,6 +180,8 @@ if bucket_name := env.str("S3_BUCKET", ""):
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {"bucket_name": bucket_name, "endpoint_url": env.str("S3_ENDPOINT_URL", None)},
     }
+# Limits a request body, not counting uploaded files.
+DATA_UPLOAD_MAX_MEMORY_SIZE = JSON_REQUEST_MAX_BYTES
 # A work order form posts up to 5,000 object ids.
 DATA_UPLOAD_MAX_NUMBER_FIELDS = 6000
 
@@ -215,6 +221,8 @@ SPECTACULAR_SETTINGS = {
         "PartType": "roads.models.PartType",
         "TrafficGroup": "roads.models.TrafficGroup",
         "SearchResultKind": "search.results.SearchResultKind",
+        "WorkOrderStatus": "workorders.models.WorkOrderStatus",
+        "TransitionType": "workorders.models.Transition",
         "RegistrationType": "registrations.models.RegistrationType",
         "OutboxOperation": "sync.models.Operation",
     },
