@@ -693,6 +693,22 @@ components:
       required:
       - code
       - detail
+    FollowUp:
+      type: object
+      properties:
+        workOrderId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - resolvedAt
+      - title
+      - workOrderId
     Health:
       type: object
       properties:
@@ -775,12 +791,14 @@ components:
       - $ref: '#/components/schemas/ProjectOutboxItemRequest'
       - $ref: '#/components/schemas/RegistrationOutboxItemRequest'
       - $ref: '#/components/schemas/PhotoOutboxItemRequest'
+      - $ref: '#/components/schemas/WorkOrderOutboxItemRequest'
       discriminator:
         propertyName: entity
         mapping:
           project: '#/components/schemas/ProjectOutboxItemRequest'
           registration: '#/components/schemas/RegistrationOutboxItemRequest'
           photo: '#/components/schemas/PhotoOutboxItemRequest'
+          workOrder: '#/components/schemas/WorkOrderOutboxItemRequest'
     OutboxOperation:
       enum:
       - create
@@ -1265,6 +1283,10 @@ components:
           format: uuid
         createdByName:
           type: string
+        followUp:
+          allOf:
+          - $ref: '#/components/schemas/FollowUp'
+          nullable: true
       required:
       - accuracyM
       - category
@@ -1273,6 +1295,7 @@ components:
       - createdBy
       - createdByName
       - deleted
+      - followUp
       - id
       - lat
       - lon
@@ -1781,6 +1804,12 @@ components:
       - K
       - G
       type: string
+    TransitionType:
+      enum:
+      - start
+      - complete
+      - reopen
+      type: string
     User:
       type: object
       properties:
@@ -1838,7 +1867,7 @@ components:
           format: date
           nullable: true
         status:
-          $ref: '#/components/schemas/WorkOrderStatusEnum'
+          $ref: '#/components/schemas/WorkOrderStatus'
         projectId:
           type: string
           format: uuid
@@ -1892,12 +1921,58 @@ components:
       - status
       - title
       - updatedAt
-    WorkOrderStatusEnum:
+    WorkOrderOutboxItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The idempotency key.
+        entityId:
+          type: string
+          format: uuid
+        op:
+          $ref: '#/components/schemas/OutboxOperation'
+        entity:
+          type: string
+          minLength: 1
+        payload:
+          $ref: '#/components/schemas/WorkOrderTransitionRequest'
+      required:
+      - entity
+      - entityId
+      - id
+      - op
+      - payload
+    WorkOrderStatus:
       enum:
       - assigned
       - in_progress
       - completed
       type: string
+    WorkOrderTransitionRequest:
+      type: object
+      properties:
+        transition:
+          $ref: '#/components/schemas/TransitionType'
+        occurredAt:
+          type: string
+          format: date-time
+        comment:
+          type: string
+          description: 'For `complete`: why objects are left open.'
+          maxLength: 2000
+        knownObjectIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: 'For `complete`: the order''s `objectIds` as the phone knew
+            them.'
+          maxItems: 5000
+      required:
+      - occurredAt
+      - transition
   securitySchemes:
     tokenAuth:
       type: http
