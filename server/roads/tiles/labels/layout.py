@@ -1,0 +1,48 @@
+import math
+from collections import defaultdict
+from collections.abc import Iterable
+
+from roads.tiles.labels.label import Label
+
+CELL_SIZE_DP = 6
+SHIELD_CLEARANCE_DP = 14
+
+Cell = tuple[int, int]
+
+
+def get_cell_range(center: float, radius: float) -> range:
+    return range(int((center - radius) // CELL_SIZE_DP), int((center + radius) // CELL_SIZE_DP) + 1)
+
+
+class LabelLayout:
+    """The labels of a square: none overlaps another or crosses the edge of the square."""
+
+    def __init__(self, size_dp: int) -> None:
+        self.labels: list[Label] = []
+        self._size_dp = size_dp
+        self._occupied_cells: set[Cell] = set()
+        self._centers_by_text: dict[str, list[list[float]]] = defaultdict(list)
+
+    def add_candidates(self, candidates: Iterable[Label], repeat_distance_dp: float) -> None:
+        """Add each candidate that fits and is `repeat_distance_dp` from labels of equal text."""
+        for label in candidates:
+            center = label.center.tolist()
+            centers = self._centers_by_text[label.text]
+            is_repeat = any(math.dist(center, other) < repeat_distance_dp for other in centers)
+            if not is_repeat and self._reserve_cells(label):
+                centers.append(center)
+                self.labels.append(label)
+
+    def _reserve_cells(self, label: Label) -> bool:
+        radius = SHIELD_CLEARANCE_DP if label.is_shield else label.font.size_dp * 0.65
+        cells: set[Cell] = set()
+        for x, y in label.points.tolist():
+            if min(x, y) < 1.5 * radius or max(x, y) > self._size_dp - 1.5 * radius:
+                return False
+            rows = get_cell_range(y, radius)
+            glyph_cells = [(column, row) for column in get_cell_range(x, radius) for row in rows]
+            if not self._occupied_cells.isdisjoint(glyph_cells):
+                return False
+            cells.update(glyph_cells)
+        self._occupied_cells |= cells
+        return True
