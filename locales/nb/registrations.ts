@@ -1,0 +1,102 @@
+import type en from '../en/registrations';
+
+export default {
+  registration: 'Registrering',
+  new: 'Ny registrering',
+  saved: 'Registreringen er lagret',
+  deleted: 'Registreringen er slettet',
+  count_one: '{{count}} registrering',
+  count_other: '{{count}} registreringer',
+  countOverLimit: '{{limit}}+ registreringer',
+  types: {
+    condition: 'Tilstand',
+    damage: 'Skade',
+    deviation: 'Avvik',
+    work_performed: 'Utført arbeid',
+  },
+  shortTypes: {
+    condition: 'Tilstand',
+    damage: 'Skade',
+    deviation: 'Avvik',
+    work_performed: 'Arbeid',
+  },
+  list: {
+    new: 'Ny',
+    allTypes: 'Alle typer',
+    emptyTitle: 'Ingen registreringer ennå',
+    emptyMessage:
+      'Registrer tilstand, skader, avvik og utført arbeid, med bilder og vegreferanse. Det virker uten dekning.',
+    emptyReadOnlyMessage:
+      'Registreringer fra felt vises her når de er synkronisert.',
+    createFirst: 'Opprett første registrering',
+    noMatchTitle: 'Ingen registreringer passer',
+    noMatchMessage:
+      'Prøv et annet prosjekt, en annen type eller en annen dato.',
+    clearFilters: 'Nullstill filtrene',
+  },
+  draft: {
+    title: 'Påbegynt registrering',
+    editTitle: 'Ulagrede endringer',
+    continue: 'Fortsett',
+    saved: 'Utkastet er lagret',
+    failed: 'Utkastet kunne ikke lagres',
+    leaveTitle: 'Beholde utkastet?',
+    leaveMessage:
+      'Utkastet blir liggende øverst i listen. Det sendes ikke før du lagrer det.',
+    keep: 'Behold utkastet',
+    discard: 'Forkast',
+  },
+  form: {
+    editTitle: 'Rediger registrering',
+    type: 'Type',
+    category: 'Kategori',
+    noCategory: 'Ingen kategori',
+    comment: 'Kommentar',
+    commentLength: '{{length}} av {{max}} tegn',
+    commentError:
+      'En kommentar kan ha høyst {{max}} tegn. Denne har {{length}}.',
+    save: 'Lagre registrering',
+    nearby_one: '{{count}} registrering innen {{distance}}',
+    nearby_other: '{{count}} registreringer innen {{distance}}',
+    showAllNearby: 'Vis alle {{count}}',
+  },
+  location: {
+    title: 'Posisjon',
+    subtitle: 'Dra nålen eller trykk i kartet',
+    adjust: 'Juster',
+    adjustLabel: 'Juster posisjonen',
+    accuracy: 'GPS ±{{distance}}',
+    lowAccuracy: 'Lav nøyaktighet ±{{distance}}',
+    manual: 'Satt manuelt',
+    missingTitle: 'Ingen fersk GPS-posisjon',
+    missingMessage: 'Skriv vegreferansen, eller sett en nål i kartet.',
+    missingError: 'Angi posisjonen før du lagrer.',
+    typeReference: 'Skriv referanse',
+    placePin: 'Sett nål',
+    useOwn: 'Bruk min posisjon',
+    confirm: 'Bruk denne posisjonen',
+    noPin: 'Trykk i kartet for å sette nålen',
+    searchPlaceholder: 'Vegreferanse',
+    searchHint:
+      'Skriv veg, strekning og meter i et nedlastet fylke, for eksempel EV6 S141D1 m4200.',
+    outOfRange: 'Nærmeste meter. Strekningen har m{{fromMetre}}–{{toMetre}}.',
+  },
+  detail: {
+    author: 'Registrert av',
+    coordinates: 'Koordinater',
+    workOrder: 'Arbeidsordre',
+    workOrderHint: 'Registreringen merker objektet som utført',
+    copy: 'Kopier',
+    copied: 'Kopierte {{text}}',
+    failed: 'Opplastingen mislyktes. Alt ligger fortsatt på telefonen.',
+    showReason: 'Se årsaken og prøv igjen',
+    delete: 'Slett registreringen',
+    deleteTitle: 'Slette registreringen?',
+    deleteMessage:
+      'Den slettes for alle, sammen med bildene. Dette kan ikke angres.',
+  },
+  missing: {
+    title: 'Registreringen finnes ikke lenger',
+    message: 'Den er slettet, eller du har ikke lenger tilgang til den.',
+  },
+} satisfies typeof en;

@@ -1,0 +1,34 @@
+import {z} from 'zod';
+import {
+  getFreshFix,
+  getFreshReference,
+  type PositionState,
+} from './positionState';
+import type {RoadReference} from './roadReference';
+
+export const coordinateSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+
+export const recordLocationSchema = coordinateSchema.extend({
+  /** Null for a pin or a typed reference. */
+  accuracyM: z.number().min(0).nullable(),
+  roadRef: z.custom<RoadReference>().nullable(),
+});
+
+/** Where a record was made. It is never matched again against newer road data. */
+export type RecordLocation = z.infer<typeof recordLocationSchema>;
+
+/** Null unless the fix is fresh: a stale position is never recorded. */
+export function getFreshLocation(state: PositionState): RecordLocation | null {
+  const fix = getFreshFix(state);
+  return (
+    fix && {
+      lat: fix.lat,
+      lon: fix.lon,
+      accuracyM: fix.accuracyM,
+      roadRef: getFreshReference(state),
+    }
+  );
+}

@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import type {CapturedPhoto} from './photo';
+import type {Coordinate} from './position';
+import {type RecordLocation, recordLocationSchema} from './recordLocation';
+import {registrationSchema} from './registration';
+
+export const registrationDraftSchema = registrationSchema.extend({
+  /** The id of the registration, also before its first save. */
+  id: z.string(),
+  isNew: z.boolean(),
+  location: recordLocationSchema.nullable().pipe(recordLocationSchema),
+  /** Until the user chooses, the project follows the location. */
+  isProjectChosen: z.boolean(),
+  // Differences, so that saving an old draft keeps photos added elsewhere.
+  addedPhotos: z.array(z.custom<CapturedPhoto>()),
+  removedPhotoIds: z.array(z.string()),
+});
+
+/** The values of the registration form. They need not be valid. */
+export type RegistrationDraft = z.input<typeof registrationDraftSchema>;
+
+export type ValidRegistrationDraft = z.output<typeof registrationDraftSchema>;
+
+export interface StoredDraft {
+  draft: RegistrationDraft;
+  savedAt: number;
+}
+
+/** What the form opens with. Without a position, it takes the current one. */
+export interface DraftSource {
+  /** A saved registration, or a stored draft. */
+  registrationId?: string;
+  /** A point on the map, which is matched to the nearest road. */
+  coordinate?: Coordinate;
+  /** The position at the shutter of `photo`. */
+  location?: RecordLocation | null;
+  photo?: CapturedPhoto;
+  objectId?: string;
+  projectId?: string;
+}

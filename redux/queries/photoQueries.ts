@@ -1,0 +1,57 @@
+import type {Photo, PhotoVariant} from '../../models/photo';
+import {
+  findPhoto,
+  listProjectPhotos,
+  listRegistrationPhotos,
+} from '../../services/database/repositories/photoRepository';
+import type {PageKey} from '../../services/database/sqlConditions';
+import {buildKeysetPaging, PAGE_SIZE} from './keysetPaging';
+import {localApi} from './localApi';
+
+const photoApi = localApi.injectEndpoints({
+  endpoints: build => ({
+    photo: build.query<Photo | null, string>({
+      query: id => services =>
+        findPhoto(services.getUserServices().database, id),
+      providesTags: ['photos'],
+    }),
+    registrationPhotos: build.query<Photo[], string>({
+      query: registrationId => services =>
+        listRegistrationPhotos(
+          services.getUserServices().database,
+          registrationId,
+        ),
+      providesTags: ['photos'],
+    }),
+    projectPhotoPages: build.infiniteQuery<
+      Photo[],
+      string | null,
+      PageKey | null
+    >({
+      infiniteQueryOptions: buildKeysetPaging<Photo>(({takenAt}) => takenAt),
+      query:
+        ({queryArg, pageParam}) =>
+        services =>
+          listProjectPhotos(services.getUserServices().database, queryArg, {
+            limit: PAGE_SIZE,
+            after: pageParam,
+          }),
+      providesTags: ['photos', 'projects'],
+    }),
+    photoUri: build.query<string, {photoId: string; variant: PhotoVariant}>({
+      query:
+        ({photoId, variant}) =>
+        services =>
+          services
+            .getUserServices()
+            .registrations.photoFiles.loadUri(photoId, variant),
+    }),
+  }),
+});
+
+export const {
+  usePhotoQuery,
+  usePhotoUriQuery,
+  useProjectPhotoPagesInfiniteQuery,
+  useRegistrationPhotosQuery,
+} = photoApi;

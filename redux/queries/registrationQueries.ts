@@ -1,0 +1,124 @@
+import type {Category} from '../../models/category';
+import type {BoundingBox, Coordinate} from '../../models/position';
+import type {RecordLocation} from '../../models/recordLocation';
+import type {ReferencePosition} from '../../models/referencePosition';
+import type {Registration, RegistrationFilter} from '../../models/registration';
+import type {DraftSource, StoredDraft} from '../../models/registrationDraft';
+import {listCategories} from '../../services/database/repositories/categoryRepository';
+import {listDrafts} from '../../services/database/repositories/draftRepository';
+import {
+  countRegistrations,
+  findRegistration,
+  listNearbyRegistrations,
+  listRegistrations,
+  listRegistrationsInBounds,
+} from '../../services/database/repositories/registrationRepository';
+import type {PageKey} from '../../services/database/sqlConditions';
+import type {OpenedDraft} from '../../services/registrations/DraftService';
+import {buildKeysetPaging, PAGE_SIZE} from './keysetPaging';
+import {localApi} from './localApi';
+
+/** A `Registration` also holds its category's name and facts about its photos. */
+const REGISTRATION_TAGS = ['registrations', 'photos', 'categories'] as const;
+
+type LimitedFilter = RegistrationFilter & {limit: number};
+
+const registrationApi = localApi.injectEndpoints({
+  endpoints: build => ({
+    registration: build.query<Registration | null, string>({
+      query: id => services =>
+        findRegistration(services.getUserServices().database, id),
+      providesTags: REGISTRATION_TAGS,
+    }),
+    registrations: build.query<Registration[], LimitedFilter>({
+      query: filter => services =>
+        listRegistrations(services.getUserServices().database, filter, filter),
+      providesTags: REGISTRATION_TAGS,
+    }),
+    registrationPages: build.infiniteQuery<
+      Registration[],
+      RegistrationFilter,
+      PageKey | null
+    >({
+      infiniteQueryOptions: buildKeysetPaging<Registration>(
+        ({createdAt}) => createdAt,
+      ),
+      query:
+        ({queryArg, pageParam}) =>
+        services =>
+          listRegistrations(services.getUserServices().database, queryArg, {
+            limit: PAGE_SIZE,
+            after: pageParam,
+          }),
+      providesTags: REGISTRATION_TAGS,
+    }),
+    registrationCount: build.query<number, LimitedFilter>({
+      query: filter => services =>
+        countRegistrations(
+          services.getUserServices().database,
+          filter,
+          filter.limit,
+        ),
+      providesTags: ['registrations'],
+    }),
+    registrationsInBounds: build.query<
+      Registration[],
+      {bounds: BoundingBox; limit: number}
+    >({
+      query:
+        ({bounds, limit}) =>
+        services =>
+          listRegistrationsInBounds(
+            services.getUserServices().database,
+            bounds,
+            limit,
+          ),
+      providesTags: REGISTRATION_TAGS,
+    }),
+    nearbyRegistrations: build.query<Registration[], RecordLocation>({
+      query: center => services =>
+        listNearbyRegistrations(services.getUserServices().database, center),
+      providesTags: REGISTRATION_TAGS,
+    }),
+    categories: build.query<Category[], void>({
+      query: () => services =>
+        listCategories(services.getUserServices().database),
+      providesTags: ['categories'],
+    }),
+    drafts: build.query<StoredDraft[], void>({
+      query: () => services => listDrafts(services.getUserServices().database),
+      providesTags: ['drafts'],
+    }),
+    /** Read once per `formKey`; after that, the form owns the values. */
+    openedDraft: build.query<
+      OpenedDraft | null,
+      DraftSource & {formKey: string}
+    >({
+      query: source => services =>
+        services.getUserServices().registrations.drafts.openDraft(source),
+    }),
+    typedReference: build.query<
+      ReferencePosition[],
+      {text: string; origin: Coordinate | null}
+    >({
+      query:
+        ({text, origin}) =>
+        services =>
+          services.roads.network.resolveReference(text, origin),
+      providesTags: ['roadData'],
+    }),
+  }),
+});
+
+export const {
+  useCategoriesQuery,
+  useDraftsQuery,
+  useNearbyRegistrationsQuery,
+  useOpenedDraftQuery,
+  useRegistrationCountQuery,
+  useRegistrationPagesInfiniteQuery,
+  useRegistrationQuery,
+  useRegistrationsInBoundsQuery,
+  useRegistrationsQuery,
+  useTypedReferenceQuery,
+} = registrationApi;

@@ -1,0 +1,186 @@
+import type {Database} from '../../../device/Database';
+import {DEFAULT_CATEGORIES, findCategoryNames} from '../../../models/category';
+import {getBoundsAround, getDistanceM} from '../../../models/geometry';
+import type {BoundingBox, Coordinate} from '../../../models/position';
+import {
+  NEARBY_RADIUS_M,
+  type Registration,
+  type RegistrationFilter,
+  type RegistrationRecord,
+} from '../../../models/registration';
+import {
+  buildKeysetCondition,
+  joinConditions,
+  type PageOptions,
+  type SqlCondition,
+} from '../sqlConditions';
+import type {SqlRow} from '../sqlBuilders';
+import {buildSyncStateSql} from '../syncSql';
+
+const MAX_NEARBY_COUNT = 100;
+
+const FILTER_COLUMNS = [
+  ['projectId', 'project_id'],
+  ['objectId', 'object_id'],
+  ['workOrderId', 'work_order_id'],
+  ['createdBy', 'created_by'],
+  ['type', 'type'],
+] as const;
+
+const OWN_PHOTOS_SQL = 'FROM photos WHERE photos.registration_id = page.id';
+
+// 'failed' < 'pending' < 'synced', so MIN gives the worst state.
+const SYNC_STATE_SQL = `MIN(
+  ${buildSyncStateSql('page.id')},
+  COALESCE((SELECT MIN(${buildSyncStateSql('photos.id')}) ${OWN_PHOTOS_SQL}), 'synced')
+)`;
+
+interface RegistrationRow
+  extends Omit<Registration, 'location' | 'categoryNames'>, Coordinate {
+  accuracyM: number | null;
+  roadRef: string | null;
+  categoryNames: string | null;
+}
+
+function parseRow({
+  lat,
+  lon,
+  accuracyM,
+  roadRef,
+  categoryNames,
+  ...row
+}: RegistrationRow): Registration {
+  return {
+    ...row,
+    location: {lat, lon, accuracyM, roadRef: roadRef && JSON.parse(roadRef)},
+    categoryNames: categoryNames
+      ? JSON.parse(categoryNames)
+      : findCategoryNames(DEFAULT_CATEGORIES, row.category),
+  };
+}
+
+/** Newest first. The limit applies before the per-row subqueries run. */
+async function selectRegistrations(
+  database: Database,
+  condition: SqlCondition,
+  limit: number,
+): Promise<Registration[]> {
+  const rows = await database.query<RegistrationRow>(
+    `SELECT id, project_id AS projectId, object_id AS objectId,
+      work_order_id AS workOrderId, type, category, comment, lat, lon,
+      accuracy_m AS accuracyM, road_ref AS roadRef, created_by AS createdBy,
+      created_by_name AS createdByName, created_at AS createdAt,
+      (SELECT names FROM categories WHERE key = page.category) AS categoryNames,
+      (SELECT id ${OWN_PHOTOS_SQL} ORDER BY taken_at, id LIMIT 1) AS firstPhotoId,
+      (SELECT COUNT(*) ${OWN_PHOTOS_SQL}) AS photoCount,
+      ${SYNC_STATE_SQL} AS syncState
+    FROM (
+      SELECT * FROM registrations WHERE ${condition.sql}
+      ORDER BY created_at DESC, id DESC LIMIT ?
+    ) AS page
+    ORDER BY created_at DESC, id DESC`,
+    [...condition.params, limit],
+  );
+  return rows.map(parseRow);
+}
+
+function buildFilterCondition(filter: RegistrationFilter): SqlCondition {
+  const {dateRange} = filter;
+  return joinConditions([
+    ...FILTER_COLUMNS.map(([name, column]) => {
+      const value = filter[name];
+      return value ? {sql: `${column} = ?`, params: [value]} : null;
+    }),
+    dateRange && {
+      sql: 'created_at >= ? AND created_at < ?',
+      params: [dateRange.start, dateRange.end],
+    },
+  ]);
+}
+
+export async function findRegistration(
+  database: Database,
+  id: string,
+): Promise<Registration | null> {
+  const condition = {sql: 'id = ?', params: [id]};
+  const [registration] = await selectRegistrations(database, condition, 1);
+  return registration ?? null;
+}
+
+/** Newest first. The time of a page key is `createdAt`. */
+export function listRegistrations(
+  database: Database,
+  filter: RegistrationFilter,
+  {limit, after}: PageOptions,
+): Promise<Registration[]> {
+  const condition = joinConditions([
+    after && buildKeysetCondition('created_at', after),
+    buildFilterCondition(filter),
+  ]);
+  return selectRegistrations(database, condition, limit);
+}
+
+/** Stops at `limit`, so that the cost does not grow with the table. */
+export async function countRegistrations(
+  database: Database,
+  filter: RegistrationFilter,
+  limit: number,
+): Promise<number> {
+  const {sql, params} = buildFilterCondition(filter);
+  const [{rowCount}] = await database.query<{rowCount: number}>(
+    `SELECT COUNT(*) AS rowCount
+    FROM (SELECT 1 FROM registrations WHERE ${sql} LIMIT ?)`,
+    [...params, limit],
+  );
+  return rowCount;
+}
+
+/** The newest `limit` registrations inside `bounds`. */
+export function listRegistrationsInBounds(
+  database: Database,
+  bounds: BoundingBox,
+  limit: number,
+): Promise<Registration[]> {
+  const condition = {
+    sql: 'lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?',
+    params: [bounds.minLat, bounds.maxLat, bounds.minLon, bounds.maxLon],
+  };
+  return selectRegistrations(database, condition, limit);
+}
+
+/** Newest first, within `NEARBY_RADIUS_M` of `center`. */
+export async function listNearbyRegistrations(
+  database: Database,
+  center: Coordinate,
+): Promise<Registration[]> {
+  const candidates = await listRegistrationsInBounds(
+    database,
+    getBoundsAround(center, NEARBY_RADIUS_M),
+    MAX_NEARBY_COUNT,
+  );
+  return candidates.filter(
+    ({location}) => getDistanceM(center, location) <= NEARBY_RADIUS_M,
+  );
+}
+
+export function buildRegistrationRow(
+  registration: RegistrationRecord,
+): SqlRow & {id: string} {
+  const {lat, lon, accuracyM, roadRef} = registration.location;
+  return {
+    id: registration.id,
+    project_id: registration.projectId,
+    object_id: registration.objectId,
+    work_order_id: registration.workOrderId,
+    type: registration.type,
+    category: registration.category,
+    comment: registration.comment,
+    lat,
+    lon,
+    accuracy_m: accuracyM,
+    road_ref: roadRef && JSON.stringify(roadRef),
+    created_by: registration.createdBy,
+    created_by_name: registration.createdByName,
+    created_at: registration.createdAt,
+  };
+}

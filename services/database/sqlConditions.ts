@@ -1,0 +1,37 @@
+export interface SqlCondition {
+  sql: string;
+  params: (string | number)[];
+}
+
+/** Identifies the last row of a page in a list that is ordered newest first. */
+export interface PageKey {
+  time: number;
+  id: string;
+}
+
+export interface PageOptions {
+  limit: number;
+  after?: PageKey | null;
+}
+
+/** Joins the present conditions with AND. Without any, every row matches. */
+export function joinConditions(
+  conditions: (SqlCondition | null | undefined)[],
+): SqlCondition {
+  const present = conditions.filter(condition => !!condition);
+  return {
+    sql: present.map(({sql}) => `(${sql})`).join(' AND ') || '1',
+    params: present.flatMap(({params}) => params),
+  };
+}
+
+/** `(timeColumn, id) < key`, in a form that SQLite 3.9 resolves with an index. */
+export function buildKeysetCondition(
+  timeColumn: string,
+  {time, id}: PageKey,
+): SqlCondition {
+  return {
+    sql: `${timeColumn} <= ? AND (${timeColumn} < ? OR id < ?)`,
+    params: [time, time, id],
+  };
+}

@@ -1,0 +1,65 @@
+import {LIMITS} from '../../models/limits';
+import type {CapturedPhoto, PhotoLinks} from '../../models/photo';
+import type {UserContext} from '../contexts';
+import {findPhoto} from '../database/repositories/photoRepository';
+import {findRegistration} from '../database/repositories/registrationRepository';
+import {assertCanChange} from '../localWrite';
+import {PhotoError} from './PhotoError';
+import type {PhotoFiles} from './PhotoFiles';
+import {
+  buildPhotoCreate,
+  buildPhotoDelete,
+  buildPhotoMove,
+} from './photoWrites';
+
+/** Writes to one photo. A photo that already has a row is moved. */
+export class PhotoService {
+  constructor(
+    private readonly context: UserContext,
+    private readonly files: PhotoFiles,
+  ) {}
+
+  async addToRegistration(
+    photo: CapturedPhoto,
+    registrationId: string,
+  ): Promise<void> {
+    const {database} = this.context;
+    const registration = await findRegistration(database, registrationId);
+    if (!registration) {
+      throw new Error(`No registration with id=${registrationId}`);
+    }
+    assertCanChange(this.context, registration);
+    if (registration.photoCount >= LIMITS.photosPerRegistration) {
+      throw new PhotoError('tooMany');
+    }
+    await this.savePhoto(photo, {registrationId, projectId: null});
+  }
+
+  addToProject(photo: CapturedPhoto, projectId: string | null): Promise<void> {
+    return this.savePhoto(photo, {registrationId: null, projectId});
+  }
+
+  async deletePhoto(id: string): Promise<void> {
+    const photo = await findPhoto(this.context.database, id);
+    if (!photo) {
+      return;
+    }
+    assertCanChange(this.context, photo);
+    const {statements, changes} = buildPhotoDelete(this.context, photo);
+    await this.context.outbox.commit(statements, changes);
+    await this.files.removePhotos([id]);
+  }
+
+  private async savePhoto(
+    photo: CapturedPhoto,
+    links: PhotoLinks,
+  ): Promise<void> {
+    const stored = await findPhoto(this.context.database, photo.id);
+    if (stored) {
+      assertCanChange(this.context, stored);
+    }
+    const buildWrite = stored ? buildPhotoMove : buildPhotoCreate;
+    const {statements, changes} = buildWrite(this.context, photo, links);
+    await this.context.outbox.commit(statements, changes);
+  }
+}

@@ -1,0 +1,104 @@
+import type {SqlStatement} from '../../device/Database';
+import {getFreshLocation} from '../../models/recordLocation';
+import {registrationSchema} from '../../models/registration';
+import type {
+  DraftSource,
+  RegistrationDraft,
+} from '../../models/registrationDraft';
+import type {UserContext} from '../contexts';
+import {
+  buildDraftDelete,
+  buildDraftUpsert,
+  listDrafts,
+} from '../database/repositories/draftRepository';
+import {findSuggestedProject} from '../database/repositories/projectRepository';
+import {
+  findRegistration,
+  listRegistrations,
+} from '../database/repositories/registrationRepository';
+import type {PhotoFiles} from '../photos/PhotoFiles';
+import {locatePin} from './locatePin';
+
+export interface OpenedDraft {
+  draft: RegistrationDraft;
+  /** Whether it was stored by an earlier form. */
+  isRestored: boolean;
+}
+
+/** Keeps the registration form's values in the database until they are saved. */
+export class DraftService {
+  constructor(
+    private readonly context: UserContext,
+    private readonly photoFiles: PhotoFiles,
+  ) {}
+
+  /** Resolves to null if `source.registrationId` no longer exists. */
+  async openDraft(source: DraftSource): Promise<OpenedDraft | null> {
+    const {registrationId} = source;
+    if (!registrationId) {
+      return {draft: await this.buildNewDraft(source), isRestored: false};
+    }
+    const storedDrafts = await listDrafts(this.context.database);
+    const stored = storedDrafts.find(({draft}) => draft.id === registrationId);
+    const draft = stored?.draft ?? (await this.buildEditDraft(registrationId));
+    return draft && {draft, isRestored: !!stored};
+  }
+
+  saveDraft(draft: RegistrationDraft): Promise<void> {
+    const savedAt = this.context.device.clock.now();
+    return this.executeStatement(buildDraftUpsert({draft, savedAt}));
+  }
+
+  async discardDraft(draft: RegistrationDraft): Promise<void> {
+    await this.executeStatement(buildDraftDelete(draft.id));
+    await this.photoFiles.removePhotos(draft.addedPhotos.map(({id}) => id));
+  }
+
+  private async executeStatement(statement: SqlStatement): Promise<void> {
+    await this.context.database.executeBatch([statement]);
+    this.context.changes.emit(['drafts']);
+  }
+
+  private async buildNewDraft(source: DraftSource): Promise<RegistrationDraft> {
+    const {database, device, roads, user} = this.context;
+    const location = source.coordinate
+      ? await locatePin(roads.network, source.coordinate)
+      : (source.location ?? getFreshLocation(roads.position.getState()));
+    const project =
+      location && (await findSuggestedProject(database, location));
+    const [previous] = await listRegistrations(
+      database,
+      {createdBy: user.id},
+      {limit: 1},
+    );
+    return {
+      id: device.system.createUuid(),
+      isNew: true,
+      // An inspection is a run of one type. Done entries are not part of it.
+      type: previous && !previous.workOrderId ? previous.type : 'condition',
+      category: '',
+      comment: '',
+      location,
+      projectId: source.projectId ?? project?.id ?? null,
+      isProjectChosen: !!source.projectId,
+      objectId: source.objectId ?? null,
+      workOrderId: null,
+      addedPhotos: source.photo ? [source.photo] : [],
+      removedPhotoIds: [],
+    };
+  }
+
+  private async buildEditDraft(id: string): Promise<RegistrationDraft | null> {
+    const registration = await findRegistration(this.context.database, id);
+    return (
+      registration && {
+        ...registrationSchema.parse(registration),
+        id,
+        isNew: false,
+        isProjectChosen: true,
+        addedPhotos: [],
+        removedPhotoIds: [],
+      }
+    );
+  }
+}

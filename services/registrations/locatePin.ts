@@ -1,0 +1,13 @@
+import type {Coordinate} from '../../models/position';
+import type {RecordLocation} from '../../models/recordLocation';
+import {getMatchedReference} from '../../models/roadMatching';
+import type {RoadNetwork} from '../roadData/RoadNetwork';
+
+/** Gives a point on the map the reference of the strictly nearest road. */
+export async function locatePin(
+  network: RoadNetwork,
+  {lat, lon}: Coordinate,
+): Promise<RecordLocation> {
+  const match = await network.findNearest({lat, lon});
+  return {lat, lon, accuracyM: null, roadRef: getMatchedReference(match)};
+}
