@@ -5,7 +5,7 @@ from typing import Self, TypeVar
 from django.db import models
 from django.db.models import F, Func, Value
 
-from roads.geometry import Coordinate, get_metre_scale
+from roads.geometry import Coordinate, get_bounds_around
 
 
 def _build_box(*edges: F | Value) -> Func:
@@ -42,10 +42,4 @@ class BoundedQuerySet(models.QuerySet[ModelT]):
         return self.filter(overlap)
 
     def around(self, center: Coordinate, radius_m: float) -> Self:
-        lon_radius, lat_radius = radius_m / get_metre_scale(center.lat)
-        return self.intersecting(
-            center.lon - lon_radius,
-            center.lat - lat_radius,
-            center.lon + lon_radius,
-            center.lat + lat_radius,
-        )
+        return self.intersecting(*get_bounds_around(center, radius_m))

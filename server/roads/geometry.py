@@ -32,6 +32,13 @@ def get_metre_scale(lat: float) -> NDArray[np.float64]:
     return np.array([METRES_PER_DEGREE * math.cos(math.radians(lat)), METRES_PER_DEGREE])
 
 
+def get_bounds_around(center: Coordinate, radius_m: float) -> tuple[float, float, float, float]:
+    """Return the west, south, east and north edges of the box that contains the circle."""
+    lon_radius, lat_radius = (radius_m / get_metre_scale(center.lat)).tolist()
+    lat, lon = center
+    return lon - lon_radius, lat - lat_radius, lon + lon_radius, lat + lat_radius
+
+
 def decode_vertices(wkb: bytes | memoryview) -> Vertices:
     vertices: Vertices = shapely.get_coordinates(shapely.from_wkb(bytes(wkb)))
     return vertices

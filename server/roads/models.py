@@ -9,6 +9,8 @@ from roads.bounds import BOUNDING_BOX, BoundedModel, BoundedQuerySet
 from roads.geometry import MeasuredLine, decode_vertices
 from roads.references.labels import MUNICIPAL_CATEGORIES, Part, Stretch
 
+MAIN_ROAD_CATEGORIES = ["E", "R", "F"]
+
 
 class RoadCategory(models.TextChoices):
     EUROPEAN = "E"
@@ -202,7 +204,7 @@ class Segment(BoundedModel):
             GistIndex(BOUNDING_BOX, name="roads_segment_box"),
             GistIndex(
                 BOUNDING_BOX,
-                condition=Q(road_category__in=["E", "R", "F"]),
+                condition=Q(road_category__in=MAIN_ROAD_CATEGORIES),
                 name="roads_segment_main_road_box",
             ),
             models.Index(

@@ -33,10 +33,10 @@ class SearchResult:
     out_of_range: OutOfRange | None = None
 
 
-def build_distance_order(
+def build_squared_distance(
     origin: Coordinate, lat_field: str = "lat", lon_field: str = "lon"
 ) -> CombinedExpression:
-    """Return the squared planar distance from `origin`, for use in `order_by`."""
+    """Return the squared planar distance from `origin`, in square metres."""
     lon_scale, lat_scale = get_metre_scale(origin.lat).tolist()
     east_m = (F(lon_field) - origin.lon) * lon_scale
     north_m = (F(lat_field) - origin.lat) * lat_scale

@@ -12,7 +12,7 @@ from roads.references.labels import MUNICIPAL_CATEGORIES, format_road
 from roads.references.names import fold_name
 from roads.references.parsing import ReferenceQuery, parse_query
 from roads.references.positions import resolve_query
-from search.results import MAX_RESULT_COUNT, SearchResult, SearchResultKind, build_distance_order
+from search.results import MAX_RESULT_COUNT, SearchResult, SearchResultKind, build_squared_distance
 
 ROAD_START_ORDER = ("section", "subsection", "from_metre")
 
@@ -33,21 +33,13 @@ def search_references(text: str, origin: Coordinate | None) -> list[SearchResult
 def search_road_names(
     text: str, origin: Coordinate | None, municipality_names: Mapping[int, str]
 ) -> list[SearchResult]:
-    """Each word must be in the road's name or start its municipality's: "storgata bodø"."""
-    words = fold_name(text).split()
-    if not words:
-        return []
-    names = RoadName.objects.filter(version__is_active=True, folded_name__contains=words[0])
-    folded_names = (
-        {number: f" {fold_name(name)}" for number, name in municipality_names.items()}
-        if words[1:]
-        else {}
-    )
-    for word in words[1:]:
-        numbers = [number for number, name in folded_names.items() if f" {word}" in name]
+    """Match each word in the name. Later words may name the municipality: "storgata bodø"."""
+    names = RoadName.objects.filter(version__is_active=True)
+    for index, word in enumerate(fold_name(text).split()):
+        numbers = _find_municipalities(word, municipality_names) if index else []
         names = names.filter(Q(folded_name__contains=word) | Q(municipality__in=numbers))
     names = names.order_by(
-        build_distance_order(origin) if origin else Length("name"), "name", "municipality"
+        build_squared_distance(origin) if origin else Length("name"), "name", "municipality"
     )
     return [
         SearchResult(
@@ -62,6 +54,14 @@ def search_road_names(
     ]
 
 
+def _find_municipalities(prefix: str, municipality_names: Mapping[int, str]) -> list[int]:
+    return [
+        number
+        for number, name in municipality_names.items()
+        if any(word.startswith(prefix) for word in fold_name(name).split())
+    ]
+
+
 def _find_roads(
     query: ReferenceQuery, segments: SegmentQuerySet, origin: Coordinate | None
 ) -> list[SearchResult]:
@@ -69,7 +69,7 @@ def _find_roads(
     road_fields = ["road_number"]
     if query.road_category in MUNICIPAL_CATEGORIES:
         road_fields.append("municipality")
-    order = [build_distance_order(origin, "min_lat", "min_lon")] if origin else ROAD_START_ORDER
+    order = [build_squared_distance(origin, "min_lat", "min_lon")] if origin else ROAD_START_ORDER
     first_segments = (
         segments.filter(part_type="")
         .order_by(*road_fields, "-is_routable", *order)

@@ -4,16 +4,24 @@ from dataclasses import replace
 from accounts.models import User
 from roads.geometry import Coordinate, get_distance_m
 from roads.models import Municipality
+from roads.references.names import fold_name
+from search.record_search import search_objects, search_projects
 from search.results import MAX_RESULT_COUNT, SearchResult
 from search.road_search import search_references, search_road_names
 
 
 def search_all(*, text: str, user: User, origin: tuple[float, float] | None) -> list[SearchResult]:
     """Return what `user` may see for `text`: references first, then nearest to `origin` first."""
+    if not fold_name(text):
+        return []
     position = Coordinate(*origin) if origin else None
     municipality_names = dict(Municipality.objects.values_list("number", "name"))
     references = search_references(text, position)
-    name_matches = search_road_names(text, position, municipality_names)
+    name_matches = [
+        *search_road_names(text, position, municipality_names),
+        *search_projects(text, user),
+        *search_objects(text, user, position),
+    ]
     return [
         *_rank_results(references, position, municipality_names),
         *_rank_results(name_matches, position, municipality_names),

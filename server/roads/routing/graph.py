@@ -4,6 +4,7 @@ import threading
 from collections.abc import Iterator
 from datetime import datetime
 from functools import lru_cache
+from itertools import chain
 from typing import NamedTuple
 
 import numpy as np
@@ -11,7 +12,8 @@ from numpy.typing import NDArray
 from scipy.sparse import csr_array, vstack
 from scipy.sparse.csgraph import dijkstra
 
-from roads.models import RoadDataVersion, Segment, TravelDirection
+from roads.models import RoadDataVersion, Segment, SegmentQuerySet, TravelDirection
+from roads.routing.gaps import iterate_gaps
 
 # The mirror holds no speed limits. These averages also make a route prefer main roads.
 SPEEDS_KMH = {"E": 75, "R": 70, "F": 58, "K": 33, "P": 15, "S": 10}
@@ -20,7 +22,11 @@ UNNUMBERED_ROAD_SPEED_KMH = 20
 FERRY_SPEED_KMH = 12
 # A zero in a sparse matrix is easily lost, and with it the edge.
 MIN_COST_S = 0.001
+# Slower than any road, so that a route crosses a gap only where no segment does.
+GAP_COST_S_PER_M = 1
+GAP_SEGMENT_ID = -1
 
+EdgeRow = tuple[int, int, float, int, bool]
 _EDGE_DTYPE = np.dtype(
     [
         ("tail", np.int32),
@@ -53,9 +59,11 @@ def estimate_duration_s(length_m: float, road_category: str, *, is_ferry: bool) 
 
 class RoadGraph:
     def __init__(self, version_ids: list[int]) -> None:
-        self.version_ids = version_ids
+        self._version_ids = version_ids
         self._node_indexes: dict[str, int] = {}
-        edges = np.fromiter(self._iterate_edges(), dtype=_EDGE_DTYPE)
+        segments = self.get_segments()
+        edge_rows = chain(self._iterate_segment_edges(segments), self._iterate_gap_edges(segments))
+        edges = np.fromiter(edge_rows, dtype=_EDGE_DTYPE)
         # The last node is the virtual source that `find_path` adds.
         self._node_count = len(self._node_indexes) + 1
         # The matrix would add up parallel edges, so only the cheapest is kept.
@@ -68,6 +76,9 @@ class RoadGraph:
             (self._edges["cost_s"], (self._edges["tail"], self._edges["head"])),
             shape=(self._node_count - 1, self._node_count),
         )
+
+    def get_segments(self) -> SegmentQuerySet:
+        return Segment.objects.filter(version__in=self._version_ids, is_routable=True)
 
     def find_path(
         self, start_costs_s: dict[str, float], end_costs_s: dict[str, float], max_cost_s: float
@@ -92,8 +103,7 @@ class RoadGraph:
         first_node = next(node for node in start_costs_s if self._node_indexes[node] == indexes[-1])
         return Path(first_node, last_node, self._list_edges(np.array(indexes[::-1])), cost_s)
 
-    def _iterate_edges(self) -> Iterator[tuple[int, int, float, int, bool]]:
-        segments = Segment.objects.filter(version__in=self.version_ids, is_routable=True)
+    def _iterate_segment_edges(self, segments: SegmentQuerySet) -> Iterator[EdgeRow]:
         rows = segments.values_list(
             "id",
             "start_node",
@@ -120,6 +130,13 @@ class RoadGraph:
             if direction != TravelDirection.ALONG:
                 yield end, start, cost_s, segment_id, True
 
+    def _iterate_gap_edges(self, segments: SegmentQuerySet) -> Iterator[EdgeRow]:
+        for gap in iterate_gaps(segments):
+            start, end = self._node_indexes[gap.dead_end_node], self._node_indexes[gap.other_node]
+            cost_s = MIN_COST_S + gap.length_m * GAP_COST_S_PER_M
+            yield start, end, cost_s, GAP_SEGMENT_ID, False
+            yield end, start, cost_s, GAP_SEGMENT_ID, False
+
     def _build_source_row(self, start_costs_s: dict[str, float]) -> "csr_array[np.float64]":
         columns = np.array([self._node_indexes[node] for node in start_costs_s], dtype=np.int32)
         costs_s = MIN_COST_S + np.array(list(start_costs_s.values()))
@@ -133,6 +150,7 @@ class RoadGraph:
     def _list_edges(self, node_indexes: NDArray[np.integer]) -> list[Edge]:
         keys = self._get_edge_keys(node_indexes[:-1], node_indexes[1:])
         edges = self._edges[np.searchsorted(self._edge_keys, keys)]
+        edges = edges[edges["segment_id"] != GAP_SEGMENT_ID]
         return [Edge(*values) for values in edges[["segment_id", "is_reversed"]].tolist()]
 
 

@@ -73,7 +73,7 @@ def find_route(origin: tuple[float, float], destination: tuple[float, float]) ->
 
 
 def _snap_position(graph: RoadGraph, position: Coordinate, position_name: str) -> list[Snap]:
-    segments = Segment.objects.filter(version__in=graph.version_ids, is_routable=True)
+    segments = graph.get_segments()
     for max_distance_m in (SNAP_MARGIN_M, MAX_SNAP_DISTANCE_M):
         projections = [
             (segment, *segment.line.project_coordinate(position))
