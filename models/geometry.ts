@@ -106,3 +106,11 @@ export function sortByDistance<Item>(
     .sort((first, second) => first.distanceM - second.distanceM)
     .map(({item}) => item);
 }
+
+/** The south-west and north-east corners. */
+export function getBoundsCorners(bounds: BoundingBox): Coordinate[] {
+  return [
+    {lat: bounds.minLat, lon: bounds.minLon},
+    {lat: bounds.maxLat, lon: bounds.maxLon},
+  ];
+}

@@ -48,3 +48,7 @@ export function applyFixAge(
   const ageS = Math.floor(ageMs / SECOND_MS);
   return ageS === state.ageS ? state : {...state, status: 'stale', ageS};
 }
+
+export function isReliable({status, fix}: MatchedPosition): boolean {
+  return status === 'fresh' && !isLowAccuracy(fix);
+}

@@ -1,3 +1,5 @@
+import type {BoundingBox} from './position';
+
 /** One version of a county's road data. */
 export interface AreaSummary {
   areaCode: string;
@@ -8,6 +10,7 @@ export interface AreaSummary {
   tileSizeBytes: number;
   segmentCount: number;
   pageCount: number;
+  bounds: BoundingBox;
 }
 
 export interface StoredArea {

@@ -105,7 +105,7 @@ function getArrivalCost(
   segment: RoadSegment,
   fix: Fix,
 ): number {
-  let minCost = previous.length > 0 ? Infinity : 0;
+  let minCost = Infinity;
   for (const hypothesis of previous) {
     if (hypothesis.cost >= minCost) {
       break;
@@ -116,18 +116,25 @@ function getArrivalCost(
   return minCost;
 }
 
+/** Without a previous road, a cycle path is likely only if it is the nearest. */
+function getInitialCost(segment: RoadSegment, isNearest: boolean): number {
+  return segment.trafficGroup === 'G' && !isNearest ? CYCLE_PATH_ENTRY_COST : 0;
+}
+
 function updateHypotheses(
   previous: Hypothesis[],
   candidates: Candidate[],
   fix: Fix,
 ): Hypothesis[] {
   return candidates
-    .map(candidate => ({
-      segment: candidate.segment,
-      cost:
-        getArrivalCost(previous, candidate.segment, fix) +
-        getObservationCost(candidate, fix),
-    }))
+    .map((candidate, index) => {
+      const {segment} = candidate;
+      const priorCost =
+        previous.length > 0
+          ? getArrivalCost(previous, segment, fix)
+          : getInitialCost(segment, index === 0);
+      return {segment, cost: priorCost + getObservationCost(candidate, fix)};
+    })
     .sort((first, second) => first.cost - second.cost);
 }
 

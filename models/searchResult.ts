@@ -5,7 +5,6 @@ import type {OutOfRange, ReferencePosition} from './referencePosition';
 import {formatRoad} from './roadReference';
 import type {RoadSegment} from './roadSegment';
 
-export const MAX_SEARCH_TEXT_LENGTH = 200;
 export const MAX_SEARCH_RESULT_COUNT = 20;
 
 export type SearchResultKind =

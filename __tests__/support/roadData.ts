@@ -1,5 +1,11 @@
+import type {FakeRequest} from '../../dev/fakeServer/messages';
 import {NORDLAND} from '../../dev/fakeServer/roadFixture';
-import type {TestApp} from './testApp';
+import {
+  launchSignedInApp,
+  type SignedInApp,
+  type TestApp,
+  type TestEnvironment,
+} from './testApp';
 
 /** Downloads a county of the fake server. A user must be signed in. */
 export function storeRoadData(
@@ -7,4 +13,19 @@ export function storeRoadData(
   areaCode = NORDLAND.areaCode,
 ): Promise<void> {
   return services.roads.data.startDownload(server.roads.getArea(areaCode));
+}
+
+/** A signed-in app that has Nordland stored. */
+export async function launchAppWithRoadData(
+  environment?: TestEnvironment,
+): Promise<SignedInApp> {
+  const app = await launchSignedInApp(environment);
+  await storeRoadData(app);
+  return app;
+}
+
+/** A fault's `matches` for one page of segments. */
+export function matchPageRequest(page: number) {
+  return ({path, query}: FakeRequest) =>
+    path.endsWith('/segments') && Number(query.page) === page;
 }

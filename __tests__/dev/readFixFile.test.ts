@@ -1,0 +1,34 @@
+import {parseFixRows} from '../../dev/replay/readFixFile';
+
+function parseText(text: string) {
+  return parseFixRows(Buffer.from(text));
+}
+
+test.each([
+  ['a clean file', 'lat,lon,speed_mps\n67.25,15.39,11.5\n'],
+  ['Norwegian Excel', '\ufefflat;lon;speed_mps\r\n67,25;15,39;11,5\r\n'],
+  [
+    'a title and empty rows',
+    'Drive 1\n\nLat,LON,Speed MPS\n,,\n67.25,15.39,11.5',
+  ],
+  ['tabs and another order', 'speed_mps\tlon\tlat\n11.5\t15.39\t67.25\n'],
+])('reads %s', (_name, text) => {
+  expect(parseText(text)).toMatchObject([
+    {fix: {lat: 67.25, lon: 15.39, speedMps: 11.5}},
+  ]);
+});
+
+test('an empty speed is no speed', () => {
+  expect(parseText('lat,lon,speed_mps\n67,15,')).toMatchObject([
+    {fix: {speedMps: null}},
+  ]);
+});
+
+test.each([
+  ['lat,lon\n67,15\nnorth,15', 'line 3: invalid lat "north"'],
+  ['lat,lon\n7460000,517000', 'line 2: invalid lat "7460000"'],
+  ['lat,lon\n67,', 'line 2: invalid lon ""'],
+  ['x,y\n67,15', 'no header row with the columns lat and lon'],
+])('names the cause when %j is invalid', (text, message) => {
+  expect(() => parseText(text)).toThrow(message);
+});

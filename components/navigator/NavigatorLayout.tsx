@@ -1,0 +1,103 @@
+import {useMemo, useState, type ReactNode} from 'react';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {MapPadding} from '../../models/mapCamera';
+import {spacing, touchSize} from '../common/theme';
+
+const MARGIN = spacing.md;
+const PANEL_HEIGHT = 152;
+const LANDSCAPE_COLUMN_WIDTH = 336;
+
+interface NavigatorLayoutProps {
+  renderMap(padding: MapPadding): ReactNode;
+  panel: ReactNode;
+  banners: ReactNode;
+  footer: ReactNode;
+  buttons: ReactNode;
+}
+
+/** Places the cards over the map: on top in portrait, at the left in landscape. */
+const NavigatorLayout = ({
+  renderMap,
+  panel,
+  banners,
+  footer,
+  buttons,
+}: NavigatorLayoutProps) => {
+  const {width, height} = useWindowDimensions();
+  const {top, left, right} = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(touchSize.primary);
+  const isLandscape = width > height;
+  const padding = useMemo(
+    () =>
+      isLandscape
+        ? {
+            top,
+            right: right + touchSize.camera,
+            bottom: 0,
+            left: left + MARGIN + LANDSCAPE_COLUMN_WIDTH,
+          }
+        : {top: top + PANEL_HEIGHT, right, bottom: MARGIN + footerHeight, left},
+    [footerHeight, isLandscape, left, right, top],
+  );
+
+  return (
+    <View style={styles.fill}>
+      {renderMap(padding)}
+      <View
+        pointerEvents="box-none"
+        style={[styles.overlay, {top: Math.max(top, MARGIN), left, right}]}>
+        <View
+          pointerEvents="box-none"
+          style={[
+            styles.column,
+            isLandscape ? styles.landscapeColumn : styles.fill,
+          ]}>
+          {panel}
+          <View pointerEvents="box-none" style={styles.fill}>
+            {!isLandscape && banners}
+          </View>
+          <View
+            style={!isLandscape && styles.portraitFooter}
+            onLayout={({nativeEvent}) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }>
+            {footer}
+          </View>
+        </View>
+        {isLandscape && (
+          <View pointerEvents="box-none" style={styles.fill}>
+            {banners}
+          </View>
+        )}
+        <View pointerEvents="box-none" style={styles.buttons}>
+          {buttons}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  overlay: {
+    position: 'absolute',
+    bottom: MARGIN,
+    flexDirection: 'row',
+    marginHorizontal: MARGIN,
+    gap: spacing.sm,
+  },
+  column: {gap: spacing.sm},
+  landscapeColumn: {width: LANDSCAPE_COLUMN_WIDTH},
+  portraitFooter: {marginRight: touchSize.camera + MARGIN},
+  buttons: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: touchSize.camera,
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+});
+
+export default NavigatorLayout;

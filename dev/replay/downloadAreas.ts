@@ -1,0 +1,29 @@
+import type {Services} from '../../services/createServices';
+import {fetchRoadAreas} from '../../services/roadData/roadDataApi';
+import {UsageError} from '../stack/runScript';
+
+/** Without `areaCodes`, downloads every county that the server has. */
+export async function downloadAreas(
+  {api, roads}: Services,
+  areaCodes?: string[],
+): Promise<void> {
+  const areas = await fetchRoadAreas(api);
+  const availableCodes = areas.map(({areaCode}) => areaCode);
+  for (const areaCode of areaCodes ?? availableCodes) {
+    const area = areas.find(
+      listed => Number(listed.areaCode) === Number(areaCode),
+    );
+    if (!area) {
+      throw new UsageError(
+        `The server has no area ${areaCode}. It has: ${availableCodes.join(', ')}.`,
+      );
+    }
+    await roads.data.startDownload(area);
+    const [failedDownload] = roads.data.state.get().downloads;
+    if (failedDownload) {
+      throw new UsageError(
+        `The download of area ${areaCode} ended with status ${failedDownload.status}.`,
+      );
+    }
+  }
+}

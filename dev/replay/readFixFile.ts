@@ -1,0 +1,97 @@
+import {parse, type Info} from 'csv-parse/sync';
+import {readFileSync} from 'node:fs';
+import type {Fix} from '../../models/position';
+import {SECOND_MS} from '../../utils/time';
+import {UsageError} from '../stack/runScript';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const DEFAULT_ACCURACY_M = 5;
+const MAX_MAGNITUDES: Record<string, number> = {lat: 90, lon: 180};
+
+export interface FixRow {
+  fix: Fix;
+  /** Empty if the file has no `expected_label` column. */
+  expectedLabel: string;
+}
+
+interface CsvRow {
+  record: string[];
+  info: Info;
+}
+
+/** `Speed MPS` and `speed_mps` name the same column. */
+function foldColumnName(name: string): string {
+  return name.toLowerCase().replace(/[^a-z]/g, '');
+}
+
+function isHeader({record}: CsvRow): boolean {
+  const names = record.map(foldColumnName);
+  return names.includes('lat') && names.includes('lon');
+}
+
+/** The header and the rows after it. */
+function parseTable(content: Buffer): CsvRow[] {
+  for (const delimiter of DELIMITERS) {
+    const rows = parse(content, {
+      bom: true,
+      delimiter,
+      info: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      skip_records_with_empty_values: true,
+    }) as unknown as CsvRow[];
+    const headerIndex = rows.findIndex(isHeader);
+    if (headerIndex >= 0) {
+      return rows.slice(headerIndex);
+    }
+  }
+  throw new Error('no header row with the columns lat and lon');
+}
+
+function convertRow(
+  columnNames: string[],
+  {record, info}: CsvRow,
+  index: number,
+): FixRow {
+  const getText = (name: string): string =>
+    record[columnNames.indexOf(foldColumnName(name))]?.trim() ?? '';
+  const getNumber = (name: string): number => {
+    const text = getText(name);
+    const value = Number(text.replace(',', '.') || NaN);
+    if (!(Math.abs(value) <= (MAX_MAGNITUDES[name] ?? Number.MAX_VALUE))) {
+      throw new Error(`line ${info.lines}: invalid ${name} "${text}"`);
+    }
+    return value;
+  };
+  const findNumber = (name: string): number | null =>
+    getText(name) ? getNumber(name) : null;
+
+  return {
+    fix: {
+      lat: getNumber('lat'),
+      lon: getNumber('lon'),
+      accuracyM: findNumber('accuracy_m') ?? DEFAULT_ACCURACY_M,
+      speedMps: findNumber('speed_mps'),
+      headingDeg: findNumber('heading_deg'),
+      recordedAt: (findNumber('time_s') ?? index) * SECOND_MS,
+    },
+    expectedLabel: getText('expected_label'),
+  };
+}
+
+export function parseFixRows(content: Buffer): FixRow[] {
+  const [header, ...rows] = parseTable(content);
+  const columnNames = header.record.map(foldColumnName);
+  return rows
+    .filter(row => !isHeader(row))
+    .map((row, index) => convertRow(columnNames, row, index));
+}
+
+export function readFixFile(filePath: string): FixRow[] {
+  try {
+    return parseFixRows(readFileSync(filePath));
+  } catch (error) {
+    throw new UsageError(`${filePath}: ${(error as Error).message}`);
+  }
+}

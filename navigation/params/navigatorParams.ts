@@ -1,0 +1,6 @@
+export type NavigatorTabParams = undefined;
+
+export type NavigatorParams = {
+  RoadData: undefined;
+  Search: undefined;
+};

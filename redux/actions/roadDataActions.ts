@@ -1,0 +1,15 @@
+import type {AreaSummary} from '../../models/roadArea';
+import type {AppThunk} from '../createStore';
+import {runOperation} from './noticeActions';
+
+export function startAreaDownload(area: AreaSummary): AppThunk<boolean> {
+  return runOperation(({roads}) => roads.data.startDownload(area));
+}
+
+export function cancelAreaDownload(areaCode: string): AppThunk<boolean> {
+  return runOperation(({roads}) => roads.data.cancelDownload(areaCode));
+}
+
+export function removeArea(areaCode: string): AppThunk<boolean> {
+  return runOperation(({roads}) => roads.data.removeArea(areaCode));
+}

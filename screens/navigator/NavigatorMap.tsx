@@ -1,0 +1,63 @@
+import {useState} from 'react';
+import {
+  STREET_ZOOM,
+  type MapPadding,
+  type MapRegion,
+} from '../../models/mapCamera';
+import type {Coordinate} from '../../models/position';
+import {getLastFix} from '../../models/positionState';
+import RoadMap from '../map/RoadMap';
+import PointSheet from './PointSheet';
+import {useCameraTarget} from './useCameraTarget';
+import type {NavigatorCamera} from './useNavigatorCamera';
+import {useNavigatorLayers} from './useNavigatorLayers';
+import {usePosition} from './usePosition';
+
+const ZOOM_TOLERANCE = 0.3;
+
+interface NavigatorMapProps {
+  camera: NavigatorCamera;
+  padding: MapPadding;
+}
+
+const NavigatorMap = ({camera, padding}: NavigatorMapProps) => {
+  const position = usePosition();
+  const [region, setRegion] = useState<MapRegion | null>(null);
+  const [selectedPoint, setSelectedPoint] = useState<Coordinate>();
+  const target = useCameraTarget(camera, position);
+  const layers = useNavigatorLayers(region);
+
+  const handleRegionChange = (nextRegion: MapRegion) => {
+    setRegion(nextRegion);
+    if (
+      camera.mode === 'recentre' &&
+      Math.abs(nextRegion.zoom - STREET_ZOOM) < ZOOM_TOLERANCE
+    ) {
+      camera.setMode('follow');
+    }
+  };
+
+  return (
+    <>
+      <RoadMap
+        {...layers}
+        showsScale
+        target={target}
+        padding={padding}
+        ownPosition={getLastFix(position) ?? undefined}
+        pin={selectedPoint}
+        onLongPress={setSelectedPoint}
+        onUserPan={() => camera.setMode('free')}
+        onRegionChange={handleRegionChange}
+      />
+      {selectedPoint && (
+        <PointSheet
+          coordinate={selectedPoint}
+          onClose={() => setSelectedPoint(undefined)}
+        />
+      )}
+    </>
+  );
+};
+
+export default NavigatorMap;

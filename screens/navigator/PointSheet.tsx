@@ -1,0 +1,78 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import ActionButton from '../../components/common/ActionButton';
+import Sheet from '../../components/common/Sheet';
+import {spacing} from '../../components/common/theme';
+import PointDetails from '../../components/navigator/PointDetails';
+import {useMatchText} from '../../components/navigator/useMatchText';
+import {formatCoordinate} from '../../models/geometry';
+import type {Coordinate} from '../../models/position';
+import {getMatchedReference} from '../../models/roadMatching';
+import {copyText, shareText} from '../../redux/actions/navigatorActions';
+import {startRoute} from '../../redux/actions/routeActions';
+import {useAppDispatch} from '../../redux/hooks';
+import {useNearestRoadQuery} from '../../redux/queries/roadDataQueries';
+
+interface PointSheetProps {
+  coordinate: Coordinate;
+  onClose(): void;
+}
+
+/** The road reference at a long-pressed point, and what can be done with it. */
+const PointSheet = ({coordinate, onClose}: PointSheetProps) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const getMatchText = useMatchText();
+  const {currentData: match, isLoading} = useNearestRoadQuery(coordinate);
+
+  if (isLoading) {
+    return null;
+  }
+  const reference = match && getMatchedReference(match);
+  const coordinateText = formatCoordinate(coordinate);
+  const label = reference?.label ?? coordinateText;
+  const sharedText = [reference?.label, reference?.roadName, coordinateText]
+    .filter(Boolean)
+    .join('\n');
+  const closeAfter = (action: () => unknown) => () => {
+    action();
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={match ? getMatchText(match) : t('navigator.selectedPoint')}
+      onClose={onClose}>
+      <PointDetails coordinate={coordinate} match={match} />
+      <View style={styles.row}>
+        <ActionButton
+          variant="tonal"
+          icon="content-copy"
+          label={t('navigator.copy')}
+          onPress={closeAfter(() => dispatch(copyText(label)))}
+          style={styles.button}
+        />
+        <ActionButton
+          variant="tonal"
+          icon="share-variant"
+          label={t('navigator.share')}
+          onPress={() => dispatch(shareText(sharedText))}
+          style={styles.button}
+        />
+      </View>
+      <ActionButton
+        variant="tonal"
+        icon="directions"
+        label={t('navigator.routeHere')}
+        onPress={closeAfter(() => dispatch(startRoute({...coordinate, label})))}
+      />
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.md},
+  button: {flex: 1},
+});
+
+export default PointSheet;

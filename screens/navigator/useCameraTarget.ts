@@ -1,0 +1,73 @@
+import {useEffect, useMemo} from 'react';
+import {getBounds, getBoundsCorners} from '../../models/geometry';
+import {STREET_ZOOM, type MapTarget} from '../../models/mapCamera';
+import {
+  getFreshFix,
+  getLastFix,
+  type PositionState,
+} from '../../models/positionState';
+import {useAppSelector} from '../../redux/hooks';
+import {selectStoredAreas} from '../../redux/slices/roadDataSlice';
+import {
+  selectDestination,
+  selectRouteLine,
+} from '../../redux/slices/routeSlice';
+import {SECOND_MS} from '../../utils/time';
+import {useServices} from '../common/ServicesContext';
+import type {NavigatorCamera} from './useNavigatorCamera';
+
+// A driver must not need to touch the screen to get the map back.
+const AUTO_RECENTRE_DELAY_MS = 15 * SECOND_MS;
+const AUTO_RECENTRE_SPEED_MPS = 3;
+
+function useOverviewTarget(): MapTarget | undefined {
+  const {position} = useServices().roads;
+  const destination = useAppSelector(selectDestination);
+  const line = useAppSelector(selectRouteLine);
+
+  return useMemo(() => {
+    if (!destination) {
+      return undefined;
+    }
+    const origin = getLastFix(position.getState()) ?? destination;
+    const bounds = getBounds([origin, destination, ...(line?.path ?? [])]);
+    return {coordinates: getBoundsCorners(bounds)};
+  }, [destination, line, position]);
+}
+
+export function useCameraTarget(
+  {mode, changedAt, isFollowing, setMode}: NavigatorCamera,
+  position: PositionState,
+): MapTarget | undefined {
+  const {clock} = useServices().device;
+  const storedAreas = useAppSelector(selectStoredAreas);
+  const overviewTarget = useOverviewTarget();
+  const fix = getLastFix(position);
+
+  useEffect(() => {
+    const isDriving =
+      (getFreshFix(position)?.speedMps ?? 0) >= AUTO_RECENTRE_SPEED_MPS;
+    if (
+      !isFollowing &&
+      isDriving &&
+      clock.now() - changedAt >= AUTO_RECENTRE_DELAY_MS
+    ) {
+      setMode('recentre');
+    }
+  }, [changedAt, clock, isFollowing, position, setMode]);
+
+  if (!isFollowing) {
+    return mode === 'overview' ? overviewTarget : undefined;
+  }
+  if (!fix) {
+    return {
+      coordinates: storedAreas.flatMap(({area}) =>
+        getBoundsCorners(area.bounds),
+      ),
+    };
+  }
+  return {
+    center: {lat: fix.lat, lon: fix.lon},
+    zoom: mode === 'recentre' ? STREET_ZOOM : undefined,
+  };
+}

@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import ActionButton from '../../components/common/ActionButton';
+import InlineAlert from '../../components/common/InlineAlert';
+import LoadingState from '../../components/common/LoadingState';
+import ScrollContent from '../../components/common/ScrollContent';
+import StateMessage from '../../components/common/StateMessage';
+import {useAppSelector} from '../../redux/hooks';
+import {selectIsOnline} from '../../redux/slices/syncSlice';
+import AreaList from './AreaList';
+import {useAreaItems} from './useAreaItems';
+
+const RoadDataContent = () => {
+  const {t} = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const {items, query} = useAreaItems();
+
+  if (items.length > 0) {
+    return (
+      <ScrollContent>
+        {!isOnline && (
+          <InlineAlert
+            tone="warning"
+            icon="cloud-off-outline"
+            message={t('roadData.offlineNotice')}
+          />
+        )}
+        <AreaList items={items} />
+        {query.isError && (
+          <>
+            <InlineAlert
+              tone="error"
+              message={t('roadData.listFailedNotice')}
+            />
+            <ActionButton
+              variant="tonal"
+              label={t('common.tryAgain')}
+              onPress={query.refetch}
+            />
+          </>
+        )}
+      </ScrollContent>
+    );
+  }
+  if (!isOnline) {
+    return (
+      <StateMessage
+        icon="cloud-off-outline"
+        tone="warning"
+        title={t('roadData.offline.title')}
+        message={t('roadData.offline.message')}
+      />
+    );
+  }
+  if (!query.isSuccess) {
+    return <LoadingState query={query} />;
+  }
+  return (
+    <StateMessage
+      icon="map-outline"
+      title={t('roadData.empty.title')}
+      message={t('roadData.empty.message')}>
+      <ActionButton label={t('common.tryAgain')} onPress={query.refetch} />
+    </StateMessage>
+  );
+};
+
+export default RoadDataContent;
