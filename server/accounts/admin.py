@@ -1,5 +1,7 @@
 """Django admin is for operators. Licences are changed in the portal, which keeps the audit log."""
 
+from typing import Any
+
 from django.contrib import admin
 from django.contrib.auth.admin import UserAdmin as BaseUserAdmin
 from django.contrib.auth.models import Group
@@ -14,7 +16,7 @@ admin.site.register(Organisation)
 
 
 @admin.register(User)
-class UserAdmin(BaseUserAdmin[User]):
+class UserAdmin(BaseUserAdmin[Any]):
     fieldsets = [
         (None, {"fields": (*PROFILE_FIELDS, "language", "password")}),
         ("Access", {"fields": ("is_active", "is_staff", "is_superuser")}),

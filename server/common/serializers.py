@@ -74,7 +74,7 @@ class AuthoredSerializer(ChangeTrackedSerializer):
 
     created_by = serializers.UUIDField(source="created_by_id")
     created_by_name = serializers.CharField(source="created_by.display_name")
-    created_at = serializers.DateTimeField()
+    created_at = DeviceTimeField()
 
 
 class ErrorSerializer(serializers.Serializer[Any]):

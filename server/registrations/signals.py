@@ -1,7 +1,7 @@
 import json
-from pathlib import Path
 from typing import Any
 
+from django.conf import settings
 from django.db.models.signals import post_save
 from django.dispatch import receiver
 
@@ -9,7 +9,7 @@ from accounts.models import Organisation
 from common.camel_case import convert_keys, to_snake_case
 from registrations.models import Category
 
-DEFAULT_CATEGORIES_PATH = Path(__file__).with_name("default_categories.json")
+DEFAULT_CATEGORIES_PATH = settings.ASSETS_DIRECTORY / "defaultCategories.json"
 
 
 @receiver(post_save, sender=Organisation)
