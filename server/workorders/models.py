@@ -76,8 +76,6 @@ class WorkOrder(ChangeTrackedModel):
     created_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     created_at = models.DateTimeField(default=timezone.now, editable=False)
     assigned_at = models.DateTimeField(default=timezone.now, editable=False)
-    # Stored with the assignment, so that the e-mail outlasts an outage of Redis or SMTP.
-    is_mail_pending = models.BooleanField(default=False, editable=False)
 
     started_at = models.DateTimeField(null=True, editable=False)
     # When the assignee pressed Complete. The done entries can arrive before or after it.
@@ -99,9 +97,6 @@ class WorkOrder(ChangeTrackedModel):
         indexes = [
             *ChangeTrackedModel.Meta.indexes,
             models.Index(fields=["organisation", "-created_at"], name="workorder_newest"),
-            models.Index(
-                fields=["assigned_at"], condition=Q(is_mail_pending=True), name="workorder_mail"
-            ),
         ]
 
     def __str__(self) -> str:
@@ -173,3 +168,13 @@ class WorkOrderEvent(AppendOnlyModel):
 
     def __str__(self) -> str:
         return self.get_action_display()
+
+
+class PendingAssignmentMail(models.Model):
+    """Stored with the assignment, so that the e-mail outlasts an outage of Redis or SMTP."""
+
+    work_order = models.ForeignKey(WorkOrder, on_delete=models.CASCADE, related_name="+")
+    recipient = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+
+    def __str__(self) -> str:
+        return f"{self.work_order} to {self.recipient}"

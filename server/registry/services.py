@@ -1,0 +1,81 @@
+"""A supervisor's writes to objects. Invalid input raises ValidationError, keyed by model field."""
+
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from django.core.exceptions import PermissionDenied, ValidationError
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+
+from accounts.models import Organisation, Role, User
+from common import limits
+from registry.causes import ImportFailure, RejectionCause, RowError
+from registry.kinds import normalise_kind
+from registry.models import RegistryObject, check_attributes
+from registry.positions import locate_reference, normalise_reference
+from roads.geometry import Coordinate
+from roads.references.locator import ReferenceLocator
+
+
+@dataclass(frozen=True, kw_only=True)
+class ObjectFields:
+    """Without `lat` and `lon`, the object is placed by `road_ref`."""
+
+    kind: str
+    name: str
+    lat: float | None = None
+    lon: float | None = None
+    road_ref: str = ""
+    attributes: dict[str, str] = field(default_factory=dict)
+
+
+def check_supervisor(actor: User) -> None:
+    if actor.role != Role.SUPERVISOR:
+        raise PermissionDenied
+
+
+def lock_object_count(organisation_id: UUID) -> int:
+    """Returns the number of objects, and keeps others from adding any until the commit."""
+    Organisation.objects.select_for_update(no_key=True).get(pk=organisation_id)
+    return RegistryObject.objects.filter(organisation=organisation_id).exclude_deleted().count()
+
+
+@transaction.atomic
+def create_object(*, actor: User, fields: ObjectFields) -> RegistryObject:
+    check_supervisor(actor)
+    if lock_object_count(actor.organisation_id) >= limits.OBJECTS_PER_ORGANISATION:
+        failure = ImportFailure.TOO_MANY_OBJECTS
+        raise ValidationError(failure.label, code=failure.value)
+    return _save_fields(RegistryObject(organisation_id=actor.organisation_id), fields)
+
+
+@transaction.atomic
+def update_object(*, actor: User, object_id: UUID, fields: ObjectFields) -> RegistryObject:
+    check_supervisor(actor)
+    objects = RegistryObject.objects.visible_to(actor).exclude_deleted()
+    return _save_fields(
+        get_object_or_404(objects.select_for_update(no_key=True), pk=object_id), fields
+    )
+
+
+def _save_fields(registry_object: RegistryObject, fields: ObjectFields) -> RegistryObject:
+    try:
+        registry_object.lat, registry_object.lon = _resolve_position(fields)
+        check_attributes(fields.attributes)
+    except RowError as error:
+        is_attribute_error = error.cause == RejectionCause.ATTRIBUTES_TOO_LONG
+        field_name = "attributes" if is_attribute_error else "road_ref"
+        raise ValidationError({field_name: error.cause.label}) from error
+    registry_object.kind = normalise_kind(fields.kind)
+    registry_object.name = fields.name.strip()
+    registry_object.road_ref = normalise_reference(fields.road_ref)
+    registry_object.attributes = fields.attributes
+    registry_object.clean_fields(exclude=["last_work_at", "transaction_id"])
+    registry_object.save()
+    return registry_object
+
+
+def _resolve_position(fields: ObjectFields) -> Coordinate:
+    if fields.lat is not None and fields.lon is not None:
+        return Coordinate(fields.lat, fields.lon)
+    return locate_reference(fields.road_ref, ReferenceLocator())
