@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tracks.views import TrackDetailView, TrackListView
+
+urlpatterns = [
+    path("tracks", TrackListView.as_view(), name="tracks"),
+    path("tracks/<uuid:pk>", TrackDetailView.as_view(), name="track-detail"),
+]

@@ -124,6 +124,10 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = "Europe/Oslo"
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
+    "interrupt-inactive-tracks": {
+        "task": "tracks.tasks.interrupt_inactive_tracks",
+        "schedule": crontab(minute=20),
+    },
     "send-assignment-mails": {"task": "workorders.tasks.send_assignment_mails", "schedule": 60},
     "resume-imports": {"task": "registry.tasks.resume_imports", "schedule": 60},
     "schedule-mirrors": {
@@ -224,6 +228,8 @@ SPECTACULAR_SETTINGS = {
         "WorkOrderStatus": "workorders.models.WorkOrderStatus",
         "TransitionType": "workorders.models.Transition",
         "RegistrationType": "registrations.models.RegistrationType",
+        "TrackActivity": "tracks.models.Activity",
+        "TrackState": "tracks.models.TrackState",
         "OutboxOperation": "sync.models.Operation",
     },
     "POSTPROCESSING_HOOKS": [
