@@ -585,6 +585,86 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /tracks:
+    get:
+      operationId: pullTracks
+      parameters:
+      - name: since
+        in: query
+        description: The cursor of the previous page. Omit it for the first pull.
+        schema:
+          type: string
+      tags:
+      - tracks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTrackList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: uploadTrackBatch
+      description: Stores a track and a batch of its points. Batches can repeat and
+        arrive in any order.
+      tags:
+      - tracks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrackBatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Track'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tracks/{id}:
+    get:
+      operationId: getTrackDetail
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tracks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TrackDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /workorders:
     get:
       operationId: pullWorkOrders
@@ -791,6 +871,7 @@ components:
       - $ref: '#/components/schemas/ProjectOutboxItemRequest'
       - $ref: '#/components/schemas/RegistrationOutboxItemRequest'
       - $ref: '#/components/schemas/PhotoOutboxItemRequest'
+      - $ref: '#/components/schemas/TrackOutboxItemRequest'
       - $ref: '#/components/schemas/WorkOrderOutboxItemRequest'
       discriminator:
         propertyName: entity
@@ -798,6 +879,7 @@ components:
           project: '#/components/schemas/ProjectOutboxItemRequest'
           registration: '#/components/schemas/RegistrationOutboxItemRequest'
           photo: '#/components/schemas/PhotoOutboxItemRequest'
+          track: '#/components/schemas/TrackOutboxItemRequest'
           workOrder: '#/components/schemas/WorkOrderOutboxItemRequest'
     OutboxOperation:
       enum:
@@ -935,6 +1017,28 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RegistryObject'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Changed records that the user may not see. Delete any copy.
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - items
+      - removedIds
+      - cursor
+      - hasMore
+    PaginatedTrackList:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Track'
         removedIds:
           type: array
           items:
@@ -1798,6 +1902,339 @@ components:
       enum:
       - light
       - dark
+      type: string
+    Track:
+      type: object
+      description: The response fields of an AuthoredModel. Use it with `select_related("created_by")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        activity:
+          $ref: '#/components/schemas/TrackActivity'
+        vehicleName:
+          type: string
+          maxLength: 80
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        workOrderId:
+          type: string
+          format: uuid
+          nullable: true
+        maintenanceRouteId:
+          type: string
+          format: uuid
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+        stoppedAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        createdBy:
+          type: string
+          format: uuid
+        createdByName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        state:
+          $ref: '#/components/schemas/TrackState'
+        pointCount:
+          type: integer
+          description: Also the lowest `seq` that is missing.
+        distanceM:
+          type: number
+          format: double
+          description: Includes `gapDistanceM`.
+        gapCount:
+          type: integer
+        gapDistanceM:
+          type: number
+          format: double
+        maxSpeedMps:
+          type: number
+          format: double
+        lastPointAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - activity
+      - createdAt
+      - createdBy
+      - createdByName
+      - deleted
+      - distanceM
+      - gapCount
+      - gapDistanceM
+      - id
+      - lastPointAt
+      - maintenanceRouteId
+      - maxSpeedMps
+      - name
+      - pointCount
+      - projectId
+      - startedAt
+      - state
+      - stoppedAt
+      - updatedAt
+      - vehicleName
+      - workOrderId
+    TrackActivity:
+      enum:
+      - ploughing
+      - salting
+      - sanding
+      - inspection
+      - mowing
+      - sweeping
+      - transport
+      - other
+      type: string
+    TrackBatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        activity:
+          $ref: '#/components/schemas/TrackActivity'
+        vehicleName:
+          type: string
+          maxLength: 80
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        workOrderId:
+          type: string
+          format: uuid
+          nullable: true
+        maintenanceRouteId:
+          type: string
+          format: uuid
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+        stoppedAt:
+          type: string
+          format: date-time
+          nullable: true
+        finalPointCount:
+          type: integer
+          maximum: 500000
+          minimum: 0
+          nullable: true
+          description: The number of points in the stopped track. Null while it records.
+        roadDataVersions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 64
+          maxItems: 1000
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrackPointRequest'
+      required:
+      - activity
+      - finalPointCount
+      - id
+      - maintenanceRouteId
+      - name
+      - points
+      - projectId
+      - roadDataVersions
+      - startedAt
+      - stoppedAt
+      - vehicleName
+      - workOrderId
+    TrackDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        legs:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrackLeg'
+        ranges:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrackRange'
+        speedsMps:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+          readOnly: true
+          description: The mean speed per equal interval of the duration; null without
+            points.
+      required:
+      - id
+      - legs
+      - ranges
+      - speedsMps
+    TrackLeg:
+      type: object
+      properties:
+        firstSeq:
+          type: integer
+        isGap:
+          type: boolean
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+        distanceM:
+          type: number
+          format: double
+        path:
+          type: string
+          description: An encoded polyline of precision 6.
+      required:
+      - distanceM
+      - endedAt
+      - firstSeq
+      - isGap
+      - path
+      - startedAt
+    TrackOutboxItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The idempotency key.
+        entityId:
+          type: string
+          format: uuid
+        op:
+          $ref: '#/components/schemas/OutboxOperation'
+        entity:
+          type: string
+          minLength: 1
+        payload:
+          $ref: '#/components/schemas/TrackPayloadRequest'
+      required:
+      - entity
+      - entityId
+      - id
+      - op
+      - payload
+    TrackPayloadRequest:
+      type: object
+      description: The only field of a track that can change after its first batch.
+      properties:
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - projectId
+    TrackPointRequest:
+      type: object
+      properties:
+        seq:
+          type: integer
+          maximum: 499999
+          minimum: 0
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+        speedMps:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: 0
+          nullable: true
+        recordedAt:
+          type: string
+          format: date-time
+        roadRef:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 80
+      required:
+      - accuracyM
+      - lat
+      - lon
+      - recordedAt
+      - roadRef
+      - seq
+      - speedMps
+    TrackRange:
+      type: object
+      properties:
+        firstSeq:
+          type: integer
+        lastSeq:
+          type: integer
+        stretchLabel:
+          type: string
+          description: A label without its metre.
+        fromMetre:
+          type: integer
+        toMetre:
+          type: integer
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+        isConnected:
+          type: boolean
+      required:
+      - endedAt
+      - firstSeq
+      - fromMetre
+      - isConnected
+      - lastSeq
+      - startedAt
+      - stretchLabel
+      - toMetre
+    TrackState:
+      enum:
+      - recording
+      - interrupted
+      - stopped
+      - synced
       type: string
     TrafficGroup:
       enum:
