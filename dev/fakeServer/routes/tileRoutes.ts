@@ -1,6 +1,6 @@
 import {getBoundsCenter} from '../../../models/geometry';
 import {getTileAt, MAP_THEMES} from '../../../models/mapTile';
-import {HttpError} from '../HttpError';
+import {createNotFoundError} from '../HttpError';
 import type {ServerCore} from '../serverCore';
 import type {RoadState} from './roadRoutes';
 
@@ -13,7 +13,7 @@ export function addTileRoutes({router, roads}: ServerCore & RoadState): object {
     const center = getBoundsCenter(roads.getArea(params.code).bounds);
     const page = Number(query.page ?? 1);
     if (page > ZOOMS_BY_PAGE.length) {
-      throw new HttpError(404, 'not_found');
+      throw createNotFoundError();
     }
     const tile = getTileAt(center, ZOOMS_BY_PAGE[page - 1]);
     return {

@@ -18,6 +18,7 @@ SCALE = PIXELS_PER_DP * SUPERSAMPLING
 MARGIN_DP = 24
 CLIP_BOUNDS = (-MARGIN_DP, -MARGIN_DP, TILE_SIZE_DP + MARGIN_DP, TILE_SIZE_DP + MARGIN_DP)
 MIN_ROUNDED_WIDTH_DP = 1.3
+DASH_FRACTION = 0.6
 
 
 def scale_points(points: Points) -> list[list[int]]:
@@ -37,6 +38,7 @@ class Canvas:
     """One tile. Coordinates are in dp and colours are design token names."""
 
     def __init__(self, theme: str, background_color: str) -> None:
+        self.theme = theme
         colors = get_colors(theme)
         self._indexes = {name: index for index, name in enumerate(colors)}
         size = TILE_SIZE_DP * SCALE
@@ -60,9 +62,8 @@ class Canvas:
                 for point in points:
                     self._draw.circle(point, radius, fill)
 
-    def draw_dashes(
-        self, lines: Sequence[LineString], color: str, width_dp: float, period_dp: float
-    ) -> None:
+    def draw_dashes(self, lines: Sequence[LineString], color: str, width_dp: float) -> None:
+        period_dp = 3 + 3 * width_dp
         for line in lines:
             for piece in shapely.get_parts(shapely.clip_by_rect(line, *CLIP_BOUNDS)):
                 points = shapely.get_coordinates(piece)
@@ -70,7 +71,7 @@ class Canvas:
                 # The phase counts from the unclipped start, so that adjacent tiles agree.
                 phase = line.project(Point(points[0])) % period_dp
                 starts = np.arange(-phase, path.length, period_dp)
-                distances = starts[:, None] + np.array([0, 0.6]) * period_dp
+                distances = starts[:, None] + np.array([0, DASH_FRACTION]) * period_dp
                 for dash in scale_points(path.interpolate_points(distances).reshape(-1, 4)):
                     self._draw.line(dash, self._indexes[color], math.ceil(width_dp * SCALE))
 

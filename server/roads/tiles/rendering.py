@@ -26,23 +26,29 @@ def get_casing_width_dp(zoom: int, level: int) -> float:
     return 1.7 if level == Level.BRIDGE else 0.85
 
 
-def draw_level(canvas: Canvas, roads: Sequence[Road], level: int, zoom: int, theme: str) -> None:
+def draw_fills(
+    canvas: Canvas, lines: list[LineString], style: RoadStyle, level: int, zoom: int
+) -> None:
+    width_dp = style.get_width_dp(zoom)
+    uncased_color = style.get_uncased_color(canvas.theme)
+    if style.casing_color is None:
+        canvas.draw_dashes(lines, uncased_color, width_dp)
+    elif level == Level.TUNNEL:
+        canvas.draw_dashes(lines, uncased_color, min(width_dp, 1 + width_dp / 3))
+    else:
+        color = style.color if zoom >= style.min_casing_zoom else uncased_color
+        canvas.draw_lines(lines, color, width_dp)
+
+
+def draw_level(canvas: Canvas, roads: Sequence[Road], level: int, zoom: int) -> None:
     """Draw all casings before the fills, so that roads on one level join at junctions."""
     groups = list(group_by_style([road for road in roads if road.level == level]))
     for style, lines in groups:
-        if style.casing_color and zoom >= style.min_casing_zoom:
+        if style.casing_color and zoom >= style.min_casing_zoom and level != Level.TUNNEL:
             width_dp = style.get_width_dp(zoom) + 2 * get_casing_width_dp(zoom, level)
             canvas.draw_lines(lines, style.casing_color, width_dp)
     for style, lines in groups:
-        width_dp = style.get_width_dp(zoom)
-        color = style.get_fill_color(zoom, theme)
-        if style.casing_color is None:
-            canvas.draw_dashes(lines, color, width_dp, period_dp=3 + 3 * width_dp)
-        elif level == Level.TUNNEL:
-            canvas.draw_lines(lines, "land", width_dp)
-            canvas.draw_dashes(lines, color, width_dp, period_dp=4 + width_dp)
-        else:
-            canvas.draw_lines(lines, color, width_dp)
+        draw_fills(canvas, lines, style, level, zoom)
 
 
 @cache
@@ -66,7 +72,7 @@ def render_tile_png(source: MapSource, tile: Tile, theme: str) -> bytes:
     else:
         canvas = Canvas(theme, "land")
     for level in Level.values:
-        draw_level(canvas, roads, level, tile.zoom, theme)
+        draw_level(canvas, roads, level, tile.zoom)
     image = canvas.get_image()
     for label in labels:
         draw_label(image, label, origin, get_colors(theme))

@@ -8,7 +8,7 @@ from typing import NamedTuple
 
 import numpy as np
 import shapely
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 from shapely import LineString, Polygon
 
 from roads.models import RoadDataVersion
@@ -111,13 +111,3 @@ def load_roads(lines: QuerySet[MapLine], tile: Tile) -> list[Road]:
 
 def find_roads(source: MapSource, tile: Tile, margin_dp: float) -> list[Road]:
     return load_roads(filter_lines(source, tile, margin_dp, TILE_SIZE_DP), tile)
-
-
-def find_labelled_roads(
-    source: MapSource, corner: Tile, size_dp: int, min_named_length_dp: float | None
-) -> list[Road]:
-    """Return the roads with a shield and, unless `min_named_length_dp` is None, with a name."""
-    condition = ~Q(shield="")
-    if min_named_length_dp is not None:
-        condition |= ~Q(name="") & Q(length__gte=min_named_length_dp / corner.world_size_dp)
-    return load_roads(filter_lines(source, corner, 0, size_dp).filter(condition), corner)

@@ -43,9 +43,9 @@ class RoadStyle:
     def get_width_dp(self, zoom: int) -> float:
         return float(np.interp(zoom, list(self.widths_dp), list(self.widths_dp.values())))
 
-    def get_fill_color(self, zoom: int, theme: str) -> str:
+    def get_uncased_color(self, theme: str) -> str:
         """Without its casing, a pale fill would be invisible on light land."""
-        if self.casing_color and zoom < self.min_casing_zoom and theme == "light":
+        if self.casing_color and theme == "light":
             return self.casing_color
         return self.color
 

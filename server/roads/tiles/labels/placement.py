@@ -4,6 +4,7 @@ import math
 from functools import lru_cache
 
 import shapely
+from django.db.models import Q
 
 from roads.tiles.labels.candidates import (
     iterate_municipality_labels,
@@ -14,7 +15,7 @@ from roads.tiles.labels.label import Label
 from roads.tiles.labels.layout import LabelLayout
 from roads.tiles.mercator import TILE_SIZE_DP, Tile
 from roads.tiles.paths import MeasuredPath
-from roads.tiles.source import MapSource, Road, find_labelled_roads, load_basemap_index
+from roads.tiles.source import MapSource, Road, filter_lines, load_basemap_index, load_roads
 from roads.tiles.style import RoadClass
 
 BLOCK_TILE_COUNT = 4
@@ -44,12 +45,17 @@ def add_municipality_names(layout: LabelLayout, source: MapSource, corner: Tile)
             layout.add_candidates(iterate_municipality_labels(name, center, corner.zoom), math.inf)
 
 
+def build_label_condition(corner: Tile) -> Q:
+    shield_classes = [name for name, zoom in MIN_SHIELD_ZOOMS.items() if zoom <= corner.zoom]
+    has_number = ~Q(shield="") & Q(road_class__in=shield_classes)
+    has_name = ~Q(name="") & Q(length__gte=MIN_STREET_LENGTH_DP / corner.world_size_dp)
+    return has_number | has_name if corner.zoom >= MIN_STREET_NAME_ZOOM else has_number
+
+
 def find_paths(source: MapSource, corner: Tile) -> list[tuple[Road, MeasuredPath]]:
     """Return the pieces of road in the block, the most important and longest first."""
-    has_names = corner.zoom >= MIN_STREET_NAME_ZOOM
-    roads = find_labelled_roads(
-        source, corner, BLOCK_SIZE_DP, MIN_STREET_LENGTH_DP if has_names else None
-    )
+    block_lines = filter_lines(source, corner, 0, BLOCK_SIZE_DP)
+    roads = load_roads(block_lines.filter(build_label_condition(corner)), corner)
     lines = shapely.clip_by_rect([road.line for road in roads], 0, 0, BLOCK_SIZE_DP, BLOCK_SIZE_DP)
     paths = [
         (roads[index], MeasuredPath(shapely.get_coordinates(piece)))
