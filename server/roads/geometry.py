@@ -55,7 +55,7 @@ def encode_polyline(vertices: Vertices) -> str:
 
 def simplify_vertices(vertices: Vertices, tolerance_m: float) -> Vertices:
     scale = get_metre_scale(vertices[0, 1])
-    line = shapely.linestrings(vertices * scale)
+    line = shapely.LineString(vertices * scale)
     simplified: Vertices = shapely.get_coordinates(
         shapely.simplify(line, tolerance_m, preserve_topology=False)
     )
@@ -79,12 +79,11 @@ class MeasuredLine:
             lon=float(np.interp(offset_m, self._offsets_m, self.vertices[:, 0])),
         )
 
-    def project_coordinate(self, coordinate: Coordinate) -> tuple[float, float]:
-        """Return the fraction nearest to `coordinate` and the distance to it in metres."""
-        line = shapely.linestrings(self.vertices * self._scale)
-        point = shapely.points(self._scale * (coordinate.lon, coordinate.lat))
-        fraction = line.project(point) / self.length_m if self.length_m else 0.0
-        return min(fraction, 1.0), line.distance(point)
+    def project_coordinate(self, coordinate: Coordinate) -> float:
+        """Return the fraction that is nearest to `coordinate`."""
+        line = shapely.LineString(self.vertices * self._scale)
+        point = shapely.Point(self._scale * (coordinate.lon, coordinate.lat))
+        return min(line.project(point) / self.length_m, 1.0) if self.length_m else 0.0
 
     def slice_vertices(self, start_fraction: float, end_fraction: float) -> Vertices:
         """Return the part between two fractions, reversed when `end_fraction` is the lower."""

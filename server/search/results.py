@@ -40,4 +40,5 @@ def build_squared_distance(
     lon_scale, lat_scale = get_metre_scale(origin.lat).tolist()
     east_m = (F(lon_field) - origin.lon) * lon_scale
     north_m = (F(lat_field) - origin.lat) * lat_scale
-    return east_m * east_m + north_m * north_m
+    squared_distance: CombinedExpression = east_m * east_m + north_m * north_m
+    return squared_distance

@@ -82,7 +82,7 @@ def _find_roads(
             detail=segment.road_name,
             municipality=segment.municipality,
             **segment.line.interpolate_coordinate(
-                segment.line.project_coordinate(origin)[0] if origin else 0
+                segment.line.project_coordinate(origin) if origin else 0
             )._asdict(),
         )
         # Sorting only the ids keeps the geometries of a long road out of the sort.

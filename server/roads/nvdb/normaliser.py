@@ -106,7 +106,7 @@ def _read_geometry(record: Record, *, is_reversed: bool) -> SegmentValues:
     start_node, end_node = (record["startnode"], record["sluttnode"])[::step]
     # Rounded as on the wire, so that the server and the phone compute the same positions.
     simplified = simplify_vertices(vertices, SIMPLIFICATION_TOLERANCE_M).round(POLYLINE_PRECISION)
-    line = shapely.linestrings(simplified)
+    line = shapely.LineString(simplified)
     return {
         "travel_direction": step * _read_travel_direction(record.get("feltoversikt", [])),
         "start_node": start_node,

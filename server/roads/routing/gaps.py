@@ -26,10 +26,8 @@ class Gap(NamedTuple):
 
 def iterate_gaps(segments: SegmentQuerySet) -> Iterator[Gap]:
     """Yield a gap from each dead end of a main road to each main-road node beside it."""
-    rows = list(
-        segments.filter(road_category__in=MAIN_ROAD_CATEGORIES).values_list(
-            "start_node", "end_node", "is_tunnel", "is_bridge", "geometry", named=True
-        )
+    rows = segments.filter(road_category__in=MAIN_ROAD_CATEGORIES).values_list(
+        "start_node", "end_node", "is_tunnel", "is_bridge", "geometry", named=True
     )
     # Each of these three has one item per segment end: first the starts, then the ends.
     nodes = [row.start_node for row in rows] + [row.end_node for row in rows]

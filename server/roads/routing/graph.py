@@ -85,9 +85,9 @@ class RoadGraph:
     ) -> Path | None:
         """Return the cheapest path from a start node to an end node, their costs included."""
         source = self._node_count - 1
-        costs_s, predecessors = dijkstra(
+        [costs_s], [predecessors] = dijkstra(
             vstack([self._matrix, self._build_source_row(start_costs_s)], format="csr"),
-            indices=source,
+            indices=[source],
             return_predecessors=True,
             limit=max_cost_s,
         )

@@ -4,12 +4,15 @@ import math
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from roads.geometry import Coordinate, get_distance_m
-from roads.models import Segment
+import shapely
+
+from roads.geometry import Coordinate, get_distance_m, get_metre_scale
+from roads.models import Segment, SegmentQuerySet
 from roads.routing.graph import Edge, RoadGraph, get_road_graph
 from roads.routing.route import Leg, Route
 
 MAX_SNAP_DISTANCE_M = 2000
+SNAP_RADII_M = (50, 400, MAX_SNAP_DISTANCE_M)
 # The nearest road can be a disconnected fragment, so roads this much further away also qualify.
 SNAP_MARGIN_M = 100
 # High enough that such a road is chosen only when the nearest one leads nowhere.
@@ -73,23 +76,35 @@ def find_route(origin: tuple[float, float], destination: tuple[float, float]) ->
 
 
 def _snap_position(graph: RoadGraph, position: Coordinate, position_name: str) -> list[Snap]:
-    segments = graph.get_segments()
-    for max_distance_m in (SNAP_MARGIN_M, MAX_SNAP_DISTANCE_M):
-        projections = [
-            (segment, *segment.line.project_coordinate(position))
-            for segment in segments.around(position, max_distance_m + SNAP_MARGIN_M)
-        ]
-        nearest_m = min((distance_m for _, _, distance_m in projections), default=math.inf)
-        if nearest_m <= max_distance_m:
+    for radius_m in SNAP_RADII_M:
+        distances_m = _measure_distances_m(
+            graph.get_segments().around(position, radius_m + SNAP_MARGIN_M), position
+        )
+        nearest_m = min(distances_m.values(), default=math.inf)
+        if nearest_m <= radius_m:
+            limit_m = nearest_m + SNAP_MARGIN_M
+            segment_ids = [pk for pk, distance_m in distances_m.items() if distance_m <= limit_m]
             return [
-                Snap(segment, fraction, (distance_m - nearest_m) * SNAP_PENALTY_S_PER_M)
-                for segment, fraction, distance_m in projections
-                if distance_m <= nearest_m + SNAP_MARGIN_M
+                Snap(
+                    segment,
+                    segment.line.project_coordinate(position),
+                    (distances_m[segment.pk] - nearest_m) * SNAP_PENALTY_S_PER_M,
+                )
+                for segment in Segment.objects.filter(pk__in=segment_ids)
             ]
     raise RouteError(
         f"{position_name}_off_network",
         f"No drivable road lies within {MAX_SNAP_DISTANCE_M} m of the {position_name}.",
     )
+
+
+def _measure_distances_m(segments: SegmentQuerySet, position: Coordinate) -> dict[int, float]:
+    """Return the distance to each segment by its id, computed in bulk."""
+    geometries = {pk: bytes(geometry) for pk, geometry in segments.values_list("pk", "geometry")}
+    lines = shapely.from_wkb(list(geometries.values()))
+    scale = get_metre_scale(position.lat)
+    local_lines = shapely.transform(lines, lambda vertices: (vertices - position[::-1]) * scale)
+    return dict(zip(geometries, shapely.distance(local_lines, shapely.Point(0, 0)), strict=True))
 
 
 def _list_departures(snaps: list[Snap]) -> dict[str, Option]:
@@ -120,11 +135,11 @@ def _select_cheapest_per_node(options: Iterable[tuple[str, Option]]) -> dict[str
 
 def _find_direct_option(origin_snaps: list[Snap], destination_snaps: list[Snap]) -> Option | None:
     """Return the cheapest route that stays within one segment, and so passes no node."""
+    ends = {snap.segment: snap for snap in destination_snaps}
     options = (
         Option(Leg(start.segment, start.fraction, end.fraction), start.penalty_s + end.penalty_s)
         for start in origin_snaps
-        for end in destination_snaps
-        if start.segment == end.segment
+        if (end := ends.get(start.segment))
     )
     permitted_options = (option for option in options if option.leg.is_permitted)
     return min(permitted_options, key=lambda option: option.cost_s, default=None)

@@ -16,7 +16,7 @@ from roads.references.labels import ReferenceRange
 from roads.references.positions import merge_intervals
 from roads.routing.graph import estimate_duration_s
 
-DISPLAY_TOLERANCE_M = 1.0
+DISPLAY_TOLERANCE_M = 2.0
 
 
 @dataclass(frozen=True)
