@@ -59,8 +59,8 @@ export default defineConfig({
       },
       plugins: [
         createWorkletsPlugin({
-          id: /react-native-(reanimated|worklets|gesture-handler)\/.*\.js$/,
-          code: /worklet/,
+          id: /react-native-(reanimated|worklets|gesture-handler|zoom-toolkit)\/.*\.js$/,
+          code: /worklet|react-native-(reanimated|gesture-handler)/,
         }),
       ],
     },

@@ -3,7 +3,11 @@ import path from 'node:path';
 import {test as browserTest} from '../browser/browserTest';
 import {PreviewDriver} from '../browser/PreviewDriver';
 import {SCREENSHOT_DIRECTORY} from '../stack/paths';
-import {scaleText, waitForStablePage} from './pageScripts';
+import {
+  preserveMediaQueryEvents,
+  scaleText,
+  waitForStablePage,
+} from './pageScripts';
 import {
   getVariantName,
   isVariantSelected,
@@ -23,8 +27,8 @@ interface ScreenshotFixtures {
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
   const {viewport, colorScheme, languageCode, textScale} = variant;
-  await page.setViewportSize(viewport);
   await page.emulateMedia({colorScheme});
+  await page.setViewportSize(viewport);
   if (languageCode) {
     await new PreviewDriver(page).setState({languageCode});
   }
@@ -60,13 +64,15 @@ async function captureVariants(
 }
 
 export const test = browserTest.extend<ScreenshotFixtures>({
-  captureApp: ({page}, provide) =>
-    provide((name, options) =>
+  captureApp: async ({page}, provide) => {
+    await preserveMediaQueryEvents(page);
+    await provide((name, options) =>
       captureVariants(page, name, [
         ...PORTRAIT_VARIANTS,
         ...(options?.landscape ? LANDSCAPE_VARIANTS : []),
       ]),
-    ),
+    );
+  },
   capturePortal: ({portal}, provide) =>
     provide((name, options) =>
       captureVariants(portal, name, PORTAL_VARIANTS, options),

@@ -78,8 +78,8 @@ export class ScratchServer extends DjangoServer {
 }
 
 /**
- * Creates and migrates a database, empty or copied from `templateName`, and
- * calls `setUp`. A failure leaves nothing behind.
+ * Creates a database, empty or copied from `templateName`, and calls `setUp`.
+ * A failure leaves nothing behind.
  */
 export async function createScratchServer(
   setUp: (server: ScratchServer) => Promise<void>,
@@ -97,7 +97,6 @@ export async function createScratchServer(
   try {
     await mkdir(LOG_DIRECTORY, {recursive: true});
     await mkdir(server.mailDirectory, {recursive: true});
-    await server.runManagementCommand('migrate');
     await setUp(server);
   } catch (error) {
     await server.stop();
@@ -109,5 +108,8 @@ export async function createScratchServer(
 export function startScratchServer(
   templateName?: string,
 ): Promise<ScratchServer> {
-  return createScratchServer(server => server.startServing(), templateName);
+  return createScratchServer(async server => {
+    await server.runManagementCommand('migrate');
+    await server.startServing();
+  }, templateName);
 }

@@ -29,13 +29,10 @@ export function getReferencePath(relativePath: string): string {
   return filePath;
 }
 
-/** `nvdbOptions` are passed to the replay server. */
-export async function mirrorReferenceData(
-  server: ScratchServer,
-  ...nvdbOptions: string[]
-): Promise<void> {
-  const scriptPath = getReferencePath('nvdb/serve_nvdb.py');
-  await startNvdbServer(server, [scriptPath, ...nvdbOptions]);
+async function mirrorReferenceData(server: ScratchServer): Promise<void> {
+  await startNvdbServer(server, [getReferencePath('nvdb/serve_nvdb.py')]);
+  // Only the road tables, so that other apps' migrations cannot make it stale.
+  await server.runManagementCommand('migrate', 'tiles');
   await loadBasemap(server, getReferencePath('basemap'));
   await server.runManagementCommand(
     'mirror_road_data',

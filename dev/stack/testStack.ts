@@ -36,6 +36,7 @@ async function loadData(
   server: ScratchServer,
   {hasDemoData}: TestStackOptions,
 ): Promise<void> {
+  await server.runManagementCommand('migrate');
   await Promise.all([
     startDemoNvdbServer(server),
     loadDemoBasemap(server, server.dataDirectory),

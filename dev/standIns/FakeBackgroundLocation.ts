@@ -32,10 +32,10 @@ export class FakeBackgroundLocation implements BackgroundLocation {
     this.state.delete(NOTIFICATION_KEY);
   }
 
-  async readFixes(): Promise<BufferedFix[]> {
-    return [...this.buffer.values()].sort(
-      (first, second) => first.recordedAt - second.recordedAt,
-    );
+  async readFixes(maxCount = Infinity): Promise<BufferedFix[]> {
+    return [...this.buffer.values()]
+      .sort((first, second) => first.recordedAt - second.recordedAt)
+      .slice(0, maxCount);
   }
 
   async deleteFixes(ids: string[]): Promise<void> {

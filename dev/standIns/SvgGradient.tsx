@@ -7,7 +7,7 @@ const SvgGradient = ({colors, style, children}: GradientProps) => {
   const gradientId = useId();
   return (
     <View style={[styles.container, style]}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" style={styles.background}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             {colors.map((color, index) => (
@@ -28,6 +28,7 @@ const SvgGradient = ({colors, style, children}: GradientProps) => {
 
 const styles = StyleSheet.create({
   container: {overflow: 'hidden'},
+  background: {position: 'absolute', top: 0, left: 0, zIndex: -1},
 });
 
 export default SvgGradient;

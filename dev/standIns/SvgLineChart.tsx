@@ -1,18 +1,17 @@
 import Svg, {G, Line, Polygon, Polyline, Text} from 'react-native-svg';
-import type {LineChartProps} from '../../device/LineChart';
+import {CHART_AXIS_WIDTH, type LineChartProps} from '../../device/LineChart';
 
-const AXIS_WIDTH = 36;
 const VERTICAL_PADDING = 10;
 const GRID_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
 const SvgLineChart = (props: LineChartProps) => {
   const {values, maxValue, width, height, lineColor} = props;
-  const stepWidth = (width - AXIS_WIDTH) / Math.max(values.length - 1, 1);
+  const stepWidth = (width - CHART_AXIS_WIDTH) / Math.max(values.length - 1, 1);
   const getY = (fraction: number): number =>
     VERTICAL_PADDING + (1 - fraction) * (height - 2 * VERTICAL_PADDING);
   const points = values
     .map((value, index) => [
-      AXIS_WIDTH + index * stepWidth,
+      CHART_AXIS_WIDTH + index * stepWidth,
       getY(value / maxValue),
     ])
     .join(' ');
@@ -21,9 +20,9 @@ const SvgLineChart = (props: LineChartProps) => {
     <Svg testID="line-chart" width={width} height={height}>
       {GRID_FRACTIONS.map(fraction => (
         <G key={fraction} transform={`translate(0 ${getY(fraction)})`}>
-          <Line x1={AXIS_WIDTH} x2={width} stroke={props.gridColor} />
+          <Line x1={CHART_AXIS_WIDTH} x2={width} stroke={props.gridColor} />
           <Text
-            x={AXIS_WIDTH - 8}
+            x={CHART_AXIS_WIDTH - 8}
             y={4}
             textAnchor="end"
             fontSize={12}
@@ -34,7 +33,7 @@ const SvgLineChart = (props: LineChartProps) => {
         </G>
       ))}
       <Polygon
-        points={`${AXIS_WIDTH},${getY(0)} ${points} ${width},${getY(0)}`}
+        points={`${CHART_AXIS_WIDTH},${getY(0)} ${points} ${width},${getY(0)}`}
         fill={lineColor}
         fillOpacity={0.15}
       />

@@ -16,12 +16,14 @@ import {
 
 // Moves the vehicle out of the junction in which a segment starts.
 const START_OFFSET_M = 40;
+const RECENT_SEGMENT_COUNT = 100;
 
 /** Drives along whichever road network the phone has stored. */
 export class SimulatedVehicle {
   position: Coordinate | null = null;
   private leg: Leg | undefined;
   private legOffsetM = 0;
+  private recentSegmentIds: string[] = [];
 
   constructor(private readonly findSegments: FindSegments) {}
 
@@ -63,12 +65,25 @@ export class SimulatedVehicle {
     this.legOffsetM += distanceM;
     while (this.legOffsetM > getPathLengthM(this.leg.path)) {
       this.legOffsetM -= getPathLengthM(this.leg.path);
-      this.leg = await findNextLeg(this.findSegments, this.leg);
+      this.leg = await this.chooseNextLeg(this.leg);
     }
     const {path} = this.leg;
     this.position = interpolatePath(
       path,
       this.legOffsetM / getPathLengthM(path),
     );
+  }
+
+  private async chooseNextLeg(leg: Leg): Promise<Leg> {
+    const nextLeg = await findNextLeg(
+      this.findSegments,
+      leg,
+      this.recentSegmentIds,
+    );
+    const hasTurnedBack = nextLeg.segment.id === leg.segment.id;
+    this.recentSegmentIds = hasTurnedBack
+      ? []
+      : [...this.recentSegmentIds, leg.segment.id].slice(-RECENT_SEGMENT_COUNT);
+    return nextLeg;
   }
 }

@@ -73,24 +73,40 @@ export async function findNearestLeg(
   });
 }
 
-/** Prefers main roads and small turns, and turns back at a dead end. */
+/** Low for a main road, a small turn and the way out of a roundabout. */
+function getTransitionCost(from: Leg, {segment, path}: Leg): number {
+  const [previous, end] = from.path.slice(-2);
+  const gapM = getDistanceM(end, path[0]);
+  const angleDeg =
+    getBearingDeg(path[0], path[1]) - getBearingDeg(previous, end);
+  const turnDeg = Math.abs(((angleDeg + 540) % 360) - 180);
+  const isAhead = gapM < getDistanceM(end, path[path.length - 1]);
+  if (!isAhead || gapM > JUNCTION_RADIUS_M || turnDeg > MAX_TURN_DEG) {
+    return Infinity;
+  }
+  const junctionCost = segment.part ? 120 : 0;
+  return getRoadRank(segment) * 200 + junctionCost + turnDeg + gapM * 10;
+}
+
+/** Avoids `recentSegmentIds`, to get out of loops, and turns back at a dead end. */
 export async function findNextLeg(
   findSegments: FindSegments,
-  {segment, path}: Leg,
+  leg: Leg,
+  recentSegmentIds: string[],
 ): Promise<Leg> {
-  const [previous, end] = path.slice(-2);
-  const headingDeg = getBearingDeg(previous, end);
-  const legs = await findLegsNear(findSegments, end, JUNCTION_RADIUS_M);
-  const nextLeg = findMinimum(legs, leg => {
-    const gapM = getDistanceM(end, leg.path[0]);
-    const bearingDeg = getBearingDeg(leg.path[0], leg.path[1]);
-    const turnDeg = Math.abs(((bearingDeg - headingDeg + 540) % 360) - 180);
-    const isAhead = gapM < getDistanceM(end, leg.path[leg.path.length - 1]);
-    return isAhead && gapM <= JUNCTION_RADIUS_M && turnDeg <= MAX_TURN_DEG
-      ? getRoadRank(leg.segment) * 100 + turnDeg + gapM * 10
-      : Infinity;
-  });
-  return nextLeg ?? {segment, path: [...path].reverse()};
+  const reversedPath = [...leg.path].reverse();
+  const candidates = await findLegsNear(
+    findSegments,
+    reversedPath[0],
+    JUNCTION_RADIUS_M,
+  );
+  const nextLeg = findMinimum(
+    candidates,
+    candidate =>
+      getTransitionCost(leg, candidate) +
+      recentSegmentIds.filter(id => id === candidate.segment.id).length * 1500,
+  );
+  return nextLeg ?? {segment: leg.segment, path: reversedPath};
 }
 
 async function findLegsNear(

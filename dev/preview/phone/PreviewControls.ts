@@ -1,8 +1,8 @@
 import {clear} from 'idb-keyval';
 import {offsetCoordinate} from '../../../models/geometry';
 import type {Coordinate} from '../../../models/position';
-import type {Schemas} from '../../../services/api/types';
 import type {Services} from '../../../services/createServices';
+import {fetchRoadAreas} from '../../../services/roadData/roadDataApi';
 import {ObservableValue} from '../../../utils/ObservableValue';
 import {SECOND_MS} from '../../../utils/time';
 import type {FakePhone} from '../../standIns/FakePhone';
@@ -117,8 +117,12 @@ export class PreviewControls {
   /** Stores every county without the screens, for tests of other features. */
   async downloadRoadData(): Promise<void> {
     const {api, roads} = this.services;
-    const areas = await api.get<Schemas['RoadArea'][]>('/roaddata/areas');
+    const areas = await fetchRoadAreas(api);
     await Promise.all(areas.map(area => roads.data.startDownload(area)));
+    const {downloads} = roads.data.state.get();
+    if (downloads.length > 0) {
+      throw new Error(`Downloads failed: ${JSON.stringify(downloads)}`);
+    }
     await this.simulateSecond();
   }
 
