@@ -5,6 +5,8 @@ export interface Category {
   key: string;
   type: RegistrationType;
   names: CategoryNames;
+  /** It cannot be chosen, but older registrations still show its name. */
+  isDeleted: boolean;
 }
 
 /** What the server gives a new organisation; used until the first pull. */
@@ -13,6 +15,7 @@ export const DEFAULT_CATEGORIES: Category[] = defaultCategories.map(
     key,
     type: type as RegistrationType,
     names: {en: nameEn, nb: nameNb},
+    isDeleted: false,
   }),
 );
 

@@ -12,6 +12,27 @@ export interface PhotoStamp {
 /** White on this band has a contrast of at least 10:1, also over snow. */
 export const STAMP_COLORS = {band: 'rgba(6, 16, 26, 0.8)', text: '#FFFFFF'};
 
+/** Fractions of the photo's shorter edge, so every orientation looks the same. */
+export const STAMP_LAYOUT = {bandHeight: 0.185, margin: 0.04};
+
+/** The sizes are fractions as in `STAMP_LAYOUT`; `baseline` is from the band's top. */
+export interface StampLine {
+  text: string;
+  fontSize: number;
+  baseline: number;
+}
+
+export function getStampLines({
+  reference,
+  time,
+  coordinates,
+}: PhotoStamp): StampLine[] {
+  return [
+    {text: reference, fontSize: 0.066, baseline: 0.088},
+    {text: `${time} · ${coordinates}`, fontSize: 0.035, baseline: 0.144},
+  ];
+}
+
 export function buildPhotoStamp(
   location: RecordLocation | null,
   time: number,

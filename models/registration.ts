@@ -3,6 +3,7 @@ import type {Authorship} from './authorship';
 import type {DateRange} from './dateRange';
 import {LIMITS} from './limits';
 import type {SyncState} from './outbox';
+import type {BoundingBox} from './position';
 import {recordLocationSchema} from './recordLocation';
 import type {LanguageCode} from './settings';
 import {buildTextSchema} from './userText';
@@ -54,4 +55,5 @@ export interface RegistrationFilter {
   createdBy?: string | null;
   type?: RegistrationType | null;
   dateRange?: DateRange | null;
+  bounds?: BoundingBox | null;
 }

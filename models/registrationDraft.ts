@@ -38,3 +38,33 @@ export interface DraftSource {
   objectId?: string;
   projectId?: string;
 }
+
+type PhotoChanges = Pick<RegistrationDraft, 'addedPhotos' | 'removedPhotoIds'>;
+
+function excludePhotos(
+  photos: CapturedPhoto[],
+  excluded: CapturedPhoto[],
+): CapturedPhoto[] {
+  return photos.filter(photo => !excluded.some(({id}) => id === photo.id));
+}
+
+/** The photos that the registration will have when the draft is saved. */
+export function getDraftPhotos(
+  savedPhotos: CapturedPhoto[],
+  {addedPhotos, removedPhotoIds}: PhotoChanges,
+): CapturedPhoto[] {
+  return [
+    ...savedPhotos.filter(({id}) => !removedPhotoIds.includes(id)),
+    ...excludePhotos(addedPhotos, savedPhotos),
+  ];
+}
+
+export function getPhotoChanges(
+  savedPhotos: CapturedPhoto[],
+  photos: CapturedPhoto[],
+): PhotoChanges {
+  return {
+    addedPhotos: excludePhotos(photos, savedPhotos),
+    removedPhotoIds: excludePhotos(savedPhotos, photos).map(({id}) => id),
+  };
+}

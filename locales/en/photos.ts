@@ -1,7 +1,7 @@
 export default {
-  title: 'Photos',
   count_one: '{{count}} photo',
   count_other: '{{count}} photos',
+  countOverLimit: '{{limit}}+ photos',
   numbered: 'Photo {{number}} of {{total}}',
   fromGallery: 'From the gallery, without a stamp',
   stamp: {noReference: 'No road reference', noPosition: 'No GPS position'},
@@ -10,8 +10,6 @@ export default {
     shutter: 'Take photo',
     torchOn: 'Turn the torch on',
     torchOff: 'Turn the torch off',
-    noFix: 'No fresh GPS position',
-    lowAccuracy: 'Low accuracy · ±{{distance}}',
     allow: 'Allow camera',
     denied: {
       title: 'Vegmeter cannot use the camera',
@@ -38,7 +36,7 @@ export default {
   },
   attach: {
     title: 'Add to registration',
-    hint: 'Your latest registrations with room for a photo',
+    hint: 'Your nearby and latest registrations',
     empty: 'You have no registrations with room for another photo.',
     added: 'Photo added to the registration',
   },
@@ -53,9 +51,8 @@ export default {
     removeConfirm: 'Remove photo',
   },
   viewer: {
-    offlineTitle: 'The photo is not on this phone',
-    offlineMessage: 'It is fetched when you have coverage.',
-    failedMessage: 'It could not be fetched. Check coverage and free space.',
+    offline: 'The full photo is fetched when you have coverage.',
+    failed: 'The photo could not be fetched. Check coverage and free space.',
     delete: 'Delete photo',
     deleteTitle: 'Delete the photo?',
     deleteMessage: 'It is deleted for everyone. This cannot be undone.',

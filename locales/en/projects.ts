@@ -42,14 +42,13 @@ export default {
   detail: {
     registrations: 'Registrations',
     noRegistrations: 'No registrations in this project yet.',
-    showPhotos: 'Photo list',
-    photosHint: 'Photos kept without a registration',
     delete: 'Delete project',
     deleteTitle: 'Delete the project?',
     deleteMessage:
       '“{{name}}” is deleted for everyone. Its registrations and photos are kept.',
   },
   photos: {
+    title: 'Photo list',
     withoutProject: 'Photos without a project',
     emptyTitle: 'No photos here',
     emptyMessage:

@@ -1,9 +1,9 @@
 import type en from '../en/photos';
 
 export default {
-  title: 'Bilder',
   count_one: '{{count}} bilde',
   count_other: '{{count}} bilder',
+  countOverLimit: '{{limit}}+ bilder',
   numbered: 'Bilde {{number}} av {{total}}',
   fromGallery: 'Fra galleriet, uten stempel',
   stamp: {noReference: 'Ingen vegreferanse', noPosition: 'Ingen GPS-posisjon'},
@@ -12,8 +12,6 @@ export default {
     shutter: 'Ta bilde',
     torchOn: 'Slå på lykten',
     torchOff: 'Slå av lykten',
-    noFix: 'Ingen fersk GPS-posisjon',
-    lowAccuracy: 'Lav nøyaktighet · ±{{distance}}',
     allow: 'Tillat kamera',
     denied: {
       title: 'Vegmeter får ikke bruke kameraet',
@@ -40,7 +38,7 @@ export default {
   },
   attach: {
     title: 'Legg til i registrering',
-    hint: 'Dine siste registreringer med plass til et bilde',
+    hint: 'Dine nærmeste og nyeste registreringer',
     empty: 'Du har ingen registreringer med plass til flere bilder.',
     added: 'Bildet er lagt til i registreringen',
   },
@@ -55,9 +53,8 @@ export default {
     removeConfirm: 'Fjern bildet',
   },
   viewer: {
-    offlineTitle: 'Bildet er ikke på denne telefonen',
-    offlineMessage: 'Det hentes når du har dekning.',
-    failedMessage: 'Det kunne ikke hentes. Sjekk dekning og ledig plass.',
+    offline: 'Hele bildet hentes når du har dekning.',
+    failed: 'Bildet kunne ikke hentes. Sjekk dekning og ledig plass.',
     delete: 'Slett bildet',
     deleteTitle: 'Slette bildet?',
     deleteMessage: 'Det slettes for alle. Dette kan ikke angres.',

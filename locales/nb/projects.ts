@@ -44,14 +44,13 @@ export default {
   detail: {
     registrations: 'Registreringer',
     noRegistrations: 'Ingen registreringer i prosjektet ennå.',
-    showPhotos: 'Bildeliste',
-    photosHint: 'Bilder som er lagret uten registrering',
     delete: 'Slett prosjektet',
     deleteTitle: 'Slette prosjektet?',
     deleteMessage:
       '«{{name}}» slettes for alle. Registreringene og bildene beholdes.',
   },
   photos: {
+    title: 'Bildeliste',
     withoutProject: 'Bilder uten prosjekt',
     emptyTitle: 'Ingen bilder her',
     emptyMessage:

@@ -1,4 +1,5 @@
-import type {Photo, PhotoVariant} from '../../models/photo';
+import type {CapturedPhoto, Photo, PhotoVariant} from '../../models/photo';
+import type {Registration} from '../../models/registration';
 import {
   findPhoto,
   listProjectPhotos,
@@ -38,6 +39,13 @@ const photoApi = localApi.injectEndpoints({
           }),
       providesTags: ['photos', 'projects'],
     }),
+    attachTargets: build.query<Registration[], CapturedPhoto>({
+      query: photo => services =>
+        services
+          .getUserServices()
+          .registrations.photos.listAttachTargets(photo),
+      providesTags: ['registrations'],
+    }),
     photoUri: build.query<string, {photoId: string; variant: PhotoVariant}>({
       query:
         ({photoId, variant}) =>
@@ -50,6 +58,7 @@ const photoApi = localApi.injectEndpoints({
 });
 
 export const {
+  useAttachTargetsQuery,
   usePhotoQuery,
   usePhotoUriQuery,
   useProjectPhotoPagesInfiniteQuery,

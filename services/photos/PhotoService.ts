@@ -1,8 +1,13 @@
 import {LIMITS} from '../../models/limits';
 import type {CapturedPhoto, PhotoLinks} from '../../models/photo';
+import type {Registration} from '../../models/registration';
 import type {UserContext} from '../contexts';
 import {findPhoto} from '../database/repositories/photoRepository';
-import {findRegistration} from '../database/repositories/registrationRepository';
+import {
+  findRegistration,
+  listNearbyRegistrations,
+  listRegistrations,
+} from '../database/repositories/registrationRepository';
 import {assertCanChange} from '../localWrite';
 import {PhotoError} from './PhotoError';
 import type {PhotoFiles} from './PhotoFiles';
@@ -12,12 +17,35 @@ import {
   buildPhotoMove,
 } from './photoWrites';
 
+const RECENT_TARGET_COUNT = 20;
+
 /** Writes to one photo. A photo that already has a row is moved. */
 export class PhotoService {
   constructor(
     private readonly context: UserContext,
     private readonly files: PhotoFiles,
   ) {}
+
+  /** The user's registrations with room for `photo`: nearby ones, then recent ones. */
+  async listAttachTargets({lat, lon}: CapturedPhoto): Promise<Registration[]> {
+    const {database, user} = this.context;
+    const nearby =
+      lat === null || lon === null
+        ? []
+        : await listNearbyRegistrations(database, {lat, lon});
+    const recent = await listRegistrations(
+      database,
+      {createdBy: user.id},
+      {limit: RECENT_TARGET_COUNT},
+    );
+    const candidates = new Map(
+      [...nearby, ...recent].map(item => [item.id, item]),
+    );
+    return [...candidates.values()].filter(
+      ({createdBy, photoCount}) =>
+        createdBy === user.id && photoCount < LIMITS.photosPerRegistration,
+    );
+  }
 
   async addToRegistration(
     photo: CapturedPhoto,

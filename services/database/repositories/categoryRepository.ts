@@ -3,9 +3,12 @@ import {type Category, DEFAULT_CATEGORIES} from '../../../models/category';
 import type {Schemas} from '../../api/types';
 import {buildUpsert} from '../sqlBuilders';
 
-type CategoryRow = Omit<Category, 'names'> & {names: string; isDeleted: number};
+type CategoryRow = Omit<Category, 'names' | 'isDeleted'> & {
+  names: string;
+  isDeleted: number;
+};
 
-/** Lists the selectable categories: the defaults until the first pull. */
+/** Lists the organisation's categories: the defaults until the first pull. */
 export async function listCategories(database: Database): Promise<Category[]> {
   const rows = await database.query<CategoryRow>(
     `SELECT key, type, names, is_deleted AS isDeleted
@@ -14,9 +17,11 @@ export async function listCategories(database: Database): Promise<Category[]> {
   if (rows.length === 0) {
     return DEFAULT_CATEGORIES;
   }
-  return rows
-    .filter(row => !row.isDeleted)
-    .map(({key, type, names}) => ({key, type, names: JSON.parse(names)}));
+  return rows.map(row => ({
+    ...row,
+    names: JSON.parse(row.names),
+    isDeleted: !!row.isDeleted,
+  }));
 }
 
 export function buildCategoryUpsert(
@@ -31,7 +36,6 @@ export function buildCategoryUpsert(
   });
 }
 
-/** The row stays, because older registrations still show its name. */
 export function buildCategoryDelete(id: string): SqlStatement {
   return {
     sql: 'UPDATE categories SET is_deleted = 1 WHERE id = ?',

@@ -85,7 +85,7 @@ async function selectRegistrations(
 }
 
 function buildFilterCondition(filter: RegistrationFilter): SqlCondition {
-  const {dateRange} = filter;
+  const {dateRange, bounds} = filter;
   return joinConditions([
     ...FILTER_COLUMNS.map(([name, column]) => {
       const value = filter[name];
@@ -94,6 +94,10 @@ function buildFilterCondition(filter: RegistrationFilter): SqlCondition {
     dateRange && {
       sql: 'created_at >= ? AND created_at < ?',
       params: [dateRange.start, dateRange.end],
+    },
+    bounds && {
+      sql: 'lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?',
+      params: [bounds.minLat, bounds.maxLat, bounds.minLon, bounds.maxLon],
     },
   ]);
 }
@@ -141,11 +145,7 @@ export function listRegistrationsInBounds(
   bounds: BoundingBox,
   limit: number,
 ): Promise<Registration[]> {
-  const condition = {
-    sql: 'lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?',
-    params: [bounds.minLat, bounds.maxLat, bounds.minLon, bounds.maxLon],
-  };
-  return selectRegistrations(database, condition, limit);
+  return listRegistrations(database, {bounds}, {limit});
 }
 
 /** Newest first, within `NEARBY_RADIUS_M` of `center`. */

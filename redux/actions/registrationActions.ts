@@ -1,0 +1,64 @@
+import type {Coordinate} from '../../models/position';
+import type {RecordLocation} from '../../models/recordLocation';
+import type {Registration} from '../../models/registration';
+import type {
+  RegistrationDraft,
+  ValidRegistrationDraft,
+} from '../../models/registrationDraft';
+import {locatePin} from '../../services/registrations/locatePin';
+import type {AppThunk} from '../createStore';
+import {runOperation} from './noticeActions';
+import {runPhotoOperation} from './photoActions';
+
+export function saveRegistration(
+  draft: ValidRegistrationDraft,
+): AppThunk<boolean> {
+  return (dispatch, _getState, {translator}) =>
+    dispatch(
+      runPhotoOperation(
+        ({records}) => records.saveRegistration(draft),
+        translator.t('registrations.saved'),
+      ),
+    );
+}
+
+export function deleteRegistration({id}: Registration): AppThunk<boolean> {
+  return (dispatch, _getState, {translator}) =>
+    dispatch(
+      runPhotoOperation(
+        ({records}) => records.deleteRegistration(id),
+        translator.t('registrations.deleted'),
+      ),
+    );
+}
+
+/** Runs on each keystroke, so a failure is the result and not a notice. */
+export function saveDraft(draft: RegistrationDraft): AppThunk<boolean> {
+  return (_dispatch, _getState, services) =>
+    services
+      .getUserServices()
+      .registrations.drafts.saveDraft(draft)
+      .then(
+        () => true,
+        () => false,
+      );
+}
+
+export function keepDraft(draft: RegistrationDraft): AppThunk<boolean> {
+  return runOperation(services =>
+    services.getUserServices().registrations.drafts.saveDraft(draft),
+  );
+}
+
+export function discardDraft(draft: RegistrationDraft): AppThunk<boolean> {
+  return runOperation(services =>
+    services.getUserServices().registrations.drafts.discardDraft(draft),
+  );
+}
+
+export function findPinLocation(
+  coordinate: Coordinate,
+): AppThunk<RecordLocation> {
+  return (_dispatch, _getState, {roads}) =>
+    locatePin(roads.network, coordinate);
+}

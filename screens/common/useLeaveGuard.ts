@@ -1,0 +1,48 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
+
+export interface LeaveGuard {
+  /** The user has tried to leave, and the screen must ask. */
+  isAsking: boolean;
+  confirmLeave(): void;
+  cancelLeave(): void;
+  /** Lets the next navigation through, as after a save. */
+  allowLeave(): void;
+}
+
+/** Intercepts the close button, the back button and the back gesture while `isDirty`. */
+export function useLeaveGuard(isDirty: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const isAllowed = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  usePreventRemove(isDirty, ({data}) => {
+    if (isAllowed.current) {
+      navigation.dispatch(data.action);
+    } else {
+      Keyboard.dismiss();
+      setBlockedAction(data.action);
+    }
+  });
+
+  return {
+    isAsking: blockedAction !== null,
+    confirmLeave() {
+      setBlockedAction(null);
+      if (blockedAction) {
+        navigation.dispatch(blockedAction);
+      }
+    },
+    cancelLeave: () => setBlockedAction(null),
+    allowLeave() {
+      isAllowed.current = true;
+    },
+  };
+}

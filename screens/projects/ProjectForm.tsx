@@ -1,0 +1,132 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import ActionButton from '../../components/common/ActionButton';
+import ConfirmationSheet from '../../components/common/ConfirmationSheet';
+import {useDependencies} from '../../components/common/DependenciesContext';
+import TextField from '../../components/common/TextField';
+import {spacing} from '../../components/common/theme';
+import {useFormatter} from '../../components/common/useFormatter';
+import {LIMITS} from '../../models/limits';
+import type {Coordinate} from '../../models/position';
+import {
+  DEFAULT_PROJECT_RADIUS_M,
+  type Project,
+  projectFormSchema,
+} from '../../models/project';
+import {saveProject} from '../../redux/actions/projectActions';
+import {useAppDispatch} from '../../redux/hooks';
+import Screen from '../common/Screen';
+import {useLeaveGuard} from '../common/useLeaveGuard';
+import CenterField from './CenterField';
+
+interface ProjectFormProps {
+  /** Undefined for a new project. */
+  project?: Project;
+}
+
+const ProjectForm = ({project}: ProjectFormProps) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const formatter = useFormatter();
+  const {goBack} = useNavigation();
+  const {system} = useDependencies().device;
+  const [id] = useState(() => project?.id ?? system.createUuid());
+  const initialRadiusM = project?.radiusM ?? DEFAULT_PROJECT_RADIUS_M;
+  const {control, formState, handleSubmit, resetField} = useForm({
+    resolver: zodResolver(projectFormSchema),
+    defaultValues: {
+      name: project?.name ?? '',
+      center: project?.center ?? null,
+      radiusM: String(initialRadiusM),
+    },
+  });
+  const name = useController({control, name: 'name'}).field;
+  const radiusM = useController({control, name: 'radiusM'}).field;
+  const center = useController({control, name: 'center'}).field;
+  const {errors, isDirty, isSubmitting} = formState;
+  const guard = useLeaveGuard(isDirty);
+
+  // The first centre is a default, which is not worth a question on leaving.
+  const changeCenter = (coordinate: Coordinate) =>
+    center.value
+      ? center.onChange(coordinate)
+      : resetField('center', {defaultValue: coordinate});
+  const submitForm = handleSubmit(async fields => {
+    if (await dispatch(saveProject(id, fields))) {
+      guard.allowLeave();
+      goBack();
+    }
+  });
+  const radiusError = t('projects.form.radiusError', {
+    min: formatter.formatNumber(LIMITS.projectRadiusMinM),
+    max: formatter.formatNumber(LIMITS.projectRadiusMaxM),
+  });
+
+  return (
+    <Screen
+      kind="form"
+      title={t(project ? 'projects.form.editTitle' : 'projects.new')}
+      footer={
+        <ActionButton
+          label={t('projects.form.save')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        <TextField
+          ref={name.ref}
+          label={t('projects.form.name')}
+          value={name.value}
+          onChangeText={name.onChange}
+          errorMessage={
+            errors.name &&
+            t('projects.form.nameError', {max: LIMITS.projectNameMaxLength})
+          }
+          returnKeyType="done"
+        />
+        <TextField
+          ref={radiusM.ref}
+          label={t('projects.form.radius')}
+          value={radiusM.value}
+          onChangeText={radiusM.onChange}
+          errorMessage={errors.radiusM && radiusError}
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+        />
+        <CenterField
+          center={center.value}
+          radiusM={
+            projectFormSchema.shape.radiusM.safeParse(radiusM.value).data ??
+            initialRadiusM
+          }
+          hasError={!!errors.center}
+          onChange={changeCenter}
+        />
+      </ScrollView>
+      {guard.isAsking && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('projects.form.discardTitle')}
+          message={t('projects.form.discardMessage')}
+          confirmLabel={t('projects.form.discard')}
+          onConfirm={guard.confirmLeave}
+          onCancel={guard.cancelLeave}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, padding: spacing.lg, gap: spacing.md},
+});
+
+export default ProjectForm;
