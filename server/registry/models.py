@@ -1,5 +1,7 @@
 from typing import Any, Self
 
+from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.search import SearchQuery, SearchVector
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models import Count, Q
@@ -20,6 +22,7 @@ NAME_MAX_LENGTH = 200
 EXTERNAL_ID_MAX_LENGTH = 80
 # Names and values together. It bounds the size of a page of objects on the phone.
 ATTRIBUTES_MAX_LENGTH = 10_000
+SEARCH_VECTOR = SearchVector("search_text", config="simple")
 
 
 def check_attributes(attributes: dict[str, str]) -> None:
@@ -41,11 +44,14 @@ class RegistryObjectQuerySet(ChangeTrackedQuerySet["RegistryObject"]):
         return self.filter(pk__in=ordered_objects.values("pk"))
 
     def search(self, text: str) -> Self:
-        """Matches each word of `text` in the kind (either language), name, reference or id."""
+        """Matches word prefixes in the kind (either language), name, reference and external id."""
         words = fold_name(text).split()
-        if text.strip() and not words:
-            return self.filter(name__icontains=text.strip())
-        return self.filter(*(Q(search_text__contains=word) for word in words))
+        if not words:
+            return self.none() if text.strip() else self
+        # Folded words hold only letters and digits, so they cannot contain tsquery operators.
+        prefixes = " & ".join(f"{word}:*" for word in words)
+        query = SearchQuery(prefixes, config="simple", search_type="raw")
+        return self.alias(vector=SEARCH_VECTOR).filter(vector=query)
 
     def list_kind_choices(self) -> list[tuple[str, str]]:
         """Returns the kinds in use with their names, ordered by name."""
@@ -75,6 +81,7 @@ class RegistryObject(ChangeTrackedModel):
         indexes = [
             *ChangeTrackedModel.Meta.indexes,
             models.Index(fields=["organisation", "lat", "lon"], name="registryobject_position"),
+            GinIndex(SEARCH_VECTOR, name="registryobject_search"),
         ]
         constraints = [
             models.UniqueConstraint(

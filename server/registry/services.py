@@ -12,9 +12,14 @@ from common import limits
 from registry.causes import ImportFailure, RejectionCause, RowError
 from registry.kinds import normalise_kind
 from registry.models import RegistryObject, check_attributes
-from registry.positions import locate_reference, normalise_reference
+from registry.positions import build_coordinate, locate_reference, normalise_reference
 from roads.geometry import Coordinate
 from roads.references.locator import ReferenceLocator
+
+FIELD_NAMES_BY_CAUSE = {
+    RejectionCause.OUTSIDE_NORWAY: "lat",
+    RejectionCause.ATTRIBUTES_TOO_LONG: "attributes",
+}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -63,8 +68,7 @@ def _save_fields(registry_object: RegistryObject, fields: ObjectFields) -> Regis
         registry_object.lat, registry_object.lon = _resolve_position(fields)
         check_attributes(fields.attributes)
     except RowError as error:
-        is_attribute_error = error.cause == RejectionCause.ATTRIBUTES_TOO_LONG
-        field_name = "attributes" if is_attribute_error else "road_ref"
+        field_name = FIELD_NAMES_BY_CAUSE.get(error.cause, "road_ref")
         raise ValidationError({field_name: error.cause.label}) from error
     registry_object.kind = normalise_kind(fields.kind)
     registry_object.name = fields.name.strip()
@@ -76,6 +80,9 @@ def _save_fields(registry_object: RegistryObject, fields: ObjectFields) -> Regis
 
 
 def _resolve_position(fields: ObjectFields) -> Coordinate:
-    if fields.lat is not None and fields.lon is not None:
-        return Coordinate(fields.lat, fields.lon)
-    return locate_reference(fields.road_ref, ReferenceLocator())
+    if fields.lat is None or fields.lon is None:
+        return locate_reference(fields.road_ref, ReferenceLocator())
+    coordinate = build_coordinate(fields.lat, fields.lon)
+    if coordinate is None:
+        raise RowError(RejectionCause.OUTSIDE_NORWAY)
+    return coordinate

@@ -1,5 +1,6 @@
 from typing import Self
 
+from django.core.validators import MaxLengthValidator
 from django.db import models
 from django.db.models import Count, Max, Min, OuterRef, Q, Subquery
 from django.db.models.functions import Coalesce
@@ -64,7 +65,11 @@ class WorkOrder(ChangeTrackedModel):
     live_topic = Topic.WORK_ORDERS
 
     title = models.CharField(max_length=TITLE_MAX_LENGTH)
-    description = models.TextField(max_length=DESCRIPTION_MAX_LENGTH, blank=True)
+    description = models.TextField(
+        max_length=DESCRIPTION_MAX_LENGTH,
+        blank=True,
+        validators=[MaxLengthValidator(DESCRIPTION_MAX_LENGTH)],
+    )
     due_date = models.DateField(null=True, blank=True)
     project = models.ForeignKey(
         Project, null=True, blank=True, on_delete=models.PROTECT, related_name="work_orders"

@@ -9,6 +9,7 @@ from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.text import normalize_newlines
 from django.utils.translation import gettext as _
 
 from accounts.models import Role, User
@@ -38,6 +39,17 @@ class OrderFields:
     due_date: date | None = None
     project: Project | None = None
     object_ids: Collection[UUID] = ()
+
+
+def get_order_fields(order: WorkOrder) -> OrderFields:
+    return OrderFields(
+        title=order.title,
+        assignee=order.assignee,
+        description=order.description,
+        due_date=order.due_date,
+        project=order.project,
+        object_ids=list(_get_object_ids(order)),
+    )
 
 
 @transaction.atomic
@@ -126,7 +138,7 @@ def _assign_fields(order: WorkOrder, fields: OrderFields) -> bool:
         raise ValidationError({"project": _("Choose a project in your organisation.")})
     values = {
         "title": fields.title.strip(),
-        "description": fields.description,
+        "description": normalize_newlines(fields.description),
         "due_date": fields.due_date,
         "project": fields.project,
     }

@@ -1,4 +1,5 @@
 import logging
+from smtplib import SMTPRecipientsRefused
 
 from celery import shared_task
 from django.core.mail import send_mail
@@ -9,6 +10,8 @@ from django.utils import translation
 from workorders.models import PendingAssignmentMail, WorkOrder, WorkOrderStatus
 
 logger = logging.getLogger(__name__)
+
+PERMANENT_SMTP_CODE = 500
 
 
 @shared_task
@@ -41,4 +44,9 @@ def _send_assignment_mail(order: WorkOrder) -> None:
     with translation.override(language):
         subject = render_to_string(f"workorders/mail/{language}/assignment_subject.txt", context)
         body = render_to_string(f"workorders/mail/{language}/assignment_body.txt", context)
-    send_mail(" ".join(subject.split()), body, None, [order.assignee.email])
+    try:
+        send_mail(" ".join(subject.split()), body, None, [order.assignee.email])
+    except SMTPRecipientsRefused as error:
+        if any(code < PERMANENT_SMTP_CODE for code, _ in error.recipients.values()):
+            raise
+        logger.warning("The address of user %s was refused permanently.", order.assignee_id)

@@ -38,10 +38,14 @@ def run_new_job(job: ImportJob, file: IO[bytes] | None = None) -> None:
         _run_job(job, file)
 
 
+def get_lock_key(job_id: UUID) -> int:
+    return int.from_bytes(job_id.bytes[:8], signed=True)
+
+
 @contextmanager
 def _try_lock_job(job_id: UUID) -> Iterator[bool]:
     """Takes a session-level advisory lock, which PostgreSQL releases if the process dies."""
-    lock_key = int.from_bytes(job_id.bytes[:8], signed=True)
+    lock_key = get_lock_key(job_id)
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_try_advisory_lock(%s)", [lock_key])
         (is_locked,) = cursor.fetchone()
