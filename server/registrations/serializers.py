@@ -39,6 +39,10 @@ class RoadReferenceSerializer(serializers.Serializer[Any]):
     distance_m = FiniteFloatField(min_value=0)
     data_version = UserTextField(max_length=64, allow_blank=True)
 
+    def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
+        # The stored value is this serializer's validated data, which is already plain JSON.
+        return instance
+
 
 class RegistrationPayloadSerializer(serializers.Serializer[Any]):
     project_id = serializers.UUIDField(allow_null=True)

@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import logging
 from enum import IntEnum
 from importlib import import_module
 from typing import Any
@@ -11,10 +12,13 @@ from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from django.conf import settings
 from django.db import DatabaseError
+from redis import RedisError
 
 from accounts.models import AccessToken, LicenceStatus, User
 from accounts.permissions import CanReadFieldData
 from common.live import Topic, get_group_name
+
+logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 # A phone that uploads a week of work must not cause one pull per record on every other phone.
@@ -34,6 +38,14 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         self.groups: list[str] = []
         self.pending_topics: set[str] = set()
         self.flush_task: asyncio.Task[None] | None = None
+
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        try:
+            await super().__call__(*args, **kwargs)
+        except RedisError as error:
+            # The client reconnects and pulls, which covers the messages that it misses.
+            logger.warning("Closing a live socket because Redis is unavailable: %r", error)
+            await self.disconnect(CloseCode.UNAVAILABLE)
 
     async def load_user(self) -> User | None:
         raise NotImplementedError

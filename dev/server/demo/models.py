@@ -1,3 +1,5 @@
+from typing import ClassVar, Self
+
 from django.db import models
 
 
@@ -5,6 +7,8 @@ class LoadedSeed(models.Model):
     """A seed module that has run on this database."""
 
     name = models.CharField(max_length=40, primary_key=True)
+
+    objects: ClassVar[models.Manager[Self]] = models.Manager()
 
     def __str__(self) -> str:
         return self.name

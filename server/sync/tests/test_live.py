@@ -37,6 +37,12 @@ def supervisor(client):
     return supervisor
 
 
+@pytest.fixture
+def redis_outage(settings, tmp_path):
+    layer = settings.CHANNEL_LAYERS["default"] | {"CONFIG": {"hosts": [f"unix://{tmp_path}/none"]}}
+    settings.CHANNEL_LAYERS = {"default": layer}
+
+
 def wait_for_publisher():
     live._executor.submit(lambda: None).result(TIMEOUT_SECONDS)
 
@@ -133,10 +139,14 @@ async def test_portal_socket_closes_after_sign_out(client, supervisor):
         assert await socket.receive_message() == {"close": 4401}
 
 
-def test_write_succeeds_while_redis_is_down(api_client, user, settings, tmp_path, caplog):
-    layer = settings.CHANNEL_LAYERS["default"] | {"CONFIG": {"hosts": [f"unix://{tmp_path}/none"]}}
-    settings.CHANNEL_LAYERS = {"default": layer}
+async def test_socket_ends_with_a_warning_while_redis_is_down(redis_outage, key, caplog):
+    async with open_app_socket(key) as socket:
+        await socket.wait(TIMEOUT_SECONDS)
 
+    assert "Redis is unavailable" in caplog.text
+
+
+def test_write_succeeds_while_redis_is_down(redis_outage, api_client, user, caplog):
     response = send_registration(api_client)
     wait_for_publisher()
 

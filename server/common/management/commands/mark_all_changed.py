@@ -1,7 +1,9 @@
 from typing import Any
 
 from django.apps import apps
+from django.contrib.auth import get_user_model
 from django.core.management.base import BaseCommand
+from django.db.models import F
 
 from common.models import ChangeTrackedModel, ChangeTrackedQuerySet
 
@@ -18,4 +20,6 @@ class Command(BaseCommand):
             for model in apps.get_models()
             if issubclass(model, ChangeTrackedModel)
         )
+        # Voids the cursors, whose snapshots may cover transaction ids that are now used again.
+        get_user_model().objects.update(access_version=F("access_version") + 1)
         self.stdout.write(f"Marked {record_count} records as changed.")

@@ -10,7 +10,6 @@ from demo.models import LoadedSeed
 # Modules of demo.seeds, in dependency order. Each defines create_demo_data().
 SEED_NAMES = [
     "accounts",
-    "roads",
     "projects",
     "registry",
     "registrations",
@@ -21,7 +20,7 @@ SEED_NAMES = [
 
 
 class Command(BaseCommand):
-    help = "Loads the demo data. A seed that has already run on this database is skipped."
+    help = "Loads the demo data onto the mirrored road network, skipping seeds that have run."
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("--only", nargs="+", choices=SEED_NAMES, default=SEED_NAMES)
