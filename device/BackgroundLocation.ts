@@ -14,8 +14,8 @@ export interface RecordingNotification {
 export interface BackgroundLocation {
   start(notification: RecordingNotification): Promise<void>;
   stop(): Promise<void>;
-  /** Oldest first. A fix stays in the buffer until `deleteFixes` names it. */
-  readFixes(): Promise<BufferedFix[]>;
+  /** The oldest fixes, in order. A fix stays in the buffer until `deleteFixes` names it. */
+  readFixes(maxCount: number): Promise<BufferedFix[]>;
   deleteFixes(ids: string[]): Promise<void>;
   /** Calls `listener` after a fix is added to the buffer. */
   subscribe(listener: () => void): Unsubscribe;

@@ -12,9 +12,6 @@ import type {Permissions} from '../Permissions';
 import {buildRecordingConfig} from './buildRecordingConfig';
 import {convertToFix} from './convertToFix';
 
-/** Reading thousands of records in one native call can exhaust memory. */
-const PAGE_SIZE = 500;
-
 export class NativeBackgroundLocation implements BackgroundLocation {
   private readonly fixEvents = new EventEmitter();
   private initialization?: Promise<unknown>;
@@ -71,17 +68,12 @@ export class NativeBackgroundLocation implements BackgroundLocation {
     await BackgroundGeolocation.stop();
   }
 
-  async readFixes(): Promise<BufferedFix[]> {
-    const fixes: BufferedFix[] = [];
-    let page: Location[];
-    do {
-      page = (await BackgroundGeolocation.getLocations({
-        limit: PAGE_SIZE,
-        offset: fixes.length,
-      })) as Location[];
-      fixes.push(...page.map(row => ({...convertToFix(row), id: row.uuid})));
-    } while (page.length === PAGE_SIZE);
-    return fixes;
+  async readFixes(maxCount: number): Promise<BufferedFix[]> {
+    const rows = await BackgroundGeolocation.getLocations({limit: maxCount});
+    return (rows as Location[]).map(row => ({
+      ...convertToFix(row),
+      id: row.uuid,
+    }));
   }
 
   async deleteFixes(ids: string[]): Promise<void> {

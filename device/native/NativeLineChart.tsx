@@ -1,9 +1,8 @@
 import {View} from 'react-native';
 import {LineChart} from 'react-native-gifted-charts';
 import designTokens from '../../assets/designTokens.json';
-import type {LineChartProps} from '../LineChart';
+import {CHART_AXIS_WIDTH, type LineChartProps} from '../LineChart';
 
-const LABEL_WIDTH = 36;
 const SECTION_COUNT = 2;
 /** Room for half of the top and bottom labels. */
 const VERTICAL_PADDING = 8;
@@ -26,11 +25,11 @@ const NativeLineChart = ({
       maxValue={maxValue}
       noOfSections={SECTION_COUNT}
       showFractionalValues={false}
-      width={width - LABEL_WIDTH}
+      width={width - CHART_AXIS_WIDTH}
       height={height - 2 * VERTICAL_PADDING - LIBRARY_EXTRA_HEIGHT}
       yAxisExtraHeight={VERTICAL_PADDING}
       xAxisLabelsHeight={VERTICAL_PADDING}
-      yAxisLabelWidth={LABEL_WIDTH}
+      yAxisLabelWidth={CHART_AXIS_WIDTH}
       initialSpacing={0}
       adjustToWidth
       disableScroll

@@ -121,18 +121,15 @@ test.each([
   },
 );
 
-test('reads the whole buffer in pages', async () => {
-  const ids = Array.from({length: 1200}, (_, index) => `fix-${index}`);
-  library.getLocations.mockImplementation(
-    ({offset, limit}: {offset: number; limit: number}) =>
-      ids
-        .slice(offset, offset + limit)
-        .map(uuid => ({uuid, coords: {}, timestamp: 0})),
-  );
+test('reads at most maxCount fixes, with their ids', async () => {
+  library.getLocations.mockResolvedValue([
+    {uuid: 'a', coords: {}, timestamp: 0},
+  ]);
 
-  const fixes = await createAdapter().readFixes();
+  const fixes = await createAdapter().readFixes(100);
 
-  expect(fixes.map(fix => fix.id)).toEqual(ids);
+  expect(library.getLocations).toHaveBeenCalledWith({limit: 100});
+  expect(fixes.map(fix => fix.id)).toEqual(['a']);
 });
 
 test('deletes only the named fixes', async () => {

@@ -1,0 +1,127 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import CurvedField from '../common/CurvedField';
+import ScreenHeader, {type ScreenHeaderProps} from '../common/ScreenHeader';
+import SecondaryText from '../common/SecondaryText';
+import {radius, shadow, spacing, useAppTheme} from '../common/theme';
+import {useDependencies} from '../common/DependenciesContext';
+import {useIsCompactHeight} from './useIsCompactHeight';
+
+interface TrackingLayoutProps {
+  header: ScreenHeaderProps;
+  banners: ReactNode;
+  notices: ReactNode;
+  map: ReactNode;
+  /** The chosen stretch, or the figures of the recording. */
+  summary: ReactNode;
+  button: ReactNode;
+  caption: string;
+}
+
+/** The button always stays in view; the rest scrolls if it does not fit. */
+const TrackingLayout = ({
+  header,
+  banners,
+  notices,
+  map,
+  summary,
+  button,
+  caption,
+}: TrackingLayoutProps) => {
+  const {Gradient} = useDependencies().components;
+  const {colors} = useAppTheme();
+  const {width, height} = useWindowDimensions();
+  const {left, right} = useSafeAreaInsets();
+  const footerSpacing = useIsCompactHeight() ? spacing.xs : spacing.md;
+  const mapCard = (
+    <View style={[styles.mapFrame, {backgroundColor: colors.card}]}>
+      <View style={styles.map}>{map}</View>
+      <View style={styles.banners}>{banners}</View>
+    </View>
+  );
+
+  if (width > height) {
+    return (
+      <Gradient colors={[colors.brand, colors.brandDeep]} style={styles.fill}>
+        <ScreenHeader {...header} isTransparent />
+        <View style={[styles.columns, {marginLeft: left, marginRight: right}]}>
+          {mapCard}
+          <ScrollView
+            style={styles.fill}
+            contentContainerStyle={styles.middleColumn}>
+            {notices}
+            {summary}
+            <SecondaryText style={[styles.caption, {color: colors.onBrand}]}>
+              {caption}
+            </SecondaryText>
+          </ScrollView>
+          <View style={styles.buttonColumn}>{button}</View>
+        </View>
+      </Gradient>
+    );
+  }
+  return (
+    <View style={[styles.fill, {backgroundColor: colors.page}]}>
+      <CurvedField style={styles.fill}>
+        <ScreenHeader {...header} isTransparent />
+        <ScrollView contentContainerStyle={styles.content}>
+          {notices}
+          {mapCard}
+          {summary}
+        </ScrollView>
+      </CurvedField>
+      <View
+        style={[
+          styles.footer,
+          {gap: footerSpacing, paddingVertical: footerSpacing},
+        ]}>
+        {button}
+        <SecondaryText style={styles.caption}>{caption}</SecondaryText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  mapFrame: {
+    flex: 1,
+    minHeight: 120,
+    padding: spacing.xs,
+    borderRadius: radius.mapCard,
+    boxShadow: shadow.floating,
+  },
+  map: {flex: 1, borderRadius: radius.card, overflow: 'hidden'},
+  banners: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  footer: {
+    alignItems: 'center',
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+  caption: {textAlign: 'center'},
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  middleColumn: {flexGrow: 1, justifyContent: 'center', gap: spacing.md},
+  buttonColumn: {justifyContent: 'center'},
+});
+
+export default TrackingLayout;

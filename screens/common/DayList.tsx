@@ -1,0 +1,89 @@
+import {isSameDay} from 'date-fns/isSameDay';
+import {type ReactElement, useMemo, useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import LoadingState from '../../components/common/LoadingState';
+import SectionTitle from '../../components/common/SectionTitle';
+import {spacing} from '../../components/common/theme';
+import {useFormatter} from '../../components/common/useFormatter';
+import {syncNow} from '../../redux/actions/syncActions';
+import {useAppDispatch} from '../../redux/hooks';
+
+interface DayListProps<Item> {
+  /** An infinite query whose items are ordered by time. */
+  query: {
+    currentData?: {pages: Item[][]};
+    isError: boolean;
+    hasNextPage: boolean;
+    fetchNextPage(): unknown;
+    refetch(): unknown;
+  };
+  getTime(item: Item): number;
+  renderItem(item: Item): ReactElement;
+  emptyState: ReactElement;
+  header?: ReactElement;
+  /** The height in dp that a floating button covers. */
+  bottomInset?: number;
+  testID?: string;
+}
+
+/** Records under day headings, loaded a page at a time. Pulling it down syncs. */
+const DayList = <Item extends {id: string}>({
+  query,
+  getTime,
+  renderItem,
+  emptyState,
+  header,
+  bottomInset = 0,
+  testID,
+}: DayListProps<Item>) => {
+  const dispatch = useAppDispatch();
+  const formatter = useFormatter();
+  const items = useMemo(
+    () => query.currentData?.pages.flat(),
+    [query.currentData],
+  );
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  if (!items) {
+    return <LoadingState query={query} />;
+  }
+
+  const refreshList = async () => {
+    setIsRefreshing(true);
+    await dispatch(syncNow());
+    setIsRefreshing(false);
+  };
+  const startsDay = (index: number) =>
+    index === 0 || !isSameDay(getTime(items[index]), getTime(items[index - 1]));
+
+  return (
+    <FlatList
+      testID={testID}
+      data={items}
+      renderItem={({item, index}) => (
+        <View style={styles.row}>
+          {startsDay(index) && (
+            <SectionTitle title={formatter.formatDayHeading(getTime(item))} />
+          )}
+          {renderItem(item)}
+        </View>
+      )}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={[
+        styles.list,
+        {paddingBottom: spacing.lg + bottomInset},
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 1, paddingHorizontal: spacing.lg},
+  row: {marginTop: spacing.md, gap: spacing.sm},
+});
+
+export default DayList;

@@ -1,0 +1,30 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import ActionButton from '../../components/common/ActionButton';
+import RecordingSummary from '../../components/tracking/RecordingSummary';
+import StopTrackSheet from './StopTrackSheet';
+import {useRecordingTrack} from './useRecorderState';
+
+/** Stop for the Licence Blocked screen, where the Tracking tab is out of reach. */
+const StopRecordingCard = () => {
+  const {t} = useTranslation();
+  const track = useRecordingTrack();
+  const [isAsking, setIsAsking] = useState(false);
+
+  return (
+    track && (
+      <>
+        <RecordingSummary track={track} />
+        <ActionButton
+          variant="danger"
+          icon="stop"
+          label={t('tracking.stop')}
+          onPress={() => setIsAsking(true)}
+        />
+        {isAsking && <StopTrackSheet onClose={() => setIsAsking(false)} />}
+      </>
+    )
+  );
+};
+
+export default StopRecordingCard;

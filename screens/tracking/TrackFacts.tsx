@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import ListRow from '../../components/common/ListRow';
+import RowGroup from '../../components/common/RowGroup';
+import {canChangeRecord} from '../../models/authorship';
+import type {Track} from '../../models/track';
+import {changeTrackProject} from '../../redux/actions/trackActions';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {useProject} from '../../redux/queries/projectQueries';
+import {selectUser} from '../../redux/slices/sessionSlice';
+import ProjectSheet from '../projects/ProjectSheet';
+
+interface TrackFactsProps {
+  track: Track;
+}
+
+const TrackFacts = ({track}: TrackFactsProps) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const canChange = canChangeRecord(useAppSelector(selectUser), track);
+  const project = useProject(track.projectId);
+  const [isChoosingProject, setIsChoosingProject] = useState(false);
+
+  return (
+    <>
+      <RowGroup>
+        {!canChange && (
+          <ListRow
+            icon="account-outline"
+            title={track.createdByName}
+            description={t('tracking.detail.driver')}
+          />
+        )}
+        <ListRow
+          icon="folder-outline"
+          title={project?.name ?? t('projects.none')}
+          description={t('projects.project')}
+          onPress={canChange ? () => setIsChoosingProject(true) : undefined}
+        />
+      </RowGroup>
+      {isChoosingProject && (
+        <ProjectSheet
+          projectId={track.projectId}
+          origin={null}
+          onSelect={projectId =>
+            dispatch(changeTrackProject(track.id, projectId))
+          }
+          onClose={() => setIsChoosingProject(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default TrackFacts;

@@ -1,0 +1,5 @@
+import TrackHistory from './TrackHistory';
+
+const TrackHistoryScreen = () => <TrackHistory kind="page" />;
+
+export default TrackHistoryScreen;

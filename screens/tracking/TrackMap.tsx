@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRegistrationMarkers} from '../../components/registrations/useRegistrationMarkers';
+import {buildTrackMarker} from '../../components/tracking/buildTrackMarker';
+import type {Registration} from '../../models/registration';
+import {buildLegLines, type TrackLeg} from '../../models/trackLeg';
+import RoadMap from '../map/RoadMap';
+
+interface TrackMapProps {
+  /** At least one. */
+  legs: TrackLeg[];
+  isRecording: boolean;
+  registrations: Registration[] | undefined;
+  bottomPadding: number;
+}
+
+const TrackMap = ({
+  legs,
+  isRecording,
+  registrations,
+  bottomPadding,
+}: TrackMapProps) => {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const registrationMarkers = useRegistrationMarkers(registrations);
+  const lines = useMemo(() => buildLegLines(legs), [legs]);
+  const coordinates = useMemo(
+    () => lines.flatMap(line => line.coordinates),
+    [lines],
+  );
+  const markers = useMemo(
+    () => [
+      ...registrationMarkers,
+      buildTrackMarker(t, 'start', coordinates[0]),
+      buildTrackMarker(
+        t,
+        isRecording ? 'latest' : 'end',
+        coordinates[coordinates.length - 1],
+      ),
+    ],
+    [coordinates, isRecording, registrationMarkers, t],
+  );
+
+  return (
+    <RoadMap
+      target={{coordinates}}
+      padding={{bottom: bottomPadding}}
+      lines={lines}
+      markers={markers}
+      onMarkerPress={id =>
+        registrationMarkers.some(marker => marker.id === id) &&
+        navigate('RegistrationDetail', {registrationId: id})
+      }
+    />
+  );
+};
+
+export default TrackMap;

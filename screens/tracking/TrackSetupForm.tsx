@@ -1,0 +1,67 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useNavigation} from '@react-navigation/native';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import ActionButton from '../../components/common/ActionButton';
+import ConfirmationSheet from '../../components/common/ConfirmationSheet';
+import {type TrackSetup, trackSetupSchema} from '../../models/track';
+import {saveTrackSetup, startTrack} from '../../redux/actions/trackActions';
+import {useAppDispatch} from '../../redux/hooks';
+import Screen from '../common/Screen';
+import {useLeaveGuard} from '../common/useLeaveGuard';
+import TrackSetupFields from './TrackSetupFields';
+
+interface TrackSetupFormProps {
+  defaultValues: TrackSetup;
+  /** Otherwise the form only saves the choices for the next Start. */
+  startsTrack: boolean;
+}
+
+const TrackSetupForm = ({defaultValues, startsTrack}: TrackSetupFormProps) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {goBack} = useNavigation();
+  const {control, formState, handleSubmit} = useForm({
+    resolver: zodResolver(trackSetupSchema),
+    defaultValues,
+  });
+  const guard = useLeaveGuard(formState.isDirty);
+
+  const submitForm = handleSubmit(async setup => {
+    if (
+      await dispatch(startsTrack ? startTrack(setup) : saveTrackSetup(setup))
+    ) {
+      guard.allowLeave();
+      goBack();
+    }
+  });
+
+  return (
+    <Screen
+      kind="form"
+      title={t(startsTrack ? 'tracking.newTrack' : 'tracking.setup.title')}
+      subtitle={t('tracking.setup.subtitle')}
+      footer={
+        <ActionButton
+          icon={startsTrack ? 'play' : undefined}
+          label={t(startsTrack ? 'tracking.setup.start' : 'common.save')}
+          isLoading={formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }>
+      <TrackSetupFields control={control} />
+      {guard.isAsking && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('tracking.setup.discardTitle')}
+          message={t('tracking.setup.discardMessage')}
+          confirmLabel={t('tracking.setup.discard')}
+          onConfirm={guard.confirmLeave}
+          onCancel={guard.cancelLeave}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default TrackSetupForm;

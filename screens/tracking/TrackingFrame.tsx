@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import IssueList from '../../components/tracking/IssueList';
+import TrackingLayout from '../../components/tracking/TrackingLayout';
+import LiveBanners from './LiveBanners';
+import LiveMap from './LiveMap';
+import {useOpenNewTrack} from './useOpenNewTrack';
+import {useRecordingIssues} from './useRecordingIssues';
+
+interface TrackingFrameProps {
+  subtitle: string;
+  summary: ReactNode;
+  button: ReactNode;
+  caption: string;
+}
+
+/** What the Tracking tab shows both before and after Start. */
+const TrackingFrame = ({subtitle, ...content}: TrackingFrameProps) => {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const openNewTrack = useOpenNewTrack();
+  const issues = useRecordingIssues();
+  const actions = [
+    {
+      icon: 'plus',
+      label: t('tracking.newTrack'),
+      onPress: () => openNewTrack(),
+    },
+    {
+      icon: 'history',
+      label: t('tracking.history.title'),
+      onPress: () => navigate('TrackHistory'),
+    },
+  ];
+
+  return (
+    <TrackingLayout
+      {...content}
+      header={{title: t('common.tabs.tracking'), subtitle, actions}}
+      banners={<LiveBanners />}
+      notices={<IssueList issues={issues} />}
+      map={<LiveMap />}
+    />
+  );
+};
+
+export default TrackingFrame;

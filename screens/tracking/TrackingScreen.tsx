@@ -1,0 +1,49 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../redux/hooks';
+import {selectCanWrite} from '../../redux/slices/sessionSlice';
+import LocationGate from '../common/LocationGate';
+import ActiveTracking from './ActiveTracking';
+import IdleTracking from './IdleTracking';
+import TrackHistory from './TrackHistory';
+import {useOpenNewTrack} from './useOpenNewTrack';
+import {useRecordingTrackId} from './useRecorderState';
+
+export interface TrackingScreenParams {
+  /** Opens the form for a new track on this order, once. */
+  workOrderId?: string;
+}
+
+interface TrackingScreenProps {
+  route: {params?: TrackingScreenParams};
+  navigation: {setParams(params: TrackingScreenParams): void};
+}
+
+const TrackingScreen = ({route, navigation}: TrackingScreenProps) => {
+  const {t} = useTranslation();
+  const canWrite = useAppSelector(selectCanWrite);
+  const isRecording = !!useRecordingTrackId();
+  const openNewTrack = useOpenNewTrack();
+  const workOrderId = route.params?.workOrderId;
+
+  useEffect(() => {
+    if (workOrderId) {
+      navigation.setParams({workOrderId: undefined});
+      openNewTrack(workOrderId);
+    }
+  }, [navigation, openNewTrack, workOrderId]);
+
+  // Stop must stay in reach, also after the role or a permission has changed.
+  if (isRecording) {
+    return <ActiveTracking />;
+  }
+  return canWrite ? (
+    <LocationGate title={t('common.tabs.tracking')}>
+      <IdleTracking />
+    </LocationGate>
+  ) : (
+    <TrackHistory kind="tab" />
+  );
+};
+
+export default TrackingScreen;
