@@ -20,6 +20,7 @@ export const projectFormSchema = projectSchema.extend({
   center: coordinateSchema.nullable().pipe(coordinateSchema),
   radiusM: z
     .string()
+    .regex(/^[\d\s]+$/)
     .transform(text => Number(text.replace(/\s/g, '')))
     .pipe(projectSchema.shape.radiusM),
 });

@@ -1,0 +1,152 @@
+import {screen} from '@testing-library/react-native';
+import {FAKE_CAMERA_TEST_ID} from '../../../dev/standIns/FakeCameraView';
+import {createTestImage} from '../../../dev/standIns/testImage';
+import {
+  driveToMetre,
+  launchAppWithRoads,
+  renderOnRoad,
+  takePhoto,
+} from '../../support/fieldApp';
+import {
+  createProject,
+  createRegistration,
+} from '../../support/registrationBuilders';
+import {actAsync} from '../../support/renderApp';
+import type {SignedInApp} from '../../support/testApp';
+import {pressButton, selectOption} from '../../support/userActions';
+
+const getCameraProps = () => screen.getByTestId(FAKE_CAMERA_TEST_ID).props;
+
+async function listUploadedPhotos({server, userServices}: SignedInApp) {
+  await actAsync(() => userServices.sync.run());
+  return server.photos.listRecords();
+}
+
+test('the overlay follows the road reference', async () => {
+  const app = await renderOnRoad();
+  await pressButton('Take stamped photo');
+
+  await driveToMetre(app, 4235);
+
+  expect(screen.getByText('EV6 S141D1 m4235')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^2027-01-15T09:00:02\+01:00 · 67\.\d{5}, 15\.\d{5}$/),
+  ).toBeOnTheScreen();
+});
+
+test('the torch button turns the torch on', async () => {
+  await renderOnRoad();
+  await pressButton('Take stamped photo');
+
+  await pressButton('Turn the torch on');
+
+  expect(getCameraProps().isTorchOn).toBe(true);
+});
+
+test('the camera stops while the app is in the background', async () => {
+  const {phone} = await renderOnRoad();
+  await pressButton('Take stamped photo');
+
+  await actAsync(() => phone.lifecycle.setForeground(false));
+
+  expect(getCameraProps().isActive).toBe(false);
+});
+
+test('a retake leaves no file of the first photo', async () => {
+  const {phone} = await renderOnRoad();
+  await takePhoto();
+
+  await pressButton('Retake');
+
+  expect(screen.getByRole('button', {name: 'Take photo'})).toBeOnTheScreen();
+  expect(phone.fileSystem.listFilePaths('photos')).toEqual([]);
+});
+
+test('closing the review asks before it discards the photo', async () => {
+  await renderOnRoad();
+  await takePhoto();
+
+  await pressButton('Close');
+  await pressButton('Discard photo');
+
+  expect(screen.getByRole('tab', {name: 'Navigator'})).toBeOnTheScreen();
+});
+
+test('a new registration gets the position at the shutter', async () => {
+  const app = await renderOnRoad();
+  await takePhoto();
+  await driveToMetre(app, 4240);
+
+  await pressButton('New registration');
+
+  expect(await screen.findByText('EV6 S141D1 m4219')).toBeOnTheScreen();
+});
+
+test('a photo is added to an existing registration', async () => {
+  const app = await launchAppWithRoads();
+  const registrationId = await createRegistration(app);
+  await renderOnRoad(app);
+  await takePhoto();
+
+  await pressButton('Add to existing');
+  await pressButton(/Guardrail/);
+
+  expect(await listUploadedPhotos(app)).toMatchObject([{registrationId}]);
+});
+
+test('a photo is kept in the photo list of a project', async () => {
+  const app = await launchAppWithRoads();
+  const projectId = await createProject(app);
+  await renderOnRoad(app);
+  await takePhoto();
+
+  await pressButton('Keep in project');
+  await selectOption('Fauske centre');
+
+  expect(await listUploadedPhotos(app)).toMatchObject([
+    {projectId, registrationId: null},
+  ]);
+});
+
+test('a refused camera prompt leaves the gallery, which gives no stamp', async () => {
+  const app = await launchAppWithRoads();
+  app.phone.permissions.setStatuses({camera: 'requestable'});
+  app.phone.permissions.responses.camera = 'blocked';
+  app.phone.imagePicker.selectImages([
+    {base64: await createTestImage(), width: 160, height: 120},
+  ]);
+  await renderOnRoad(app);
+
+  await pressButton('Take stamped photo');
+  await pressButton('Choose from gallery');
+  await pressButton('New registration');
+  await pressButton('Save registration');
+
+  expect(await listUploadedPhotos(app)).toMatchObject([
+    {stampText: '', lat: null},
+  ]);
+});
+
+test('a gallery photo over the limit is refused with the limit', async () => {
+  const app = await launchAppWithRoads();
+  app.phone.permissions.setStatuses({camera: 'blocked'});
+  app.phone.imagePicker.selectImages([{base64: '', width: 9000, height: 8000}]);
+  await renderOnRoad(app);
+  await pressButton('New registration');
+
+  await pressButton('Choose from gallery');
+
+  expect(
+    screen.getByText('A photo can be at most 30 MB and 64 megapixels.'),
+  ).toBeOnTheScreen();
+});
+
+test('a camera that does not start can be tried again', async () => {
+  await renderOnRoad();
+  await pressButton('Take stamped photo');
+  await actAsync(() => getCameraProps().onError());
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('button', {name: 'Take photo'})).toBeEnabled();
+});

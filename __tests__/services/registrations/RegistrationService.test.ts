@@ -1,0 +1,256 @@
+import {NORDLAND} from '../../../dev/fakeServer/roadFixture';
+import {countOutboxRecords} from '../../../services/database/repositories/outboxRepository';
+import {listProjectPhotos} from '../../../services/database/repositories/photoRepository';
+import {findRegistration} from '../../../services/database/repositories/registrationRepository';
+import {locatePin} from '../../../services/registrations/locatePin';
+import {
+  buildLocation,
+  createPhoto,
+  createProject,
+  createRegistration,
+} from '../../support/registrationBuilders';
+import {storeRoadData} from '../../support/roadData';
+import {
+  addPhone,
+  launchSignedInApp,
+  type SignedInApp,
+} from '../../support/testApp';
+
+let app: SignedInApp;
+
+beforeEach(async () => {
+  app = await launchSignedInApp();
+  app.phone.network.setOnline(false);
+});
+
+const getServices = () => app.userServices.registrations;
+const readRegistration = (id: string) =>
+  findRegistration(app.userServices.database, id);
+const countPending = async () =>
+  (await countOutboxRecords(app.userServices.database)).pendingCount;
+const createPhotos = (count: number) =>
+  Promise.all(Array.from({length: count}, () => createPhoto(app)));
+const listLivePhotos = () =>
+  app.server.photos.listRecords().filter(photo => !photo.deleted);
+
+function syncOnline() {
+  app.phone.network.setOnline(true);
+  return app.userServices.sync.syncNow();
+}
+
+test('a registration with two photos counts as 3 pending, also after an edit', async () => {
+  const id = await createRegistration(app, {
+    addedPhotos: await createPhotos(2),
+  });
+
+  await createRegistration(app, {id, comment: 'Edited'});
+
+  expect(await countPending()).toBe(3);
+});
+
+test('saving the same form twice uploads each photo once', async () => {
+  const addedPhotos = await createPhotos(1);
+  const id = await createRegistration(app, {addedPhotos});
+
+  await createRegistration(app, {id, addedPhotos});
+  await syncOnline();
+
+  expect(
+    app.server.getRequests('/photos').filter(({method}) => method === 'post'),
+  ).toHaveLength(1);
+});
+
+test('a failed photo row rolls back the registration and its outbox items', async () => {
+  const id = crypto.randomUUID();
+  const addedPhotos = await createPhotos(1);
+  app.phone.databases.statements.subscribe(sql => {
+    if (sql.includes('INTO photos')) {
+      throw new Error('disk I/O error');
+    }
+  });
+
+  await expect(createRegistration(app, {id, addedPhotos})).rejects.toThrow(
+    'disk I/O error',
+  );
+
+  expect([await readRegistration(id), await countPending()]).toEqual([null, 0]);
+});
+
+test('an edit keeps the time of creation', async () => {
+  const createdAt = app.clock.now();
+  const id = await createRegistration(app);
+  await app.clock.advance(60_000);
+
+  await createRegistration(app, {id, comment: 'Edited'});
+
+  expect(await readRegistration(id)).toMatchObject({
+    comment: 'Edited',
+    createdAt,
+  });
+});
+
+test('refuses an eleventh photo', async () => {
+  const id = await createRegistration(app, {
+    addedPhotos: await createPhotos(10),
+  });
+  const photo = await createPhoto(app);
+
+  await expect(
+    createRegistration(app, {id, addedPhotos: [photo]}),
+  ).rejects.toMatchObject({reason: 'tooMany'});
+  await expect(
+    getServices().photos.addToRegistration(photo, id),
+  ).rejects.toMatchObject({reason: 'tooMany'});
+});
+
+test('a registration is not shown as synced while its photo is pending', async () => {
+  app.server.faults.add({type: 'offline', method: 'post', path: '/photos'});
+  const id = await createRegistration(app, {
+    addedPhotos: await createPhotos(1),
+  });
+
+  await syncOnline();
+
+  expect(app.server.registrations.listRecords()).toHaveLength(1);
+  expect(await readRegistration(id)).toMatchObject({syncState: 'pending'});
+});
+
+test('a registration and its photo wait for their new project', async () => {
+  app.server.faults.add({
+    type: 'status',
+    status: 503,
+    path: '/sync/outbox',
+    count: 1,
+  });
+  const projectId = await createProject(app);
+  await createRegistration(app, {
+    projectId,
+    addedPhotos: await createPhotos(1),
+  });
+
+  await syncOnline();
+  await syncOnline();
+
+  expect(await countPending()).toBe(0);
+  expect(app.server.registrations.listRecords()).toMatchObject([{projectId}]);
+});
+
+test('a record keeps the label and data version of its capture', async () => {
+  await syncOnline();
+  await storeRoadData(app);
+  const location = await locatePin(app.services.roads.network, buildLocation());
+  const id = await createRegistration(app, {location});
+  app.server.roads.publishArea({
+    ...NORDLAND,
+    segments: NORDLAND.segments.map(segment => ({...segment, section: 999})),
+  });
+  await storeRoadData(app);
+
+  const {draft} = (await getServices().drafts.openDraft({registrationId: id}))!;
+
+  expect(
+    (await locatePin(app.services.roads.network, location)).roadRef?.label,
+  ).toBe('EV6 S999D1 m4219');
+  expect(draft.location).toEqual(location);
+});
+
+test('deleting a project keeps its registrations and photos', async () => {
+  const projectId = await createProject(app);
+  const id = await createRegistration(app, {projectId});
+  await getServices().photos.addToProject(await createPhoto(app), projectId);
+
+  await getServices().projects.deleteProject(projectId);
+  await syncOnline();
+
+  expect(await readRegistration(id)).toMatchObject({syncState: 'synced'});
+  expect(
+    await listProjectPhotos(app.userServices.database, null, {limit: 10}),
+  ).toMatchObject([{syncState: 'synced'}]);
+});
+
+test("an unsent photo moves from a project's list to a registration", async () => {
+  const photo = await createPhoto(app);
+  await getServices().photos.addToProject(photo, await createProject(app));
+  const registrationId = await createRegistration(app);
+
+  await getServices().photos.addToRegistration(photo, registrationId);
+  await syncOnline();
+
+  expect(listLivePhotos()).toMatchObject([{id: photo.id, registrationId}]);
+});
+
+describe('deleting a registration', () => {
+  test('does not upload its unsent photos', async () => {
+    const id = await createRegistration(app, {
+      addedPhotos: await createPhotos(2),
+    });
+
+    await getServices().records.deleteRegistration(id);
+    expect(await countPending()).toBe(1);
+    await syncOnline();
+
+    expect(app.server.photoFiles.size).toBe(0);
+    expect(app.phone.fileSystem.listFilePaths('photos')).toEqual([]);
+  });
+
+  test('deletes a photo whose move to it was not yet sent', async () => {
+    const photo = await createPhoto(app);
+    await getServices().photos.addToProject(photo, null);
+    const id = await createRegistration(app);
+    await syncOnline();
+    app.phone.network.setOnline(false);
+    await getServices().photos.addToRegistration(photo, id);
+
+    await getServices().records.deleteRegistration(id);
+    await syncOnline();
+
+    expect(listLivePhotos()).toEqual([]);
+  });
+
+  test('wins over a later edit from another phone', async () => {
+    const id = await createRegistration(app);
+    await syncOnline();
+    const otherApp = await launchSignedInApp(addPhone(app));
+    await otherApp.userServices.registrations.records.deleteRegistration(id);
+    await otherApp.userServices.sync.run();
+
+    await createRegistration(app, {
+      id,
+      comment: 'Edited',
+      addedPhotos: await createPhotos(1),
+    });
+    await syncOnline();
+
+    expect([
+      await readRegistration(id),
+      await countPending(),
+      listLivePhotos(),
+    ]).toEqual([null, 0, []]);
+  });
+});
+
+describe('authorship', () => {
+  function launchColleague(role: 'field_worker' | 'supervisor') {
+    const user = app.server.accounts.createUser({orgId: app.user.orgId, role});
+    return launchSignedInApp(addPhone({...app, user}));
+  }
+
+  test("a colleague's registration cannot be changed", async () => {
+    const id = await createRegistration(app);
+    await syncOnline();
+    const colleague = await launchColleague('field_worker');
+
+    await expect(createRegistration(colleague, {id})).rejects.toThrow(
+      'cannot change',
+    );
+    await expect(
+      colleague.userServices.registrations.records.deleteRegistration(id),
+    ).rejects.toThrow('cannot change');
+  });
+
+  test('a supervisor cannot create a registration', async () => {
+    await expect(
+      createRegistration(await launchColleague('supervisor')),
+    ).rejects.toThrow('role=supervisor');
+  });
+});
