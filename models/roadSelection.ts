@@ -9,7 +9,7 @@ import {getBearingDeg} from './geometry';
 import {findNearestEdge} from './path';
 import type {Fix} from './position';
 import type {Candidate} from './roadMatching';
-import {isSameStretch} from './roadReference';
+import {isSameRoad, isSameStretch} from './roadReference';
 import type {RoadSegment} from './roadSegment';
 
 /** Below walking pace, a change of position is GPS drift. */
@@ -28,8 +28,8 @@ const CYCLE_PATH_SPEED_DEVIATION_MPS = 10;
 const MAX_JUNCTION_GAP_M = 1;
 /** Probability 1 in 3. */
 const TURN_COST = 1;
-/** Probability 1 in 400: a change between roads that do not meet. */
-const DISCONTINUITY_COST = 6;
+/** Probability 1 in 150: a change between roads that do not meet. */
+const DISCONTINUITY_COST = 5;
 /** Probability 1 in 50: a vehicle leaves the carriageway for a cycle path. */
 const CYCLE_PATH_ENTRY_COST = 4;
 
@@ -68,7 +68,7 @@ function getHeadingCost({segment, edgeIndex}: Candidate, fix: Fix): number {
 function getObservationCost(candidate: Candidate, fix: Fix): number {
   const distanceCost = getGaussianCost(
     candidate.distanceM,
-    Math.max(fix.accuracyM, MIN_POSITION_DEVIATION_M),
+    Math.max(fix.accuracyM || 0, MIN_POSITION_DEVIATION_M),
   );
   const speedCost = isVehicleOnCyclePath(candidate.segment, fix)
     ? getGaussianCost(fix.speedMps ?? 0, CYCLE_PATH_SPEED_DEVIATION_MPS)
@@ -91,10 +91,13 @@ function getTransitionCost(
     return 0;
   }
   const isConnected = hasEndOn(from, to) || hasEndOn(to, from);
+  // Following a road into its next section or its roundabout is no turn.
+  const isTurn = !isSameRoad(from, to) || from.trafficGroup !== to.trafficGroup;
   const isCyclePathEntry =
     from.trafficGroup === 'K' && isVehicleOnCyclePath(to, fix);
   return (
-    (isConnected ? TURN_COST : DISCONTINUITY_COST) +
+    (isTurn ? TURN_COST : 0) +
+    (isConnected ? 0 : DISCONTINUITY_COST) +
     (isCyclePathEntry ? CYCLE_PATH_ENTRY_COST : 0)
   );
 }

@@ -32,3 +32,9 @@ test.each([
 ])('names the cause when %j is invalid', (text, message) => {
   expect(() => parseText(text)).toThrow(message);
 });
+
+test('keeps the row of a failed measurement', () => {
+  expect(parseText('lat,lon,speed_mps\nNaN,nan,NaN')).toMatchObject([
+    {fix: {lat: NaN, lon: NaN, speedMps: null}},
+  ]);
+});

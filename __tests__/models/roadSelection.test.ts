@@ -139,3 +139,18 @@ test('the current road is released beyond 30 m', () => {
 
   expect(roadIds).toEqual(['mainRoad', 'sideRoad']);
 });
+
+test('the next section of the same road is selected without delay', () => {
+  const nextSection = buildSegment({
+    id: 'nextSection',
+    section: 142,
+    path: [getE6Coordinate(500), getE6Coordinate(900)],
+  });
+
+  const roadIds = selectRoadIds(
+    [mainRoad, nextSection],
+    [buildFix(490, 2), buildFix(501, 2)],
+  );
+
+  expect(roadIds).toEqual(['mainRoad', 'nextSection']);
+});

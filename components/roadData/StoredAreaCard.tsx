@@ -1,43 +1,52 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {getDownloadFraction, isDownloadActive} from '../../models/roadArea';
+import type {AreaItem} from '../../models/roadArea';
+import ActionButton from '../common/ActionButton';
 import ContentCard from '../common/ContentCard';
 import IconAction from '../common/IconAction';
-import ProgressMeter from '../common/ProgressMeter';
+import StatusChip from '../common/StatusChip';
 import {spacing} from '../common/theme';
-import AreaAction, {type AreaActionProps} from './AreaAction';
 import AreaHeading from './AreaHeading';
 
-interface StoredAreaCardProps extends AreaActionProps {
+interface StoredAreaCardProps {
+  item: AreaItem;
+  isOnline: boolean;
+  onDownload(): void;
   onRemove(): void;
 }
 
-const StoredAreaCard = ({onRemove, ...actionProps}: StoredAreaCardProps) => {
+/** A county that is ready, has an update, or whose download has stopped. */
+const StoredAreaCard = ({
+  item,
+  isOnline,
+  onDownload,
+  onRemove,
+}: StoredAreaCardProps) => {
   const {t} = useTranslation();
-  const {item} = actionProps;
-  const {name} = item.area;
-  const activeDownload =
-    item.download && isDownloadActive(item.download) ? item.download : null;
+  const {area, download, hasUpdate} = item;
+  const isReady = !download && !hasUpdate;
+  const retryKey =
+    download?.status === 'interrupted' ? 'roadData.resume' : 'common.retry';
 
   return (
     <ContentCard contentStyle={styles.content}>
       <View style={styles.row}>
         <AreaHeading item={item} />
-        <AreaAction {...actionProps} />
-        {!activeDownload && (
-          <View style={styles.removeButton}>
-            <IconAction
-              icon="trash-can-outline"
-              label={t('roadData.remove.label', {name})}
-              onPress={onRemove}
-            />
-          </View>
+        {isReady && (
+          <StatusChip icon="check" tone="success" label={t('roadData.ready')} />
         )}
+        <IconAction
+          icon="trash-can-outline"
+          label={t('roadData.remove.label', {name: area.name})}
+          onPress={onRemove}
+        />
       </View>
-      {activeDownload && (
-        <ProgressMeter
-          fraction={getDownloadFraction(activeDownload)}
-          accessibilityLabel={t('roadData.progressLabel', {name})}
+      {!isReady && (
+        <ActionButton
+          variant="tonal"
+          label={t(download ? retryKey : 'roadData.update')}
+          isDisabled={!isOnline}
+          onPress={onDownload}
         />
       )}
     </ContentCard>
@@ -45,9 +54,8 @@ const StoredAreaCard = ({onRemove, ...actionProps}: StoredAreaCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.md},
-  row: {flexDirection: 'row', alignItems: 'center'},
-  removeButton: {marginRight: -spacing.md},
+  content: {gap: spacing.sm},
+  row: {flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md},
 });
 
 export default StoredAreaCard;

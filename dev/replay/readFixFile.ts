@@ -59,21 +59,26 @@ function convertRow(
   const getNumber = (name: string): number => {
     const text = getText(name);
     const value = Number(text.replace(',', '.') || NaN);
-    if (!(Math.abs(value) <= (MAX_MAGNITUDES[name] ?? Number.MAX_VALUE))) {
+    const isInRange =
+      Math.abs(value) <= (MAX_MAGNITUDES[name] ?? Number.MAX_VALUE);
+    // GPS loggers write NaN for a failed measurement.
+    if (!isInRange && text.toLowerCase() !== 'nan') {
       throw new Error(`line ${info.lines}: invalid ${name} "${text}"`);
     }
     return value;
   };
   const findNumber = (name: string): number | null =>
     getText(name) ? getNumber(name) : null;
+  const findMeasurement = (name: string): number | null =>
+    Number.isNaN(findNumber(name)) ? null : findNumber(name);
 
   return {
     fix: {
       lat: getNumber('lat'),
       lon: getNumber('lon'),
       accuracyM: findNumber('accuracy_m') ?? DEFAULT_ACCURACY_M,
-      speedMps: findNumber('speed_mps'),
-      headingDeg: findNumber('heading_deg'),
+      speedMps: findMeasurement('speed_mps'),
+      headingDeg: findMeasurement('heading_deg'),
       recordedAt: (findNumber('time_s') ?? index) * SECOND_MS,
     },
     expectedLabel: getText('expected_label'),

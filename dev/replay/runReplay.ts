@@ -8,8 +8,10 @@ import {downloadAreas} from './downloadAreas';
 import {launchNodeApp} from '../standIns/launchNodeApp';
 import {matchFixes} from './matchFixes';
 import {readFixFile} from './readFixFile';
+import {replayTrack} from './replayTrack';
 
-const USAGE = 'Usage: npm run -s replay -- [--areas 18,46] FILE.csv...';
+const USAGE =
+  'Usage: npm run -s replay -- [--areas 18,46 | --track] FILE.csv...';
 const SERVER_URL = getLoopbackUrl(Number(process.env.SERVER_PORT ?? 8000));
 
 function explainSignInError(error: unknown): never {
@@ -38,7 +40,7 @@ async function replayLabels(
 runScript(async () => {
   const {values, positionals} = parseArgs({
     allowPositionals: true,
-    options: {areas: {type: 'string'}},
+    options: {areas: {type: 'string'}, track: {type: 'boolean'}},
   });
   if (positionals.length === 0) {
     throw new UsageError(USAGE);
@@ -46,7 +48,9 @@ runScript(async () => {
   const files = positionals.map(filePath =>
     readFixFile(filePath).map(({fix}) => fix),
   );
-  const lines = await replayLabels(files, values.areas?.split(','));
+  const lines = values.track
+    ? files.map(fixes => JSON.stringify(replayTrack(fixes)))
+    : await replayLabels(files, values.areas?.split(','));
   const output = lines.map(line => `${line}\n`).join('');
   await new Promise(resolve => process.stdout.write(output, resolve));
 });

@@ -23,7 +23,7 @@ export default {
   },
   waiting: {
     title: 'Waiting for GPS',
-    message: 'The first position comes fastest under open sky.',
+    message: 'It is quickest under open sky.',
   },
   unavailable: {
     title: 'Location services are off',

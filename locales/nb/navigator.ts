@@ -25,7 +25,7 @@ export default {
   },
   waiting: {
     title: 'Venter på GPS',
-    message: 'Den første posisjonen kommer raskest under åpen himmel.',
+    message: 'Det går raskest under åpen himmel.',
   },
   unavailable: {
     title: 'Stedstjenester er slått av',

@@ -18,7 +18,7 @@ export default {
   progressLabel: 'Laster ned {{name}}',
   openNavigator: 'Åpne navigatoren',
   noneStored: 'Ingen fylker er lagret',
-  offlineNotice: 'Du er frakoblet. Nedlasting og oppdatering krever dekning.',
+  offlineNotice: 'Du er uten nett. Nedlasting og oppdatering krever dekning.',
   listFailedNotice: 'Kunne ikke hente listen over fylker.',
   intro: {
     title: 'Hvor jobber du?',

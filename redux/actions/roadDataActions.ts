@@ -2,8 +2,11 @@ import type {AreaSummary} from '../../models/roadArea';
 import type {AppThunk} from '../createStore';
 import {runOperation} from './noticeActions';
 
-export function startAreaDownload(area: AreaSummary): AppThunk<boolean> {
-  return runOperation(({roads}) => roads.data.startDownload(area));
+/** Queues the download. Its progress and failure arrive in `roadDataSlice`. */
+export function startAreaDownload(area: AreaSummary): AppThunk {
+  return async (_dispatch, _getState, {roads}) => {
+    roads.data.startDownload(area);
+  };
 }
 
 export function cancelAreaDownload(areaCode: string): AppThunk<boolean> {

@@ -1,5 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import MapButton from '../../components/map/MapButton';
+import {useAppSelector} from '../../redux/hooks';
+import {selectCanWrite} from '../../redux/slices/sessionSlice';
 import type {NavigatorCamera} from './useNavigatorCamera';
 
 interface NavigatorButtonsProps {
@@ -8,6 +11,8 @@ interface NavigatorButtonsProps {
 
 const NavigatorButtons = ({camera}: NavigatorButtonsProps) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const canWrite = useAppSelector(selectCanWrite);
 
   return (
     <>
@@ -16,6 +21,21 @@ const NavigatorButtons = ({camera}: NavigatorButtonsProps) => {
         label={t('navigator.recentre')}
         onPress={() => camera.setMode('recentre')}
       />
+      {canWrite && (
+        <>
+          <MapButton
+            icon="map-marker-plus"
+            label={t('navigator.newRegistration')}
+            onPress={() => navigation.navigate('RegistrationForm')}
+          />
+          <MapButton
+            variant="primary"
+            icon="camera"
+            label={t('navigator.camera')}
+            onPress={() => navigation.navigate('StampedCamera')}
+          />
+        </>
+      )}
     </>
   );
 };

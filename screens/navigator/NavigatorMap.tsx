@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {
   STREET_ZOOM,
   type MapPadding,
@@ -14,6 +15,8 @@ import {useNavigatorLayers} from './useNavigatorLayers';
 import {usePosition} from './usePosition';
 
 const ZOOM_TOLERANCE = 0.3;
+/** The part of the map that `PointSheet` covers in portrait. */
+const SHEET_HEIGHT = 260;
 
 interface NavigatorMapProps {
   camera: NavigatorCamera;
@@ -21,6 +24,7 @@ interface NavigatorMapProps {
 }
 
 const NavigatorMap = ({camera, padding}: NavigatorMapProps) => {
+  const {width, height} = useWindowDimensions();
   const position = usePosition();
   const [region, setRegion] = useState<MapRegion | null>(null);
   const [selectedPoint, setSelectedPoint] = useState<Coordinate>();
@@ -42,9 +46,13 @@ const NavigatorMap = ({camera, padding}: NavigatorMapProps) => {
       <RoadMap
         {...layers}
         showsScale
-        target={target}
-        padding={padding}
-        ownPosition={getLastFix(position) ?? undefined}
+        target={selectedPoint ? {center: selectedPoint} : target}
+        padding={
+          selectedPoint && height > width
+            ? {...padding, bottom: SHEET_HEIGHT}
+            : padding
+        }
+        ownPosition={getLastFix(position)}
         pin={selectedPoint}
         onLongPress={setSelectedPoint}
         onUserPan={() => camera.setMode('free')}

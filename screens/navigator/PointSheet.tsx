@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
@@ -10,8 +11,9 @@ import type {Coordinate} from '../../models/position';
 import {getMatchedReference} from '../../models/roadMatching';
 import {copyText, shareText} from '../../redux/actions/navigatorActions';
 import {startRoute} from '../../redux/actions/routeActions';
-import {useAppDispatch} from '../../redux/hooks';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {useNearestRoadQuery} from '../../redux/queries/roadDataQueries';
+import {selectCanWrite} from '../../redux/slices/sessionSlice';
 
 interface PointSheetProps {
   coordinate: Coordinate;
@@ -22,6 +24,8 @@ interface PointSheetProps {
 const PointSheet = ({coordinate, onClose}: PointSheetProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const canWrite = useAppSelector(selectCanWrite);
   const getMatchText = useMatchText();
   const {currentData: match, isLoading} = useNearestRoadQuery(coordinate);
 
@@ -66,6 +70,15 @@ const PointSheet = ({coordinate, onClose}: PointSheetProps) => {
         label={t('navigator.routeHere')}
         onPress={closeAfter(() => dispatch(startRoute({...coordinate, label})))}
       />
+      {canWrite && (
+        <ActionButton
+          icon="map-marker-plus"
+          label={t('navigator.newRegistrationHere')}
+          onPress={closeAfter(() =>
+            navigation.navigate('RegistrationForm', {coordinate}),
+          )}
+        />
+      )}
     </Sheet>
   );
 };

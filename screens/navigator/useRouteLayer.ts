@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {MapTone} from '../../models/mapOverlay';
 import {useAppSelector} from '../../redux/hooks';
 import {
   selectDestination,
@@ -7,7 +8,7 @@ import {
 } from '../../redux/slices/routeSlice';
 import type {NavigatorLayer} from './useNavigatorLayers';
 
-export function useRouteLayer(): NavigatorLayer {
+export function useRouteLayer(tone: MapTone): NavigatorLayer {
   const {t} = useTranslation();
   const destination = useAppSelector(selectDestination);
   const line = useAppSelector(selectRouteLine);
@@ -28,7 +29,7 @@ export function useRouteLayer(): NavigatorLayer {
           isSelected: true,
         },
       ],
-      lines: line ? [{id: 'route', coordinates: line.path}] : [],
+      lines: line ? [{id: 'route', coordinates: line.path, tone}] : [],
     };
-  }, [destination, line, t]);
+  }, [destination, line, t, tone]);
 }

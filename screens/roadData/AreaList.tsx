@@ -3,8 +3,14 @@ import {useTranslation} from 'react-i18next';
 import ConfirmationSheet from '../../components/common/ConfirmationSheet';
 import SectionTitle from '../../components/common/SectionTitle';
 import AvailableAreaCard from '../../components/roadData/AvailableAreaCard';
+import DownloadCard from '../../components/roadData/DownloadCard';
 import StoredAreaCard from '../../components/roadData/StoredAreaCard';
-import type {AreaItem, AreaSummary} from '../../models/roadArea';
+import {
+  getDownloadFraction,
+  isDownloadActive,
+  type AreaItem,
+  type AreaSummary,
+} from '../../models/roadArea';
 import {
   cancelAreaDownload,
   removeArea,
@@ -39,16 +45,24 @@ const AreaList = ({items}: AreaListProps) => {
         <FirstDownloadCard items={hasStoredItems ? storedItems : items} />
       )}
       {hasStoredItems && <SectionTitle title={t('roadData.storedSection')} />}
-      {storedItems.map(item => (
-        <StoredAreaCard
-          key={item.area.areaCode}
-          item={item}
-          isOnline={isOnline}
-          onDownload={() => dispatch(startAreaDownload(item.area))}
-          onCancel={() => dispatch(cancelAreaDownload(item.area.areaCode))}
-          onRemove={() => setAreaToRemove(item.area)}
-        />
-      ))}
+      {storedItems.map(item =>
+        item.download && isDownloadActive(item.download) ? (
+          <DownloadCard
+            key={item.area.areaCode}
+            item={item}
+            fraction={getDownloadFraction(item.download)}
+            onCancel={() => dispatch(cancelAreaDownload(item.area.areaCode))}
+          />
+        ) : (
+          <StoredAreaCard
+            key={item.area.areaCode}
+            item={item}
+            isOnline={isOnline}
+            onDownload={() => dispatch(startAreaDownload(item.area))}
+            onRemove={() => setAreaToRemove(item.area)}
+          />
+        ),
+      )}
       {otherItems.length > 0 && (
         <SectionTitle
           title={t(

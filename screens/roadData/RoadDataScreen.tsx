@@ -25,10 +25,10 @@ const RoadDataScreen = ({navigation}: ScreenProps<'RoadData'>) => {
       title={t('roadData.title')}
       subtitle={t('roadData.subtitle')}
       footer={
-        isFirstRun && (
+        isFirstRun &&
+        hasRoadData && (
           <ActionButton
             label={t('roadData.openNavigator')}
-            isDisabled={!hasRoadData}
             onPress={() => navigation.popTo('Home', {screen: 'Navigator'})}
           />
         )
