@@ -10,7 +10,7 @@ export const POSITION_ARROW_SIZE = {width: 40, height: 40};
 /** Points north; the map rotates it. Without a heading it is a dot. */
 const PositionArrow = ({hasHeading}: PositionArrowProps) => {
   const {colors} = useAppTheme();
-  const discRadius = hasHeading ? 18 : 12;
+  const discRadius = hasHeading ? 18 : 14;
 
   return (
     <Svg {...POSITION_ARROW_SIZE} viewBox="-20 -20 40 40">
@@ -19,7 +19,7 @@ const PositionArrow = ({hasHeading}: PositionArrowProps) => {
       {hasHeading ? (
         <Path d="M0 -13 L9.5 10 L0 5.5 L-9.5 10 Z" fill={colors.action} />
       ) : (
-        <Circle r={8.5} fill={colors.action} />
+        <Circle r={10} fill={colors.action} />
       )}
     </Svg>
   );

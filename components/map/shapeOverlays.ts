@@ -88,7 +88,7 @@ export function buildRoadOverlays(
     widthDp: fill.widthDp + 2 * CASING_WIDTH_DP,
     zIndex: Z_INDEX.roadCasing,
   };
-  return hasCasings ? [casing, fill] : [single];
+  return hasCasings && zoom >= style.minCasingZoom ? [casing, fill] : [single];
 }
 
 export function buildCircleOverlay(

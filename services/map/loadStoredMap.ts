@@ -38,15 +38,9 @@ interface StoredMapSources {
 export const MIN_STORED_MAP_ZOOM = 12;
 export const MAX_ROAD_POLYLINE_COUNT = 400;
 const MAX_SEGMENT_COUNT = 3000;
-const MIN_MUNICIPAL_ZOOM = 13;
+const MIN_STREET_NAME_ZOOM = 14;
 const MIN_DETAIL_ZOOM = 15;
-
-function getCategories(zoom: number): RoadCategory[] | undefined {
-  if (zoom >= MIN_DETAIL_ZOOM) {
-    return undefined;
-  }
-  return zoom >= MIN_MUNICIPAL_ZOOM ? ['E', 'R', 'F', 'K'] : ['E', 'R', 'F'];
-}
+const PUBLIC_CATEGORIES: RoadCategory[] = ['E', 'R', 'F', 'K'];
 
 function doBoundsIntersect(first: BoundingBox, second: BoundingBox): boolean {
   return (
@@ -84,7 +78,7 @@ export async function loadStoredMap(
   }
   const segments = await network.findSegmentsInBounds(getRangeBounds(range), {
     limit: MAX_SEGMENT_COUNT,
-    categories: getCategories(zoom),
+    categories: zoom >= MIN_DETAIL_ZOOM ? undefined : PUBLIC_CATEGORIES,
   });
   const visibleSegments = segments.filter(segment => {
     const bounds = getBounds(segment.path);
@@ -93,13 +87,16 @@ export async function loadStoredMap(
       areas.some(area => doBoundsIntersect(area, bounds))
     );
   });
-  const hasCasings = zoom >= MIN_DETAIL_ZOOM;
-  const maxRoadCount = MAX_ROAD_POLYLINE_COUNT / (hasCasings ? 2 : 1);
-  const roads = sortByImportance(joinSegments(visibleSegments)).slice(
+  const allRoads = sortByImportance(joinSegments(visibleSegments));
+  // A road with a casing takes two polylines.
+  const maxCasedCount = MAX_ROAD_POLYLINE_COUNT / 2;
+  const hasCasings =
+    zoom >= MIN_DETAIL_ZOOM || allRoads.length <= maxCasedCount;
+  const roads = allRoads.slice(
     0,
-    maxRoadCount,
+    hasCasings ? maxCasedCount : MAX_ROAD_POLYLINE_COUNT,
   );
   const labels =
-    zoom >= MIN_DETAIL_ZOOM ? placeStreetLabels(roads, areas, zoom) : [];
+    zoom >= MIN_STREET_NAME_ZOOM ? placeStreetLabels(roads, areas, zoom) : [];
   return {zoom, hasCasings, roads, labels};
 }

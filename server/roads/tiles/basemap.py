@@ -14,7 +14,7 @@ from shapely.geometry import shape
 from roads.models import Municipality, RoadDataVersion
 from roads.tiles.mercator import project_points
 from roads.tiles.models import Basemap, LandArea
-from roads.tiles.overview import build_overview_pages
+from roads.tiles.overview import build_overview
 
 MAX_FILE_SIZE_BYTES = 200_000_000
 MERCATOR_EXTENT = shapely.box(-180, -85, 180, 85)
@@ -81,6 +81,5 @@ def load_basemap(paths: Sequence[Path]) -> int:
     content_hash = hashlib.sha256(b"".join(path.read_bytes() for path in paths)).hexdigest()
     replace_land_areas(areas, content_hash)
     for version in RoadDataVersion.objects.active():
-        version.tile_size_bytes = build_overview_pages(version)
-        version.save(update_fields=["tile_size_bytes"])
+        build_overview(version)
     return len(areas)

@@ -3,8 +3,9 @@
 import base64
 import gzip
 import json
-import math
+from operator import itemgetter
 
+from django.core.paginator import Paginator
 from django.db import transaction
 
 from roads.models import RoadDataVersion
@@ -17,7 +18,10 @@ from roads.tiles.style import MAX_OVERVIEW_ZOOM, THEMES
 MIN_OVERVIEW_ZOOM = 4
 # The neighbours are included up to this zoom. The phone enlarges them where there is no road.
 MAX_NEIGHBOUR_ZOOM = 7
-TILES_PER_PAGE = 40
+ENTRIES_PER_PAGE = 80
+
+Entry = dict[str, str | int]
+get_entry_key = itemgetter("theme", "zoom", "x", "y")
 
 
 def list_overview_tiles(version: RoadDataVersion) -> list[Tile]:
@@ -41,24 +45,44 @@ def list_overview_tiles(version: RoadDataVersion) -> list[Tile]:
     return sorted(tiles | neighbours)
 
 
-def build_entry(source: MapSource, tile: Tile, theme: str) -> dict[str, str | int]:
+def build_entry(source: MapSource, tile: Tile, theme: str) -> Entry:
     png = base64.b64encode(render_tile_png(source, tile, theme)).decode()
     return {"theme": theme, "zoom": tile.zoom, "x": tile.x, "y": tile.y, "png": png}
 
 
-def build_overview_pages(version: RoadDataVersion) -> int:
-    """Replace the overview pages of `version` and return their size in bytes."""
-    source = build_source([version, *RoadDataVersion.objects.active().exclude(area=version.area)])
+@transaction.atomic
+def store_entries(version: RoadDataVersion, entries: list[Entry]) -> None:
+    paginator = Paginator(entries, ENTRIES_PER_PAGE)
+    OverviewPage.objects.filter(version=version).delete()
+    version.tile_size_bytes = 0
+    for page in paginator:
+        body = {"page": page.number, "pageCount": paginator.num_pages, "tiles": list(page)}
+        gzipped_body = gzip.compress(json.dumps(body).encode(), mtime=0)
+        OverviewPage.objects.create(version=version, number=page.number, gzipped_body=gzipped_body)
+        version.tile_size_bytes += len(gzipped_body)
+    version.save(update_fields=["tile_size_bytes"])
+
+
+@transaction.atomic
+def replace_shared_entries(version_id: int, new_entries: list[Entry]) -> None:
+    # The lock orders concurrent mirror runs that share a neighbour.
+    for version in RoadDataVersion.objects.select_for_update(no_key=True).filter(pk=version_id):
+        pages = OverviewPage.objects.filter(version=version).order_by("number")
+        bodies = (json.loads(gzip.decompress(page.gzipped_body)) for page in pages)
+        old_entries = [entry for body in bodies for entry in body["tiles"]]
+        entries_by_key = {get_entry_key(entry): entry for entry in new_entries}
+        entries = [entries_by_key.get(get_entry_key(entry), entry) for entry in old_entries]
+        if entries != old_entries:
+            store_entries(version, entries)
+
+
+def build_overview(version: RoadDataVersion) -> None:
+    """Replace the overview pages of `version` and set its `tile_size_bytes`."""
+    other_versions = RoadDataVersion.objects.active().exclude(area=version.area)
+    source = build_source([version, *other_versions])
     tiles = list_overview_tiles(version)
-    page_count = max(math.ceil(len(tiles) / TILES_PER_PAGE), 1)
-    pages = []
-    for number in range(1, page_count + 1):
-        page_tiles = tiles[(number - 1) * TILES_PER_PAGE : number * TILES_PER_PAGE]
-        entries = [build_entry(source, tile, theme) for tile in page_tiles for theme in THEMES]
-        body = json.dumps({"page": number, "pageCount": page_count, "tiles": entries})
-        gzipped_body = gzip.compress(body.encode(), mtime=0)
-        pages.append(OverviewPage(version=version, number=number, gzipped_body=gzipped_body))
-    with transaction.atomic():
-        OverviewPage.objects.filter(version=version).delete()
-        OverviewPage.objects.bulk_create(pages)
-    return sum(len(page.gzipped_body) for page in pages)
+    entries = [build_entry(source, tile, theme) for tile in tiles for theme in THEMES]
+    store_entries(version, entries)
+    # A phone keeps one copy of a tile, so a neighbour's copy must show these roads too.
+    for other_version in other_versions:
+        replace_shared_entries(other_version.pk, entries)

@@ -11,7 +11,7 @@ from PIL import ImageColor
 
 Color = tuple[int, ...]
 
-# Part of the cache key: increment it when a code change alters the tiles.
+# Part of the cache key: increment it when a change alters the tiles.
 STYLE_VERSION = 1
 THEMES = ("light", "dark")
 MIN_ZOOM = 3

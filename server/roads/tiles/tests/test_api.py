@@ -112,3 +112,15 @@ def test_area_size_counts_the_overview(api_client):
 
     body = api_client.get(OVERVIEW_URL, headers={"Accept-Encoding": "gzip"}).content
     assert len(body) == area["tileSizeBytes"] < area["sizeBytes"]
+
+
+@pytest.mark.usefixtures("user")
+def test_overview_shows_a_neighbour_that_is_mirrored_later(api_client):
+    mirror_county()
+    neighbour = RoadArea.objects.create(code=55, name="Troms")
+    publish_network(neighbour, [build_record("EV10 S1D1 m0-900", [(0, 0), (900, 0)])])
+
+    entry = api_client.get(OVERVIEW_URL).json()["tiles"][-1]
+
+    response = api_client.get("/tiles/{theme}/{zoom}/{x}/{y}.png".format(**entry))
+    assert base64.b64decode(entry["png"]) == response.content
