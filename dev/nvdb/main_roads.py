@@ -107,11 +107,11 @@ def _build_rest_area() -> Road:
 
 
 def _build_cycle_path() -> Road:
-    roadside = LineString(substring(E6_TOWN, E6_TOWN.length - 3000, E6_TOWN.length - 20))
+    roadside = LineString(substring(E6_TOWN, E6_TOWN.length - 3000, E6_TOWN.length - 20).coords)
     return Road(
         "EV6 S12D100",
         "Fjordveien",
-        LineString(roadside.offset_curve(9)),
+        LineString(roadside.offset_curve(9).coords),
         road_type="Gang- og sykkelveg",
         traffic_group="G",
     )

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Mapping
+from functools import cache
 
 from django.db.models import Q
 from django.db.models.functions import Length
@@ -58,8 +59,13 @@ def _find_municipalities(prefix: str, municipality_names: Mapping[int, str]) -> 
     return [
         number
         for number, name in municipality_names.items()
-        if any(word.startswith(prefix) for word in fold_name(name).split())
+        if any(word.startswith(prefix) for word in _split_municipality_name(name))
     ]
+
+
+@cache
+def _split_municipality_name(name: str) -> tuple[str, ...]:
+    return tuple(fold_name(name).split())
 
 
 def _find_roads(
@@ -92,6 +98,9 @@ def _find_roads(
 
 def _find_positions(query: ReferenceQuery, segments: SegmentQuerySet) -> list[SearchResult]:
     sections: defaultdict[int | None, list[Segment]] = defaultdict(list)
+    segments = segments.filter(part_type=query.part.type if query.part else "")
+    if query.subsection is not None:
+        segments = segments.filter(subsection=query.subsection)
     for segment in segments:
         sections[segment.stretch.municipality].append(segment)
     locations = (resolve_query(query, section) for section in sections.values())
