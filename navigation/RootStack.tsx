@@ -10,6 +10,9 @@ import SignInScreen from '../screens/auth/SignInScreen';
 import DeviceAccessScreen from '../screens/settings/DeviceAccessScreen';
 import FailedUploadsScreen from '../screens/settings/FailedUploadsScreen';
 import {navigatorScreens} from './groups/navigatorScreens';
+import {registrationScreens} from './groups/registrationScreens';
+import {trackingScreens} from './groups/trackingScreens';
+import {workOrderScreens} from './groups/workOrderScreens';
 import HomeTabs from './HomeTabs';
 import {Stack} from './Stack';
 
@@ -31,6 +34,9 @@ const RootStack = () => {
           <Stack.Screen name="DeviceAccess" component={DeviceAccessScreen} />
           <Stack.Screen name="FailedUploads" component={FailedUploadsScreen} />
           {navigatorScreens}
+          {registrationScreens}
+          {trackingScreens}
+          {workOrderScreens}
         </>
       )}
       {needsSignIn && (

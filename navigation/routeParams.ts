@@ -3,9 +3,15 @@ import type {
   NavigatorParams,
   NavigatorTabParams,
 } from './params/navigatorParams';
+import type {RegistrationParams} from './params/registrationParams';
+import type {TrackingParams, TrackingTabParams} from './params/trackingParams';
+import type {WorkOrderParams} from './params/workOrderParams';
 
 export type HomeTabParams = {
   Navigator: NavigatorTabParams;
+  Register: undefined;
+  Tracking: TrackingTabParams;
+  WorkOrders: undefined;
   Settings: undefined;
 };
 
@@ -18,7 +24,11 @@ type ShellParams = {
   FailedUploads: undefined;
 };
 
-export type RootStackParams = ShellParams & NavigatorParams;
+export type RootStackParams = ShellParams &
+  NavigatorParams &
+  RegistrationParams &
+  TrackingParams &
+  WorkOrderParams;
 
 declare global {
   namespace ReactNavigation {

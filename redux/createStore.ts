@@ -10,6 +10,8 @@ import type {Services} from '../services/createServices';
 import {localApi} from './queries/localApi';
 import {noticeSlice} from './slices/noticeSlice';
 import {permissionsSlice} from './slices/permissionsSlice';
+import {roadDataSlice} from './slices/roadDataSlice';
+import {routeSlice} from './slices/routeSlice';
 import {sessionSlice} from './slices/sessionSlice';
 import {settingsSlice} from './slices/settingsSlice';
 import {syncSlice} from './slices/syncSlice';
@@ -19,6 +21,8 @@ const rootReducer = combineSlices(
   localApi,
   noticeSlice,
   permissionsSlice,
+  roadDataSlice,
+  routeSlice,
   sessionSlice,
   settingsSlice,
   syncSlice,

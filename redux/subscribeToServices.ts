@@ -3,6 +3,7 @@ import type {Session} from '../services/auth/SessionService';
 import type {Services} from '../services/createServices';
 import type {Unsubscribe} from '../utils/EventEmitter';
 import {localApi} from './queries/localApi';
+import {roadDataChanged} from './slices/roadDataSlice';
 import {licenceChanged, sessionChanged} from './slices/sessionSlice';
 import {settingsChanged} from './slices/settingsSlice';
 import {connectivityChanged, syncStatusChanged} from './slices/syncSlice';
@@ -30,11 +31,12 @@ export function subscribeToServices(
   dispatch: Dispatch,
   services: Services,
 ): void {
-  const {changes, device, session, settings} = services;
+  const {changes, device, roads, session, settings} = services;
   let sessionSubscriptions: Unsubscribe[] = [];
 
   changes.subscribe(topics => dispatch(localApi.util.invalidateTags(topics)));
   settings.values.observe(values => dispatch(settingsChanged(values)));
+  roads.data.state.observe(state => dispatch(roadDataChanged(state)));
   dispatch(connectivityChanged(device.network.isOnline()));
   device.network.subscribe(isOnline => dispatch(connectivityChanged(isOnline)));
   session.current.observe(current => {

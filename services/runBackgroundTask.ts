@@ -1,7 +1,12 @@
 import type {Services} from './createServices';
 
-/** Uploads what is due while the app has no UI. */
+/**
+ * Stores buffered fixes while the app has no UI, and keeps the process alive
+ * for any upload that follows. Android calls it about once a second.
+ */
 export async function runBackgroundTask(services: Services): Promise<void> {
   await services.start();
-  await services.session.current.get()?.services.sync.run();
+  const userServices = services.session.current.get()?.services;
+  await userServices?.tracking.drainFixes();
+  await userServices?.sync.waitUntilIdle();
 }

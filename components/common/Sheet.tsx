@@ -1,6 +1,6 @@
 import {type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {Modalize} from 'react-native-modalize';
 import {Portal, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -19,7 +19,10 @@ const SheetModal = ({title, onClose, children}: SheetProps) => {
   const insets = useSafeAreaInsets();
   const modal = useRef<Modalize>(null);
 
-  useEffect(() => modal.current?.open(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modal.current?.open();
+  }, []);
 
   return (
     <Modalize

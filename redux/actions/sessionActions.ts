@@ -69,7 +69,8 @@ export function checkLicence(): AppThunk {
 /** Stops a recording track, uploads, and resolves to the count still pending. */
 export function uploadBeforeSignOut(): AppThunk<number> {
   return async (_dispatch, _getState, services) => {
-    const {database, sync} = services.getUserServices();
+    const {database, sync, tracking} = services.getUserServices();
+    await tracking.stopActiveTrack();
     await sync.syncNow();
     return (await countOutboxRecords(database)).pendingCount;
   };

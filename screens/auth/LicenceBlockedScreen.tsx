@@ -17,6 +17,7 @@ import {
 } from '../../redux/slices/sessionSlice';
 import type {ScreenProps} from '../common/ScreenProps';
 import SyncStatusRow from '../settings/SyncStatusRow';
+import StopRecordingCard from '../tracking/StopRecordingCard';
 import SignOutButton from './SignOutButton';
 
 const LicenceBlockedScreen = ({navigation}: ScreenProps<'LicenceBlocked'>) => {
@@ -69,6 +70,7 @@ const LicenceBlockedScreen = ({navigation}: ScreenProps<'LicenceBlocked'>) => {
       <View style={[styles.status, {backgroundColor: colors.page}]}>
         <SyncStatusRow />
       </View>
+      <StopRecordingCard />
       <View style={styles.actions}>
         {needsSignIn ? (
           <ActionButton

@@ -11,6 +11,7 @@ import {
   selectLicence,
   selectNeedsSignIn,
 } from '../../redux/slices/sessionSlice';
+import RecordingBanner from '../tracking/RecordingBanner';
 import SyncBanner from './SyncBanner';
 
 interface StatusBannersProps {
@@ -29,6 +30,7 @@ const StatusBanners = ({shape}: StatusBannersProps) => {
 
   return (
     <View pointerEvents="box-none" style={shape === 'pill' && styles.pills}>
+      <RecordingBanner shape={shape} />
       <SyncBanner shape={shape} />
       {needsSignIn && (
         <StatusBanner

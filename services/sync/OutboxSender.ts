@@ -1,7 +1,6 @@
 import {
   getRetryDelayMs,
   MAX_ATTEMPT_COUNT,
-  type OutboxEntity,
   type OutboxItem,
   type OutboxItemState,
 } from '../../models/outbox';
@@ -14,13 +13,6 @@ import {
 } from '../database/repositories/outboxStatements';
 import {postOutboxItem} from './postOutboxItem';
 import type {SyncContext, SyncHandlers, UploadResult} from './syncTypes';
-
-/** A later item of these entities carries everything that an earlier one did. */
-const SNAPSHOT_ENTITIES: OutboxEntity[] = [
-  'project',
-  'registration',
-  'workOrder',
-];
 
 function getStateAfterFailure(
   attemptCount: number,
@@ -97,8 +89,9 @@ export class OutboxSender {
 
   private async isSuperseded(item: OutboxItem): Promise<boolean> {
     const operations = await listLaterOperations(this.context.database, item);
-    return SNAPSHOT_ENTITIES.includes(item.entity)
-      ? operations.length > 0
-      : operations.includes('delete');
+    // A later item carries everything that an earlier one did, except a photo's file.
+    return item.entity === 'photo'
+      ? operations.includes('delete')
+      : operations.length > 0;
   }
 }

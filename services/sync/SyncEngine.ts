@@ -80,6 +80,10 @@ export class SyncEngine {
     return this.activeLoop;
   }
 
+  async waitUntilIdle(): Promise<void> {
+    await this.activeLoop;
+  }
+
   pullTopics(topics: readonly string[]): Promise<void> {
     this.worker.requestPull(topics);
     return this.run();
