@@ -67,6 +67,10 @@ export function unprojectPoint({x, y}: WorldPoint): Coordinate {
 export const getWorldSizeDp = (zoom: number): number =>
   TILE_SIZE_DP * 2 ** zoom;
 
+export function getWorldDistance(from: WorldPoint, to: WorldPoint): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
 export function getMetresPerDp({center, zoom}: MapCamera): number {
   const parallelLengthM =
     EQUATOR_LENGTH_M * Math.cos(center.lat * RADIANS_PER_DEGREE);

@@ -1,10 +1,10 @@
 import {radiansToDegrees} from '@turf/helpers';
 import {isInBounds} from './geometry';
 import {
+  getWorldDistance,
   getWorldSizeDp,
   projectCoordinate,
   unprojectPoint,
-  type WorldPoint,
 } from './mapCamera';
 import type {MapRoad} from './mapRoads';
 import type {BoundingBox, Coordinate} from './position';
@@ -24,9 +24,6 @@ const LABEL_PADDING_DP = 8;
 /** The lowest ratio of chord to length at which a road counts as straight. */
 const MIN_STRAIGHTNESS = 0.99;
 
-const getDistance = (from: WorldPoint, to: WorldPoint): number =>
-  Math.hypot(to.x - from.x, to.y - from.y);
-
 /** A label for each straight run of `road` that is as long as its name. */
 function listCandidates({name, path}: MapRoad, zoom: number): StreetLabel[] {
   const widthDp = name.length * GLYPH_WIDTH_DP + LABEL_PADDING_DP;
@@ -37,13 +34,13 @@ function listCandidates({name, path}: MapRoad, zoom: number): StreetLabel[] {
     let endIndex = startIndex;
     let length = 0;
     while (length < minLength && endIndex < points.length - 1) {
-      length += getDistance(points[endIndex], points[endIndex + 1]);
+      length += getWorldDistance(points[endIndex], points[endIndex + 1]);
       endIndex += 1;
     }
     const end = points[endIndex];
     if (
       length >= minLength &&
-      getDistance(start, end) >= length * MIN_STRAIGHTNESS
+      getWorldDistance(start, end) >= length * MIN_STRAIGHTNESS
     ) {
       const slope = (end.y - start.y) / (end.x - start.x);
       candidates.push({
@@ -65,7 +62,7 @@ function canOverlap(
   second: StreetLabel,
   zoom: number,
 ): boolean {
-  const distance = getDistance(
+  const distance = getWorldDistance(
     projectCoordinate(first.coordinate),
     projectCoordinate(second.coordinate),
   );

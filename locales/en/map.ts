@@ -2,6 +2,7 @@ export default {
   label: 'Map',
   ownPosition: 'Your position',
   pin: 'Selected position',
+  cluster: '{{markerCount}} markers. Zoom in',
   scale: 'Scale: {{distance}}',
   credit: '© Statens vegvesen (NLOD), Kartverket',
 };

@@ -4,6 +4,7 @@ export default {
   label: 'Kart',
   ownPosition: 'Din posisjon',
   pin: 'Valgt posisjon',
+  cluster: '{{markerCount}} markører. Zoom inn',
   scale: 'Målestokk: {{distance}}',
   credit: '© Statens vegvesen (NLOD), Kartverket',
 } satisfies typeof en;

@@ -52,7 +52,7 @@ const RoadMap = ({ref, isInteractive = true, ...props}: RoadMapProps) => {
     {size, padding},
   );
   const {tiles, storedMap} = useBaseMap(region, size);
-  const overlays = useOverlays(props, storedMap, region?.center ?? null);
+  const overlays = useOverlays(props, storedMap, region, moveTo);
   useImperativeHandle(ref, () => ({moveTo}));
 
   const handleLayout = ({nativeEvent}: LayoutChangeEvent): void => {

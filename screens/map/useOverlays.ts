@@ -13,8 +13,14 @@ import {
   buildLineOverlays,
   buildRoadOverlays,
 } from '../../components/map/shapeOverlays';
-import type {MapViewProps} from '../../device/MapView';
+import type {MapViewProps, MarkerOverlay} from '../../device/MapView';
 import {sortByDistance} from '../../models/geometry';
+import {
+  NORWAY_CAMERA,
+  type MapCamera,
+  type MapTarget,
+} from '../../models/mapCamera';
+import {groupOverlappingMarkers} from '../../models/mapClusters';
 import type {
   MapCircle,
   MapLine,
@@ -39,16 +45,17 @@ type Overlays = Pick<MapViewProps, 'polylines' | 'circles' | 'markers'>;
 
 export const MAX_MARKER_COUNT = 200;
 
-function selectNearestMarkers(
+function selectMarkerGroups(
   markers: readonly MapMarker[],
-  center: Coordinate | null,
-): readonly MapMarker[] {
-  return markers.length > MAX_MARKER_COUNT
-    ? sortByDistance(markers, center, marker => marker.coordinate).slice(
+  {center, zoom}: MapCamera,
+): MapMarker[][] {
+  const groups = groupOverlappingMarkers(markers, zoom);
+  return groups.length > MAX_MARKER_COUNT
+    ? sortByDistance(groups, center, ([first]) => first.coordinate).slice(
         0,
         MAX_MARKER_COUNT,
       )
-    : markers;
+    : groups;
 }
 
 export function useOverlays(
@@ -62,7 +69,8 @@ export function useOverlays(
     onPinMove,
   }: MapContent,
   storedMap: StoredMap | null,
-  center: Coordinate | null,
+  camera: MapCamera | null,
+  moveTo: (target: MapTarget) => void,
 ): Overlays {
   const {t} = useTranslation();
   const theme = useAppTheme();
@@ -75,10 +83,29 @@ export function useOverlays(
     ],
     [storedMap, lines, theme],
   );
-  const nearestMarkers = useMemo(
-    () => selectNearestMarkers(markers ?? [], center),
-    [markers, center],
+  const markerGroups = useMemo(
+    () => selectMarkerGroups(markers ?? [], camera ?? NORWAY_CAMERA),
+    [markers, camera],
   );
+
+  const buildGroupOverlay = (group: MapMarker[]): MarkerOverlay => {
+    const [first] = group;
+    if (group.length === 1) {
+      return buildBadgeOverlay(first, onMarkerPress);
+    }
+    const cluster = {
+      id: `cluster/${first.id}`,
+      coordinate: first.coordinate,
+      label: t('map.cluster', {markerCount: group.length}),
+      count: group.length,
+      tone: group.every(({tone}) => tone === first.tone)
+        ? first.tone
+        : undefined,
+    };
+    return buildBadgeOverlay(cluster, () =>
+      moveTo({coordinates: group.map(marker => marker.coordinate)}),
+    );
+  };
 
   return {
     polylines,
@@ -88,7 +115,7 @@ export function useOverlays(
     ],
     markers: [
       ...(storedMap?.labels.map(buildStreetNameOverlay) ?? []),
-      ...nearestMarkers.map(marker => buildBadgeOverlay(marker, onMarkerPress)),
+      ...markerGroups.map(buildGroupOverlay),
       ...(ownPosition
         ? [buildPositionOverlay(ownPosition, t('map.ownPosition'))]
         : []),

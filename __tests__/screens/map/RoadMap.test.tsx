@@ -184,6 +184,28 @@ describe('markers', () => {
     expect(ids).toContain('m209');
   });
 
+  test('overlapping markers become a count that zooms in on a press', async () => {
+    const markers = Array.from({length: 30}, (_, index) =>
+      buildMarker(index * 5),
+    );
+    await renderMap({markers, target: {center, zoom: 10}});
+
+    fireEvent.press(screen.getByLabelText('30 markers. Zoom in'));
+
+    expect(screen.getAllByLabelText(/^Culvert/)).toHaveLength(30);
+  });
+
+  test('a selected marker stays out of a cluster', async () => {
+    const markers = Array.from({length: 30}, (_, metre) => ({
+      ...buildMarker(metre),
+      isSelected: metre === 7,
+    }));
+
+    await renderMap({markers, target: {center, zoom: 10}});
+
+    expect(screen.getByLabelText('Culvert 7')).toBeTruthy();
+  });
+
   test.each([dragPin, pressMap])('%p moves the pin', async movePin => {
     const onPinMove = jest.fn();
     await renderMap({pin: center, onPinMove});
