@@ -1,7 +1,10 @@
+from functools import cached_property
 from typing import Any
+from uuid import UUID
 
 from rest_framework import serializers
 
+from accounts.models import Role
 from common import limits
 from common.serializers import (
     AuthoredSerializer,
@@ -66,7 +69,15 @@ class FollowUpSerializer(serializers.Serializer[Registration]):
     resolved_at = serializers.DateTimeField(allow_null=True)
 
     def get_attribute(self, instance: Registration) -> Registration | None:
-        return instance if instance.follow_up_order_id else None
+        order = instance.follow_up_order
+        if order is None:
+            return None
+        is_client = self.context["request"].user.role == Role.CLIENT
+        return None if is_client and order.project_id not in self.granted_project_ids else instance
+
+    @cached_property
+    def granted_project_ids(self) -> set[UUID]:
+        return set(self.context["request"].user.granted_projects.values_list("pk", flat=True))
 
 
 class RegistrationSerializer(RegistrationPayloadSerializer, AuthoredSerializer):

@@ -1,6 +1,9 @@
 import pytest
 from django.core.exceptions import ValidationError
 
+from accounts.models import Role
+from accounts.tests.factories import UserFactory
+from projects.tests.factories import ProjectFactory
 from registrations.findings import create_order_from_findings
 from registrations.tests.factories import RegistrationFactory
 from sync.tests.factories import send_registration
@@ -47,6 +50,19 @@ def test_finding_shows_its_order_on_the_phone(api_client, order, pothole):
     expected = {"workOrderId": str(order.pk), "title": "Repairs", "resolvedAt": None}
 
     assert pull_follow_up(api_client, pothole) == expected
+
+
+@pytest.mark.parametrize("is_granted", [True, False])
+def test_client_sees_the_follow_up_only_in_a_granted_project(
+    api_client, user, order, pothole, is_granted
+):
+    client = UserFactory(organisation=user.organisation, role=Role.CLIENT)
+    project = ProjectFactory(created_by=user, clients=[client])
+    order.findings.update(project=project)
+    edit_order(order, project=project if is_granted else None)
+    api_client.force_authenticate(client)
+
+    assert (pull_follow_up(api_client, pothole) is not None) == is_granted
 
 
 def test_done_entry_resolves_only_the_finding_on_its_object(api_client, order, blockage, pothole):
