@@ -46,7 +46,7 @@ _KEYS_BY_SPELLING = {
 @lru_cache(maxsize=1024)
 def normalise_kind(text: str) -> str:
     """Returns the key of the kind that `text` names in either language, or else `text`."""
-    return _KEYS_BY_SPELLING.get(fold_name(text), text.strip())
+    return _KEYS_BY_SPELLING.get(fold_name(text), " ".join(text.split()))
 
 
 def get_kind_name(kind: str) -> str:

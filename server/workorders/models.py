@@ -75,8 +75,10 @@ class WorkOrder(ChangeTrackedModel):
         Project, null=True, blank=True, on_delete=models.PROTECT, related_name="work_orders"
     )
     assignee = models.ForeignKey(User, on_delete=models.PROTECT, related_name="work_orders")
-    registry_objects = models.ManyToManyField(
-        RegistryObject, through="WorkOrderItem", blank=True, related_name="work_orders"
+    registry_objects: "models.ManyToManyField[RegistryObject, WorkOrderItem]" = (
+        models.ManyToManyField(
+            RegistryObject, through="WorkOrderItem", blank=True, related_name="work_orders"
+        )
     )
     created_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     created_at = models.DateTimeField(default=timezone.now, editable=False)

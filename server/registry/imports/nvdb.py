@@ -27,7 +27,7 @@ class NvdbQuery:
     type_ids: list[int]
     county: int | None = None
     municipality: int | None = None
-    # The area's full name in NVDB, such as "9305 Sunnfjord 2021-2026".
+    # The area's id or full name in NVDB, such as "9305 Sunnfjord 2021-2026".
     contract_area: str = ""
 
     def get_area_parameters(self) -> Parameters:

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 import re
 import unicodedata
 import warnings
@@ -25,7 +26,7 @@ from registry.imports.columns import parse_header
 CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 CSV_DELIMITERS = ";\t,|"
 ZIP_SIGNATURE = b"PK\x03\x04"
-_DECIMAL_COMMA_PATTERN = re.compile(r"-?\d+,\d+")
+_NORWEGIAN_NUMBER_PATTERN = re.compile(r"-?\d+(\xa0\d{3})*(,\d+)?")
 
 Row = tuple[int, list[str]]
 
@@ -41,8 +42,9 @@ def is_workbook(content: bytes) -> bool:
 
 
 def convert_to_utf8(content: bytes) -> bytes:
-    # threshold=1 accepts any text that decodes; tables of codes and numbers score as noise.
-    match = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=1).best()
+    # Tables of codes and numbers score as noise, so the first encoding that decodes is taken.
+    matches = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=math.inf)
+    match = min(matches, key=lambda item: CSV_ENCODINGS.index(item.encoding), default=None)
     if match is None or "\0" in (text := str(match)):
         raise ImportFailedError(ImportFailure.UNREADABLE_FILE)
     return unicodedata.normalize("NFC", text).encode()
@@ -70,14 +72,17 @@ def _iterate_csv_rows(lines: IO[str], delimiter: str) -> Iterator[Row]:
         for row_number, raw_cells in enumerate(reader, start=1):
             cells = list(map(str.strip, raw_cells))
             if any(cells):
-                yield row_number, cells if delimiter == "," else _convert_decimal_commas(cells)
+                yield row_number, cells if delimiter == "," else _convert_norwegian_numbers(cells)
     except csv.Error as error:
         raise ImportFailedError(ImportFailure.MALFORMED_CSV, row_number + 1) from error
 
 
-def _convert_decimal_commas(cells: list[str]) -> list[str]:
+def _convert_norwegian_numbers(cells: list[str]) -> list[str]:
+    """Norwegian Excel writes a decimal comma, and groups thousands with a no-break space."""
     return [
-        cell.replace(",", ".") if "," in cell and _DECIMAL_COMMA_PATTERN.fullmatch(cell) else cell
+        cell.replace(",", ".").replace("\xa0", "")
+        if _NORWEGIAN_NUMBER_PATTERN.fullmatch(cell)
+        else cell
         for cell in cells
     ]
 

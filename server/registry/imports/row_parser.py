@@ -38,7 +38,7 @@ class RowParser:
             column: cells[index] for column, index in self.header.indexes.items() if cells[index]
         }
         return build_object_values(
-            external_id=values.get(Column.ID, ""),
+            external_id=_normalise_integer(values.get(Column.ID, "")),
             kind=values.get(Column.KIND, self.default_kind),
             name=" ".join(values.get(Column.NAME, "").split()),
             coordinate=self._read_coordinate(values),
@@ -93,8 +93,16 @@ def _join_reference(values: Values) -> str:
     if Column.ROAD not in values:
         return ""
     return "".join(
-        prefix + values[column] for column, prefix in REFERENCE_PREFIXES.items() if column in values
+        prefix + _normalise_integer(values[column])
+        for column, prefix in REFERENCE_PREFIXES.items()
+        if column in values
     )
+
+
+def _normalise_integer(text: str) -> str:
+    """GIS and dataframe exports write 12 as 12.0."""
+    integer = text.removesuffix(".0")
+    return integer if integer.isdecimal() else text
 
 
 def _normalise_date(text: str) -> str:

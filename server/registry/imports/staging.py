@@ -98,7 +98,7 @@ def stage_rows(job: ImportJob, rows: Iterator[SourceRow]) -> None:
     with connection.cursor() as cursor:
         # Without fresh statistics the planner takes the job to be empty and picks nested loops.
         cursor.execute("ANALYZE registry_stagedrow (job_id, external_id, import_key)")
-        parameters = {"job_id": job.pk, "cause": RejectionCause.REPEATED_OBJECT.value}
+        parameters = {"job_id": str(job.pk), "cause": RejectionCause.REPEATED_OBJECT.value}
         cursor.execute(_REJECT_REPEATED_SQL, parameters)
         cursor.execute(_NUMBER_EQUAL_KEYS_SQL, parameters)
     job.rejected_count = job.rejected_rows.count()

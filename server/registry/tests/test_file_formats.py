@@ -13,14 +13,14 @@ from registry.imports.files import FileSource
 from registry.tests.import_support import build_workbook
 
 CLEAN_CSV = """id,kind,name,latitude,longitude,Høyde,Kontrollert
-1,culvert,Blåbærmyra øst,67.25,15.4,1.5,2027-01-15
+1,culvert,Blåbærmyra øst,67.25,15.4,1250.5,2027-01-15
 2,Grit bin,Sørli,67.26,15.41,,
 """
 EXCEL_CSV = """Objekter, rode 3;;;;;;
 Vegreferanse;EV6 S141;;;;;
 ;;;;;;
 Objekt-ID;Type;Navn;Breddegrad (°);Lengdegrad (°);Høyde;Kontrollert
-1;Stikkrenne;Blåbærmyra øst;67,25;15,4;1,5;15.01.2027
+1;Stikkrenne;Blåbærmyra øst;67,25;15,4;1\xa0250,5;15.01.2027
 ;;;;;;
 2;Grit bin; Sørli ;67,26;15,41
 """.replace("\n", "\r\n")
@@ -28,7 +28,7 @@ WORKBOOK_ROWS = [
     ["Objekter, rode 3"],
     [],
     [None, "ID", "TYPE", "NAVN", "LAT", "LON", "Høyde", "Kontrollert"],
-    [None, 1.0, "stikkrenne", "Blåbærmyra øst", 67.25, 15.4, 1.5, date(2027, 1, 15)],
+    [None, 1.0, "stikkrenne", "Blåbærmyra øst", 67.25, 15.4, 1250.5, date(2027, 1, 15)],
     [None, "2", "Grit bin", "Sørli", "67,26", "15,41"],
 ]
 VARIANTS = {
@@ -39,6 +39,7 @@ VARIANTS = {
     "carriage_returns": CLEAN_CSV.replace("\n", "\r").encode(),
     "decomposed_letters": unicodedata.normalize("NFD", CLEAN_CSV).encode(),
     "quoted_cells": re.sub(r"[^,\n]+", r'"\g<0>"', CLEAN_CSV).encode(),
+    "id_with_decimals": CLEAN_CSV.replace("\n1,", "\n1.0,").encode(),
     "repeated_header": (CLEAN_CSV + CLEAN_CSV.splitlines()[0]).encode(),
     "workbook": build_workbook({"Ark1": WORKBOOK_ROWS}),
 }
@@ -73,7 +74,7 @@ def test_clean_file_gives_its_values():
         "lat": 67.25,
         "lon": 15.4,
         "road_ref": "",
-        "attributes": {"Høyde": "1.5", "Kontrollert": "2027-01-15"},
+        "attributes": {"Høyde": "1250.5", "Kontrollert": "2027-01-15"},
     }
 
 
@@ -94,6 +95,12 @@ def test_norwegian_name_is_decoded_in_either_encoding(name, encoding):
     (values,) = read_results(f"type;navn;lat;lon\nkum;{name};67;15".encode(encoding))
 
     assert values.name == name
+
+
+def test_valid_utf8_is_never_read_as_windows_1252():
+    results = read_results("type;navn;lat;lon\nkum;«x»;67;15\nkum;«x»;68;15\nkum;ÅÅ;67;15".encode())
+
+    assert [values.name for values in results] == ["«x»", "«x»", "ÅÅ"]
 
 
 def test_wrong_sheet_dimensions_cut_nothing_off():
