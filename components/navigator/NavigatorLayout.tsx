@@ -5,7 +5,7 @@ import type {MapPadding} from '../../models/mapCamera';
 import {spacing, touchSize} from '../common/theme';
 
 const MARGIN = spacing.md;
-const PANEL_HEIGHT = 152;
+const INITIAL_HEADER_HEIGHT = 152;
 const LANDSCAPE_COLUMN_WIDTH = 336;
 
 interface NavigatorLayoutProps {
@@ -26,6 +26,7 @@ const NavigatorLayout = ({
 }: NavigatorLayoutProps) => {
   const {width, height} = useWindowDimensions();
   const {top, left, right} = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT);
   const [footerHeight, setFooterHeight] = useState(touchSize.primary);
   const isLandscape = width > height;
   const padding = useMemo(
@@ -37,8 +38,8 @@ const NavigatorLayout = ({
             bottom: 0,
             left: left + MARGIN + LANDSCAPE_COLUMN_WIDTH,
           }
-        : {top: top + PANEL_HEIGHT, right, bottom: MARGIN + footerHeight, left},
-    [footerHeight, isLandscape, left, right, top],
+        : {top: top + headerHeight, right, bottom: MARGIN + footerHeight, left},
+    [footerHeight, headerHeight, isLandscape, left, right, top],
   );
 
   return (
@@ -53,8 +54,13 @@ const NavigatorLayout = ({
             styles.column,
             isLandscape ? styles.landscapeColumn : styles.fill,
           ]}>
-          {panel}
-          <View pointerEvents="box-none" style={styles.fill}>
+          <View
+            pointerEvents="box-none"
+            style={styles.header}
+            onLayout={({nativeEvent}) =>
+              setHeaderHeight(nativeEvent.layout.height)
+            }>
+            {panel}
             {!isLandscape && banners}
           </View>
           <View
@@ -87,7 +93,8 @@ const styles = StyleSheet.create({
     marginHorizontal: MARGIN,
     gap: spacing.sm,
   },
-  column: {gap: spacing.sm},
+  column: {justifyContent: 'space-between', gap: spacing.sm},
+  header: {flexShrink: 1, gap: spacing.sm},
   landscapeColumn: {width: LANDSCAPE_COLUMN_WIDTH},
   portraitFooter: {marginRight: touchSize.camera + MARGIN},
   buttons: {

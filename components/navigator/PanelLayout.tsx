@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {isReliable, type MatchedPosition} from '../../models/positionState';
+import type {MatchedPosition} from '../../models/positionState';
 import IconAction from '../common/IconAction';
 import {spacing} from '../common/theme';
 import FixStatusChip from './FixStatusChip';
@@ -40,11 +40,7 @@ const PanelLayout = ({
         />
       </View>
       {figure}
-      <View
-        style={[
-          styles.descriptionRow,
-          !isReliable(position) && styles.wrappingRow,
-        ]}>
+      <View style={styles.descriptionRow}>
         {description}
         <FixStatusChip position={position} />
       </View>
@@ -73,12 +69,11 @@ const styles = StyleSheet.create({
   descriptionRow: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  // A warning is too long to share its line with the description.
-  wrappingRow: {flexWrap: 'wrap'},
 });
 
 export default PanelLayout;

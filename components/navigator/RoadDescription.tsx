@@ -3,14 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import type {RoadReference} from '../../models/roadReference';
 import SecondaryText from '../common/SecondaryText';
-import {fontFamily} from '../common/theme';
+import {fontFamily, tabularDigits} from '../common/theme';
 import {useFormatter} from '../common/useFormatter';
 
 interface RoadDescriptionProps {
   reference: RoadReference;
 }
 
-/** The road's name and the match distance, on one line of constant height. */
+/** The road's name and the match distance, on one line. */
 const RoadDescription = ({
   reference: {roadName, distanceM},
 }: RoadDescriptionProps) => {
@@ -27,7 +27,7 @@ const RoadDescription = ({
           <SecondaryText variant="bodyLarge">{' · '}</SecondaryText>
         </>
       )}
-      <SecondaryText variant="bodyLarge" numberOfLines={1}>
+      <SecondaryText variant="bodyLarge" style={styles.distance}>
         {t('navigator.distanceFromRoad', {distance})}
       </SecondaryText>
     </View>
@@ -37,6 +37,7 @@ const RoadDescription = ({
 const styles = StyleSheet.create({
   row: {flexShrink: 1, flexDirection: 'row'},
   name: {flexShrink: 1, fontFamily: fontFamily.semiBold},
+  distance: {flexShrink: 0, ...tabularDigits},
 });
 
 export default RoadDescription;

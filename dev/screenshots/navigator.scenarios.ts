@@ -16,13 +16,13 @@ async function startRouteTo(page: Page, label: string): Promise<void> {
 }
 
 test.beforeEach(async ({app, page}) => {
-  await app.openSignedIn();
+  // A moving vehicle has a heading, so the map shows its arrow.
+  await app.openSignedIn('fieldWorker', {isDriving: true, speedKmh: 0});
   await app.moveTo(TOWN_REFERENCE);
   await expect(page.getByRole('group', {name: 'EV6 S13D1'})).toBeVisible();
 });
 
 test('reference', async ({app, page, captureApp}) => {
-  await app.setState({isDriving: true, speedKmh: 0});
   await captureApp('reference', {landscape: true});
 
   await app.moveTo('EV6 S13D1 m0 KD2 m12');
@@ -43,7 +43,7 @@ test('degraded position', async ({app, page, captureApp}) => {
 });
 
 test('no reference', async ({app, page, captureApp}) => {
-  await app.moveTo('EV6 S12D1 m500');
+  await app.moveTo('EV6 S14D1 m300');
   await app.setState({offRoadM: 60});
   await expect(page.getByText('Not on road network')).toBeVisible();
   await captureApp('off-network');

@@ -19,6 +19,8 @@ import type {NavigatorCamera} from './useNavigatorCamera';
 // A driver must not need to touch the screen to get the map back.
 const AUTO_RECENTRE_DELAY_MS = 15 * SECOND_MS;
 const AUTO_RECENTRE_SPEED_MPS = 3;
+/** Keeps the eastern end of a route clear of the round buttons. */
+const BUTTON_MARGIN_RATIO = 0.3;
 
 function useOverviewTarget(): MapTarget | undefined {
   const {position} = useServices().roads;
@@ -31,7 +33,9 @@ function useOverviewTarget(): MapTarget | undefined {
     }
     const origin = getLastFix(position.getState()) ?? destination;
     const bounds = getBounds([origin, destination, ...(line?.path ?? [])]);
-    return {coordinates: getBoundsCorners(bounds)};
+    const maxLon =
+      bounds.maxLon + (bounds.maxLon - bounds.minLon) * BUTTON_MARGIN_RATIO;
+    return {coordinates: getBoundsCorners({...bounds, maxLon})};
   }, [destination, line, position]);
 }
 

@@ -149,11 +149,13 @@ function findNearestPerGroup(
 ): Promise<RoadSegment[]> {
   const squaredScale = getLongitudeScale(lat) ** 2;
   // With MIN(), SQLite takes the bare column `id` from the minimal row.
+  // Driveways carry their street's name, so a private road counts as twice as far.
   return querySegments(
     database,
     `WHERE segment.id IN (SELECT id FROM (
-      SELECT id, MIN((min_lat - ?) * (min_lat - ?)
-        + (min_lon - ?) * (min_lon - ?) * ?) AS squared_distance
+      SELECT id, MIN(
+        ((min_lat - ?) * (min_lat - ?) + (min_lon - ?) * (min_lon - ?) * ?)
+        * CASE road_category WHEN 'P' THEN 4 ELSE 1 END) AS squared_distance
       FROM road_segments WHERE ${condition.sql}
       GROUP BY ${groupColumns} ORDER BY squared_distance LIMIT ?))`,
     [lat, lat, lon, lon, squaredScale, ...condition.params, limit],
@@ -196,7 +198,7 @@ export function findNearestNamedSegments(
   return findNearestPerGroup(
     database,
     condition,
-    'search_name, municipality',
+    'dataset_id, search_name, municipality',
     options,
   );
 }

@@ -35,7 +35,8 @@ export const createRoadTables: Migration = [
   `CREATE INDEX road_segments_by_road
     ON road_segments (dataset_id, road_category, road_number, section)`,
   `CREATE INDEX road_segments_by_name
-    ON road_segments (dataset_id, search_name, municipality, min_lat, min_lon)
+    ON road_segments (dataset_id, search_name, municipality, road_category,
+      min_lat, min_lon)
     WHERE search_name IS NOT NULL`,
   // The spatial index. The SQLite of Android 7 has no R*Tree.
   `CREATE TABLE road_cells (
