@@ -85,7 +85,7 @@ runScript(async () => {
     resolveLogin('fieldWorker'),
   );
   await assertSuccess(previewPort, '/phone/main.tsx');
-  await assertSuccess(serverPort, '/portal/');
+  await assertSuccess(serverPort, '/health');
   await assertSuccess(metroPort, '/status');
 
   assert.equal(child.exitCode, null, 'npm run dev has stopped by itself');

@@ -61,17 +61,3 @@ export async function scaleText(page: Page, textScale: number): Promise<void> {
     document.adoptedStyleSheets = [sheet];
   }, textScale);
 }
-
-/**
- * Chromium omits a media query's change event if `matches` is read before the
- * next frame, as any render does. Reading it from another instance avoids that.
- */
-export async function preserveMediaQueryEvents(page: Page): Promise<void> {
-  await page.addInitScript(() => {
-    const matchMedia = window.matchMedia.bind(window);
-    window.matchMedia = query =>
-      Object.defineProperty(matchMedia(query), 'matches', {
-        get: () => matchMedia(query).matches,
-      });
-  });
-}

@@ -3,11 +3,7 @@ import path from 'node:path';
 import {test as browserTest} from '../browser/browserTest';
 import {PreviewDriver} from '../browser/PreviewDriver';
 import {SCREENSHOT_DIRECTORY} from '../stack/paths';
-import {
-  preserveMediaQueryEvents,
-  scaleText,
-  waitForStablePage,
-} from './pageScripts';
+import {scaleText, waitForStablePage} from './pageScripts';
 import {
   getVariantName,
   isVariantSelected,
@@ -27,10 +23,19 @@ interface ScreenshotFixtures {
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
   const {viewport, colorScheme, languageCode, textScale} = variant;
-  await page.emulateMedia({colorScheme});
   await page.setViewportSize(viewport);
   if (languageCode) {
     await new PreviewDriver(page).setState({languageCode});
+    // The app's own setting, because it misses some emulated media changes.
+    await page.evaluate(
+      isDark =>
+        window.preview.services.settings.updateSettings({
+          colorScheme: isDark ? 'dark' : 'system',
+        }),
+      colorScheme === 'dark',
+    );
+  } else {
+    await page.emulateMedia({colorScheme});
   }
   await waitForStablePage(page);
   if (textScale) {
@@ -64,15 +69,13 @@ async function captureVariants(
 }
 
 export const test = browserTest.extend<ScreenshotFixtures>({
-  captureApp: async ({page}, provide) => {
-    await preserveMediaQueryEvents(page);
-    await provide((name, options) =>
+  captureApp: ({page}, provide) =>
+    provide((name, options) =>
       captureVariants(page, name, [
         ...PORTRAIT_VARIANTS,
         ...(options?.landscape ? LANDSCAPE_VARIANTS : []),
       ]),
-    );
-  },
+    ),
   capturePortal: ({portal}, provide) =>
     provide((name, options) =>
       captureVariants(portal, name, PORTAL_VARIANTS, options),

@@ -1,5 +1,9 @@
+import {existsSync} from 'node:fs';
+import {ROOT_DIRECTORY} from './paths';
 import {getLoopbackUrl} from './ports';
 import type {Command, ProcessGroup} from './ProcessGroup';
+
+const PORTAL_CONFIG_PATH = `${ROOT_DIRECTORY}/server/portal/frontend/vite.config.mts`;
 
 function buildNodeCommand(name: string, bin: string, args: string[]): Command {
   return {name, args: [process.execPath, `node_modules/.bin/${bin}`, ...args]};
@@ -8,7 +12,7 @@ function buildNodeCommand(name: string, bin: string, args: string[]): Command {
 function buildPortalCommand(...options: string[]): Command {
   return buildNodeCommand('portal', 'vite', [
     'build',
-    '--config=server/portal/frontend/vite.config.mts',
+    `--config=${PORTAL_CONFIG_PATH}`,
     '--logLevel=warn',
     ...options,
   ]);
@@ -17,13 +21,19 @@ function buildPortalCommand(...options: string[]): Command {
 export async function buildPortalBundle(
   processes: ProcessGroup,
 ): Promise<void> {
-  await processes.runCommand(buildPortalCommand());
+  if (existsSync(PORTAL_CONFIG_PATH)) {
+    await processes.runCommand(buildPortalCommand());
+  }
 }
 
-export function watchPortalBundle(processes: ProcessGroup): Promise<void> {
-  return processes.startService(
-    buildPortalCommand('--watch', '--no-emptyOutDir'),
-  );
+export async function watchPortalBundle(
+  processes: ProcessGroup,
+): Promise<void> {
+  if (existsSync(PORTAL_CONFIG_PATH)) {
+    await processes.startService(
+      buildPortalCommand('--watch', '--no-emptyOutDir'),
+    );
+  }
 }
 
 export function startPreview(
