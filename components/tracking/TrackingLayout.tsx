@@ -1,12 +1,14 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import CurvedField from '../common/CurvedField';
 import ScreenHeader, {type ScreenHeaderProps} from '../common/ScreenHeader';
 import SecondaryText from '../common/SecondaryText';
-import {radius, shadow, spacing, useAppTheme} from '../common/theme';
+import {radius, shadow, spacing, touchSize, useAppTheme} from '../common/theme';
 import {useDependencies} from '../common/DependenciesContext';
 import {useIsCompactHeight} from './useIsCompactHeight';
+
+const MIN_MAP_HEIGHT = 110;
 
 interface TrackingLayoutProps {
   header: ScreenHeaderProps;
@@ -19,7 +21,7 @@ interface TrackingLayoutProps {
   caption: string;
 }
 
-/** The button always stays in view; the rest scrolls if it does not fit. */
+/** The button always stays in view; without enough height the map is left out, and then the rest scrolls. */
 const TrackingLayout = ({
   header,
   banners,
@@ -34,6 +36,7 @@ const TrackingLayout = ({
   const {width, height} = useWindowDimensions();
   const {left, right} = useSafeAreaInsets();
   const footerSpacing = useIsCompactHeight() ? spacing.xs : spacing.md;
+  const [isMapFitting, setIsMapFitting] = useState(true);
   const mapCard = (
     <View style={[styles.mapFrame, {backgroundColor: colors.card}]}>
       <View style={styles.map}>{map}</View>
@@ -67,7 +70,14 @@ const TrackingLayout = ({
         <ScreenHeader {...header} isTransparent />
         <ScrollView contentContainerStyle={styles.content}>
           {notices}
-          {mapCard}
+          {!isMapFitting && banners}
+          <View
+            style={styles.fill}
+            onLayout={({nativeEvent}) =>
+              setIsMapFitting(nativeEvent.layout.height >= MIN_MAP_HEIGHT)
+            }>
+            {isMapFitting && mapCard}
+          </View>
           {summary}
         </ScrollView>
       </CurvedField>
@@ -93,7 +103,6 @@ const styles = StyleSheet.create({
   },
   mapFrame: {
     flex: 1,
-    minHeight: 120,
     padding: spacing.xs,
     borderRadius: radius.mapCard,
     boxShadow: shadow.floating,
@@ -103,7 +112,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.md,
     left: spacing.md,
-    right: spacing.md,
+    right: touchSize.primary + spacing.lg,
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },

@@ -17,9 +17,9 @@ export interface NodeApp {
 export async function launchNodeApp(
   serverUrl: string,
   login: Login,
+  connection = connectToServer(serverUrl),
 ): Promise<NodeApp> {
   const clock = new OffsetClock();
-  const connection = connectToServer(serverUrl);
   const phone = new FakePhone({clock, connection, graphics: nodeGraphics});
   const services = createServices(phone.launchApp());
   await services.start();

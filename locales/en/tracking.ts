@@ -44,7 +44,7 @@ export default {
   },
   stopSheet: {
     title: 'Stop tracking?',
-    message: 'The track is saved and uploaded. It cannot be resumed.',
+    message: 'The track will be saved and uploaded. It cannot be resumed.',
     confirm: 'Stop tracking',
     cancel: 'Keep recording',
     saved: 'Track saved',

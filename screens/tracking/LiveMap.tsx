@@ -51,7 +51,7 @@ const LiveMap = () => {
 };
 
 const styles = StyleSheet.create({
-  button: {position: 'absolute', right: spacing.sm, bottom: spacing.sm},
+  button: {position: 'absolute', right: spacing.sm, top: spacing.sm},
 });
 
 export default LiveMap;

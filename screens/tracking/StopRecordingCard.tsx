@@ -2,12 +2,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
 import RecordingSummary from '../../components/tracking/RecordingSummary';
+import {useAppDispatch} from '../../redux/hooks';
+import {showToast} from '../../redux/slices/noticeSlice';
 import StopTrackSheet from './StopTrackSheet';
 import {useRecordingTrack} from './useRecorderState';
 
 /** Stop for the Licence Blocked screen, where the Tracking tab is out of reach. */
 const StopRecordingCard = () => {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const track = useRecordingTrack();
   const [isAsking, setIsAsking] = useState(false);
 
@@ -21,7 +24,12 @@ const StopRecordingCard = () => {
           label={t('tracking.stop')}
           onPress={() => setIsAsking(true)}
         />
-        {isAsking && <StopTrackSheet onClose={() => setIsAsking(false)} />}
+        {isAsking && (
+          <StopTrackSheet
+            onStopped={() => dispatch(showToast(t('tracking.stopSheet.saved')))}
+            onClose={() => setIsAsking(false)}
+          />
+        )}
       </>
     )
   );

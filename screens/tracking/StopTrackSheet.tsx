@@ -4,11 +4,10 @@ import ConfirmationSheet from '../../components/common/ConfirmationSheet';
 import RecordingSummary from '../../components/tracking/RecordingSummary';
 import {stopTrack} from '../../redux/actions/trackActions';
 import {useAppDispatch} from '../../redux/hooks';
-import {showToast} from '../../redux/slices/noticeSlice';
 import {useRecordingTrack} from './useRecorderState';
 
 interface StopTrackSheetProps {
-  onStopped?(trackId: string): void;
+  onStopped(trackId: string): void;
   onClose(): void;
 }
 
@@ -27,8 +26,7 @@ const StopTrackSheet = ({onStopped, onClose}: StopTrackSheetProps) => {
     const isStopped = await dispatch(stopTrack());
     onClose();
     if (isStopped) {
-      dispatch(showToast(t('tracking.stopSheet.saved')));
-      onStopped?.(track.id);
+      onStopped(track.id);
     }
   };
 

@@ -11,14 +11,12 @@ import MissingRecordScreen from '../common/MissingRecordScreen';
 import Screen from '../common/Screen';
 import type {ScreenProps} from '../common/ScreenProps';
 import TrackDetails from './TrackDetails';
-import {useRecordingTrackId} from './useRecorderState';
 
 const TrackDetailScreen = ({route}: ScreenProps<'TrackDetail'>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {formatWork} = useTrackTexts();
   const user = useAppSelector(selectUser);
-  const recordingTrackId = useRecordingTrackId();
   const query = useTrackQuery(route.params.trackId);
   const [isAsking, setIsAsking] = useState(false);
   const track = query.currentData;
@@ -35,8 +33,7 @@ const TrackDetailScreen = ({route}: ScreenProps<'TrackDetail'>) => {
       />
     );
   }
-  const canDelete =
-    canChangeRecord(user, track) && track.id !== recordingTrackId;
+  const canDelete = canChangeRecord(user, track) && track.state !== 'recording';
   const deleteAction = {
     icon: 'delete-outline',
     label: t('tracking.detail.delete'),

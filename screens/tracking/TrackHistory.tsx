@@ -32,11 +32,12 @@ const TrackHistory = ({kind}: TrackHistoryProps) => {
         kind === 'tab' ? 'common.tabs.tracking' : 'tracking.history.title',
       )}
       subtitle={
-        totals &&
-        t('tracking.history.totals', {
-          count: totals.trackCount,
-          distance: formatter.formatDistance(totals.distanceM),
-        })
+        totals?.trackCount
+          ? t('tracking.history.totals', {
+              count: totals.trackCount,
+              distance: formatter.formatDistance(totals.distanceM),
+            })
+          : undefined
       }>
       <FilterBar>
         <DateRangeFilter

@@ -1,5 +1,5 @@
 from dataclasses import fields
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from typing import Self
 
 from django.db import models
@@ -44,7 +44,8 @@ class TrackState(models.TextChoices):
     SYNCED = "synced", _("Complete")
 
 
-class TrackQuerySet(ChangeTrackedQuerySet["Track"], BoundedQuerySet["Track"]):
+# django-stubs generates an unrelated manager type for each queryset class.
+class TrackQuerySet(ChangeTrackedQuerySet["Track"], BoundedQuerySet["Track"]):  # type: ignore[override]
     def visible_to(self, user: User) -> Self:
         tracks = self.filter(build_visibility_filter(user, "project", "work_order__project"))
         return tracks.filter(created_by=user) if user.role == Role.FIELD_WORKER else tracks
@@ -103,7 +104,8 @@ class Track(AuthoredModel, BoundedModel):
 
     @property
     def duration(self) -> timedelta:
-        return self.ended_at - self.started_at
+        # Two times in one zone subtract by the wall clock, which daylight saving shifts.
+        return self.ended_at.astimezone(UTC) - self.started_at
 
 
 class TrackPointQuerySet(models.QuerySet["TrackPoint"]):

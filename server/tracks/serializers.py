@@ -36,7 +36,7 @@ class TrackPointSerializer(serializers.Serializer[Any]):
     )
 
     def validate(self, attrs: dict[str, Any]) -> Point:
-        return Point(**attrs | {"road_ref": attrs["road_ref"] or ""})
+        return Point(**attrs)._replace(road_ref=attrs["road_ref"] or "")
 
 
 class TrackPayloadSerializer(serializers.Serializer[Any]):

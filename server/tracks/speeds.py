@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from django.db.models import Avg, DurationField, ExpressionWrapper, F
+from django.db.models import Avg, DurationField, ExpressionWrapper, F, Value
 from django.db.models.functions import Extract, Floor
 
 from tracks.models import Track
@@ -17,7 +17,7 @@ def build_speed_profile(track: Track) -> list[float | None]:
     if interval_count == 0:
         return []
     interval_s = track.duration.total_seconds() / interval_count
-    elapsed = ExpressionWrapper(F("recorded_at") - track.started_at, DurationField())
+    elapsed = ExpressionWrapper(F("recorded_at") - Value(track.started_at), DurationField())
     intervals = track.points.values(index=Floor(Extract(elapsed, "epoch") / interval_s))
     speeds = dict(intervals.annotate(speed=Avg("speed_mps")).values_list("index", "speed"))
     return [speeds.get(index) for index in range(interval_count)]

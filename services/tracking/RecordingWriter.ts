@@ -12,6 +12,7 @@ import {findSuggestedProject} from '../database/repositories/projectRepository';
 import {
   buildRecordingInsert,
   buildRecordingUpdate,
+  hasRetryableItem,
 } from '../database/repositories/recordingRepository';
 import {
   buildSetupUpsert,
@@ -138,7 +139,6 @@ export class RecordingWriter {
       return false;
     }
     this.uploadQueuedAt = now;
-    const stored = await findTrack(this.context.database, track.id);
-    return stored?.syncState === 'synced';
+    return !(await hasRetryableItem(this.context.database, track.id));
   }
 }

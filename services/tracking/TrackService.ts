@@ -10,8 +10,8 @@ import type {Schemas} from '../api/types';
 import type {UserContext} from '../contexts';
 import {
   buildRecordingDeletes,
+  buildTrackDeletes,
   findRecording,
-  findRecordingRow,
   listLocalTracks,
 } from '../database/repositories/recordingRepository';
 import {
@@ -24,7 +24,6 @@ import {
 } from '../database/repositories/trackRepository';
 import {assertCanChange} from '../localWrite';
 import {buildProjectWrite, buildTrackChange} from './trackChanges';
-import {buildTrackDeletes} from './trackPullSource';
 
 /** A season of nightly tracks would take several hundred megabytes. */
 const POINT_RETENTION_MS = 30 * DAY_MS;
@@ -81,12 +80,9 @@ export class TrackService {
   }
 
   async deleteTrack(id: string): Promise<void> {
-    const {database, outbox} = this.context;
+    const {outbox} = this.context;
     const track = await this.findOwnTrack(id);
-    if (
-      track?.state === 'recording' &&
-      (await findRecordingRow(database, id))
-    ) {
+    if (track?.state === 'recording') {
       throw new Error(`Track ${id} must be stopped before it is deleted`);
     }
     if (track) {

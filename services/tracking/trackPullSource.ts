@@ -1,9 +1,8 @@
 import type {SqlStatement} from '../../device/Database';
 import type {Schemas} from '../api/types';
 import type {UserContext} from '../contexts';
-import {buildDiscardStatements} from '../database/repositories/outboxStatements';
 import {
-  buildRecordingDeletes,
+  buildTrackDeletes,
   listLocalTracks,
 } from '../database/repositories/recordingRepository';
 import {buildTrackRow} from '../database/repositories/trackRepository';
@@ -34,15 +33,6 @@ function buildProjectUpdate({id, projectId}: Schemas['Track']): SqlStatement {
   };
 }
 
-/** Deletes the track, its points and its queued changes, since a delete wins over any edit. */
-export function buildTrackDeletes(id: string): SqlStatement[] {
-  return [
-    ...buildDiscardStatements(id),
-    ...buildRecordingDeletes(id),
-    {sql: 'DELETE FROM tracks WHERE id = ?', params: [id]},
-  ];
-}
-
 /** The phone that holds a track's points is ahead of the server in all but the project. */
 export function createTrackPullSource({
   database,
@@ -61,9 +51,9 @@ export function createTrackPullSource({
             ? buildProjectUpdate(item)
             : buildTrackUpsert(item),
         ),
-        // The upload after Stop makes the server report the removal again.
+        // Unsent points are deleted only when the server answers their upload with a deletion.
         ...removedIds
-          .filter(id => localStates.get(id) !== 'recording')
+          .filter(id => (localStates.get(id) ?? 'synced') === 'synced')
           .flatMap(buildTrackDeletes),
       ];
     },

@@ -7,7 +7,10 @@ import type {Schemas} from '../api/types';
 import type {UserContext} from '../contexts';
 import {buildUpdate} from '../database/buildUpdate';
 import {buildEnqueueStatements} from '../database/repositories/outboxStatements';
-import {findRecordingRow} from '../database/repositories/recordingRepository';
+import {
+  buildTrackDeletes,
+  findRecordingRow,
+} from '../database/repositories/recordingRepository';
 import {listPoints} from '../database/repositories/trackPointRepository';
 import {findTrack} from '../database/repositories/trackRepository';
 import {postOutboxItem} from '../sync/postOutboxItem';
@@ -76,8 +79,12 @@ async function uploadPoints(
     points,
   );
   const stored = await api.post<Schemas['Track']>('/tracks', batch, {signal});
-  if (stored.id !== id || stored.deleted) {
-    return {id: stored.id};
+  if (stored.deleted) {
+    const isRecording = track.state === 'recording';
+    return {
+      id: stored.id,
+      statements: isRecording ? [] : buildTrackDeletes(id),
+    };
   }
   const hasRemainder = stored.pointCount < track.pointCount;
   if (hasRemainder && stored.pointCount === row.uploadedCount) {
@@ -103,7 +110,7 @@ async function uploadPoints(
   } else if (stored.state === 'synced') {
     statements.push(buildUpdate('tracks', {id}, {state: 'synced'}));
   }
-  return {id, statements};
+  return {id: stored.id, statements};
 }
 
 export async function uploadTrack(

@@ -3,6 +3,7 @@ import type {Recording} from '../../../models/recording';
 import type {TrackPoint, TrackRecord} from '../../../models/track';
 import {buildUpdate} from '../buildUpdate';
 import {buildUpsert, type SqlRow} from '../sqlBuilders';
+import {buildDiscardStatements} from './outboxStatements';
 import {
   buildPartUpserts,
   buildPointInserts,
@@ -78,6 +79,18 @@ export function listLocalTracks(
   );
 }
 
+/** Whether the outbox holds an item of the track that it will send by itself. */
+export async function hasRetryableItem(
+  database: Database,
+  trackId: string,
+): Promise<boolean> {
+  const rows = await database.query(
+    "SELECT 1 FROM outbox WHERE entity_id = ? AND state <> 'rejected' LIMIT 1",
+    [trackId],
+  );
+  return rows.length > 0;
+}
+
 function buildRecordingRow({
   filter,
   roadDataVersions,
@@ -124,4 +137,13 @@ export function buildRecordingDeletes(trackId: string): SqlStatement[] {
     sql: `DELETE FROM ${table} WHERE track_id = ?`,
     params: [trackId],
   }));
+}
+
+/** Deletes the track, its points and its queued changes, since a delete wins over any edit. */
+export function buildTrackDeletes(id: string): SqlStatement[] {
+  return [
+    ...buildDiscardStatements(id),
+    ...buildRecordingDeletes(id),
+    {sql: 'DELETE FROM tracks WHERE id = ?', params: [id]},
+  ];
 }

@@ -1,0 +1,149 @@
+import type {Page} from '@playwright/test';
+import {callFixture, createAccount} from '../stack/fixtures';
+import {expect, test} from './screenshotTest';
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', {name, exact: true}).click();
+}
+
+function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', {name}).click();
+}
+
+async function startTrack(page: Page): Promise<void> {
+  await openTab(page, 'Tracking');
+  await pressButton(page, 'Start');
+  await page.getByLabel('Stretch name').fill('E6 Solvik north');
+  await page.getByLabel('Vehicle', {exact: true}).fill('Truck 12');
+  await pressButton(page, 'Start tracking');
+  await expect(page.getByRole('timer')).toBeVisible();
+}
+
+async function scrollDetails(page: Page, top: number): Promise<void> {
+  await page
+    .getByTestId('track-details')
+    .evaluate((list, offset) => (list.scrollTop = offset), top);
+}
+
+test('setup', async ({app, page, captureApp}) => {
+  await app.openSignedIn();
+  await openTab(page, 'Tracking');
+  await expect(page.getByText('Sanding · Truck 12')).toBeVisible();
+  await captureApp('idle', {landscape: true});
+
+  await page.getByText('Sanding · Truck 12').click();
+  await expect(page.getByLabel('Stretch name')).toBeVisible();
+  await captureApp('setup');
+
+  await pressButton(page, 'Pick a stretch');
+  await captureApp('stretches');
+});
+
+test('issues', async ({app, page, captureApp, stack}) => {
+  await app.openSignedIn(await createAccount(stack), {
+    permissions: {
+      preciseLocation: 'blocked',
+      backgroundLocation: 'requestable',
+    },
+  });
+  await page.evaluate(
+    () =>
+      (window.preview.phone.backgroundLocation.hasBatteryRestriction = true),
+  );
+  await openTab(page, 'Tracking');
+  await expect(page.getByText('Battery use is restricted')).toBeVisible();
+  await captureApp('issues', {landscape: true});
+
+  await pressButton(page, 'History');
+  await expect(page.getByText('No tracks yet')).toBeVisible();
+  await captureApp('history-empty');
+
+  await pressButton(page, 'Go to Tracking');
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Start tracking');
+  await captureApp('setup-error');
+});
+
+test('recording', async ({app, page, captureApp, stack}) => {
+  await app.openSignedIn(await createAccount(stack));
+  await startTrack(page);
+  await app.setState({isDriving: true, speedKmh: 35});
+  await app.fastForwardDrive(40);
+  await captureApp('recording', {landscape: true});
+
+  await pressButton(page, 'New track');
+  await captureApp('second-start');
+  await pressButton(page, 'OK');
+
+  await openTab(page, 'Navigator');
+  await captureApp('navigator');
+  await openTab(page, 'Register');
+  await captureApp('indicator');
+
+  await openTab(page, 'Tracking');
+  await pressButton(page, 'Stop');
+  await captureApp('stop');
+
+  await pressButton(page, 'Stop tracking');
+  await expect(page.getByText('Top speed')).toBeVisible();
+  await captureApp('stopped');
+});
+
+test('degraded', async ({app, page, captureApp, stack}) => {
+  const account = await createAccount(stack);
+  await app.openSignedIn(account, {
+    permissions: {backgroundLocation: 'blocked'},
+  });
+  await startTrack(page);
+  await app.fastForwardDrive(200);
+  await pressButton(page, 'Show the whole track');
+  await app.setState({isOnline: false, gps: 'off'});
+  await captureApp('foreground-only', {landscape: true});
+
+  await app.setState({isOnline: true, gps: 'on', isDiskFull: true});
+  await expect(page.getByText('Points cannot be saved')).toBeVisible();
+  await captureApp('disk-full');
+
+  await app.setState({isDiskFull: false});
+  await callFixture(stack, 'accounts.set_licence', {
+    userId: account.user.id,
+    status: 'revoked',
+  });
+  await page.evaluate(() =>
+    window.preview.services.getUserServices().licence.checkLicence(),
+  );
+  await expect(page.getByRole('button', {name: 'Check again'})).toBeVisible();
+  await captureApp('licence-blocked');
+});
+
+test('history', async ({app, page, captureApp}) => {
+  await app.openSignedIn();
+  await openTab(page, 'Tracking');
+  await pressButton(page, 'History');
+  await expect(page.getByText('Yesterday')).toBeVisible();
+  await captureApp('history');
+
+  await page.getByRole('button', {name: /05:35/}).click();
+  await expect(page.getByText('Speed, km/h')).toBeVisible();
+  await captureApp('detail', {landscape: true});
+  await scrollDetails(page, 340);
+  await captureApp('detail-speed');
+  await scrollDetails(page, 820);
+  await captureApp('detail-stretches');
+  await pressButton(page, 'Enlarge the map');
+  await captureApp('detail-map');
+  await pressButton(page, 'Delete track');
+  await captureApp('delete');
+});
+
+test('read-only', async ({app, page, captureApp}) => {
+  await app.openSignedIn('supervisor');
+  await openTab(page, 'Tracking');
+  await expect(page.getByText('Yesterday')).toBeVisible();
+  await captureApp('read-only');
+
+  await app.setState({isOnline: false});
+  await page.getByRole('button', {name: /14:28/}).click();
+  await expect(page.getByText('The map needs a connection')).toBeVisible();
+  await captureApp('detail-offline');
+});
