@@ -75,6 +75,10 @@ export function isDownloadActive({status}: AreaDownload): boolean {
   return status === 'queued' || status === 'downloading';
 }
 
+export function isOnPhone({download, downloadedAt}: AreaItem): boolean {
+  return download !== null || downloadedAt !== null;
+}
+
 /** Merges the server's list with the phone's state, ordered by name. */
 export function buildAreaItems(
   serverAreas: AreaSummary[],

@@ -8,6 +8,7 @@ import StoredAreaCard from '../../components/roadData/StoredAreaCard';
 import {
   getDownloadFraction,
   isDownloadActive,
+  isOnPhone,
   type AreaItem,
   type AreaSummary,
 } from '../../models/roadArea';
@@ -23,10 +24,6 @@ import FirstDownloadCard from './FirstDownloadCard';
 
 interface AreaListProps {
   items: AreaItem[];
-}
-
-function isOnPhone({download, downloadedAt}: AreaItem): boolean {
-  return download !== null || downloadedAt !== null;
 }
 
 const AreaList = ({items}: AreaListProps) => {

@@ -4,6 +4,7 @@ import InlineAlert from '../../components/common/InlineAlert';
 import LoadingState from '../../components/common/LoadingState';
 import ScrollContent from '../../components/common/ScrollContent';
 import StateMessage from '../../components/common/StateMessage';
+import {isOnPhone} from '../../models/roadArea';
 import {useAppSelector} from '../../redux/hooks';
 import {selectIsOnline} from '../../redux/slices/syncSlice';
 import AreaList from './AreaList';
@@ -15,8 +16,9 @@ const RoadDataContent = () => {
   const {items, query} = useAreaItems();
 
   if (items.length > 0) {
+    // A chosen county moves to the top; the new key scrolls the list there.
     return (
-      <ScrollContent>
+      <ScrollContent key={items.filter(isOnPhone).length}>
         {!isOnline && (
           <InlineAlert
             tone="warning"

@@ -6,6 +6,7 @@ import {
 import {getSearchWords} from '../../models/searchText';
 import type {UserContext} from '../contexts';
 import {searchProjects} from '../database/repositories/projectRepository';
+import {searchStoredObjects} from '../registry/searchStoredObjects';
 
 type SearchSource = (
   context: UserContext,
@@ -20,6 +21,7 @@ const searchStoredProjects: SearchSource = async ({database}, {text}) =>
 const SEARCH_SOURCES: SearchSource[] = [
   ({roads}, request) => roads.search.searchRoads(request),
   searchStoredProjects,
+  searchStoredObjects,
 ];
 
 /** Searches everything that is on the phone. The results are not ranked. */

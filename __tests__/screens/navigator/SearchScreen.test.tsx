@@ -74,3 +74,17 @@ test('an empty offline result says that only stored counties were searched', asy
     await screen.findByText(/only the counties stored on this phone/),
   ).toBeVisible();
 });
+
+test('finds an object offline', async () => {
+  const app = await renderNavigator();
+  app.server.supervisor.createObject({
+    orgId: app.user.orgId,
+    name: 'Culvert 7896',
+  });
+  await actAsync(() => app.userServices.sync.syncNow());
+  await setOnline(app, false);
+
+  await searchFor('culvert 78');
+
+  expect(await screen.findByText('Culvert 7896')).toBeVisible();
+});
