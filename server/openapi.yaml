@@ -122,6 +122,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /maintenance-routes:
+    get:
+      operationId: pullMaintenanceRoutes
+      parameters:
+      - name: since
+        in: query
+        description: The cursor of the previous page. Omit it for the first pull.
+        schema:
+          type: string
+      tags:
+      - maintenance-routes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMaintenanceRouteList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /objects:
     get:
       operationId: pullObjects
@@ -757,6 +783,11 @@ components:
       - sortOrder
       - type
       - updatedAt
+    DirectionRuleEnum:
+      enum:
+      - each
+      - either
+      type: string
     Error:
       type: object
       properties:
@@ -843,6 +874,45 @@ components:
       required:
       - email
       - password
+    MaintenanceRoute:
+      type: object
+      description: The response fields of a ChangeTrackedModel.
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        projectId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        activity:
+          $ref: '#/components/schemas/TrackActivity'
+        directionRule:
+          $ref: '#/components/schemas/DirectionRuleEnum'
+        ranges:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteRange'
+        tunnels:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteTunnel'
+      required:
+      - activity
+      - deleted
+      - directionRule
+      - id
+      - name
+      - projectId
+      - ranges
+      - tunnels
+      - updatedAt
     Municipality:
       type: object
       properties:
@@ -929,6 +999,28 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Category'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Changed records that the user may not see. Delete any copy.
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - items
+      - removedIds
+      - cursor
+      - hasMore
+    PaginatedMaintenanceRouteList:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenanceRoute'
         removedIds:
           type: array
           items:
@@ -1806,6 +1898,44 @@ components:
       - durationS
       - geometry
       - hasFerry
+    RouteRange:
+      type: object
+      properties:
+        stretchLabel:
+          type: string
+        fromMetre:
+          type: integer
+        toMetre:
+          type: integer
+          description: Lower than fromMetre against the metres.
+        startM:
+          type: integer
+          description: The distance from the start of the route.
+        isOneWay:
+          type: boolean
+        isJunction:
+          type: boolean
+        path:
+          type: string
+          description: An encoded polyline from fromMetre to toMetre.
+      required:
+      - fromMetre
+      - isJunction
+      - isOneWay
+      - path
+      - startM
+      - stretchLabel
+      - toMetre
+    RouteTunnel:
+      type: object
+      properties:
+        startM:
+          type: integer
+        endM:
+          type: integer
+      required:
+      - endM
+      - startM
     SearchResponse:
       type: object
       properties:
