@@ -82,6 +82,18 @@ export const EMPTY_TOTALS: TrackTotals = {
   lastPointAt: null,
 };
 
+/** A stretch that is named after `order`, or an unnamed one. */
+export function buildOrderStretch(
+  order: {id: string; title: string} | null,
+): TrackStretch {
+  const characters = Array.from(order?.title ?? '');
+  return {
+    name: characters.slice(0, LIMITS.trackNameMaxLength).join(''),
+    workOrderId: order?.id ?? null,
+    maintenanceRouteId: null,
+  };
+}
+
 export function isGap(previous: TrackPosition, point: TrackPosition): boolean {
   return point.recordedAt - previous.recordedAt > MAX_POINT_INTERVAL_MS;
 }

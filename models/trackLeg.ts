@@ -2,6 +2,7 @@ import {simplify} from '@turf/simplify';
 import {fromLonLat, METRES_PER_DEGREE, toLonLat} from './geometry';
 import type {MapLine} from './mapOverlay';
 import {decodePath, encodePath, getPathLengthM, type Path} from './path';
+import type {Coordinate} from './position';
 import {isGap, type TrackPoint} from './track';
 
 const MAX_LEG_POINT_COUNT = 120;
@@ -26,10 +27,6 @@ export interface TrackShape {
 }
 
 function simplifyPath(path: Path): Path {
-  // turf refuses a line that has fewer than two distinct positions.
-  if (getPathLengthM(path) === 0) {
-    return [path[0], path[0]];
-  }
   const line = {type: 'LineString' as const, coordinates: path.map(toLonLat)};
   const tolerance = TOLERANCE_M / METRES_PER_DEGREE;
   return simplify(line, {tolerance, mutate: true}).coordinates.map(fromLonLat);
@@ -62,21 +59,34 @@ export function addToShape(shape: TrackShape, point: TrackPoint): TrackShape {
   return endsGap || isFull ? closeLeg(extended) : extended;
 }
 
-/** One solid line per run between gaps, and one dashed line per run of gaps. */
+/** One solid line per run between gaps, and one dashed line per gap. */
 export function buildLegLines(legs: readonly TrackLeg[]): MapLine[] {
   const lines: (MapLine & {coordinates: Path})[] = [];
   for (const leg of legs) {
+    const id = `track-${leg.firstSeq}`;
     const coordinates = decodePath(leg.path);
     const lastLine = lines.at(-1);
-    if (lastLine && lastLine.isDashed === leg.isGap) {
+    if (leg.isGap) {
+      // Drawn from opposite ends, two passes of a tunnel would fill each other's dashes.
+      coordinates.sort((first, second) => first.lat - second.lat);
+      lines.push({id, coordinates, isDashed: true});
+    } else if (lastLine && !lastLine.isDashed) {
       lastLine.coordinates.push(...coordinates.slice(1));
     } else {
-      lines.push({
-        id: `track-${leg.firstSeq}`,
-        coordinates,
-        isDashed: leg.isGap,
-      });
+      lines.push({id, coordinates, isDashed: false});
     }
   }
   return lines;
+}
+
+/** `legs` must not be empty. */
+export function getTrackEnds(legs: readonly TrackLeg[]): {
+  start: Coordinate;
+  end: Coordinate;
+} {
+  const lastPath = decodePath(legs[legs.length - 1].path);
+  return {
+    start: decodePath(legs[0].path)[0],
+    end: lastPath[lastPath.length - 1],
+  };
 }

@@ -63,7 +63,11 @@ const IssueList = ({issues}: IssueListProps) => {
 };
 
 const styles = StyleSheet.create({
-  list: {borderRadius: radius.card, overflow: 'hidden'},
+  list: {
+    marginBottom: spacing.sm,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   row: {
     minHeight: touchSize.minimum,
     flexDirection: 'row',

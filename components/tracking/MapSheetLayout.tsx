@@ -1,7 +1,7 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {shadow, spacing, useAppTheme} from '../common/theme';
+import {spacing, useAppTheme} from '../common/theme';
 import MapButton from '../map/MapButton';
 
 const SHEET_OVERLAP = spacing.xl;
@@ -44,7 +44,7 @@ const MapSheetLayout = ({renderMap, children}: MapSheetLayoutProps) => {
           style={[
             styles.panel,
             isStacked && styles.sheet,
-            {backgroundColor: colors.page},
+            {backgroundColor: colors.page, borderColor: colors.divider},
           ]}>
           {children}
         </View>
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: SHEET_OVERLAP,
     borderTopRightRadius: SHEET_OVERLAP,
     overflow: 'hidden',
-    boxShadow: shadow.floating,
+    borderTopWidth: 1,
   },
 });
 

@@ -1,5 +1,11 @@
 import {type ReactNode, useState} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import CurvedField from '../common/CurvedField';
 import ScreenHeader, {type ScreenHeaderProps} from '../common/ScreenHeader';
@@ -44,6 +50,13 @@ const TrackingLayout = ({
     </View>
   );
 
+  const handleMapSlotLayout = ({nativeEvent: {layout}}: LayoutChangeEvent) => {
+    // A hidden tab has no size.
+    if (layout.width > 0) {
+      setIsMapFitting(layout.height >= MIN_MAP_HEIGHT);
+    }
+  };
+
   if (width > height) {
     return (
       <Gradient colors={[colors.brand, colors.brandDeep]} style={styles.fill}>
@@ -71,11 +84,7 @@ const TrackingLayout = ({
         <ScrollView contentContainerStyle={styles.content}>
           {notices}
           {!isMapFitting && banners}
-          <View
-            style={styles.fill}
-            onLayout={({nativeEvent}) =>
-              setIsMapFitting(nativeEvent.layout.height >= MIN_MAP_HEIGHT)
-            }>
+          <View style={styles.mapSlot} onLayout={handleMapSlotLayout}>
             {isMapFitting && mapCard}
           </View>
           {summary}
@@ -97,10 +106,10 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   content: {
     flexGrow: 1,
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  mapSlot: {flex: 1, marginBottom: spacing.sm},
   mapFrame: {
     flex: 1,
     padding: spacing.xs,
@@ -129,7 +138,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  middleColumn: {flexGrow: 1, justifyContent: 'center', gap: spacing.md},
+  middleColumn: {flexGrow: 1, justifyContent: 'center', gap: spacing.xs},
   buttonColumn: {justifyContent: 'center'},
 });
 

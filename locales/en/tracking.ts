@@ -97,9 +97,6 @@ export default {
     workOrder: 'Work order',
     noWorkOrder: 'No work order',
     start: 'Start tracking',
-    discardTitle: 'Discard the changes?',
-    discardMessage: 'The stretch is not saved.',
-    discard: 'Discard',
   },
   history: {
     title: 'History',
@@ -128,7 +125,7 @@ export default {
     topSpeed: 'Top speed',
     gaps: 'Gaps',
     gapNote:
-      '{{distance}} of the distance had no GPS signal. It is dashed on the map and counted as a straight line.',
+      '{{distance}} without GPS signal is dashed on the map and counted as a straight line.',
     speedTitle: 'Speed, km/h',
     speedChart: 'Speed from {{start}} to {{end}}',
     driver: 'Driver',

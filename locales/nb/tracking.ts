@@ -99,9 +99,6 @@ export default {
     workOrder: 'Arbeidsordre',
     noWorkOrder: 'Ingen arbeidsordre',
     start: 'Start sporing',
-    discardTitle: 'Forkaste endringene?',
-    discardMessage: 'Strekningen er ikke lagret.',
-    discard: 'Forkast',
   },
   history: {
     title: 'Historikk',
@@ -130,7 +127,7 @@ export default {
     topSpeed: 'Toppfart',
     gaps: 'Signalbrudd',
     gapNote:
-      '{{distance}} av lengden var uten GPS-signal. Dette er stiplet i kartet og regnet som rett linje.',
+      '{{distance}} uten GPS-signal er stiplet i kartet og regnet som rett linje.',
     speedTitle: 'Fart, km/t',
     speedChart: 'Fart fra {{start}} til {{end}}',
     driver: 'Sjåfør',

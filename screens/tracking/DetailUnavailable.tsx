@@ -39,7 +39,7 @@ const DetailUnavailable = ({onRetry}: DetailUnavailableProps) => {
 };
 
 const styles = StyleSheet.create({
-  card: {marginTop: spacing.md},
+  card: {marginBottom: spacing.lg},
   button: {margin: spacing.lg, marginTop: 0},
 });
 

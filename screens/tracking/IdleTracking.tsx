@@ -1,15 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import InlineAlert from '../../components/common/InlineAlert';
 import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
+import {spacing} from '../../components/common/theme';
 import {useFormatter} from '../../components/common/useFormatter';
 import {ICON_BY_ACTIVITY} from '../../components/tracking/activityIcons';
 import RecordButton from '../../components/tracking/RecordButton';
 import {useTrackTexts} from '../../components/tracking/useTrackTexts';
 import {LIMITS} from '../../models/limits';
-import {hasReachedPointLimit} from '../../models/track';
+import {hasReachedPointLimit, type TrackSetup} from '../../models/track';
 import {startTrack} from '../../redux/actions/trackActions';
 import {useAppDispatch} from '../../redux/hooks';
 import {
@@ -30,6 +32,9 @@ const IdleTracking = () => {
   );
   const [isStarting, setIsStarting] = useState(false);
 
+  const describeSetup = (choices: TrackSetup) =>
+    formatWork(choices) +
+    (choices.workOrderId ? ` · ${t('tracking.setup.workOrder')}` : '');
   const handleStart = async () => {
     if (!setup) {
       navigate('TrackSetup', {mode: 'start'});
@@ -44,7 +49,7 @@ const IdleTracking = () => {
     <TrackingFrame
       subtitle={t('tracking.ready')}
       summary={
-        <>
+        <View style={styles.summary}>
           {hasStoppedAtLimit && (
             <InlineAlert
               tone="warning"
@@ -56,12 +61,12 @@ const IdleTracking = () => {
               icon={setup ? ICON_BY_ACTIVITY[setup.activity] : 'road-variant'}
               title={setup?.name ?? t('tracking.setup.choose')}
               description={
-                setup ? formatWork(setup) : t('tracking.setup.chooseHint')
+                setup ? describeSetup(setup) : t('tracking.setup.chooseHint')
               }
               onPress={() => navigate('TrackSetup', {mode: 'edit'})}
             />
           </RowGroup>
-        </>
+        </View>
       }
       button={
         <RecordButton
@@ -74,5 +79,7 @@ const IdleTracking = () => {
     />
   );
 };
+
+const styles = StyleSheet.create({summary: {gap: spacing.sm}});
 
 export default IdleTracking;

@@ -93,16 +93,18 @@ const TrackDetails = ({track}: TrackDetailsProps) => {
           </View>
         )}
         stickySectionHeadersEnabled={false}
-        ListHeaderComponent={<TrackOverview track={track} detail={detail} />}
-        ListFooterComponent={
+        ListHeaderComponent={
           <>
             {isError && !detail && <DetailUnavailable onRetry={refetch} />}
-            {detail && hasMap && timeline.length === 0 && (
-              <SecondaryText style={styles.note}>
-                {t('tracking.detail.noStretches')}
-              </SecondaryText>
-            )}
+            <TrackOverview track={track} detail={detail} />
           </>
+        }
+        ListFooterComponent={
+          detail && hasMap && timeline.length === 0 ? (
+            <SecondaryText style={styles.note}>
+              {t('tracking.detail.noStretches')}
+            </SecondaryText>
+          ) : null
         }
         contentContainerStyle={styles.list}
       />

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ListRow from '../../components/common/ListRow';
@@ -7,6 +9,7 @@ import type {Track} from '../../models/track';
 import {changeTrackProject} from '../../redux/actions/trackActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {useProject} from '../../redux/queries/projectQueries';
+import {useWorkOrderQuery} from '../../redux/queries/workOrderQueries';
 import {selectUser} from '../../redux/slices/sessionSlice';
 import ProjectSheet from '../projects/ProjectSheet';
 
@@ -19,6 +22,8 @@ const TrackFacts = ({track}: TrackFactsProps) => {
   const dispatch = useAppDispatch();
   const canChange = canChangeRecord(useAppSelector(selectUser), track);
   const project = useProject(track.projectId);
+  const order = useWorkOrderQuery(track.workOrderId ?? skipToken).currentData;
+  const {navigate} = useNavigation();
   const [isChoosingProject, setIsChoosingProject] = useState(false);
 
   return (
@@ -37,6 +42,14 @@ const TrackFacts = ({track}: TrackFactsProps) => {
           description={t('projects.project')}
           onPress={canChange ? () => setIsChoosingProject(true) : undefined}
         />
+        {order && (
+          <ListRow
+            icon="clipboard-check-outline"
+            title={order.title}
+            description={t('tracking.setup.workOrder')}
+            onPress={() => navigate('WorkOrderDetail', {workOrderId: order.id})}
+          />
+        )}
       </RowGroup>
       {isChoosingProject && (
         <ProjectSheet

@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {useRegistrationMarkers} from '../../components/registrations/useRegistrationMarkers';
 import {buildTrackMarker} from '../../components/tracking/buildTrackMarker';
 import type {Registration} from '../../models/registration';
-import {buildLegLines, type TrackLeg} from '../../models/trackLeg';
+import {
+  buildLegLines,
+  getTrackEnds,
+  type TrackLeg,
+} from '../../models/trackLeg';
 import RoadMap from '../map/RoadMap';
 
 interface TrackMapProps {
@@ -29,18 +33,14 @@ const TrackMap = ({
     () => lines.flatMap(line => line.coordinates),
     [lines],
   );
-  const markers = useMemo(
-    () => [
+  const markers = useMemo(() => {
+    const {start, end} = getTrackEnds(legs);
+    return [
       ...registrationMarkers,
-      buildTrackMarker(t, 'start', coordinates[0]),
-      buildTrackMarker(
-        t,
-        isRecording ? 'latest' : 'end',
-        coordinates[coordinates.length - 1],
-      ),
-    ],
-    [coordinates, isRecording, registrationMarkers, t],
-  );
+      buildTrackMarker(t, 'start', start),
+      buildTrackMarker(t, isRecording ? 'latest' : 'end', end),
+    ];
+  }, [isRecording, legs, registrationMarkers, t]);
 
   return (
     <RoadMap

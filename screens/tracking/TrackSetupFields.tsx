@@ -1,12 +1,17 @@
 import {type Control, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import ScrollContent from '../../components/common/ScrollContent';
 import SectionTitle from '../../components/common/SectionTitle';
 import TextField from '../../components/common/TextField';
 import ActivitySelector from '../../components/tracking/ActivitySelector';
 import {LIMITS} from '../../models/limits';
-import type {TrackSetup, TrackStretch} from '../../models/track';
+import {
+  buildOrderStretch,
+  type TrackSetup,
+  type TrackStretch,
+} from '../../models/track';
+import type {WorkOrder} from '../../models/workOrder';
 import StretchPicker from './StretchPicker';
+import WorkOrderField from './WorkOrderField';
 
 interface TrackSetupFieldsProps {
   control: Control<TrackSetup>;
@@ -26,9 +31,13 @@ const TrackSetupFields = ({control}: TrackSetupFieldsProps) => {
     workOrderId.onChange(stretch.workOrderId);
     routeId.onChange(stretch.maintenanceRouteId);
   };
+  const changeOrder = (order: WorkOrder | null) =>
+    name.field.value
+      ? workOrderId.onChange(order?.id ?? null)
+      : changeStretch(buildOrderStretch(order));
 
   return (
-    <ScrollContent>
+    <>
       <TextField
         ref={name.field.ref}
         label={t('tracking.setup.name')}
@@ -46,6 +55,7 @@ const TrackSetupFields = ({control}: TrackSetupFieldsProps) => {
         returnKeyType="done"
       />
       <StretchPicker selectedName={name.field.value} onSelect={changeStretch} />
+      <WorkOrderField workOrderId={workOrderId.value} onChange={changeOrder} />
       <SectionTitle title={t('tracking.setup.activity')} />
       <ActivitySelector
         selectedActivity={activity.value}
@@ -63,7 +73,7 @@ const TrackSetupFields = ({control}: TrackSetupFieldsProps) => {
         autoCorrect={false}
         returnKeyType="done"
       />
-    </ScrollContent>
+    </>
   );
 };
 

@@ -3,13 +3,16 @@ import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
-import ConfirmationSheet from '../../components/common/ConfirmationSheet';
+import ScrollContent from '../../components/common/ScrollContent';
+import IssueList from '../../components/tracking/IssueList';
 import {type TrackSetup, trackSetupSchema} from '../../models/track';
 import {saveTrackSetup, startTrack} from '../../redux/actions/trackActions';
 import {useAppDispatch} from '../../redux/hooks';
+import DiscardSheet from '../common/DiscardSheet';
 import Screen from '../common/Screen';
 import {useLeaveGuard} from '../common/useLeaveGuard';
 import TrackSetupFields from './TrackSetupFields';
+import {useRecordingIssues} from './useRecordingIssues';
 
 interface TrackSetupFormProps {
   defaultValues: TrackSetup;
@@ -25,6 +28,7 @@ const TrackSetupForm = ({defaultValues, startsTrack}: TrackSetupFormProps) => {
     resolver: zodResolver(trackSetupSchema),
     defaultValues,
   });
+  const issues = useRecordingIssues();
   const guard = useLeaveGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async setup => {
@@ -49,17 +53,11 @@ const TrackSetupForm = ({defaultValues, startsTrack}: TrackSetupFormProps) => {
           onPress={submitForm}
         />
       }>
-      <TrackSetupFields control={control} />
-      {guard.isAsking && (
-        <ConfirmationSheet
-          isDestructive
-          title={t('tracking.setup.discardTitle')}
-          message={t('tracking.setup.discardMessage')}
-          confirmLabel={t('tracking.setup.discard')}
-          onConfirm={guard.confirmLeave}
-          onCancel={guard.cancelLeave}
-        />
-      )}
+      <ScrollContent>
+        {startsTrack && <IssueList issues={issues} />}
+        <TrackSetupFields control={control} />
+      </ScrollContent>
+      <DiscardSheet guard={guard} />
     </Screen>
   );
 };

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../redux/hooks';
+import {selectPermissions} from '../../redux/slices/permissionsSlice';
 import {selectCanWrite} from '../../redux/slices/sessionSlice';
 import LocationGate from '../common/LocationGate';
 import ActiveTracking from './ActiveTracking';
@@ -23,15 +24,17 @@ const TrackingScreen = ({route, navigation}: TrackingScreenProps) => {
   const {t} = useTranslation();
   const canWrite = useAppSelector(selectCanWrite);
   const isRecording = !!useRecordingTrackId();
+  const hasLocation = useAppSelector(selectPermissions).location === 'granted';
   const openNewTrack = useOpenNewTrack();
   const workOrderId = route.params?.workOrderId;
 
   useEffect(() => {
-    if (workOrderId) {
+    // The form waits behind the permission screen until location is allowed.
+    if (workOrderId && (hasLocation || isRecording)) {
       navigation.setParams({workOrderId: undefined});
       openNewTrack(workOrderId);
     }
-  }, [navigation, openNewTrack, workOrderId]);
+  }, [hasLocation, isRecording, navigation, openNewTrack, workOrderId]);
 
   // Stop must stay in reach, also after the role or a permission has changed.
   if (isRecording) {

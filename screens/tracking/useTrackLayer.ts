@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {buildTrackMarker} from '../../components/tracking/buildTrackMarker';
 import type {MapLine, MapMarker} from '../../models/mapOverlay';
-import {buildLegLines} from '../../models/trackLeg';
+import {buildLegLines, getTrackEnds} from '../../models/trackLeg';
 import {useRecorderState} from './useRecorderState';
 
 /** The line and the start of the recording track, for the focused screen's map. */
@@ -24,7 +24,11 @@ export function useTrackLayer(): {lines: MapLine[]; markers: MapMarker[]} {
         : legLines,
     [legLines, openPoints],
   );
-  const start = lines.at(0)?.coordinates[0];
+  const legsStart = useMemo(
+    () => (legs?.length ? getTrackEnds(legs).start : null),
+    [legs],
+  );
+  const start = legsStart ?? openPoints?.[0];
   const markers = useMemo(
     () => (start ? [buildTrackMarker(t, 'start', start)] : []),
     [start, t],

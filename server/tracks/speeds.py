@@ -16,8 +16,8 @@ def build_speed_profile(track: Track) -> list[float | None]:
     interval_count = min(MAX_INTERVAL_COUNT, track.duration // MIN_INTERVAL)
     if interval_count == 0:
         return []
-    interval_s = track.duration.total_seconds() / interval_count
     elapsed = ExpressionWrapper(F("recorded_at") - Value(track.started_at), DurationField())
-    intervals = track.points.values(index=Floor(Extract(elapsed, "epoch") / interval_s))
+    position = Extract(elapsed, "epoch") * interval_count / track.duration.total_seconds()
+    intervals = track.points.values(index=Floor(position))
     speeds = dict(intervals.annotate(speed=Avg("speed_mps")).values_list("index", "speed"))
     return [speeds.get(index) for index in range(interval_count)]

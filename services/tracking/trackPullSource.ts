@@ -1,4 +1,5 @@
 import type {SqlStatement} from '../../device/Database';
+import {parseOptionalTime} from '../../utils/parseOptionalTime';
 import type {Schemas} from '../api/types';
 import type {UserContext} from '../contexts';
 import {
@@ -8,10 +9,6 @@ import {
 import {buildTrackRow} from '../database/repositories/trackRepository';
 import {buildPulledUpsert, buildSyncStateSql} from '../database/syncSql';
 import type {PullSource} from '../sync/syncTypes';
-
-function parseOptionalTime(text: string | null): number | null {
-  return text === null ? null : Date.parse(text);
-}
 
 function buildTrackUpsert(item: Schemas['Track']): SqlStatement {
   return buildPulledUpsert(

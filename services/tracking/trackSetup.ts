@@ -9,27 +9,51 @@ import {
   listRecentStretches,
   listTracks,
 } from '../database/repositories/trackRepository';
+import {findWorkOrder} from '../database/repositories/workOrderRepository';
 
 const MAX_RECENT_STRETCH_COUNT = 20;
+
+/** A remembered stretch must not add tracks to an order that is completed or gone. */
+async function removeClosedOrder<Stretch extends TrackStretch>(
+  database: Database,
+  stretch: Stretch,
+): Promise<Stretch> {
+  const order =
+    stretch.workOrderId && (await findWorkOrder(database, stretch.workOrderId));
+  return order && order.status !== 'completed'
+    ? stretch
+    : {...stretch, workOrderId: null};
+}
 
 /** The last choices on this phone, or else those of the user's latest track. */
 export async function findNextSetup(
   database: Database,
 ): Promise<TrackSetup | null> {
-  const setup =
+  const source =
     (await findStoredSetup(database)) ??
     (await listTracks(database, {}, {limit: 1}))[0];
-  return trackSetupSchema.safeParse(setup).data ?? null;
+  const setup = trackSetupSchema.safeParse(source).data;
+  return setup ? removeClosedOrder(database, setup) : null;
 }
 
 /** The stretches that the driver can pick from. */
-export function listStretches(database: Database): Promise<TrackStretch[]> {
-  return listRecentStretches(database, MAX_RECENT_STRETCH_COUNT);
+export async function listStretches(
+  database: Database,
+): Promise<TrackStretch[]> {
+  const stretches = await listRecentStretches(
+    database,
+    MAX_RECENT_STRETCH_COUNT,
+  );
+  return Promise.all(
+    stretches.map(stretch => removeClosedOrder(database, stretch)),
+  );
 }
 
+/** Null leaves the project to be suggested by the track's first point. */
 export async function findSetupProjectId(
-  _database: Database,
-  _setup: TrackSetup,
+  database: Database,
+  {workOrderId}: TrackSetup,
 ): Promise<string | null> {
-  return null;
+  const order = workOrderId ? await findWorkOrder(database, workOrderId) : null;
+  return order?.projectId ?? null;
 }

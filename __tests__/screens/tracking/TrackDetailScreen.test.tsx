@@ -59,9 +59,7 @@ test('a tunnel is dashed, listed between the stretches and reported on its own',
   expect(
     screen.getAllByText(/^EV6|^No GPS signal/).map(text => text.props.children),
   ).toEqual(['EV6 S141D1 m0–240', 'No GPS signal', 'EV6 S141D1 m1740–1980']);
-  expect(
-    screen.getByText(/^1.5 km of the distance had no GPS signal/),
-  ).toBeVisible();
+  expect(screen.getByText(/^1.5 km without GPS signal/)).toBeVisible();
 });
 
 test('only the registrations made while recording are on the map', async () => {
