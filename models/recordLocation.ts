@@ -20,15 +20,8 @@ export const recordLocationSchema = coordinateSchema.extend({
 /** Where a record was made. It is never matched again against newer road data. */
 export type RecordLocation = z.infer<typeof recordLocationSchema>;
 
-/** Null unless the fix is fresh: a stale position is never recorded. */
+/** Null unless the fix is fresh and valid. iOS marks an invalid one with `accuracyM` < 0. */
 export function getFreshLocation(state: PositionState): RecordLocation | null {
-  const fix = getFreshFix(state);
-  return (
-    fix && {
-      lat: fix.lat,
-      lon: fix.lon,
-      accuracyM: fix.accuracyM,
-      roadRef: getFreshReference(state),
-    }
-  );
+  const location = {...getFreshFix(state), roadRef: getFreshReference(state)};
+  return recordLocationSchema.safeParse(location).data ?? null;
 }

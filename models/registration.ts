@@ -35,8 +35,16 @@ export const registrationSchema = z.object({
 
 export type RegistrationFields = z.infer<typeof registrationSchema>;
 
+/** The work order that a supervisor made from a finding. Only the server sets it. */
+export interface FollowUp {
+  workOrderId: string;
+  title: string;
+  resolvedAt: number | null;
+}
+
 export interface RegistrationRecord extends RegistrationFields, Authorship {
   id: string;
+  followUp: FollowUp | null;
 }
 
 /** A record with everything that a list row or a marker shows. */
@@ -52,6 +60,7 @@ export interface RegistrationFilter {
   projectId?: string | null;
   objectId?: string | null;
   workOrderId?: string | null;
+  followUpOrderId?: string | null;
   createdBy?: string | null;
   type?: RegistrationType | null;
   dateRange?: DateRange | null;

@@ -36,7 +36,6 @@ export interface DraftSource {
   location?: RecordLocation | null;
   photo?: CapturedPhoto;
   objectId?: string;
-  projectId?: string;
 }
 
 type PhotoChanges = Pick<RegistrationDraft, 'addedPhotos' | 'removedPhotoIds'>;

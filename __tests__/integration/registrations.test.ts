@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import type {NodeApp} from '../../dev/standIns/launchNodeApp';
 import type {Schemas} from '../../services/api/types';
 import {countOutboxRecords} from '../../services/database/repositories/outboxRepository';
 import {findRegistration} from '../../services/database/repositories/registrationRepository';
@@ -9,7 +10,7 @@ import {
   createProject,
   createRegistration,
 } from '../support/registrationBuilders';
-import {launchAppOnServer, type ServerApp} from '../support/serverApp';
+import {launchAppOnServer} from '../support/serverApp';
 
 const DIFFICULT_CHARACTERS = [
   'a',
@@ -30,7 +31,7 @@ const DIFFICULT_CHARACTERS = [
 ];
 
 let worker: ContractAccount;
-let app: ServerApp;
+let app: NodeApp;
 
 beforeEach(async () => {
   worker = await backend.createAccount();

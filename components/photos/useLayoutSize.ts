@@ -12,8 +12,3 @@ export function useLayoutSize(): [
     setSize({width: layout.width, height: layout.height});
   return [size, handleLayout];
 }
-
-export function useIsLandscape(): boolean {
-  const {width, height} = useWindowDimensions();
-  return width > height;
-}

@@ -18,6 +18,7 @@ import {
   useAppTheme,
 } from '../common/theme';
 import {useFormatter} from '../common/useFormatter';
+import FollowUpChip from './FollowUpChip';
 import {APPEARANCE_BY_TYPE} from './typeAppearance';
 import TypeThumbnail from './TypeThumbnail';
 
@@ -38,7 +39,8 @@ const RegistrationCard = ({
 }: RegistrationCardProps) => {
   const {t, i18n} = useTranslation();
   const {colors} = useAppTheme();
-  const {type, location, createdAt, createdByName, syncState} = registration;
+  const {type, location, createdAt, createdByName, syncState, followUp} =
+    registration;
   const {icon, tone} = APPEARANCE_BY_TYPE[type];
   const time = useFormatter().formatTime(createdAt);
 
@@ -78,6 +80,11 @@ const RegistrationCard = ({
             </View>
           )}
         </View>
+        {followUp && (
+          <View style={styles.footer}>
+            <FollowUpChip followUp={followUp} />
+          </View>
+        )}
       </View>
     </ContentCard>
   );

@@ -59,6 +59,7 @@ test('camera and form', async ({app, page, stack, captureApp}) => {
   await page.emulateMedia({colorScheme: 'dark'});
   await pressButton(page, 'Take stamped photo');
   await takePhoto(page);
+  await page.emulateMedia({colorScheme: 'light'});
   await captureApp('camera-review-night');
   await pressButton(page, 'Use photo');
   await captureApp('form-filled');
@@ -70,10 +71,13 @@ test('camera and form', async ({app, page, stack, captureApp}) => {
   await pressButton(page, 'Close');
   await saveForm(page, 'registration');
 
+  await page.getByRole('tab', {name: 'Register'}).click();
   await pressButton(page, /Guardrail/);
   await captureApp('detail');
   await pressButton(page, 'Photo 1 of 2');
   await captureApp('viewer', {landscape: true});
+  await page.mouse.dblclick(280, 500, {delay: 30});
+  await captureApp('viewer-zoomed');
   await pressButton(page, 'Close');
   await pressButton(page, 'Delete');
   await captureApp('detail-delete');
@@ -195,4 +199,16 @@ test('supervisor', async ({app, page, captureApp}) => {
     .first()
     .click();
   await captureApp('project-detail', {landscape: true});
+});
+
+test('photos without coverage', async ({app, page, captureApp}) => {
+  await openRegister(app, 'supervisor');
+  await page
+    .getByRole('button', {name: /Damage ·/})
+    .first()
+    .click();
+  await expect(page.getByRole('button', {name: /Photo 1 of/})).toBeVisible();
+  await app.setState({isOnline: false});
+  await pressButton(page, /Photo 1 of/);
+  await captureApp('viewer-offline');
 });

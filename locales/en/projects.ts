@@ -40,7 +40,6 @@ export default {
     discard: 'Discard changes',
   },
   detail: {
-    registrations: 'Registrations',
     noRegistrations: 'No registrations in this project yet.',
     delete: 'Delete project',
     deleteTitle: 'Delete the project?',

@@ -79,8 +79,6 @@ export default {
   detail: {
     author: 'Registered by',
     coordinates: 'Coordinates',
-    workOrder: 'Work order',
-    workOrderHint: 'This entry marks its object as done',
     failed: 'The upload failed',
     showReason: 'Nothing is lost. See the reason and retry.',
     delete: 'Delete registration',
@@ -88,6 +86,7 @@ export default {
     deleteMessage:
       'It is deleted for everyone, with its photos. This cannot be undone.',
   },
+  followUp: {ordered: 'Work ordered', resolved: 'Resolved'},
   missing: {
     title: 'The registration is no longer here',
     message: 'It was deleted, or you no longer have access to it.',

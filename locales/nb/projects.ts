@@ -42,7 +42,6 @@ export default {
     discard: 'Forkast endringene',
   },
   detail: {
-    registrations: 'Registreringer',
     noRegistrations: 'Ingen registreringer i prosjektet ennå.',
     delete: 'Slett prosjektet',
     deleteTitle: 'Slette prosjektet?',

@@ -82,8 +82,6 @@ export default {
   detail: {
     author: 'Registrert av',
     coordinates: 'Koordinater',
-    workOrder: 'Arbeidsordre',
-    workOrderHint: 'Registreringen merker objektet som utført',
     failed: 'Opplastingen mislyktes',
     showReason: 'Ingenting er tapt. Se årsaken og prøv igjen.',
     delete: 'Slett registreringen',
@@ -91,6 +89,7 @@ export default {
     deleteMessage:
       'Den slettes for alle, sammen med bildene. Dette kan ikke angres.',
   },
+  followUp: {ordered: 'Arbeid bestilt', resolved: 'Utbedret'},
   missing: {
     title: 'Registreringen finnes ikke lenger',
     message: 'Den er slettet, eller du har ikke lenger tilgang til den.',

@@ -1,40 +1,24 @@
 import type {Coordinate} from '../../models/position';
 import type {ProjectFields} from '../../models/project';
 import {findSuggestedProject} from '../../services/database/repositories/projectRepository';
-import type {ProjectService} from '../../services/projects/ProjectService';
 import type {AppThunk} from '../createStore';
-import {showToast} from '../slices/noticeSlice';
-import {runOperation} from './noticeActions';
-
-function runProjectOperation(
-  operation: (projects: ProjectService) => Promise<void>,
-  outcome: 'saved' | 'deleted',
-): AppThunk<boolean> {
-  return async (dispatch, _getState, {translator}) => {
-    const isDone = await dispatch(
-      runOperation(services =>
-        operation(services.getUserServices().registrations.projects),
-      ),
-    );
-    if (isDone) {
-      dispatch(showToast(translator.t(`projects.${outcome}`)));
-    }
-    return isDone;
-  };
-}
+import {runRecordWrite} from './runRecordWrite';
 
 export function saveProject(
   id: string,
   fields: ProjectFields,
 ): AppThunk<boolean> {
-  return runProjectOperation(
-    projects => projects.saveProject(id, fields),
-    'saved',
+  return runRecordWrite(
+    ({registrations}) => registrations.projects.saveProject(id, fields),
+    t => t('projects.saved'),
   );
 }
 
 export function deleteProject(id: string): AppThunk<boolean> {
-  return runProjectOperation(projects => projects.deleteProject(id), 'deleted');
+  return runRecordWrite(
+    ({registrations}) => registrations.projects.deleteProject(id),
+    t => t('projects.deleted'),
+  );
 }
 
 export function findSuggestedProjectId(

@@ -1,6 +1,5 @@
 import type {Coordinate} from '../../models/position';
 import type {RecordLocation} from '../../models/recordLocation';
-import type {Registration} from '../../models/registration';
 import type {
   RegistrationDraft,
   ValidRegistrationDraft,
@@ -8,28 +7,23 @@ import type {
 import {locatePin} from '../../services/registrations/locatePin';
 import type {AppThunk} from '../createStore';
 import {runOperation} from './noticeActions';
-import {runPhotoOperation} from './photoActions';
+import {runRecordWrite} from './runRecordWrite';
 
 export function saveRegistration(
   draft: ValidRegistrationDraft,
 ): AppThunk<boolean> {
-  return (dispatch, _getState, {translator}) =>
-    dispatch(
-      runPhotoOperation(
-        ({records}) => records.saveRegistration(draft),
-        translator.t('registrations.saved'),
-      ),
-    );
+  return runRecordWrite(
+    ({registrations}) => registrations.records.saveRegistration(draft),
+    t => t('registrations.saved'),
+  );
 }
 
-export function deleteRegistration({id}: Registration): AppThunk<boolean> {
-  return (dispatch, _getState, {translator}) =>
-    dispatch(
-      runPhotoOperation(
-        ({records}) => records.deleteRegistration(id),
-        translator.t('registrations.deleted'),
-      ),
-    );
+/** Deleting a done entry can also return its work order to in progress. */
+export function deleteRegistration(id: string): AppThunk<boolean> {
+  return runRecordWrite(
+    ({workOrders}) => workOrders.orders.deleteRegistration(id),
+    t => t('registrations.deleted'),
+  );
 }
 
 /** Runs on each keystroke, so a failure is the result and not a notice. */

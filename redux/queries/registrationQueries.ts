@@ -18,8 +18,13 @@ import type {OpenedDraft} from '../../services/registrations/DraftService';
 import {buildKeysetPaging, PAGE_SIZE} from './keysetPaging';
 import {localApi} from './localApi';
 
-/** A `Registration` also holds its category's name and facts about its photos. */
-const REGISTRATION_TAGS = ['registrations', 'photos', 'categories'] as const;
+/** A `Registration` also holds facts about its photos, category and follow-up. */
+const REGISTRATION_TAGS = [
+  'registrations',
+  'photos',
+  'categories',
+  'workOrders',
+] as const;
 
 type LimitedFilter = RegistrationFilter & {limit: number};
 

@@ -32,7 +32,8 @@ const PhotoDestinations = ({
   const suggestedProject = location && suggestProject(projects, location);
 
   const keepInProject = async (projectId: string | null) => {
-    if (await dispatch(addPhotoToProject(photo, projectId))) {
+    const project = projects.find(({id}) => id === projectId);
+    if (await dispatch(addPhotoToProject(photo, project))) {
       onSaved();
     }
   };

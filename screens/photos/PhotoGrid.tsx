@@ -5,14 +5,15 @@ import PhotoTile from './PhotoTile';
 
 interface PhotoGridProps {
   photos: CapturedPhoto[];
+  columnCount?: number;
   onRemove?(photo: CapturedPhoto): void;
 }
 
-const PhotoGrid = ({photos, onRemove}: PhotoGridProps) =>
+const PhotoGrid = ({photos, ...tileProps}: PhotoGridProps) =>
   photos.length > 0 && (
     <View style={styles.grid}>
       {photos.map(({id}, index) => (
-        <PhotoTile key={id} photos={photos} index={index} onRemove={onRemove} />
+        <PhotoTile key={id} photos={photos} index={index} {...tileProps} />
       ))}
     </View>
   );

@@ -6,7 +6,7 @@ import ActionButton from '../../components/common/ActionButton';
 import {spacing} from '../../components/common/theme';
 import DarkHeader from '../../components/photos/DarkHeader';
 import DarkLayout from '../../components/photos/DarkLayout';
-import {useIsLandscape} from '../../components/photos/useLayoutSize';
+import {useIsLandscape} from '../../components/common/useIsLandscape';
 import type {CapturedPhoto} from '../../models/photo';
 import PhotoPager from './PhotoPager';
 

@@ -5,16 +5,13 @@ import DarkLayout from '../../components/photos/DarkLayout';
 import {requestPermission} from '../../redux/actions/permissionActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectPermissions} from '../../redux/slices/permissionsSlice';
-import type {Capture} from '../../services/photos/PhotoCapture';
 import CameraUnavailable from './CameraUnavailable';
-import Viewfinder from './Viewfinder';
+import Viewfinder, {type ViewfinderProps} from './Viewfinder';
 
-interface PhotoSourceProps {
-  onCapture(capture: Capture): void;
-}
+type PhotoSourceProps = Omit<ViewfinderProps, 'onError'>;
 
 /** The camera, or the gallery when the camera is denied or does not start. */
-const PhotoSource = ({onCapture}: PhotoSourceProps) => {
+const PhotoSource = ({onCapture, ...torchProps}: PhotoSourceProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectPermissions).camera;
@@ -58,7 +55,11 @@ const PhotoSource = ({onCapture}: PhotoSourceProps) => {
       onCapture={onCapture}
     />
   ) : (
-    <Viewfinder onCapture={onCapture} onError={() => setHasFailed(true)} />
+    <Viewfinder
+      {...torchProps}
+      onCapture={onCapture}
+      onError={() => setHasFailed(true)}
+    />
   );
 };
 

@@ -14,18 +14,26 @@ interface PhotoTileProps {
   /** The photos that the viewer pages through. */
   photos: (CapturedPhoto | Photo)[];
   index: number;
+  columnCount?: number;
   onRemove?(photo: CapturedPhoto): void;
 }
 
 /** A cell of a photo grid. It opens the viewer. */
-const PhotoTile = ({photos, index, onRemove}: PhotoTileProps) => {
+const PhotoTile = ({
+  photos,
+  index,
+  columnCount = PHOTO_COLUMN_COUNT,
+  onRemove,
+}: PhotoTileProps) => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const photo = photos[index];
   const number = index + 1;
+  // Rounding up would wrap the last cell of a row.
+  const widthPercent = Math.floor(1000 / columnCount) / 10;
 
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, {width: `${widthPercent}%`}]}>
       <Pressable
         role="button"
         aria-label={t('photos.numbered', {number, total: photos.length})}
@@ -57,7 +65,7 @@ const PhotoTile = ({photos, index, onRemove}: PhotoTileProps) => {
 };
 
 const styles = StyleSheet.create({
-  cell: {width: `${99.9 / PHOTO_COLUMN_COUNT}%`, padding: spacing.xs},
+  cell: {padding: spacing.xs},
   tile: {aspectRatio: 1, borderRadius: radius.control, overflow: 'hidden'},
   pressed: {opacity: 0.7},
   chip: {position: 'absolute', bottom: spacing.xs, alignSelf: 'center'},

@@ -3,11 +3,15 @@ import PhotoGrid from './PhotoGrid';
 
 interface RegistrationPhotosProps {
   registrationId: string;
+  columnCount?: number;
 }
 
-const RegistrationPhotos = ({registrationId}: RegistrationPhotosProps) => {
+const RegistrationPhotos = ({
+  registrationId,
+  columnCount,
+}: RegistrationPhotosProps) => {
   const {currentData: photos = []} = useRegistrationPhotosQuery(registrationId);
-  return <PhotoGrid photos={photos} />;
+  return <PhotoGrid photos={photos} columnCount={columnCount} />;
 };
 
 export default RegistrationPhotos;

@@ -21,13 +21,20 @@ const StampedCameraScreen = ({
   const dispatch = useAppDispatch();
   const {position} = useServices().roads;
   const [capture, setCapture] = useState<Capture | null>(null);
+  const [isTorchOn, setIsTorchOn] = useState(false);
   const guard = useLeaveGuard(capture !== null);
   const requestId = route.params?.requestId;
   // Keeps GPS running during the review, so that a retake has a fresh fix.
   useEffect(() => position.subscribe(() => {}), [position]);
 
   if (!capture) {
-    return <PhotoSource onCapture={setCapture} />;
+    return (
+      <PhotoSource
+        isTorchOn={isTorchOn}
+        onTorchChange={setIsTorchOn}
+        onCapture={setCapture}
+      />
+    );
   }
 
   const closeCamera = () => {

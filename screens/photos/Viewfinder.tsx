@@ -6,12 +6,10 @@ import {fitContainer} from 'react-native-zoom-toolkit';
 import {useDependencies} from '../../components/common/DependenciesContext';
 import IconAction from '../../components/common/IconAction';
 import {darkTheme, spacing} from '../../components/common/theme';
+import {useIsLandscape} from '../../components/common/useIsLandscape';
 import DarkLayout from '../../components/photos/DarkLayout';
 import ShutterButton from '../../components/photos/ShutterButton';
-import {
-  useIsLandscape,
-  useLayoutSize,
-} from '../../components/photos/useLayoutSize';
+import {useLayoutSize} from '../../components/photos/useLayoutSize';
 import type {CameraHandle} from '../../device/CameraView';
 import {takeStampedPhoto} from '../../redux/actions/photoActions';
 import {useAppDispatch} from '../../redux/hooks';
@@ -20,7 +18,9 @@ import LiveStamp from './LiveStamp';
 
 const SENSOR_ASPECT_RATIO = 4 / 3;
 
-interface ViewfinderProps {
+export interface ViewfinderProps {
+  isTorchOn: boolean;
+  onTorchChange(isTorchOn: boolean): void;
   onCapture(capture: Capture): void;
   onError(): void;
 }
@@ -35,7 +35,12 @@ function useIsCameraActive(): boolean {
   return useIsFocused() && isForeground;
 }
 
-const Viewfinder = ({onCapture, onError}: ViewfinderProps) => {
+const Viewfinder = ({
+  isTorchOn,
+  onTorchChange,
+  onCapture,
+  onError,
+}: ViewfinderProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {goBack} = useNavigation();
@@ -45,7 +50,6 @@ const Viewfinder = ({onCapture, onError}: ViewfinderProps) => {
   const isLandscape = useIsLandscape();
   const [areaSize, handleLayout] = useLayoutSize();
   const [capabilities, setCapabilities] = useState<{hasTorch: boolean}>();
-  const [isTorchOn, setIsTorchOn] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
   const {colors} = darkTheme;
   const size = fitContainer(
@@ -80,7 +84,7 @@ const Viewfinder = ({onCapture, onError}: ViewfinderProps) => {
             )}
             color={isTorchOn ? colors.onOffline : colors.text}
             backgroundColor={isTorchOn ? colors.offline : undefined}
-            onPress={() => setIsTorchOn(!isTorchOn)}
+            onPress={() => onTorchChange(!isTorchOn)}
           />
         )}
       </View>

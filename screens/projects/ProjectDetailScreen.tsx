@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import SecondaryText from '../../components/common/SecondaryText';
 import {spacing} from '../../components/common/theme';
 import {useFormatter} from '../../components/common/useFormatter';
-import {useIsLandscape} from '../../components/photos/useLayoutSize';
+import {useIsLandscape} from '../../components/common/useIsLandscape';
 import {canChangeRecord} from '../../models/authorship';
 import {deleteProject} from '../../redux/actions/projectActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';

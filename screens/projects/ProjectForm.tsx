@@ -5,7 +5,6 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
-import ConfirmationSheet from '../../components/common/ConfirmationSheet';
 import {useDependencies} from '../../components/common/DependenciesContext';
 import TextField from '../../components/common/TextField';
 import {spacing} from '../../components/common/theme';
@@ -19,6 +18,7 @@ import {
 } from '../../models/project';
 import {saveProject} from '../../redux/actions/projectActions';
 import {useAppDispatch} from '../../redux/hooks';
+import DiscardSheet from '../common/DiscardSheet';
 import Screen from '../common/Screen';
 import {useLeaveGuard} from '../common/useLeaveGuard';
 import CenterField from './CenterField';
@@ -111,16 +111,7 @@ const ProjectForm = ({project}: ProjectFormProps) => {
           onChange={changeCenter}
         />
       </ScrollView>
-      {guard.isAsking && (
-        <ConfirmationSheet
-          isDestructive
-          title={t('projects.form.discardTitle')}
-          message={t('projects.form.discardMessage')}
-          confirmLabel={t('projects.form.discard')}
-          onConfirm={guard.confirmLeave}
-          onCancel={guard.cancelLeave}
-        />
-      )}
+      <DiscardSheet guard={guard} />
     </Screen>
   );
 };

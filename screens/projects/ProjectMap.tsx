@@ -7,7 +7,7 @@ import type {Project} from '../../models/project';
 import {useRegistrationsQuery} from '../../redux/queries/registrationQueries';
 import RoadMap from '../map/RoadMap';
 
-const MAX_MARKER_COUNT = 200;
+const MAX_MARKER_COUNT = 1000;
 
 interface ProjectMapProps {
   project: Project;

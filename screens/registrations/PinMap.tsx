@@ -3,11 +3,19 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../components/common/theme';
 import MapButton from '../../components/map/MapButton';
-import {getFreshFix, getLastFix} from '../../models/positionState';
+import {getBoundsCorners} from '../../models/geometry';
+import type {MapTarget} from '../../models/mapCamera';
+import {
+  getFreshFix,
+  getLastFix,
+  type PositionState,
+} from '../../models/positionState';
 import {
   getFreshLocation,
   type RecordLocation,
 } from '../../models/recordLocation';
+import {useAppSelector} from '../../redux/hooks';
+import {selectStoredAreas} from '../../redux/slices/roadDataSlice';
 import RoadMap, {type RoadMapProps} from '../map/RoadMap';
 import {usePosition} from '../navigator/usePosition';
 
@@ -18,19 +26,32 @@ interface PinMapProps extends Pick<
   onUseOwnPosition(location: RecordLocation): void;
 }
 
-/** A map with a draggable pin. Without `target`, it opens at the last known fix. */
+/** The last known fix when the map opens, or else the stored counties. */
+function useInitialTarget(position: PositionState): MapTarget {
+  const [fix] = useState(getLastFix(position));
+  const storedAreas = useAppSelector(selectStoredAreas);
+  return fix
+    ? {center: fix}
+    : {
+        coordinates: storedAreas.flatMap(({area}) =>
+          getBoundsCorners(area.bounds),
+        ),
+      };
+}
+
+/** A map with a draggable pin, and a button for the user's own position. */
 const PinMap = ({target, onUseOwnPosition, ...mapProps}: PinMapProps) => {
   const {t} = useTranslation();
   const position = usePosition();
   const ownLocation = getFreshLocation(position);
-  const [initialFix] = useState(getLastFix(position));
+  const initialTarget = useInitialTarget(position);
 
   return (
     <View style={styles.map}>
       <RoadMap
         {...mapProps}
         showsScale
-        target={target ?? (initialFix ? {center: initialFix} : undefined)}
+        target={target ?? initialTarget}
         ownPosition={getFreshFix(position) ?? undefined}
       />
       {ownLocation && (

@@ -65,7 +65,7 @@ const RegistrationDetailScreen = ({
           title={t('registrations.detail.deleteTitle')}
           message={t('registrations.detail.deleteMessage')}
           confirmLabel={t('registrations.detail.delete')}
-          onDelete={() => dispatch(deleteRegistration(registration))}
+          onDelete={() => dispatch(deleteRegistration(registrationId))}
           onClose={() => setIsDeleteSheetOpen(false)}
         />
       )}

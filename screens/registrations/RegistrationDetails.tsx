@@ -12,6 +12,7 @@ import type {Registration} from '../../models/registration';
 import {copyText} from '../../redux/actions/navigatorActions';
 import {useAppDispatch} from '../../redux/hooks';
 import RegistrationPhotos from '../photos/RegistrationPhotos';
+import RegistrationLinks from '../workOrders/RegistrationLinks';
 import LocationCard from './LocationCard';
 import RegistrationFacts from './RegistrationFacts';
 
@@ -53,7 +54,8 @@ const RegistrationDetails = ({registration}: RegistrationDetailsProps) => {
           </Text>
         </ContentCard>
       )}
-      <RegistrationPhotos registrationId={id} />
+      <RegistrationPhotos registrationId={id} columnCount={2} />
+      <RegistrationLinks registration={registration} />
       <RegistrationFacts registration={registration} />
     </ScrollContent>
   );

@@ -12,12 +12,11 @@ interface RegistrationFactsProps {
   registration: Registration;
 }
 
-/** The registration's author and state, and the records that it belongs to. */
+/** The registration's sync state, author, coordinates and project. */
 const RegistrationFacts = ({registration}: RegistrationFactsProps) => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const project = useProject(registration.projectId);
-  const {workOrderId} = registration;
 
   return (
     <RowGroup>
@@ -39,14 +38,6 @@ const RegistrationFacts = ({registration}: RegistrationFactsProps) => {
           title={project.name}
           description={t('projects.project')}
           onPress={() => navigate('ProjectDetail', {projectId: project.id})}
-        />
-      )}
-      {!!workOrderId && (
-        <ListRow
-          icon="clipboard-check-outline"
-          title={t('registrations.detail.workOrder')}
-          description={t('registrations.detail.workOrderHint')}
-          onPress={() => navigate('WorkOrderDetail', {workOrderId})}
         />
       )}
     </RowGroup>

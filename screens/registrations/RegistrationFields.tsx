@@ -6,6 +6,7 @@ import {getDraftPhotos, getPhotoChanges} from '../../models/registrationDraft';
 import {useRegistrationPhotosQuery} from '../../redux/queries/photoQueries';
 import PhotoField from '../photos/PhotoField';
 import ProjectField from '../projects/ProjectField';
+import ObjectField from '../registry/ObjectField';
 import CategoryField from './CategoryField';
 import LocationField from './LocationField';
 import type {DraftForm} from './useDraftForm';
@@ -50,6 +51,13 @@ const RegistrationFields = ({form}: RegistrationFieldsProps) => {
         photos={getDraftPhotos(savedPhotos, draft)}
         onChange={photos => updateDraft(getPhotoChanges(savedPhotos, photos))}
       />
+      {!isDoneEntry && (
+        <ObjectField
+          objectId={draft.objectId}
+          origin={draft.location}
+          onChange={objectId => updateDraft({objectId})}
+        />
+      )}
       <ProjectField
         projectId={draft.projectId}
         origin={draft.location}

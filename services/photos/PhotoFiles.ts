@@ -1,4 +1,5 @@
 import {fromByteArray} from 'base64-js';
+import {StorageFullError} from '../../device/StorageFullError';
 import {PHOTO_VARIANTS, type PhotoVariant} from '../../models/photo';
 import {ApiError} from '../api/ApiError';
 import type {UserContext} from '../contexts';
@@ -70,21 +71,39 @@ export class PhotoFiles {
     this.writtenLength = 0;
     await Promise.allSettled(
       PHOTO_VARIANTS.map(variant =>
-        cleanPhotoDirectory(this.context, {
-          variant,
-          maxCacheBytes: this.maxCacheBytes[variant],
-          retainedIds: this.capturedIds,
-        }),
+        this.cleanDirectory(variant, this.maxCacheBytes[variant]),
       ),
     );
+  }
+
+  private cleanDirectory(
+    variant: PhotoVariant,
+    maxCacheBytes: number,
+  ): Promise<void> {
+    const retainedIds = this.capturedIds;
+    return cleanPhotoDirectory(this.context, {
+      variant,
+      maxCacheBytes,
+      retainedIds,
+    });
   }
 
   private getPath(photoId: string, variant: PhotoVariant): string {
     return getPhotoPath(this.context.user.id, photoId, variant);
   }
 
+  /** On a full disk, the images that can be fetched again make room. */
   private async writeFile(path: string, base64: string): Promise<void> {
-    await this.context.device.fileSystem.writeBase64(path, base64);
+    const {fileSystem} = this.context.device;
+    try {
+      await fileSystem.writeBase64(path, base64);
+    } catch (error) {
+      if (!(error instanceof StorageFullError)) {
+        throw error;
+      }
+      await this.cleanDirectory('image', 0);
+      await fileSystem.writeBase64(path, base64);
+    }
     this.writtenLength += base64.length;
     if (this.writtenLength > CLEANUP_INTERVAL_LENGTH) {
       this.cleanDirectories();

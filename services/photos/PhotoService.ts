@@ -75,7 +75,7 @@ export class PhotoService {
     assertCanChange(this.context, photo);
     const {statements, changes} = buildPhotoDelete(this.context, photo);
     await this.context.outbox.commit(statements, changes);
-    await this.files.removePhotos([id]);
+    this.files.removePhotos([id]);
   }
 
   private async savePhoto(

@@ -11,6 +11,7 @@ import {
   buildDraftUpsert,
   listDrafts,
 } from '../database/repositories/draftRepository';
+import {findUploadFlags} from '../database/repositories/photoRepository';
 import {findSuggestedProject} from '../database/repositories/projectRepository';
 import {
   findRegistration,
@@ -51,7 +52,12 @@ export class DraftService {
 
   async discardDraft(draft: RegistrationDraft): Promise<void> {
     await this.executeStatement(buildDraftDelete(draft.id));
-    await this.photoFiles.removePhotos(draft.addedPhotos.map(({id}) => id));
+    // A slow gallery import can store a draft again after its save.
+    const photoIds = draft.addedPhotos.map(({id}) => id);
+    const savedPhotos = await findUploadFlags(this.context.database, photoIds);
+    await this.photoFiles.removePhotos(
+      photoIds.filter(id => !savedPhotos.has(id)),
+    );
   }
 
   private async executeStatement(statement: SqlStatement): Promise<void> {
@@ -79,8 +85,8 @@ export class DraftService {
       category: '',
       comment: '',
       location,
-      projectId: source.projectId ?? project?.id ?? null,
-      isProjectChosen: !!source.projectId,
+      projectId: project?.id ?? null,
+      isProjectChosen: false,
       objectId: source.objectId ?? null,
       workOrderId: null,
       addedPhotos: source.photo ? [source.photo] : [],

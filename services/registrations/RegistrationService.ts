@@ -63,13 +63,13 @@ export class RegistrationService {
   /** Creates the registration `input.id`, or overwrites it. */
   async saveRegistration(input: RegistrationInput): Promise<void> {
     await this.commitWrite(await this.buildSave(input));
-    await this.photoFiles.removePhotos(input.removedPhotoIds ?? []);
+    this.photoFiles.removePhotos(input.removedPhotoIds ?? []);
   }
 
   async deleteRegistration(id: string): Promise<void> {
     const photos = await listRegistrationPhotos(this.context.database, id);
     await this.commitWrite(await this.buildDelete(id));
-    await this.photoFiles.removePhotos(photos.map(photo => photo.id));
+    this.photoFiles.removePhotos(photos.map(photo => photo.id));
   }
 
   /** Validates `input` and builds its write, for a caller's own transaction. */
@@ -77,6 +77,7 @@ export class RegistrationService {
     const stored = await findRegistration(this.context.database, input.id);
     const record: RegistrationRecord = {
       id: input.id,
+      followUp: stored?.followUp ?? null,
       ...registrationSchema.parse(input),
       ...resolveAuthorship(this.context, stored),
     };

@@ -1,3 +1,5 @@
+import type {FollowUp} from '../../models/registration';
+import {parseOptionalTime} from '../../utils/parseOptionalTime';
 import type {Schemas} from '../api/types';
 import {
   buildCategoryDelete,
@@ -25,6 +27,10 @@ function createRecordSource<Item>(
   };
 }
 
+function parseFollowUp({resolvedAt, ...order}: Schemas['FollowUp']): FollowUp {
+  return {...order, resolvedAt: parseOptionalTime(resolvedAt)};
+}
+
 const categorySource: PullSource<Schemas['Category']> = {
   topic: 'categories',
   path: '/categories',
@@ -47,6 +53,7 @@ export const REGISTRATION_PULL_SOURCES: PullSource[] = [
     buildRegistrationRow({
       ...item,
       location: item,
+      followUp: item.followUp && parseFollowUp(item.followUp),
       createdAt: Date.parse(item.createdAt),
     }),
   ),

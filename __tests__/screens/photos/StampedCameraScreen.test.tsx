@@ -34,11 +34,13 @@ test('the overlay follows the road reference', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the torch button turns the torch on', async () => {
+test('the torch stays on for a retake', async () => {
   await renderOnRoad();
   await pressButton('Take stamped photo');
 
   await pressButton('Turn the torch on');
+  await pressButton('Take photo');
+  await pressButton('Retake');
 
   expect(getCameraProps().isTorchOn).toBe(true);
 });

@@ -155,3 +155,23 @@ test('an open registration that is deleted elsewhere says so', async () => {
     await screen.findByText('The registration is no longer here'),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  ['Work ordered', null],
+  ['Resolved', '2027-01-15T07:00:00Z'],
+])('a finding shows its work order as "%s"', async (expected, resolvedAt) => {
+  const app = await launchReader('field_worker');
+  const [{id}] = app.server.registrations.listRecords();
+  const followUp = {
+    workOrderId: crypto.randomUUID(),
+    title: 'Replace posts',
+    resolvedAt,
+  };
+  app.server.registrations.updateRecord(id, {followUp});
+  await app.userServices.sync.syncNow();
+  await openRegister(app);
+
+  await pressButton(new RegExp(expected));
+
+  expect(screen.getByText('Replace posts')).toBeOnTheScreen();
+});

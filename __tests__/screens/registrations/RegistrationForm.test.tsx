@@ -260,6 +260,22 @@ test("shows colleagues' registrations within 50 m", async () => {
   expect(screen.getByText('40 m · Truck 7 · 15 Jan')).toBeOnTheScreen();
 });
 
+test('links the registration to a nearby object', async () => {
+  const app = await launchAppWithRoads();
+  const object = app.server.supervisor.createObject({
+    orgId: app.user.orgId,
+    name: 'Culvert 7896',
+    ...getE6Coordinate(4225),
+  });
+  await app.userServices.sync.syncNow();
+  await openForm(app);
+
+  await pressButton(/^Object/);
+  await selectOption('Culvert 7896');
+
+  expect(await saveForm(app)).toMatchObject({objectId: object.id});
+});
+
 test('names the limit of a comment that is too long, and does not save it', async () => {
   const app = await openForm();
 

@@ -1,3 +1,4 @@
+import {StorageFullError} from '../../../device/StorageFullError';
 import {listFailedUploads} from '../../../services/database/repositories/outboxRepository';
 import {PhotoFiles} from '../../../services/photos/PhotoFiles';
 import {getPhotoPath} from '../../../services/photos/photoPaths';
@@ -119,6 +120,22 @@ describe('clean-up', () => {
     await cleanCache(0);
 
     expect(getImage(photoId)).toBeDefined();
+  });
+
+  test('makes room for a new photo on a full disk', async () => {
+    const uploadedId = await savePhoto();
+    jest.spyOn(app.phone.disk, 'assertFreeSpace').mockImplementation(() => {
+      if (getImage(uploadedId)) {
+        throw new StorageFullError();
+      }
+    });
+
+    const photo = await createPhoto(app);
+
+    expect([getImage(uploadedId), getImage(photo.id)]).toEqual([
+      undefined,
+      expect.any(String),
+    ]);
   });
 
   test('keeps a photo that an open form holds', async () => {

@@ -89,6 +89,23 @@ test('an edit keeps the time of creation', async () => {
   });
 });
 
+test("an offline edit keeps the finding's work order", async () => {
+  const id = await createRegistration(app);
+  await syncOnline();
+  const followUp = {
+    workOrderId: crypto.randomUUID(),
+    title: 'Replace posts',
+    resolvedAt: null,
+  };
+  app.server.registrations.updateRecord(id, {followUp});
+  await syncOnline();
+  app.phone.network.setOnline(false);
+
+  await createRegistration(app, {id, comment: 'Edited'});
+
+  expect(await readRegistration(id)).toMatchObject({followUp});
+});
+
 test('refuses an eleventh photo', async () => {
   const id = await createRegistration(app, {
     addedPhotos: await createPhotos(10),

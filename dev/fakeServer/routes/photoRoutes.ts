@@ -78,10 +78,12 @@ function isPhotoVisible(
   user: User,
   photo: Photo,
 ): boolean {
-  const {projectId} = photo.registrationId
-    ? state.registrations.getRecord(user.orgId, photo.registrationId)
-    : photo;
-  return state.canSeeProject(user, projectId);
+  return photo.registrationId
+    ? state.canSeeRegistration(
+        user,
+        state.registrations.getRecord(user.orgId, photo.registrationId),
+      )
+    : state.canSeeProject(user, photo.projectId);
 }
 
 export function addPhotoRoutes(

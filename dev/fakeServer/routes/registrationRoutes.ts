@@ -3,6 +3,7 @@ import {LIMITS} from '../../../models/limits';
 import type {RegistrationType} from '../../../models/registration';
 import {countCharacters} from '../../../models/userText';
 import type {Schemas, User} from '../../../services/api/types';
+import {EventEmitter} from '../../../utils/EventEmitter';
 import {AuthoredStore} from '../AuthoredStore';
 import {HttpError} from '../HttpError';
 import {RecordStore} from '../RecordStore';
@@ -18,7 +19,15 @@ export interface RegistrationState {
   photoFiles: Map<string, Uint8Array>;
   /** The project ids that each client is granted, by user id. */
   projectGrants: Map<string, string[]>;
+  /** Project ids by work order id. The work order routes maintain it. */
+  orderProjectIds: Map<string, string | null>;
+  /** Emits the stored record after each save or delete from the outbox. */
+  registrationReceived: EventEmitter<Schemas['Registration']>;
   canSeeProject(user: User, projectId: string | null): boolean;
+  canSeeRegistration(
+    user: User,
+    registration: Schemas['Registration'],
+  ): boolean;
 }
 
 function assertInRange(
@@ -86,13 +95,42 @@ function addProjectRoutes(
   });
 }
 
-function addRecordRoutes(
-  server: ServerCore,
-  {projects, registrations, photos, canSeeProject}: RegistrationState,
+function saveRegistration(
+  {projects, registrations}: RegistrationState,
+  user: User,
+  id: string,
+  payload: Schemas['RegistrationPayloadRequest'],
 ): void {
+  assertInRange(
+    'comment',
+    countCharacters(payload.comment),
+    0,
+    LIMITS.commentMaxLength,
+  );
+  registrations.saveOwnRecord(user, id, {
+    ...payload,
+    projectId: projects.resolveReference(user, payload.projectId)?.id ?? null,
+    followUp: registrations.findOwnRecord(user, id)?.followUp ?? null,
+  });
+}
+
+function deleteRegistration(
+  {registrations, photos}: RegistrationState,
+  user: User,
+  id: string,
+): void {
+  registrations.deleteOwnRecord(user, id);
+  photos
+    .listRecords(user.orgId)
+    .filter(photo => photo.registrationId === id)
+    .forEach(photo => photos.deleteOwnRecord(user, photo.id));
+}
+
+function addRecordRoutes(server: ServerCore, state: RegistrationState): void {
+  const {registrations} = state;
   server.router.get('/registrations', ({user, query}) =>
-    registrations.getPullPage(user.orgId, query.since, ({projectId}) =>
-      canSeeProject(user, projectId),
+    registrations.getPullPage(user.orgId, query.since, registration =>
+      state.canSeeRegistration(user, registration),
     ),
   );
   server.outbox.setHandler<Schemas['RegistrationPayloadRequest']>(
@@ -101,24 +139,14 @@ function addRecordRoutes(
       store: registrations,
       applyItem({entityId, op, payload}, user) {
         if (op === 'delete') {
-          registrations.deleteOwnRecord(user, entityId);
-          photos
-            .listRecords(user.orgId)
-            .filter(photo => photo.registrationId === entityId)
-            .forEach(photo => photos.deleteOwnRecord(user, photo.id));
-          return;
+          deleteRegistration(state, user, entityId);
+        } else {
+          saveRegistration(state, user, entityId, payload);
         }
-        assertInRange(
-          'comment',
-          countCharacters(payload.comment),
-          0,
-          LIMITS.commentMaxLength,
-        );
-        const project = projects.resolveReference(user, payload.projectId);
-        registrations.saveOwnRecord(user, entityId, {
-          ...payload,
-          projectId: project?.id ?? null,
-        });
+        const stored = registrations.findRecord(user.orgId, entityId);
+        if (stored) {
+          state.registrationReceived.emit(stored);
+        }
       },
     },
   );
@@ -133,9 +161,17 @@ export function addRegistrationRoutes(server: ServerCore): RegistrationState {
     photos: new AuthoredStore(server.getTimestamp),
     photoFiles: new Map(),
     projectGrants,
+    orderProjectIds: new Map(),
+    registrationReceived: new EventEmitter(),
     canSeeProject: (user, projectId) =>
       user.role !== 'client' ||
       (projectGrants.get(user.id) ?? []).some(id => id === projectId),
+    canSeeRegistration: (user, {projectId, workOrderId}) =>
+      state.canSeeProject(user, projectId) ||
+      state.canSeeProject(
+        user,
+        state.orderProjectIds.get(workOrderId ?? '') ?? null,
+      ),
   };
   addCategoryRoutes(server, state);
   addProjectRoutes(server, state);

@@ -6,7 +6,7 @@ import {
   useState,
 } from 'react';
 import {useColorScheme} from 'react-native';
-import {useIsLandscape} from '../../../components/photos/useLayoutSize';
+import {useIsLandscape} from '../../../components/common/useIsLandscape';
 import type {CameraViewProps} from '../../../device/CameraView';
 import type {FakeFileSystem} from '../../standIns/FakeFileSystem';
 import {drawRoadScene} from './drawRoadScene';
@@ -18,7 +18,7 @@ const CANVAS_STYLE = {
   height: '100%',
 } as const;
 
-/** Shows a drawn winter road: by day in the light theme, at night in the dark one. */
+/** Shows a drawn winter road: by day, or at night if the browser is in dark mode. */
 export function createPreviewCameraView(
   fileSystem: FakeFileSystem,
 ): ComponentType<CameraViewProps> {

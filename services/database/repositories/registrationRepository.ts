@@ -16,6 +16,7 @@ import {
 } from '../sqlConditions';
 import type {SqlRow} from '../sqlBuilders';
 import {buildSyncStateSql} from '../syncSql';
+import {buildResolvedAtSql} from '../workOrderSql';
 
 const MAX_NEARBY_COUNT = 100;
 
@@ -23,6 +24,7 @@ const FILTER_COLUMNS = [
   ['projectId', 'project_id'],
   ['objectId', 'object_id'],
   ['workOrderId', 'work_order_id'],
+  ['followUpOrderId', 'follow_up_order_id'],
   ['createdBy', 'created_by'],
   ['type', 'type'],
 ] as const;
@@ -36,10 +38,15 @@ const SYNC_STATE_SQL = `MIN(
 )`;
 
 interface RegistrationRow
-  extends Omit<Registration, 'location' | 'categoryNames'>, Coordinate {
+  extends
+    Omit<Registration, 'location' | 'categoryNames' | 'followUp'>,
+    Coordinate {
   accuracyM: number | null;
   roadRef: string | null;
   categoryNames: string | null;
+  followUpOrderId: string | null;
+  followUpTitle: string;
+  resolvedAt: number | null;
 }
 
 function parseRow({
@@ -48,11 +55,17 @@ function parseRow({
   accuracyM,
   roadRef,
   categoryNames,
+  followUpOrderId,
+  followUpTitle,
+  resolvedAt,
   ...row
 }: RegistrationRow): Registration {
   return {
     ...row,
     location: {lat, lon, accuracyM, roadRef: roadRef && JSON.parse(roadRef)},
+    followUp: followUpOrderId
+      ? {workOrderId: followUpOrderId, title: followUpTitle, resolvedAt}
+      : null,
     categoryNames: categoryNames
       ? JSON.parse(categoryNames)
       : findCategoryNames(DEFAULT_CATEGORIES, row.category),
@@ -70,6 +83,8 @@ async function selectRegistrations(
       work_order_id AS workOrderId, type, category, comment, lat, lon,
       accuracy_m AS accuracyM, road_ref AS roadRef, created_by AS createdBy,
       created_by_name AS createdByName, created_at AS createdAt,
+      follow_up_order_id AS followUpOrderId, follow_up_title AS followUpTitle,
+      ${buildResolvedAtSql('page')} AS resolvedAt,
       (SELECT names FROM categories WHERE key = page.category) AS categoryNames,
       (SELECT id ${OWN_PHOTOS_SQL} ORDER BY taken_at, id LIMIT 1) AS firstPhotoId,
       (SELECT COUNT(*) ${OWN_PHOTOS_SQL}) AS photoCount,
@@ -167,6 +182,7 @@ export function buildRegistrationRow(
   registration: RegistrationRecord,
 ): SqlRow & {id: string} {
   const {lat, lon, accuracyM, roadRef} = registration.location;
+  const {followUp} = registration;
   return {
     id: registration.id,
     project_id: registration.projectId,
@@ -179,6 +195,9 @@ export function buildRegistrationRow(
     lon,
     accuracy_m: accuracyM,
     road_ref: roadRef && JSON.stringify(roadRef),
+    follow_up_order_id: followUp?.workOrderId ?? null,
+    follow_up_title: followUp?.title ?? null,
+    follow_up_resolved_at: followUp?.resolvedAt ?? null,
     created_by: registration.createdBy,
     created_by_name: registration.createdByName,
     created_at: registration.createdAt,

@@ -32,6 +32,9 @@ export const createRegistrations: Migration = [
     lon REAL NOT NULL,
     accuracy_m REAL,
     road_ref TEXT,
+    follow_up_order_id TEXT,
+    follow_up_title TEXT,
+    follow_up_resolved_at INTEGER,
     created_by TEXT NOT NULL,
     created_by_name TEXT NOT NULL,
     created_at INTEGER NOT NULL
@@ -43,6 +46,7 @@ export const createRegistrations: Migration = [
   'CREATE INDEX registrations_by_project_type ON registrations (project_id, type, created_at, id)',
   'CREATE INDEX registrations_by_object ON registrations (object_id, created_at, id)',
   'CREATE INDEX registrations_by_work_order ON registrations (work_order_id, object_id)',
+  'CREATE INDEX registrations_by_follow_up ON registrations (follow_up_order_id)',
   'CREATE INDEX registrations_by_position ON registrations (lat, lon)',
   `CREATE TABLE photos (
     id TEXT PRIMARY KEY,

@@ -1,0 +1,71 @@
+import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
+import {
+  type DraftSource,
+  registrationDraftSchema,
+} from '../../../models/registrationDraft';
+import {findRegistration} from '../../../services/database/repositories/registrationRepository';
+import {
+  buildLocation,
+  createPhoto,
+  createRegistration,
+} from '../../support/registrationBuilders';
+import {
+  emitFixes,
+  launchSignedInApp,
+  type SignedInApp,
+} from '../../support/testApp';
+
+let app: SignedInApp;
+
+beforeEach(async () => {
+  app = await launchSignedInApp();
+  app.phone.network.setOnline(false);
+});
+
+async function openDraft(source: DraftSource = {}) {
+  return (await app.userServices.registrations.drafts.openDraft(source))!.draft;
+}
+
+test("a new draft has the type of the user's last registration", async () => {
+  await createRegistration(app, {type: 'deviation', category: ''});
+
+  expect(await openDraft()).toMatchObject({type: 'deviation'});
+});
+
+test('a new draft takes no position from an invalid fix', async () => {
+  app.services.roads.position.subscribe(() => {});
+  await emitFixes(app, [{...getE6Coordinate(100), accuracyM: -1}]);
+
+  expect(await openDraft()).toMatchObject({location: null});
+});
+
+test('saving an older edit keeps a photo that was added meanwhile', async () => {
+  const {database, registrations} = app.userServices;
+  const registrationId = await createRegistration(app);
+  const draft = await openDraft({registrationId});
+  await registrations.photos.addToRegistration(
+    await createPhoto(app),
+    registrationId,
+  );
+
+  await registrations.records.saveRegistration(
+    registrationDraftSchema.parse(draft),
+  );
+
+  expect(await findRegistration(database, registrationId)).toMatchObject({
+    photoCount: 1,
+  });
+});
+
+test('discarding a draft keeps the files of a photo that is already saved', async () => {
+  const {drafts, records} = app.userServices.registrations;
+  const draft = await openDraft({
+    location: buildLocation(),
+    photo: await createPhoto(app),
+  });
+  await records.saveRegistration(registrationDraftSchema.parse(draft));
+
+  await drafts.discardDraft(draft);
+
+  expect(app.phone.fileSystem.listFilePaths('photos')).toHaveLength(2);
+});
