@@ -1,17 +1,12 @@
 import logging
-from smtplib import SMTPRecipientsRefused
 
 from celery import shared_task
-from django.core.mail import send_mail
 from django.db import transaction
-from django.template.loader import render_to_string
-from django.utils import translation
 
+from common.mail import send_template_mail
 from workorders.models import PendingAssignmentMail, WorkOrder, WorkOrderStatus
 
 logger = logging.getLogger(__name__)
-
-PERMANENT_SMTP_CODE = 500
 
 
 @shared_task
@@ -39,14 +34,10 @@ def _deliver_mail(mail_id: int) -> None:
 
 
 def _send_assignment_mail(order: WorkOrder) -> None:
-    language = order.assignee.language
+    assignee = order.assignee
     context = {"order": order, "object_count": order.items.count()}
-    with translation.override(language):
-        subject = render_to_string(f"workorders/mail/{language}/assignment_subject.txt", context)
-        body = render_to_string(f"workorders/mail/{language}/assignment_body.txt", context)
-    try:
-        send_mail(" ".join(subject.split()), body, None, [order.assignee.email])
-    except SMTPRecipientsRefused as error:
-        if any(code < PERMANENT_SMTP_CODE for code, _ in error.recipients.values()):
-            raise
+    is_sent = send_template_mail(
+        "workorders/mail", "assignment", context, address=assignee.email, language=assignee.language
+    )
+    if not is_sent:
         logger.warning("The address of user %s was refused permanently.", order.assignee_id)

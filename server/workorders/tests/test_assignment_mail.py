@@ -81,7 +81,7 @@ def test_mail_is_sent_once_after_a_broker_outage(assign_order, broker_timeout, m
 
 
 def test_mail_is_sent_after_an_smtp_outage(assign_order, mailoutbox):
-    with patch("workorders.tasks.send_mail", side_effect=SMTPServerDisconnected):
+    with patch("common.mail.send_mail", side_effect=SMTPServerDisconnected):
         assign_order()
 
     send_assignment_mails()
@@ -94,7 +94,7 @@ def test_refused_address_is_retried_only_after_a_temporary_error(
     user, assign_order, mailoutbox, smtp_code, expected_count
 ):
     refusal = SMTPRecipientsRefused({user.email: (smtp_code, b"Mailbox unavailable")})
-    with patch("workorders.tasks.send_mail", side_effect=refusal):
+    with patch("common.mail.send_mail", side_effect=refusal):
         assign_order()
 
     send_assignment_mails()
