@@ -6,6 +6,7 @@ import {
   type WorldPoint,
 } from './mapCamera';
 import type {MapMarker} from './mapOverlay';
+import type {Coordinate} from './position';
 
 /** Fewer markers stay separate: their icons say more than a count. */
 const MIN_CLUSTERED_MARKER_COUNT = 20;
@@ -13,6 +14,36 @@ const CLUSTER_RADIUS_DP = 40;
 
 function isSeparate(marker: MapMarker): boolean {
   return 'count' in marker || marker.isSelected === true;
+}
+
+/** Groups the items whose markers would overlap that of their group's first item. */
+export function groupNearbyItems<Item>(
+  items: readonly Item[],
+  zoom: number,
+  getCoordinate: (item: Item) => Coordinate,
+): Item[][] {
+  const radius = CLUSTER_RADIUS_DP / getWorldSizeDp(zoom);
+  const westToEast = items
+    .map(item => ({item, point: projectCoordinate(getCoordinate(item))}))
+    .sort((first, second) => first.point.x - second.point.x);
+  const groups: Item[][] = [];
+  let clustersInRange: {point: WorldPoint; members: Item[]}[] = [];
+  for (const {item, point} of westToEast) {
+    clustersInRange = clustersInRange.filter(
+      cluster => point.x - cluster.point.x < radius,
+    );
+    const nearbyCluster = clustersInRange.find(
+      cluster => getWorldDistance(cluster.point, point) < radius,
+    );
+    if (nearbyCluster) {
+      nearbyCluster.members.push(item);
+    } else {
+      const members = [item];
+      clustersInRange.push({point, members});
+      groups.push(members);
+    }
+  }
+  return groups;
 }
 
 /** Groups the icon markers that would cover each other below street zoom. */
@@ -23,27 +54,9 @@ export function groupOverlappingMarkers(
   if (markers.length < MIN_CLUSTERED_MARKER_COUNT || zoom >= STREET_ZOOM) {
     return markers.map(marker => [marker]);
   }
-  const radius = CLUSTER_RADIUS_DP / getWorldSizeDp(zoom);
-  const groups = markers.filter(isSeparate).map(marker => [marker]);
-  const westToEast = markers
-    .filter(marker => !isSeparate(marker))
-    .map(marker => ({marker, point: projectCoordinate(marker.coordinate)}))
-    .sort((first, second) => first.point.x - second.point.x);
-  let clustersInRange: {point: WorldPoint; members: MapMarker[]}[] = [];
-  for (const {marker, point} of westToEast) {
-    clustersInRange = clustersInRange.filter(
-      item => point.x - item.point.x < radius,
-    );
-    const cluster = clustersInRange.find(
-      item => getWorldDistance(item.point, point) < radius,
-    );
-    if (cluster) {
-      cluster.members.push(marker);
-    } else {
-      const members = [marker];
-      clustersInRange.push({point, members});
-      groups.push(members);
-    }
-  }
-  return groups;
+  const iconMarkers = markers.filter(marker => !isSeparate(marker));
+  return [
+    ...markers.filter(isSeparate).map(marker => [marker]),
+    ...groupNearbyItems(iconMarkers, zoom, marker => marker.coordinate),
+  ];
 }

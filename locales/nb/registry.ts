@@ -1,0 +1,60 @@
+import type en from '../en/registry';
+
+export default {
+  title: 'Objektregister',
+  object: 'Objekt',
+  count_one: '{{number}} objekt',
+  count_other: '{{number}} objekter',
+  allKinds: 'Alle',
+  search: 'Navn, type eller referanse',
+  showMap: 'Vis i kart',
+  showList: 'Vis som liste',
+  showMore: 'Vis flere',
+  showOwnPosition: 'Vis min posisjon',
+  route: 'Kjørerute',
+  routeTo: 'Kjørerute til {{name}}',
+  kinds: {
+    guardrail: 'Rekkverk',
+    shelter: 'Leskur',
+    bridge: 'Bru',
+    wall: 'Støttekonstruksjon',
+    tunnel: 'Tunnelløp',
+    culvert: 'Stikkrenne',
+    ditch: 'Grøft',
+    manhole: 'Kum',
+    lighting_point: 'Belysningspunkt',
+    sign_point: 'Skiltpunkt',
+    sign_plate: 'Skiltplate',
+  },
+  empty: {
+    title: 'Ingen objekter ennå',
+    message:
+      'Stikkrenner, skilt og andre objekter vises her når en driftsleder legger dem inn i portalen.',
+  },
+  noMatch: {
+    title: 'Ingen treff',
+    message: 'Prøv begynnelsen av et navn, et nummer eller en vegreferanse.',
+    clear: 'Vis alle objekter',
+  },
+  missing: {
+    title: 'Objektet finnes ikke på telefonen',
+    message: 'Det er slettet eller ikke lastet ned ennå.',
+  },
+  detail: {
+    roadRef: 'Vegreferanse',
+    coordinates: 'Koordinater',
+    lastWork: 'Siste arbeid',
+    noWork: 'Ikke registrert',
+    externalId: 'Objektnummer',
+    openOrder: 'Åpen arbeidsordre',
+    attributes: 'Egenskaper',
+    showAttributes: 'Vis alle {{number}} egenskaper',
+    history: 'Arbeidshistorikk',
+    noHistory: 'Det er ikke registrert arbeid eller funn på dette objektet.',
+  },
+  field: {
+    none: 'Uten objekt',
+    nearest: 'Nærmeste objekter',
+    distance: '{{name}} · {{distance}} unna',
+  },
+} satisfies typeof en;
