@@ -1,0 +1,235 @@
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {addPhotoToForm, driveToMetre} from '../../support/fieldApp';
+import {createRegistration} from '../../support/registrationBuilders';
+import {actAsync} from '../../support/renderApp';
+import {
+  addPhone,
+  createEnvironment,
+  launchSignedInApp,
+  type TestEnvironment,
+} from '../../support/testApp';
+import {enterText, pressButton} from '../../support/userActions';
+import {
+  renderOrder,
+  renderOrderList,
+  syncRenderedApp,
+} from '../../support/workOrderApp';
+import {assignOrder, createCulvert} from '../../support/workOrders';
+
+let environment: TestEnvironment;
+
+beforeEach(() => {
+  environment = createEnvironment();
+});
+
+const getOrdersTab = () =>
+  within(screen.getByRole('tab', {name: /Work Orders/}));
+
+test('an announced order appears as new, with a badge until it is opened', async () => {
+  const {server, user} = await renderOrderList(environment);
+  expect(await screen.findByText('No work orders')).toBeOnTheScreen();
+
+  assignOrder(environment, []);
+  await actAsync(() => server.live.publishChange(user.orgId, 'workOrders'));
+
+  expect(await screen.findByText('New')).toBeOnTheScreen();
+  expect(getOrdersTab().getByText('1')).toBeOnTheScreen();
+
+  await pressButton(/Clear culverts/);
+  await pressButton('Back');
+
+  expect(screen.queryByText('New')).toBeNull();
+  expect(getOrdersTab().queryByText('1')).toBeNull();
+});
+
+test('the Overdue filter hides an order that is due today', async () => {
+  assignOrder(environment, [], {dueDate: '2027-01-14'});
+  assignOrder(environment, [], {dueDate: '2027-01-15'});
+  await renderOrderList(environment);
+  expect(await screen.findByText('Due today')).toBeOnTheScreen();
+
+  await actAsync(() => fireEvent.press(screen.getByLabelText('Overdue')));
+
+  expect(screen.getByText('Due Thursday 14 January')).toBeOnTheScreen();
+  expect(screen.queryByText('Due today')).toBeNull();
+});
+
+test('an order without objects is started, completed without a comment and reopened', async () => {
+  assignOrder(environment, []);
+  await renderOrder(environment);
+
+  await pressButton('Start order');
+  await pressButton('Complete order');
+  await screen.findByText('Complete the order?');
+  await pressButton('Complete order');
+  await pressButton('Reopen order');
+
+  expect(await screen.findByText('In progress')).toBeOnTheScreen();
+  expect(environment.server.outbox.appliedItems).toMatchObject(
+    ['start', 'complete', 'reopen'].map(transition => ({
+      payload: {transition},
+    })),
+  );
+});
+
+test('a partial completion requires a comment', async () => {
+  assignOrder(environment, [4200, 5000]);
+  const {server} = await renderOrder(environment);
+  await pressButton('Start order');
+  await pressButton('Complete order');
+  await pressButton('Complete partly');
+  expect(
+    await screen.findByText('Write why not everything is done.'),
+  ).toBeOnTheScreen();
+
+  await enterText('Comment', 'Frozen');
+  await pressButton('Complete partly');
+
+  expect(await screen.findByText('Partly completed')).toBeOnTheScreen();
+  expect(server.workOrders.listRecords()).toMatchObject([
+    {completionComment: 'Frozen'},
+  ]);
+});
+
+test('the objects are sorted again as the vehicle moves', async () => {
+  assignOrder(environment, [4200, 4300]);
+  const app = await renderOrder(environment);
+  expect((await screen.findAllByText(/^Culvert/))[0]).toHaveTextContent(
+    'Culvert 4200',
+  );
+
+  await driveToMetre(app, 4260);
+
+  expect(screen.getAllByText(/^Culvert/)[0]).toHaveTextContent('Culvert 4300');
+});
+
+test('Undo asks first, and then reopens the completed order', async () => {
+  assignOrder(environment, [4200]);
+  await renderOrder(environment);
+  await pressButton('Mark done and complete: Culvert 4200');
+  await pressButton('Mark done and complete');
+
+  await pressButton('Undo: Culvert 4200');
+  await pressButton('Undo and delete entry');
+
+  expect(await screen.findByText('0 of 1 object done')).toBeOnTheScreen();
+  expect(screen.getByText('In progress')).toBeOnTheScreen();
+});
+
+test('a comment and a photo are saved although the order is deleted while the form is open', async () => {
+  const {order} = assignOrder(environment, [4200, 5000]);
+  const app = await renderOrder(environment);
+  await pressButton('Mark done: Culvert 4200');
+  await enterText('Comment (optional)', 'Steamed open');
+  await addPhotoToForm();
+  app.server.supervisor.deleteOrder({orderId: order.id});
+  await syncRenderedApp(app);
+
+  await pressButton('Save');
+  await syncRenderedApp(app);
+
+  expect(
+    await screen.findByText('This order is not on the phone'),
+  ).toBeOnTheScreen();
+  expect(app.server.registrations.listRecords()).toMatchObject([
+    {comment: 'Steamed open', workOrderId: order.id},
+  ]);
+  expect(app.server.photos.listRecords()).toHaveLength(1);
+});
+
+test('a failed save keeps the comment, and closing the form asks first', async () => {
+  assignOrder(environment, [4200, 5000]);
+  const {phone} = await renderOrder(environment);
+  await pressButton('Mark done: Culvert 4200');
+  await enterText('Comment (optional)', 'Steamed open');
+  phone.disk.setFull(true);
+
+  await pressButton('Mark done');
+  await screen.findByText('The phone is full');
+  await pressButton('OK');
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard the changes?')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Steamed open')).toBeOnTheScreen();
+});
+
+test('the worker is told when an added object keeps the order in progress', async () => {
+  const {order} = assignOrder(environment, [4200]);
+  const app = await renderOrder(environment);
+  app.server.supervisor.updateOrder({
+    orderId: order.id,
+    objectIds: [...order.objectIds, createCulvert(app, 5000).id],
+  });
+
+  await pressButton('Mark done and complete: Culvert 4200');
+  await pressButton('Mark done and complete');
+
+  expect(
+    await screen.findByText(/Objects were added to this order/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('1 of 2 objects done')).toBeOnTheScreen();
+});
+
+test("an object's route button opens the Navigator with it as the destination", async () => {
+  assignOrder(environment, [5000]);
+  await renderOrder(environment);
+
+  await pressButton('Route to Culvert 5000');
+
+  expect(
+    await screen.findByRole('tab', {name: 'Navigator', selected: true}),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Culvert 5000')).toBeOnTheScreen();
+});
+
+test('a track that is started from an order has its name and its id', async () => {
+  const {order} = assignOrder(environment, []);
+  const {userServices} = await renderOrder(environment);
+
+  await pressButton('Track this order');
+  await pressButton('Start tracking');
+
+  expect(
+    userServices.tracking.recorder.state.get().recording?.track,
+  ).toMatchObject({name: 'Clear culverts', workOrderId: order.id});
+});
+
+test('an order lists its finding, whose detail names the order and its state', async () => {
+  const inspector = await launchSignedInApp(
+    addPhone({...environment, user: environment.server.accounts.createUser()}),
+  );
+  const findingIds = [await createRegistration(inspector)];
+  await inspector.userServices.sync.syncNow();
+  const {order} = assignOrder(environment, [], {findingIds});
+  const {userServices} = await renderOrder(environment);
+  await pressButton(/^Guardrail, EV6 S141D1 m4219/);
+  expect(
+    await screen.findByRole('button', {name: /Clear culverts/}),
+  ).toHaveTextContent(/not resolved yet/);
+
+  await actAsync(() => userServices.workOrders.orders.completeOrder(order.id));
+
+  expect(await screen.findByText('Resolved 15 Jan, 09:00')).toBeOnTheScreen();
+});
+
+test('a supervisor reads an order and its object, without a badge or any action', async () => {
+  assignOrder(environment, [4200, 5000]);
+  await renderOrderList(
+    addPhone({
+      ...environment,
+      user: environment.server.accounts.createUser({role: 'supervisor'}),
+    }),
+  );
+  expect(await screen.findByText('Truck 1 · No due date')).toBeOnTheScreen();
+  expect(getOrdersTab().queryByText('1')).toBeNull();
+
+  await pressButton(/Clear culverts/);
+  await pressButton(/^Culvert 4200, EV6/);
+  expect(
+    screen.queryByRole('button', {name: /Mark done|Start|Track/}),
+  ).toBeNull();
+
+  await pressButton(/Attributes and history/);
+  expect(await screen.findByText('Work history')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'New registration'})).toBeNull();
+});

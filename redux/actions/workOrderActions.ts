@@ -1,0 +1,46 @@
+import type {ObjectSummary} from '../../models/registryObject';
+import type {DoneEntryFields, WorkOrder} from '../../models/workOrder';
+import type {WorkOrderService} from '../../services/workOrders/WorkOrderService';
+import type {AppThunk} from '../createStore';
+import {runOperation} from './noticeActions';
+
+function runOrderOperation(
+  operation: (orders: WorkOrderService) => Promise<unknown>,
+): AppThunk<boolean> {
+  return runOperation(services =>
+    operation(services.getUserServices().workOrders.orders),
+  );
+}
+
+export function startOrder(id: string): AppThunk<boolean> {
+  return runOrderOperation(orders => orders.startOrder(id));
+}
+
+export function completeOrder(id: string, comment: string): AppThunk<boolean> {
+  return runOrderOperation(orders => orders.completeOrder(id, comment));
+}
+
+export function reopenOrder(id: string): AppThunk<boolean> {
+  return runOrderOperation(orders => orders.reopenOrder(id));
+}
+
+export function markObjectDone(
+  order: WorkOrder,
+  object: ObjectSummary,
+  fields: DoneEntryFields,
+): AppThunk<boolean> {
+  return runOrderOperation(orders => orders.markDone(order, object, fields));
+}
+
+export function undoDoneEntry(id: string): AppThunk<boolean> {
+  return runOrderOperation(orders => orders.deleteRegistration(id));
+}
+
+/** The user did not ask for this write, so a failure only leaves the badge on. */
+export function markOrderRead(order: WorkOrder): AppThunk {
+  return (_dispatch, _getState, services) =>
+    services
+      .getUserServices()
+      .workOrders.orders.markRead(order)
+      .catch(() => {});
+}

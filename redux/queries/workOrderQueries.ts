@@ -1,0 +1,94 @@
+import type {NearestOptions} from '../../models/registryObject';
+import type {
+  OrderItem,
+  WorkOrder,
+  WorkOrderCounts,
+  WorkOrderFilter,
+} from '../../models/workOrder';
+import {
+  findOrderItem,
+  getOrderExtent,
+  listOrderItems,
+  type OrderExtent,
+} from '../../services/database/repositories/orderItemRepository';
+import {
+  countWorkOrders,
+  findWorkOrder,
+  listWorkOrders,
+} from '../../services/database/repositories/workOrderRepository';
+import {useAppSelector} from '../hooks';
+import {selectCanWrite} from '../slices/sessionSlice';
+import {localApi} from './localApi';
+
+/** Progress is counted from the done entries, which are registrations. */
+const ORDER_TAGS = ['workOrders', 'registrations'] as const;
+const ITEM_TAGS = [...ORDER_TAGS, 'objects'] as const;
+
+export const {
+  useOrderExtentQuery,
+  useOrderItemQuery,
+  useOrderItemsQuery,
+  useWorkOrderCountsQuery,
+  useWorkOrderQuery,
+  useWorkOrdersQuery,
+} = localApi.injectEndpoints({
+  endpoints: build => ({
+    workOrder: build.query<WorkOrder | null, string>({
+      query: id => services =>
+        findWorkOrder(services.getUserServices().database, id),
+      providesTags: ORDER_TAGS,
+    }),
+    workOrders: build.query<WorkOrder[], WorkOrderFilter & {limit: number}>({
+      query: filter => services =>
+        listWorkOrders(
+          services.getUserServices().database,
+          filter,
+          filter.limit,
+        ),
+      providesTags: ORDER_TAGS,
+    }),
+    workOrderCounts: build.query<WorkOrderCounts, void>({
+      query: () => services =>
+        countWorkOrders(services.getUserServices().database),
+      providesTags: ['workOrders'],
+    }),
+    orderItems: build.query<
+      OrderItem[],
+      NearestOptions & {workOrderId: string}
+    >({
+      query: request => services =>
+        listOrderItems(
+          services.getUserServices().database,
+          request.workOrderId,
+          request,
+        ),
+      providesTags: ITEM_TAGS,
+    }),
+    orderItem: build.query<
+      OrderItem | null,
+      {workOrderId: string; objectId: string}
+    >({
+      query:
+        ({workOrderId, objectId}) =>
+        services =>
+          findOrderItem(
+            services.getUserServices().database,
+            workOrderId,
+            objectId,
+          ),
+      providesTags: ITEM_TAGS,
+    }),
+    orderExtent: build.query<OrderExtent, string>({
+      query: id => services =>
+        getOrderExtent(services.getUserServices().database, id),
+      providesTags: ['workOrders', 'objects'],
+    }),
+  }),
+});
+
+/** The tab's badge. A user who only reads has no orders to act on. */
+export function useNewWorkOrderCount(): number {
+  const canWrite = useAppSelector(selectCanWrite);
+  const {currentData} = useWorkOrderCountsQuery(undefined, {skip: !canWrite});
+  return currentData?.unreadCount ?? 0;
+}

@@ -1,0 +1,79 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import ListRow from '../../components/common/ListRow';
+import RowGroup from '../../components/common/RowGroup';
+import CommentField from '../../components/registrations/CommentField';
+import {
+  buildCompletionSchema,
+  getOpenCount,
+  type WorkOrder,
+} from '../../models/workOrder';
+import {completeOrder} from '../../redux/actions/workOrderActions';
+import {useAppDispatch} from '../../redux/hooks';
+import OrderFormScreen from './OrderFormScreen';
+
+interface CompletionFormProps {
+  order: WorkOrder;
+}
+
+const CompletionForm = ({order}: CompletionFormProps) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const form = useForm({
+    resolver: zodResolver(buildCompletionSchema(order)),
+    defaultValues: {comment: ''},
+  });
+  const {field, fieldState} = useController({
+    control: form.control,
+    name: 'comment',
+  });
+  const openCount = getOpenCount(order);
+  const isPartial = openCount > 0;
+
+  return (
+    <OrderFormScreen
+      title={t('workOrders.detail.complete')}
+      subtitle={order.title}
+      submitLabel={t(
+        isPartial
+          ? 'workOrders.completion.confirmPartial'
+          : 'workOrders.detail.complete',
+      )}
+      form={form}
+      onSubmit={({comment}) => dispatch(completeOrder(order.id, comment))}>
+      <RowGroup>
+        {isPartial ? (
+          <ListRow
+            icon="alert-outline"
+            tone="warning"
+            title={t('workOrders.completion.partialTitle', {count: openCount})}
+            description={t('workOrders.completion.partialMessage')}
+          />
+        ) : (
+          <ListRow
+            icon="check"
+            tone="success"
+            title={t('workOrders.completion.title')}
+            description={t('workOrders.completion.message')}
+          />
+        )}
+      </RowGroup>
+      <CommentField
+        ref={field.ref}
+        label={t(
+          isPartial
+            ? 'registrations.form.comment'
+            : 'workOrders.optionalComment',
+        )}
+        value={field.value}
+        errorMessage={
+          fieldState.error && t('workOrders.completion.commentRequired')
+        }
+        onChangeText={field.onChange}
+      />
+    </OrderFormScreen>
+  );
+};
+
+export default CompletionForm;

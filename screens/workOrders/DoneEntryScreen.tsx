@@ -1,0 +1,33 @@
+import {useState} from 'react';
+import {
+  useOrderItemQuery,
+  useWorkOrderQuery,
+} from '../../redux/queries/workOrderQueries';
+import type {ScreenProps} from '../common/ScreenProps';
+import DoneEntryForm from './DoneEntryForm';
+import MissingOrderScreen from './MissingOrderScreen';
+
+/** Keeps the latest `value` that was present. */
+function useLastPresentValue<Value>(value: Value): Value {
+  const [lastValue, setLastValue] = useState(value);
+  if (value && value !== lastValue) {
+    setLastValue(value);
+  }
+  return value ?? lastValue;
+}
+
+/** The form stays open when the order is reassigned or deleted, so no work is lost. */
+const DoneEntryScreen = ({route}: ScreenProps<'DoneEntry'>) => {
+  const orderQuery = useWorkOrderQuery(route.params.workOrderId);
+  const itemQuery = useOrderItemQuery(route.params);
+  const order = useLastPresentValue(orderQuery.data);
+  const item = useLastPresentValue(itemQuery.data);
+
+  return order && item ? (
+    <DoneEntryForm order={order} item={item} isWithdrawn={!itemQuery.data} />
+  ) : (
+    <MissingOrderScreen query={order ? itemQuery : orderQuery} />
+  );
+};
+
+export default DoneEntryScreen;
