@@ -1,4 +1,5 @@
 import pytest
+from django.utils import translation
 from hypothesis import settings as hypothesis_settings
 from rest_framework.test import APIClient
 
@@ -27,3 +28,9 @@ def published_changes(monkeypatch):
     changes = []
     monkeypatch.setattr("common.live.submit_change", lambda *change: changes.append(change))
     return changes
+
+
+@pytest.fixture(autouse=True)
+def reset_language():
+    """A request activates its language in the test's thread, where the next test would find it."""
+    translation.deactivate()

@@ -40,6 +40,16 @@ INSTALLED_APPS = [
     "sync",
     "search",
     "portal",
+    "portal.account",
+    "portal.map",
+    "portal.registrations",
+    "portal.tracks",
+    "portal.workorders",
+    "portal.objects",
+    "portal.projects",
+    "portal.coverage",
+    "portal.people",
+    "portal.licences",
     "django.contrib.admin",
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -69,12 +79,13 @@ MIDDLEWARE = [
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "django_htmx.middleware.HtmxMiddleware",
+    "portal.middleware.PortalMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"
 
-FORM_RENDERER = "django.forms.renderers.TemplatesSetting"
+FORM_RENDERER = "portal.forms.PortalFormRenderer"
 TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
@@ -130,6 +141,7 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": crontab(minute=20),
     },
     "send-assignment-mails": {"task": "workorders.tasks.send_assignment_mails", "schedule": 60},
+    "send-password-mails": {"task": "portal.account.tasks.send_password_mails", "schedule": 60},
     "resume-imports": {"task": "registry.tasks.resume_imports", "schedule": 60},
     "schedule-mirrors": {
         "task": "roads.tasks.schedule_mirrors",
@@ -171,6 +183,10 @@ CONTENT_SECURITY_POLICY = {
 # Languages and time
 LANGUAGE_CODE = "en"
 LANGUAGES = [("en", "English"), ("nb", "Norsk bokmål")]
+LANGUAGE_COOKIE_AGE = 365 * 24 * 60 * 60
+# Holds the messages of the apps that have no locale directory of their own.
+LOCALE_PATHS = [BASE_DIR / "locale"]
+FORMAT_MODULE_PATH = "portal.formats"
 TIME_ZONE = "Europe/Oslo"
 
 # Files. Uploads have no URL of their own: views serve them after authorisation.

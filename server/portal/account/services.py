@@ -1,0 +1,23 @@
+from datetime import timedelta
+
+from django.db import transaction
+from django.utils import timezone
+
+from accounts.models import User
+from accounts.ownership import lock_author
+from common.jobs import enqueue_task
+from portal.account.tasks import send_password_mails
+
+MAX_MAILS_PER_HOUR = 5
+
+
+@transaction.atomic
+def queue_password_mail(recipient: User) -> bool:
+    """Returns False, and queues nothing, if `recipient` has reached MAX_MAILS_PER_HOUR."""
+    lock_author(recipient)
+    window_start = timezone.now() - timedelta(hours=1)
+    if recipient.password_mails.filter(created_at__gt=window_start).count() >= MAX_MAILS_PER_HOUR:
+        return False
+    recipient.password_mails.create()
+    enqueue_task(send_password_mails)
+    return True

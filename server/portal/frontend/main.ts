@@ -1,0 +1,10 @@
+import 'virtual:design-tokens.css';
+import './styles/index.css';
+import './shell';
+import './sections/map';
+import './sections/registrations';
+import './sections/tracks';
+import './sections/workorders';
+import './sections/objects';
+import './sections/projects';
+import './sections/coverage';

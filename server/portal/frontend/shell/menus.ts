@@ -1,0 +1,16 @@
+/** Closes `menu` on Escape, and when a click or the focus goes elsewhere. */
+export function mountMenu(menu: HTMLDetailsElement, signal: AbortSignal): void {
+  const closeFromOutside = (event: Event) => {
+    if (!event.composedPath().includes(menu)) {
+      menu.open = false;
+    }
+  };
+  document.addEventListener('click', closeFromOutside, {signal});
+  document.addEventListener('focusin', closeFromOutside, {signal});
+  menu.addEventListener('keydown', event => {
+    if (event.key === 'Escape') {
+      menu.open = false;
+      menu.querySelector('summary')?.focus();
+    }
+  });
+}

@@ -1,0 +1,11 @@
+@import './base.css';
+@import './shell.css';
+@import './public.css';
+@import './layout.css';
+@import './buttons.css';
+@import './components.css';
+@import './overlays.css';
+@import './forms.css';
+@import './tables.css';
+@import './administration.css';
+@import './utilities.css';

@@ -1,0 +1,4 @@
+<section class="card">
+  {% if title %}<h2>{{ title }}</h2>{% endif %}
+  {{ content }}
+</section>
