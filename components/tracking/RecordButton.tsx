@@ -36,11 +36,11 @@ const RecordButton = ({action, isLoading, onPress}: RecordButtonProps) => {
         style={[styles.button, {backgroundColor: fillColor}]}>
         <View style={[styles.content, {width: size, height: size}]}>
           {isLoading ? (
-            <ActivityIndicator size={40} color={colors.onBrand} />
+            <ActivityIndicator size={size / 3} color={colors.onBrand} />
           ) : (
             <Icon
               source={action === 'start' ? 'play' : 'stop'}
-              size={44}
+              size={size / 3}
               color={colors.onBrand}
             />
           )}

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {MAX_TRACK_ACCURACY_M} from '../../models/outlierFilter';
 import type {PositionState} from '../../models/positionState';
 import StatusChip from '../common/StatusChip';
@@ -20,16 +19,12 @@ const SignalChip = ({position}: SignalChipProps) => {
   }
   const reason = position.status === 'fresh' ? 'inaccurate' : position.status;
   return (
-    <View style={styles.chip}>
-      <StatusChip
-        icon="crosshairs-off"
-        tone={reason === 'waiting' ? 'info' : 'warning'}
-        label={t(`tracking.live.${reason}`)}
-      />
-    </View>
+    <StatusChip
+      icon="crosshairs-off"
+      tone={reason === 'waiting' ? 'info' : 'warning'}
+      label={t(`tracking.live.${reason}`)}
+    />
   );
 };
-
-const styles = StyleSheet.create({chip: {alignSelf: 'flex-start'}});
 
 export default SignalChip;

@@ -14,7 +14,7 @@ import {radius, shadow, spacing, touchSize, useAppTheme} from '../common/theme';
 import {useDependencies} from '../common/DependenciesContext';
 import {useIsCompactHeight} from './useIsCompactHeight';
 
-const MIN_MAP_HEIGHT = 110;
+const MIN_MAP_HEIGHT = 88;
 
 interface TrackingLayoutProps {
   header: ScreenHeaderProps;
@@ -122,7 +122,6 @@ const styles = StyleSheet.create({
     top: spacing.md,
     left: spacing.md,
     right: touchSize.primary + spacing.lg,
-    gap: spacing.xs,
     pointerEvents: 'box-none',
   },
   footer: {
@@ -138,7 +137,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  middleColumn: {flexGrow: 1, justifyContent: 'center', gap: spacing.xs},
+  middleColumn: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
   buttonColumn: {justifyContent: 'center'},
 });
 

@@ -147,3 +147,27 @@ test('read-only', async ({app, page, captureApp}) => {
   await expect(page.getByText('The map needs a connection')).toBeVisible();
   await captureApp('detail-offline');
 });
+
+test('broken phone', async ({app, page, captureApp, stack}) => {
+  const account = await createAccount(stack);
+  for (const minutesAgo of [120, 30]) {
+    await callFixture(stack, 'tracks.create_track', {
+      userId: account.user.id,
+      plan: '0 0.5',
+      minutesAgo,
+      isRecording: true,
+    });
+  }
+  await app.openSignedIn(account);
+  await openTab(page, 'Tracking');
+  await pressButton(page, 'History');
+
+  await page.getByRole('button', {name: /Interrupted/}).click();
+  await expect(page.getByText('Speed, km/h')).toBeVisible();
+  await captureApp('detail-interrupted');
+
+  await pressButton(page, 'Back');
+  await page.getByRole('button', {name: /Recording/}).click();
+  await expect(page.getByText('Speed, km/h')).toBeVisible();
+  await captureApp('detail-other-phone');
+});

@@ -1,6 +1,6 @@
 export default {
   notificationTitle: 'Vegmeter is recording a track',
-  ready: 'Document the stretch you drive',
+  ready: 'Document your drive',
   start: 'Start',
   stop: 'Stop',
   newTrack: 'New track',
@@ -21,7 +21,7 @@ export default {
     stopped: 'Uploading',
   },
   captions: {
-    idle: 'Your position is recorded only between Start and Stop',
+    idle: 'Records only between Start and Stop',
     background: 'Recording continues with the screen off',
     foreground: 'Keep Vegmeter open, or recording pauses',
   },
@@ -64,11 +64,11 @@ export default {
     },
     backgroundLocation: {
       title: 'Background location is off',
-      description: 'Records only while Vegmeter is open.',
+      description: 'Records only with the app open.',
     },
     battery: {
       title: 'Battery use is restricted',
-      description: 'The phone may stop the recording.',
+      description: 'Recording may be stopped.',
     },
     roadData: {
       title: 'No road data',
@@ -76,7 +76,7 @@ export default {
     },
     storageFailure: {
       title: 'Points cannot be saved',
-      description: 'Free up space. They are kept until then.',
+      description: 'Free up space on the phone.',
     },
     locationFailure: {
       title: 'Recording is paused',

@@ -2,7 +2,7 @@ import type en from '../en/tracking';
 
 export default {
   notificationTitle: 'Vegmeter sporer kjøringen',
-  ready: 'Dokumenter strekningen du kjører',
+  ready: 'Dokumenter kjøringen',
   start: 'Start',
   stop: 'Stopp',
   newTrack: 'Ny sporing',
@@ -23,9 +23,9 @@ export default {
     stopped: 'Lastes opp',
   },
   captions: {
-    idle: 'Posisjonen din lagres bare mellom Start og Stopp',
+    idle: 'Sporer bare mellom Start og Stopp',
     background: 'Sporingen fortsetter når skjermen er av',
-    foreground: 'Hold Vegmeter åpen, ellers tar sporingen pause',
+    foreground: 'Hold Vegmeter åpen mens du sporer',
   },
   live: {
     elapsedTime: 'Medgått tid',
@@ -65,12 +65,12 @@ export default {
       description: 'Ingen punkter kan lagres.',
     },
     backgroundLocation: {
-      title: 'Posisjon i bakgrunnen er av',
-      description: 'Sporer bare mens Vegmeter er åpen.',
+      title: 'Bakgrunnsposisjon er av',
+      description: 'Sporer bare med appen åpen.',
     },
     battery: {
       title: 'Batteribruken er begrenset',
-      description: 'Telefonen kan stoppe sporingen.',
+      description: 'Sporingen kan bli stoppet.',
     },
     roadData: {
       title: 'Ingen vegdata',
@@ -78,7 +78,7 @@ export default {
     },
     storageFailure: {
       title: 'Punktene kan ikke lagres',
-      description: 'Frigjør plass. De tas vare på så lenge.',
+      description: 'Frigjør plass på telefonen.',
     },
     locationFailure: {
       title: 'Sporingen står på pause',
