@@ -1,0 +1,49 @@
+"""The content of a tabular export, independent of its file format."""
+
+import re
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+
+from django.utils import timezone
+
+# The licence of the road data prescribes this wording, in Norwegian.
+ROAD_DATA_CREDIT = (
+    "Inneholder data under norsk lisens for offentlige data (NLOD) "
+    "tilgjengeliggjort av Statens vegvesen."
+)
+CREDIT_TITLE = "NLOD"
+XML_FORBIDDEN_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
+
+Value = str | int | float | date | datetime | timedelta | None
+
+
+@dataclass(frozen=True)
+class Column:
+    heading: str
+    # In characters.
+    width: int = 16
+    decimal_places: int | None = None
+
+
+@dataclass(frozen=True)
+class Sheet:
+    title: str
+    columns: Sequence[Column]
+    # Read once, a row at a time.
+    rows: Iterable[Sequence[Value]]
+
+
+def replace_forbidden_characters(text: str) -> str:
+    """Replaces each character that XML 1.0 forbids with a space."""
+    return XML_FORBIDDEN_CHARACTERS.sub(" ", text)
+
+
+def normalise_value(value: Value, column: Column) -> Value:
+    if isinstance(value, str):
+        return replace_forbidden_characters(value)
+    if isinstance(value, datetime):
+        return timezone.localtime(value).replace(microsecond=0)
+    if isinstance(value, float) and column.decimal_places is not None:
+        return round(value, column.decimal_places or None)
+    return value

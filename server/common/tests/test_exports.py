@@ -1,0 +1,105 @@
+import csv
+import json
+from datetime import UTC, datetime, timedelta
+from io import BytesIO, StringIO
+from itertools import repeat
+
+import pytest
+from defusedxml import ElementTree
+from openpyxl import load_workbook
+
+from common.exports.csv import stream_csv
+from common.exports.geojson import build_point, stream_geojson
+from common.exports.gpx import GpxTrack, stream_gpx
+from common.exports.responses import CHUNK_SIZE_BYTES, build_download
+from common.exports.tables import ROAD_DATA_CREDIT, Column, Sheet
+from common.exports.xlsx import stream_xlsx
+
+SUMMER_TIME = datetime(2026, 7, 1, 10, 30, tzinfo=UTC)
+FORMULA_TEXTS = ["=1+1", "+47 900 00 000", "-5 grader", "@SUM(A1)", "\t=A1", " =A1"]
+
+
+def export_workbook(value, title="Rows"):
+    content = b"".join(stream_xlsx([Sheet(title, [Column("Value")], [[value]])]))
+    return load_workbook(BytesIO(content))
+
+
+def export_csv_cell(value):
+    content = b"".join(stream_csv(Sheet("Rows", [Column("Value", decimal_places=2)], [[value]])))
+    return list(csv.reader(StringIO(content.decode("utf-8-sig")), delimiter=";"))[1][0]
+
+
+@pytest.mark.parametrize("text", [*FORMULA_TEXTS, "#N/A", "<b>æøå</b> & 😀"])
+def test_xlsx_stores_text_as_text(text):
+    cell = export_workbook(text).active["A2"]
+
+    assert (cell.data_type, cell.value) == ("s", text)
+
+
+def test_xlsx_replaces_characters_that_xml_forbids():
+    assert export_workbook("a\x0bb\x1bc\uffffd").active["A2"].value == "a b c d"
+
+
+def test_xlsx_stores_a_time_as_a_local_date_cell():
+    assert export_workbook(SUMMER_TIME).active["A2"].value.isoformat() == "2026-07-01T12:30:00"
+
+
+def test_xlsx_makes_any_title_a_valid_sheet_name():
+    assert export_workbook(1, title="E6/E10: " + "x" * 40).active.title == "E6 E10  " + "x" * 23
+
+
+def test_xlsx_carries_the_credit():
+    assert export_workbook(1)["NLOD"]["A1"].value == ROAD_DATA_CREDIT
+
+
+def test_csv_has_a_byte_order_mark_semicolons_and_the_credit():
+    sheet = Sheet("Rows", [Column("Veg"), Column("Grøft")], [["EV6", 1], ["RV80", None]])
+
+    text = b"".join(stream_csv(sheet)).decode()
+
+    assert text == f"\ufeffVeg;Grøft;NLOD\r\nEV6;1;{ROAD_DATA_CREDIT}\r\nRV80;;\r\n"
+
+
+@pytest.mark.parametrize("text", FORMULA_TEXTS)
+def test_csv_prefixes_text_that_looks_like_a_formula(text):
+    assert export_csv_cell(text) == f"'{text}"
+
+
+@pytest.mark.parametrize(
+    ("value", "expected"),
+    [
+        (-12.345678, "-12,35"),
+        (SUMMER_TIME, "2026-07-01 12:30:00"),
+        (timedelta(hours=26, seconds=65), "26:01:05"),
+        ('a;"b"\nc', 'a;"b"\nc'),
+    ],
+)
+def test_csv_writes_values_as_norwegian_excel_reads_them(value, expected):
+    assert export_csv_cell(value) == expected
+
+
+@pytest.mark.parametrize("feature_count", [0, 2])
+def test_geojson_has_the_longitude_first(feature_count):
+    features = [(build_point(67.25, 15.4), {"Name": "Å"})] * feature_count
+
+    collection = json.loads(b"".join(stream_geojson(features)))
+
+    positions = [feature["geometry"]["coordinates"] for feature in collection["features"]]
+    assert positions == [[15.4, 67.25]] * feature_count
+
+
+def test_gpx_keeps_markup_as_text_and_writes_utc():
+    track = GpxTrack("<b>A & B</b>\x0b", "", "", [[(67.25, 15.4, SUMMER_TIME)]])
+
+    root = ElementTree.fromstring(b"".join(stream_gpx([track])))
+
+    assert root.findtext("{*}trk/{*}name") == "<b>A & B</b> "
+    assert root.findtext(".//{*}trkpt/{*}time") == "2026-07-01T10:30:00Z"
+
+
+async def test_download_reads_one_chunk_at_a_time_under_asgi():
+    parts = repeat(b"x" * CHUNK_SIZE_BYTES, 10)
+
+    await anext(aiter(build_download("rows.csv", parts)))
+
+    assert len(list(parts)) == 9
