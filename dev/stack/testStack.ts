@@ -32,7 +32,7 @@ export function setTestStack(server: ScratchServer, previewUrl = ''): void {
   process.env.TEST_STACK = JSON.stringify(stack);
 }
 
-async function loadData(
+export async function loadData(
   server: ScratchServer,
   {hasDemoData}: TestStackOptions,
 ): Promise<void> {

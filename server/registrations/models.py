@@ -1,9 +1,12 @@
 import uuid
 from typing import Self
 
+from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.search import SearchVector
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 from django.db.models import Q
+from django.db.models.fields.json import KT
 from django.utils.translation import get_language
 from django.utils.translation import gettext_lazy as _
 
@@ -29,6 +32,11 @@ class RegistrationAction(models.TextChoices):
     DELETED = "deleted", _("Deleted")
     PHOTO_ADDED = "photo_added", _("Photo added")
     PHOTO_REMOVED = "photo_removed", _("Photo removed")
+
+
+# The events that alter evidence which the server already held.
+IS_REVISION = Q(action__in=[RegistrationAction.EDITED, RegistrationAction.PHOTO_REMOVED])
+SEARCH_VECTOR = SearchVector("comment", KT("road_ref__label"), config="simple")
 
 
 def generate_category_key() -> str:
@@ -114,6 +122,15 @@ class Registration(AuthoredModel):
             *AuthoredModel.Meta.indexes,
             models.Index(fields=["organisation", "-created_at", "-id"], name="registration_newest"),
             models.Index(fields=["organisation", "lat", "lon"], name="registration_position"),
+            models.Index(fields=["created_by", "-created_at"], name="registration_by_author"),
+            models.Index(fields=["project", "-created_at", "-id"], name="registration_by_project"),
+            models.Index(fields=["organisation", "category"], name="registration_category"),
+            models.Index(
+                fields=["organisation", "-updated_at"],
+                condition=Q(deleted=True),
+                name="registration_deleted",
+            ),
+            GinIndex(SEARCH_VECTOR, name="registration_search"),
         ]
 
     def __str__(self) -> str:
@@ -174,6 +191,11 @@ class RegistrationEvent(AppendOnlyModel):
 
     class Meta:
         ordering = ["id"]
+        indexes = [
+            models.Index(
+                fields=["registration"], condition=IS_REVISION, name="registration_revision"
+            )
+        ]
 
     def __str__(self) -> str:
         return self.get_action_display()

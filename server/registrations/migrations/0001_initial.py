@@ -2,8 +2,11 @@
 
 import uuid
 
+import django.contrib.postgres.indexes
+import django.contrib.postgres.search
 import django.core.serializers.json
 import django.db.models.deletion
+import django.db.models.fields.json
 import django.utils.timezone
 from django.conf import settings
 from django.db import migrations, models
@@ -342,5 +345,46 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="photo",
             index=models.Index(fields=["organisation", "transaction_id", "id"], name="photo_pull"),
+        ),
+        migrations.AddIndex(
+            model_name="registration",
+            index=models.Index(fields=["created_by", "-created_at"], name="registration_by_author"),
+        ),
+        migrations.AddIndex(
+            model_name="registration",
+            index=models.Index(fields=["organisation", "category"], name="registration_category"),
+        ),
+        migrations.AddIndex(
+            model_name="registration",
+            index=models.Index(
+                condition=models.Q(("deleted", True)),
+                fields=["organisation", "-updated_at"],
+                name="registration_deleted",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="registration",
+            index=django.contrib.postgres.indexes.GinIndex(
+                django.contrib.postgres.search.SearchVector(
+                    "comment",
+                    django.db.models.fields.json.KeyTextTransform("label", "road_ref"),
+                    config="simple",
+                ),
+                name="registration_search",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="registrationevent",
+            index=models.Index(
+                condition=models.Q(("action__in", ["edited", "photo_removed"])),
+                fields=["registration"],
+                name="registration_revision",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="registration",
+            index=models.Index(
+                fields=["project", "-created_at", "-id"], name="registration_by_project"
+            ),
         ),
     ]

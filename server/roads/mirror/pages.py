@@ -26,7 +26,7 @@ PAGE_ORDER = [
 def store_pages(version: RoadDataVersion) -> None:
     """Store the pages, and set `page_count` and `page_size_bytes` on `version`."""
     segments = Segment.objects.filter(version=version).matchable().order_by(*PAGE_ORDER)
-    payloads = map(_serialise_segment, segments.iterator(PAGE_SIZE))
+    payloads = map(serialise_segment, segments.iterator(PAGE_SIZE))
     version.page_count = math.ceil(version.segment_count / PAGE_SIZE)
     version.page_size_bytes = 0
     batches = iter(lambda: list(islice(payloads, PAGE_SIZE)), [])
@@ -44,7 +44,7 @@ def store_pages(version: RoadDataVersion) -> None:
         version.page_size_bytes += len(gzipped_body)
 
 
-def _serialise_segment(segment: Segment) -> dict[str, object]:
+def serialise_segment(segment: Segment) -> dict[str, object]:
     part = {
         "type": segment.part_type,
         "number": segment.part_number,

@@ -1,0 +1,5 @@
+import './tracks.css';
+import {registerBehavior} from '../../shell/behaviors';
+import {mountTrackExplorer} from './trackExplorer';
+
+registerBehavior('[data-track-explorer]', mountTrackExplorer);

@@ -1,0 +1,172 @@
+"""The filters that the map and the lists of registrations and tracks share."""
+
+from datetime import date, datetime, time, timedelta
+from typing import Any, cast
+
+from django import forms
+from django.core.validators import MaxValueValidator, MinValueValidator
+from django.db import models
+from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models.functions import Coalesce
+from django.http import QueryDict
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+
+from accounts.models import User
+from portal.forms import DateInput
+from projects.models import Project
+from registrations.models import Registration, RegistrationQuerySet, RegistrationType
+from tracks.models import Activity, Track, TrackQuerySet, TrackState
+
+DATE_VALIDATORS = [MinValueValidator(date(2000, 1, 1)), MaxValueValidator(date(2999, 12, 31))]
+TYPE_CHOICES = [("", _("All types")), *RegistrationType.choices]
+ACTIVITY_CHOICES = [("", _("All activities")), *Activity.choices]
+TRACKS_TYPE = "tracks"
+DELETED_STATUS = "deleted"
+
+
+class Period(models.TextChoices):
+    ALL = "all", _("All dates")
+    TODAY = "today", _("Today")
+    YESTERDAY = "yesterday", _("Yesterday")
+    WEEK = "week", _("Last 7 days")
+    MONTH = "month", _("Last 30 days")
+    CUSTOM = "custom", _("Choose dates")
+
+
+# The first and the last day.
+DAYS_AGO_BY_PERIOD = {
+    Period.TODAY: (0, 0),
+    Period.YESTERDAY: (1, 1),
+    Period.WEEK: (6, 0),
+    Period.MONTH: (29, 0),
+}
+
+
+class RecordFilterForm(forms.Form):
+    """Filters what `user` may see. Invalid input matches nothing."""
+
+    period = forms.ChoiceField(label=_("Period"), choices=Period.choices, required=False)
+    start = forms.DateField(
+        label=_("From"), required=False, widget=DateInput(), validators=DATE_VALIDATORS
+    )
+    end = forms.DateField(
+        label=_("To"), required=False, widget=DateInput(), validators=DATE_VALIDATORS
+    )
+    project = forms.ModelChoiceField(
+        Project.objects.none(), label=_("Project"), required=False, empty_label=_("All projects")
+    )
+    person = forms.ModelChoiceField(
+        User.objects.none(), label=_("Person"), required=False, empty_label=_("Everyone")
+    )
+
+    def __init__(self, data: QueryDict, user: User) -> None:
+        super().__init__({**data.dict(), "period": data.get("period") or self.choose_period(data)})
+        self.user = user
+        self._set_choices("project", Project.objects.visible_to(user).exclude_deleted())
+        self._set_choices("person", _list_authors(user))
+
+    def choose_period(self, data: QueryDict) -> Period:
+        """Returns the period for a URL that names none."""
+        return Period.CUSTOM if data.get("start") or data.get("end") else Period.ALL
+
+    def clean(self) -> dict[str, Any]:
+        """Resolves the period to `start` and `end`, which are inclusive and may be None."""
+        values = self.cleaned_data
+        period = values.get("period")
+        if period in DAYS_AGO_BY_PERIOD:
+            today = timezone.localdate()
+            values["start"], values["end"] = (
+                today - timedelta(days=days) for days in DAYS_AGO_BY_PERIOD[period]
+            )
+        elif period != Period.CUSTOM:
+            values["start"] = values["end"] = None
+        elif values.get("start") and values.get("end") and values["end"] < values["start"]:
+            self.add_error("end", _("The last day cannot be before the first."))
+        return values
+
+    def get_time_range(self) -> tuple[datetime, datetime]:
+        first_day = self.cleaned_data["start"] or date(1900, 1, 1)
+        last_day = self.cleaned_data["end"] or date(9000, 1, 1)
+        return _get_midnight(first_day), _get_midnight(last_day + timedelta(days=1))
+
+    @property
+    def is_filtered(self) -> bool:
+        return any(field.data not in (None, "", Period.ALL) for field in self)
+
+    @property
+    def shows_deleted(self) -> bool:
+        return self.is_valid() and self.cleaned_data.get("status") == DELETED_STATUS
+
+    def filter_registrations(self) -> RegistrationQuerySet:
+        registrations = Registration.objects.visible_to(self.user).order_by("-created_at", "-id")
+        if not self.is_valid():
+            return registrations.none()
+        start, end = self.get_time_range()
+        condition = self._build_condition(type="type")
+        return registrations.filter(condition, created_at__gte=start, created_at__lt=end)
+
+    def filter_tracks(self) -> TrackQuerySet:
+        tracks = Track.objects.visible_to(self.user).order_by("-started_at", "-id")
+        if not self.is_valid():
+            return tracks.none()
+        start, end = self.get_time_range()
+        reaches_period = Q(ended_at__gte=start)
+        if start <= timezone.now():
+            # A vehicle without coverage since before `start` is still recording.
+            reaches_period |= Q(state=TrackState.RECORDING)
+        condition = self._build_condition(activity="activity")
+        return tracks.filter(condition, reaches_period, started_at__lt=end)
+
+    def _build_condition(self, **field_names_by_lookup: str) -> Q:
+        condition = Q(deleted=self.shows_deleted)
+        lookups = {"project": "project", "created_by": "person", **field_names_by_lookup}
+        for lookup, field_name in lookups.items():
+            if value := self.cleaned_data.get(field_name):
+                condition &= Q(**{lookup: value})
+        return condition
+
+    def _set_choices(self, field_name: str, queryset: QuerySet[Any]) -> None:
+        cast("forms.ModelChoiceField[Any]", self.fields[field_name]).queryset = queryset
+
+
+class MapFilterForm(RecordFilterForm):
+    """A type alone hides the tracks, and an activity alone the registrations."""
+
+    type = forms.ChoiceField(
+        label=_("Type"), required=False, choices=[*TYPE_CHOICES, (TRACKS_TYPE, _("Tracks"))]
+    )
+    activity = forms.ChoiceField(label=_("Activity"), required=False, choices=ACTIVITY_CHOICES)
+
+    field_order = ["period", "project", "type", "activity", "person", "start", "end"]
+
+    def choose_period(self, data: QueryDict) -> Period:
+        # A link from a project's page asks for all of its records.
+        has_filter = any(data.get(name) for name in self.base_fields)
+        return super().choose_period(data) if has_filter else Period.TODAY
+
+    def filter_registrations(self) -> RegistrationQuerySet:
+        record_type, activity = self["type"].data, self["activity"].data
+        is_hidden = record_type == TRACKS_TYPE or (activity and not record_type)
+        return Registration.objects.none() if is_hidden else super().filter_registrations()
+
+    def filter_tracks(self) -> TrackQuerySet:
+        is_hidden = self["type"].data in RegistrationType.values and not self["activity"].data
+        return Track.objects.none() if is_hidden else super().filter_tracks()
+
+
+def _get_midnight(day: date) -> datetime:
+    return timezone.make_aware(datetime.combine(day, time.min))
+
+
+def _list_authors(user: User) -> QuerySet[User]:
+    """Returns the people behind the records that `user` sees, which is all a client may learn."""
+    # Unlike EXISTS, the ordering makes PostgreSQL use the author's index.
+    registrations = Registration.objects.visible_to(user).order_by("-created_at")
+    tracks = Track.objects.visible_to(user)
+    record_times = [
+        Subquery(records.filter(created_by=OuterRef("pk")).values("created_at")[:1])
+        for records in (tracks, registrations)
+    ]
+    people = User.objects.filter(organisation=user.organisation_id).order_by("display_name")
+    return people.alias(record_time=Coalesce(*record_times)).filter(record_time__isnull=False)

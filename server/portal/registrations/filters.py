@@ -1,0 +1,76 @@
+from typing import cast
+
+from django import forms
+from django.db import models
+from django.db.models import Q
+from django.http import QueryDict
+from django.utils.translation import gettext_lazy as _
+
+from accounts.models import Role, User
+from portal.map.filters import DELETED_STATUS, TYPE_CHOICES, RecordFilterForm
+from portal.registrations.presentation import load_category_names
+from portal.registrations.search import search_registrations
+from registrations.findings import filter_findings
+from registrations.models import IS_REVISION, RegistrationEvent, RegistrationQuerySet
+from workorders.models import WorkOrder
+
+
+class Status(models.TextChoices):
+    OPEN = "open", _("Findings without an order")
+    ORDERED = "ordered", _("In a work order")
+    RESOLVED = "resolved", _("Resolved")
+    EDITED = "edited", _("Edited")
+    DELETED = DELETED_STATUS, _("Deleted")
+
+
+# A client cannot see every order, and so cannot tell which findings have none.
+CLIENT_STATUSES = [Status.ORDERED, Status.RESOLVED, Status.EDITED]
+
+
+class RegistrationFilterForm(RecordFilterForm):
+    search = forms.CharField(
+        label=_("Search"),
+        required=False,
+        max_length=200,
+        widget=forms.SearchInput({"placeholder": _("Reference, category or comment")}),
+    )
+    type = forms.ChoiceField(label=_("Type"), required=False, choices=TYPE_CHOICES)
+    status = forms.ChoiceField(label=_("Status"), required=False)
+
+    field_order = ["search", "period", "start", "end", "project", "type", "person", "status"]
+
+    def __init__(self, data: QueryDict, user: User) -> None:
+        super().__init__(data, user)
+        statuses = list(Status) if user.role == Role.SUPERVISOR else CLIENT_STATUSES
+        cast("forms.ChoiceField", self.fields["status"]).choices = [
+            ("", _("Any status")),
+            *((status.value, status.label) for status in statuses),
+        ]
+
+    def filter_registrations(self) -> RegistrationQuerySet:
+        registrations = super().filter_registrations()
+        if not self.is_valid():
+            return registrations
+        if text := self.cleaned_data["search"]:
+            registrations = search_registrations(
+                registrations, text, load_category_names(self.user)
+            )
+        return self._filter_by_status(registrations)
+
+    def _filter_by_status(self, registrations: RegistrationQuerySet) -> RegistrationQuerySet:
+        has_order = Q(follow_up_order__in=WorkOrder.objects.visible_to(self.user))
+        match self.cleaned_data["status"]:
+            case Status.OPEN:
+                return filter_findings(registrations).filter(follow_up_order=None)
+            case Status.ORDERED:
+                return registrations.filter(has_order, resolved_at=None)
+            case Status.RESOLVED:
+                return registrations.filter(has_order, resolved_at__isnull=False)
+            case Status.EDITED:
+                revisions = RegistrationEvent.objects.filter(IS_REVISION)
+                return registrations.filter(pk__in=revisions.values("registration"))
+            case Status.DELETED:
+                # The latest deletion comes first, however old its registration is.
+                return registrations.order_by("-updated_at", "-id")
+            case _:
+                return registrations

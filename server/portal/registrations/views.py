@@ -1,0 +1,75 @@
+from uuid import UUID
+
+from django.http import HttpResponse, StreamingHttpResponse
+from django.shortcuts import get_object_or_404, render
+from django.utils.translation import gettext as _
+
+from accounts.models import Role
+from common.exports.geojson import build_point
+from portal.access import READER_ROLES, PortalRequest, allow_roles
+from portal.exports import export_records
+from portal.map.record_features import build_registration_marker
+from portal.map.viewport import clean_parameters
+from portal.pagination import get_page
+from portal.registrations.export_fields import list_export_fields
+from portal.registrations.filters import RegistrationFilterForm
+from portal.registrations.history import build_history
+from portal.registrations.presentation import load_category_names
+from portal.registrations.queries import annotate_details, filter_viewable_photos, list_photos
+from registrations.models import Registration
+from registrations.views import build_image_response
+
+
+@allow_roles(*READER_ROLES)
+def list_registrations(request: PortalRequest) -> HttpResponse:
+    form = RegistrationFilterForm(request.GET, request.user)
+    context = {
+        "form": form,
+        "page": get_page(request, annotate_details(form.filter_registrations(), request.user)),
+        "category_names": load_category_names(request.user),
+        "can_order": request.user.role == Role.SUPERVISOR and not form.shows_deleted,
+    }
+    return render(request, "portal/registrations/index.html", context)
+
+
+@allow_roles(*READER_ROLES)
+def export_registrations(request: PortalRequest, file_format: str) -> StreamingHttpResponse:
+    form = RegistrationFilterForm(request.GET, request.user)
+    clean_parameters(form)
+    return export_records(
+        file_format,
+        _("Deleted registrations") if form.shows_deleted else _("Registrations"),
+        list_export_fields(load_category_names(request.user)),
+        annotate_details(form.filter_registrations(), request.user),
+        lambda registration: build_point(registration.lat, registration.lon),
+    )
+
+
+@allow_roles(*READER_ROLES)
+def show_registration(request: PortalRequest, pk: UUID) -> HttpResponse:
+    registrations = Registration.objects.visible_to(request.user)
+    if request.user.role != Role.SUPERVISOR:
+        registrations = registrations.exclude_deleted()
+    registration = get_object_or_404(annotate_details(registrations, request.user), pk=pk)
+    category_names = load_category_names(request.user)
+    marker = build_registration_marker(registration, category_names)
+    context = {
+        "registration": registration,
+        "marker": marker,
+        "features": [marker],
+        "photos": list_photos(registration),
+        "history": build_history(registration, request.user, category_names),
+    }
+    return render(request, "portal/registrations/detail.html", context)
+
+
+@allow_roles(*READER_ROLES)
+def show_photo(request: PortalRequest, pk: UUID) -> HttpResponse:
+    photo = get_object_or_404(filter_viewable_photos(request.user), pk=pk)
+    return build_image_response(photo.image)
+
+
+@allow_roles(*READER_ROLES)
+def show_thumbnail(request: PortalRequest, pk: UUID) -> HttpResponse:
+    photo = get_object_or_404(filter_viewable_photos(request.user), pk=pk)
+    return build_image_response(photo.thumbnail)
