@@ -1,9 +1,9 @@
 from typing import Any, Self
 
 from django.contrib.postgres.indexes import GinIndex
-from django.contrib.postgres.search import SearchQuery, SearchVector
+from django.contrib.postgres.search import SearchQuery, SearchVector, SearchVectorField
 from django.core.validators import MaxValueValidator, MinValueValidator
-from django.db import models
+from django.db import connection, models
 from django.db.models import Count, Q
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
@@ -22,7 +22,20 @@ NAME_MAX_LENGTH = 200
 EXTERNAL_ID_MAX_LENGTH = 80
 # Names and values together. It bounds the size of a page of objects on the phone.
 ATTRIBUTES_MAX_LENGTH = 10_000
-SEARCH_VECTOR = SearchVector("search_text", config="simple")
+MAX_KIND_CHOICE_COUNT = 500
+# Skips through the index from one kind to the next, where DISTINCT would read every object.
+_LIST_KINDS_SQL = """
+    WITH RECURSIVE kinds (kind) AS (
+        SELECT ''
+        UNION ALL
+        SELECT (
+            SELECT min(kind) FROM registry_registryobject
+            WHERE organisation_id = %s AND NOT deleted AND kind > kinds.kind
+        )
+        FROM kinds WHERE kind IS NOT NULL
+    )
+    SELECT kind FROM kinds WHERE kind <> '' LIMIT %s
+"""
 
 
 def check_attributes(attributes: dict[str, str]) -> None:
@@ -51,12 +64,7 @@ class RegistryObjectQuerySet(ChangeTrackedQuerySet["RegistryObject"]):
         # Folded words hold only letters and digits, so they cannot contain tsquery operators.
         prefixes = " & ".join(f"{word}:*" for word in words)
         query = SearchQuery(prefixes, config="simple", search_type="raw")
-        return self.alias(vector=SEARCH_VECTOR).filter(vector=query)
-
-    def list_kind_choices(self) -> list[tuple[str, str]]:
-        """Returns the kinds in use with their names, ordered by name."""
-        kinds = self.order_by().values_list("kind", flat=True).distinct()
-        return sorted(((kind, get_kind_name(kind)) for kind in kinds), key=lambda pair: pair[1])
+        return self.filter(search_vector=query)
 
 
 class RegistryObject(ChangeTrackedModel):
@@ -74,6 +82,12 @@ class RegistryObject(ChangeTrackedModel):
     # Matches the object to its source row in a later import. Empty if it was not imported.
     import_key = models.TextField(blank=True, editable=False, db_collation="C")
     search_text = models.TextField(blank=True, editable=False)
+    # Stored, because a word that most objects contain is matched without the index.
+    search_vector = models.GeneratedField(
+        expression=SearchVector("search_text", config="simple"),
+        output_field=SearchVectorField(),
+        db_persist=True,
+    )
 
     objects = RegistryObjectQuerySet.as_manager()
 
@@ -81,7 +95,12 @@ class RegistryObject(ChangeTrackedModel):
         indexes = [
             *ChangeTrackedModel.Meta.indexes,
             models.Index(fields=["organisation", "lat", "lon"], name="registryobject_position"),
-            GinIndex(SEARCH_VECTOR, name="registryobject_search"),
+            models.Index(
+                fields=["organisation", "kind", "name", "id"],
+                condition=Q(deleted=False),
+                name="registryobject_by_kind",
+            ),
+            GinIndex(fields=["search_vector"], name="registryobject_search"),
         ]
         constraints = [
             models.UniqueConstraint(
@@ -103,6 +122,18 @@ class RegistryObject(ChangeTrackedModel):
     @property
     def kind_name(self) -> str:
         return get_kind_name(self.kind)
+
+
+def list_kind_choices(user: User) -> list[tuple[str, str]]:
+    """Returns the kinds of the objects that `user` may see, with their names, ordered by name."""
+    if user.role == Role.SUPERVISOR:
+        with connection.cursor() as cursor:
+            cursor.execute(_LIST_KINDS_SQL, [user.organisation_id, MAX_KIND_CHOICE_COUNT])
+            rows = cursor.fetchall()
+    else:
+        objects = RegistryObject.objects.visible_to(user).exclude_deleted()
+        rows = objects.values_list("kind").distinct()[:MAX_KIND_CHOICE_COUNT]
+    return sorted(((kind, get_kind_name(kind)) for (kind,) in rows), key=lambda pair: pair[1])
 
 
 class ImportStatus(models.TextChoices):

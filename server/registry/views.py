@@ -14,4 +14,4 @@ class RegistryObjectListView(PullView):
     page_size = 1000
 
     def get_queryset(self) -> RegistryObjectQuerySet:
-        return RegistryObject.objects.visible_to(get_user(self.request))
+        return RegistryObject.objects.visible_to(get_user(self.request)).defer("search_vector")

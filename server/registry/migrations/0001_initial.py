@@ -260,6 +260,16 @@ class Migration(migrations.Migration):
                 ("import_key", models.TextField(blank=True, db_collation="C", editable=False)),
                 ("search_text", models.TextField(blank=True, editable=False)),
                 (
+                    "search_vector",
+                    models.GeneratedField(
+                        db_persist=True,
+                        expression=django.contrib.postgres.search.SearchVector(
+                            "search_text", config="simple"
+                        ),
+                        output_field=django.contrib.postgres.search.SearchVectorField(),
+                    ),
+                ),
+                (
                     "organisation",
                     models.ForeignKey(
                         on_delete=django.db.models.deletion.PROTECT,
@@ -277,9 +287,13 @@ class Migration(migrations.Migration):
                     models.Index(
                         fields=["organisation", "lat", "lon"], name="registryobject_position"
                     ),
+                    models.Index(
+                        condition=models.Q(("deleted", False)),
+                        fields=["organisation", "kind", "name", "id"],
+                        name="registryobject_by_kind",
+                    ),
                     django.contrib.postgres.indexes.GinIndex(
-                        django.contrib.postgres.search.SearchVector("search_text", config="simple"),
-                        name="registryobject_search",
+                        fields=["search_vector"], name="registryobject_search"
                     ),
                 ],
                 "constraints": [
