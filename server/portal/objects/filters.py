@@ -1,0 +1,67 @@
+from datetime import timedelta
+from typing import cast
+
+from django import forms
+from django.db.models import Q
+from django.http import QueryDict
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+
+from accounts.models import User
+from registry.models import (
+    NAME_MAX_LENGTH,
+    RegistryObject,
+    RegistryObjectQuerySet,
+    list_kind_choices,
+)
+
+
+class ObjectFilterForm(forms.Form):
+    search = forms.CharField(
+        label=_("Search"),
+        required=False,
+        max_length=NAME_MAX_LENGTH,
+        widget=forms.SearchInput({"placeholder": _("Name, reference or id")}),
+    )
+    kind = forms.ChoiceField(label=_("Object type"), required=False)
+    last_work = forms.ChoiceField(
+        label=_("Last work"),
+        required=False,
+        choices=[
+            ("", _("Any time")),
+            ("recent", _("In the last 30 days")),
+            ("stale", _("Not in the last year")),
+            ("never", _("No work yet")),
+        ],
+    )
+
+    def __init__(self, data: QueryDict, user: User) -> None:
+        super().__init__(data)
+        self.visible_objects = RegistryObject.objects.visible_to(user).exclude_deleted()
+        kinds = list_kind_choices(user)
+        self.has_objects = bool(kinds)
+        cast(forms.ChoiceField, self.fields["kind"]).choices = [("", _("All types")), *kinds]
+
+    def filter_objects(self) -> RegistryObjectQuerySet:
+        if not self.is_valid():
+            return self.visible_objects.none()
+        search_text, last_work = self.cleaned_data["search"], self.cleaned_data["last_work"]
+        objects = self.visible_objects.search(search_text).filter(_build_work_filter(last_work))
+        if kind := self.cleaned_data["kind"]:
+            objects = objects.filter(kind=kind)
+        if search_text or last_work:
+            # In index order, PostgreSQL would read every kind that precedes the first match.
+            return objects.order_by("name", "pk")
+        return objects.order_by("kind", "name", "pk")
+
+
+def _build_work_filter(last_work: str) -> Q:
+    match last_work:
+        case "recent":
+            return Q(last_work_at__gte=timezone.now() - timedelta(days=30))
+        case "stale":
+            return ~Q(last_work_at__gte=timezone.now() - timedelta(days=365))
+        case "never":
+            return Q(last_work_at=None)
+        case _:
+            return Q()

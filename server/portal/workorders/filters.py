@@ -1,0 +1,77 @@
+from django import forms
+from django.db.models import Count, Q
+from django.http import QueryDict
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+from django.utils.translation import pgettext_lazy
+
+from accounts.models import User
+from portal.workorders.queries import list_orders_by_urgency
+from projects.models import Project
+from workorders.models import TITLE_MAX_LENGTH, WorkOrderQuerySet, WorkOrderStatus
+
+IS_OPEN = ~Q(status=WorkOrderStatus.COMPLETED)
+
+
+class OrderFilterForm(forms.Form):
+    search = forms.CharField(
+        label=_("Search"),
+        required=False,
+        max_length=TITLE_MAX_LENGTH,
+        widget=forms.SearchInput({"placeholder": _("Title or description")}),
+    )
+    status = forms.ChoiceField(
+        label=_("Status"),
+        required=False,
+        choices=[
+            ("", _("All statuses")),
+            ("open", pgettext_lazy("orders", "Open")),
+            ("overdue", _("Overdue")),
+            *WorkOrderStatus.choices,
+        ],
+    )
+
+    def __init__(self, data: QueryDict, user: User) -> None:
+        super().__init__(data)
+        self.visible_orders = list_orders_by_urgency(user)
+        self.fields["project"] = forms.ModelChoiceField(
+            Project.objects.visible_to(user).exclude_deleted(),
+            label=_("Project"),
+            required=False,
+            empty_label=_("All projects"),
+        )
+        self.fields["assignee"] = forms.ModelChoiceField(
+            User.objects.filter(pk__in=self.visible_orders.values("assignee")),
+            label=_("Assigned to"),
+            required=False,
+            empty_label=_("Everyone"),
+        )
+
+    def filter_orders(self) -> WorkOrderQuerySet:
+        orders = self._search_orders()
+        status = self.cleaned_data.get("status", "")
+        return orders.filter(_build_status_conditions().get(status, Q())).annotate_progress()
+
+    def count_by_status(self) -> dict[str, int]:
+        """Applies every filter but the status."""
+        conditions = _build_status_conditions()
+        counts = {status: Count("pk", filter=condition) for status, condition in conditions.items()}
+        return self._search_orders().aggregate(**counts)
+
+    def _search_orders(self) -> WorkOrderQuerySet:
+        orders = self.visible_orders
+        if not self.is_valid():
+            return orders.none()
+        for word in self.cleaned_data["search"].split():
+            orders = orders.filter(Q(title__icontains=word) | Q(description__icontains=word))
+        for name in ("project", "assignee"):
+            if value := self.cleaned_data[name]:
+                orders = orders.filter(**{name: value})
+        return orders
+
+
+def _build_status_conditions() -> dict[str, Q]:
+    return {status: Q(status=status) for status in WorkOrderStatus.values} | {
+        "open": IS_OPEN,
+        "overdue": IS_OPEN & Q(due_date__lt=timezone.localdate()),
+    }
