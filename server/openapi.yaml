@@ -783,7 +783,7 @@ components:
       - sortOrder
       - type
       - updatedAt
-    DirectionRuleEnum:
+    DirectionRule:
       enum:
       - each
       - either
@@ -894,7 +894,7 @@ components:
         activity:
           $ref: '#/components/schemas/TrackActivity'
         directionRule:
-          $ref: '#/components/schemas/DirectionRuleEnum'
+          $ref: '#/components/schemas/DirectionRule'
         ranges:
           type: array
           items:
