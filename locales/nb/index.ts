@@ -1,5 +1,6 @@
 import auth from './auth';
 import common from './common';
+import maintenanceRoutes from './maintenanceRoutes';
 import map from './map';
 import navigator from './navigator';
 import permissions from './permissions';
@@ -16,6 +17,7 @@ import workOrders from './workOrders';
 export default {
   auth,
   common,
+  maintenanceRoutes,
   map,
   navigator,
   permissions,

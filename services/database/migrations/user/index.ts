@@ -3,6 +3,7 @@ import {createOutbox} from './001_createOutbox';
 import {createRegistrations} from './002_createRegistrations';
 import {createTracks} from './003_createTracks';
 import {createWorkOrders} from './004_createWorkOrders';
+import {createMaintenanceRoutes} from './005_createMaintenanceRoutes';
 
 /** Append only: the index of a migration is its schema version. */
 export const USER_MIGRATIONS: Migration[] = [
@@ -10,4 +11,5 @@ export const USER_MIGRATIONS: Migration[] = [
   createRegistrations,
   createTracks,
   createWorkOrders,
+  createMaintenanceRoutes,
 ];
