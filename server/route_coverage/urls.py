@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from route_coverage.views import MaintenanceRouteListView
+
+urlpatterns = [
+    path("maintenance-routes", MaintenanceRouteListView.as_view(), name="maintenance-routes")
+]

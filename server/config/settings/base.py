@@ -143,6 +143,10 @@ CELERY_BEAT_SCHEDULE = {
     "send-assignment-mails": {"task": "workorders.tasks.send_assignment_mails", "schedule": 60},
     "send-password-mails": {"task": "portal.account.tasks.send_password_mails", "schedule": 60},
     "resume-imports": {"task": "registry.tasks.resume_imports", "schedule": 60},
+    "requeue-pending-tracks": {
+        "task": "route_coverage.tasks.requeue_pending_tracks",
+        "schedule": 60,
+    },
     "schedule-mirrors": {
         "task": "roads.tasks.schedule_mirrors",
         "schedule": crontab(day_of_week="sunday", hour=1, minute=0),
@@ -248,6 +252,7 @@ SPECTACULAR_SETTINGS = {
         "TrackActivity": "tracks.models.Activity",
         "TrackState": "tracks.models.TrackState",
         "OutboxOperation": "sync.models.Operation",
+        "DirectionRule": "route_coverage.models.DirectionRule",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",

@@ -1,7 +1,7 @@
 from functools import lru_cache
 
 from roads.geometry import Coordinate
-from roads.models import Segment
+from roads.models import Segment, TravelDirection
 from roads.references.labels import Reference, ReferenceRange, Stretch
 from roads.references.positions import (
     Interval,
@@ -43,6 +43,16 @@ class ReferenceLocator:
             (segment.from_metre, segment.to_metre)
             for segment in self._list_segments(stretch)
             if segment.is_tunnel
+        )
+
+    def get_drivable_intervals(
+        self, stretch: Stretch, direction: TravelDirection
+    ) -> list[Interval]:
+        """Return the metres that have a carriageway in `direction`."""
+        return merge_intervals(
+            (segment.from_metre, segment.to_metre)
+            for segment in self._list_segments(stretch)
+            if segment.travel_direction in (TravelDirection.BOTH, direction)
         )
 
     def build_range_lines(self, reference_range: ReferenceRange) -> list[list[Coordinate]]:

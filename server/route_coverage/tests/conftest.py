@@ -1,0 +1,3 @@
+from route_coverage.tests.fixtures import network, route
+
+__all__ = ["network", "route"]
