@@ -3,16 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import IconAction from '../common/IconAction';
+import SecondaryText from '../common/SecondaryText';
 import {darkTheme, spacing} from '../common/theme';
 
 interface DarkHeaderProps {
   title: string;
+  subtitle?: string;
   onClose(): void;
   /** Actions at the trailing edge. */
   children?: ReactNode;
 }
 
-const DarkHeader = ({title, onClose, children}: DarkHeaderProps) => {
+const DarkHeader = ({title, subtitle, onClose, children}: DarkHeaderProps) => {
   const {t} = useTranslation();
   return (
     <View style={styles.header}>
@@ -22,9 +24,12 @@ const DarkHeader = ({title, onClose, children}: DarkHeaderProps) => {
         color={darkTheme.colors.text}
         onPress={onClose}
       />
-      <Text variant="titleMedium" role="heading" style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.titles}>
+        <Text variant="titleMedium" role="heading">
+          {title}
+        </Text>
+        {!!subtitle && <SecondaryText>{subtitle}</SecondaryText>}
+      </View>
       {children}
     </View>
   );
@@ -37,7 +42,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.sm,
   },
-  title: {flex: 1},
+  titles: {flex: 1},
 });
 
 export default DarkHeader;

@@ -58,8 +58,15 @@ const TypeSelector = ({selectedType, onSelect}: TypeSelectorProps) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
-  tile: {flex: 1, borderRadius: radius.card, boxShadow: shadow.card},
+  // Equal widths, until large text makes a label wider than `minWidth`.
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    borderRadius: radius.card,
+    boxShadow: shadow.card,
+  },
   content: {
+    minWidth: 64,
     minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',

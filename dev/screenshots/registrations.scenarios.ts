@@ -19,14 +19,18 @@ async function openRegister(
   await app.page.getByRole('tab', {name: 'Register'}).click();
 }
 
+/** Waits until the toast is gone, because it keeps the language that it opened in. */
+async function waitForToast(page: Page, text: string): Promise<void> {
+  await expect(page.getByText(text)).toBeVisible();
+  await expect(page.getByText(text)).toBeHidden();
+}
+
 async function saveForm(
   page: Page,
   record: 'registration' | 'project',
 ): Promise<void> {
   await pressButton(page, `Save ${record}`);
-  const toast = page.getByText(`${record} saved`);
-  await expect(toast).toBeVisible();
-  await expect(toast).toBeHidden();
+  await waitForToast(page, `${record} saved`);
 }
 
 test('camera and form', async ({app, page, stack, captureApp}) => {
@@ -181,7 +185,10 @@ test('projects', async ({app, page, stack, captureApp}) => {
   await pressButton(page, 'Keep in project');
   await captureApp('camera-keep');
   await page.getByRole('radio', {name: 'Solvik centre'}).click();
+  await waitForToast(page, 'Photo kept');
   await captureApp('project-photos');
+  await pressButton(page, 'Photo 1 of 1');
+  await captureApp('viewer-own-photo');
 });
 
 test('supervisor', async ({app, page, captureApp}) => {
@@ -211,4 +218,24 @@ test('photos without coverage', async ({app, page, captureApp}) => {
   await app.setState({isOnline: false});
   await pressButton(page, /Photo 1 of/);
   await captureApp('viewer-offline');
+});
+
+test('refused input', async ({app, page, stack, captureApp}) => {
+  await openRegister(app, await createAccount(stack), {accuracyM: 40});
+  await page.route('**/api/sync/outbox', route =>
+    route.fulfill({status: 400, json: {code: 'validation_error'}}),
+  );
+  await pressButton(page, 'Create first registration');
+  await selectCategory(page, 'Damage', 'Pothole');
+  const comment = page.getByRole('textbox', {name: 'Comment'});
+  await comment.fill('Deep hole in the right wheel track. '.repeat(56));
+  await captureApp('form-long-comment');
+  await comment.fill('Deep hole in the right wheel track.');
+  await saveForm(page, 'registration');
+  await pressButton(page, /Pothole.*Failed/);
+  await captureApp('detail-failed');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Type');
+  await page.getByRole('radio', {name: 'Deviation'}).click();
+  await captureApp('list-no-match');
 });

@@ -25,7 +25,7 @@ export default {
     },
   },
   review: {
-    title: 'Se over bildet',
+    title: 'Se over',
     retake: 'Ta på nytt',
     use: 'Bruk bildet',
     addToExisting: 'Legg til eksisterende',

@@ -28,7 +28,7 @@ export default {
       'Registrer tilstand, skader, avvik og utført arbeid, med bilder og vegreferanse. Det virker uten dekning.',
     emptyReadOnlyMessage:
       'Registreringer fra felt vises her når de er synkronisert.',
-    createFirst: 'Opprett første registrering',
+    createFirst: 'Opprett den første',
     noMatchTitle: 'Ingen registreringer passer',
     noMatchMessage:
       'Prøv et annet prosjekt, en annen type eller en annen dato.',

@@ -6,6 +6,8 @@ import {useLayoutSize} from '../../components/photos/useLayoutSize';
 import type {CapturedPhoto} from '../../models/photo';
 import ZoomablePhoto from './ZoomablePhoto';
 
+const MAX_SCALE = 5;
+
 interface PhotoPagerProps {
   photos: CapturedPhoto[];
   initialIndex?: number;
@@ -30,6 +32,7 @@ const PhotoPager = ({photos, initialIndex, onIndexChange}: PhotoPagerProps) => {
         renderItem={renderPhoto}
         initialIndex={initialIndex}
         onIndexChange={onIndexChange}
+        maxScale={MAX_SCALE}
         windowSize={3}
         gap={spacing.lg}
       />

@@ -1,8 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import SecondaryText from '../../components/common/SecondaryText';
-import {spacing} from '../../components/common/theme';
 import {useFormatter} from '../../components/common/useFormatter';
 import DarkHeader from '../../components/photos/DarkHeader';
 import DarkLayout from '../../components/photos/DarkLayout';
@@ -27,6 +24,7 @@ const PhotoViewerScreen = ({navigation, route}: ScreenProps<'PhotoViewer'>) => {
     <DarkLayout>
       <DarkHeader
         title={t('photos.numbered', {number: index + 1, total: photos.length})}
+        subtitle={captionParts.filter(Boolean).join(' · ')}
         onClose={navigation.goBack}>
         <PhotoActions photoId={photo.id} />
       </DarkHeader>
@@ -35,15 +33,8 @@ const PhotoViewerScreen = ({navigation, route}: ScreenProps<'PhotoViewer'>) => {
         initialIndex={initialIndex}
         onIndexChange={setIndex}
       />
-      <SecondaryText style={styles.caption}>
-        {captionParts.filter(Boolean).join(' · ')}
-      </SecondaryText>
     </DarkLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  caption: {padding: spacing.md, textAlign: 'center'},
-});
 
 export default PhotoViewerScreen;

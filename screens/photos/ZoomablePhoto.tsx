@@ -49,7 +49,11 @@ const ZoomablePhoto = ({photo, areaSize}: ZoomablePhotoProps) => {
         />
       ) : (
         !image.uri && (
-          <ActivityIndicator size="large" aria-label={t('common.loading')} />
+          <ActivityIndicator
+            style={styles.spinner}
+            size="large"
+            aria-label={t('common.loading')}
+          />
         )
       )}
     </View>
@@ -57,8 +61,8 @@ const ZoomablePhoto = ({photo, areaSize}: ZoomablePhotoProps) => {
 };
 
 const styles = StyleSheet.create({
+  spinner: {flex: 1},
   frame: {
-    justifyContent: 'center',
     padding: spacing.lg,
     backgroundColor: darkTheme.colors.card,
   },

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import InlineAlert from '../../components/common/InlineAlert';
 import SecondaryText from '../../components/common/SecondaryText';
-import {radius, spacing} from '../../components/common/theme';
+import {radius, spacing, useAppTheme} from '../../components/common/theme';
 import {getCircleTarget} from '../../models/mapCamera';
 import type {Coordinate} from '../../models/position';
 import {getFreshFix} from '../../models/positionState';
@@ -25,6 +25,7 @@ const CenterField = ({
   onChange,
 }: CenterFieldProps) => {
   const {t} = useTranslation();
+  const {colors} = useAppTheme();
   const fix = getFreshFix(usePosition());
   const circles = useMemo(
     () => (center ? [{id: 'project', center, radiusM}] : []),
@@ -46,7 +47,7 @@ const CenterField = ({
           {t('projects.form.centerHint')}
         </SecondaryText>
       )}
-      <View style={styles.map}>
+      <View style={[styles.map, {borderColor: colors.divider}]}>
         <PinMap
           pin={center ?? undefined}
           target={center ? getCircleTarget(center, radiusM) : undefined}
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
   map: {
     flex: 1,
     minHeight: 240,
+    borderWidth: 1,
     borderRadius: radius.mapCard,
     overflow: 'hidden',
   },

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import SecondaryText from '../../components/common/SecondaryText';
-import {spacing} from '../../components/common/theme';
+import {spacing, useAppTheme} from '../../components/common/theme';
 import {useFormatter} from '../../components/common/useFormatter';
 import {useIsLandscape} from '../../components/common/useIsLandscape';
 import {canChangeRecord} from '../../models/authorship';
@@ -26,6 +26,7 @@ const ProjectDetailScreen = ({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
+  const {colors} = useAppTheme();
   const isLandscape = useIsLandscape();
   const user = useAppSelector(selectUser);
   const {projectId} = route.params;
@@ -61,7 +62,7 @@ const ProjectDetailScreen = ({
         <View style={styles.map}>
           <ProjectMap project={project} />
         </View>
-        <View style={styles.list}>
+        <View style={[styles.list, {borderColor: colors.divider}]}>
           <RegistrationList
             filter={{projectId}}
             header={
@@ -98,7 +99,7 @@ const styles = StyleSheet.create({
   body: {flex: 1},
   row: {flexDirection: 'row'},
   map: {flex: 2},
-  list: {flex: 3},
+  list: {flex: 3, borderTopWidth: 1},
   facts: {marginVertical: spacing.md, marginHorizontal: spacing.xs},
   empty: {padding: spacing.xl, textAlign: 'center'},
 });

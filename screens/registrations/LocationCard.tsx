@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ContentCard from '../../components/common/ContentCard';
-import {spacing} from '../../components/common/theme';
+import {radius, spacing} from '../../components/common/theme';
 import LocationSummary from '../../components/registrations/LocationSummary';
 import type {MarkedRegistration} from '../../components/registrations/useRegistrationMarkers';
 import LocationMap from './LocationMap';
@@ -25,7 +25,14 @@ const LocationCard = ({children, ...registration}: LocationCardProps) => (
 );
 
 const styles = StyleSheet.create({
-  map: {height: 120},
+  // The margin frames the map, whose dark land has the page's colour.
+  map: {
+    height: 116,
+    margin: spacing.xs,
+    marginBottom: 0,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

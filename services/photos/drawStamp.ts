@@ -30,8 +30,13 @@ export function drawStamp(
   paint.setColor(skia.Color(STAMP_COLORS.text));
   for (const {text, fontSize, baseline} of getStampLines(stamp)) {
     const font = skia.Font(typeface, fontSize * edgePx);
-    const fitScale = (width - 2 * marginPx) / font.measureText(text).width;
-    font.setSize(fontSize * edgePx * Math.min(1, fitScale));
+    // Glyph advances are rounded, so the width is not proportional to the size.
+    while (
+      font.measureText(text).width > width - 2 * marginPx &&
+      font.getSize() > 1
+    ) {
+      font.setSize(font.getSize() - 1);
+    }
     canvas.drawText(text, marginPx, bandTop + baseline * edgePx, paint, font);
     font.dispose();
   }

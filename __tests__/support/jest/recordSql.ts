@@ -15,7 +15,8 @@ function readSchema(connection: Database): string[] {
 function recordStatements(outputDirectory: string): void {
   const statements = new Map<string, RecordedStatement>();
   allStatements.subscribe(({sql, connection}) => {
-    if (!statements.has(sql)) {
+    // Only tests of query plans send EXPLAIN, which the check cannot nest.
+    if (!statements.has(sql) && !sql.startsWith('EXPLAIN')) {
       statements.set(sql, {sql, schema: readSchema(connection)});
     }
   });
