@@ -4,6 +4,7 @@ import {LIMITS} from '../../models/limits';
 import type {Track, TrackPoint, TrackSetup} from '../../models/track';
 import {listPoints} from '../../services/database/repositories/trackPointRepository';
 import {findTrack} from '../../services/database/repositories/trackRepository';
+import {launchAppWithRoadData} from './roadData';
 import {emitFixes, type TestApp, type TestEnvironment} from './testApp';
 
 /** The distance between the fixes of `driveOnE6`, each of which becomes a point. */
@@ -85,4 +86,16 @@ export function listExpectedLabels(toMetre: number): string[] {
   )
     .filter(metre => metre !== STEP_M)
     .map(metre => `EV6 S141D1 m${metre}`);
+}
+
+/** A track that has recorded from m0 to m120. */
+export async function launchRecordingApp() {
+  const app = await launchAppWithRoadData();
+  const id = await startTrack(app);
+  await driveOnE6(app, 0, 120);
+  return {app, id};
+}
+
+export async function readLabels(...args: Parameters<typeof readPoints>) {
+  return (await readPoints(...args)).map(point => point.roadRef);
 }

@@ -48,19 +48,21 @@ export class TrackRecorder {
     this.writer = new RecordingWriter(context);
   }
 
-  /** Resumes the stored recording, if there is one. Buffered fixes follow in the background. */
+  /** Resumes the track that owns the buffer, and ends any other whose Stop was not stored. */
   async start(): Promise<void> {
-    const recording = await this.findActiveRecording();
-    if (recording && (await this.buffer.isOwnedBy(recording.track.id))) {
-      this.updateState({recording});
+    for (const recording of await this.listUnstoppedRecordings()) {
+      if (await this.buffer.isOwnedBy(recording.track.id)) {
+        this.updateState({recording});
+      } else {
+        this.runExclusively(() => this.writer.writeStop(recording, null));
+      }
+    }
+    if (this.state.get().recording) {
       this.resumeCollection();
       this.drainFixes();
     } else {
       // The native recorder restarts by itself, also when no track needs it.
       this.runExclusively(() => this.buffer.stopCollection());
-      if (recording) {
-        this.runExclusively(() => this.writer.writeStop(recording, null));
-      }
     }
     this.unsubscribe = this.context.device.backgroundLocation.subscribe(() =>
       this.drainFixes(),
@@ -128,12 +130,18 @@ export class TrackRecorder {
     });
   }
 
-  private async findActiveRecording(): Promise<Recording | null> {
+  private async listUnstoppedRecordings(): Promise<Recording[]> {
     const {database} = this.context;
     const localTracks = await listLocalTracks(database);
-    const id = localTracks.find(({state}) => state === 'recording')?.id;
-    const track = id && (await findTrack(database, id));
-    return track ? findRecording(database, track) : null;
+    const recordings = await Promise.all(
+      localTracks
+        .filter(({state}) => state === 'recording')
+        .map(async ({id}) => {
+          const track = await findTrack(database, id);
+          return track && findRecording(database, track);
+        }),
+    );
+    return recordings.filter(recording => !!recording);
   }
 
   private async storeBufferedFixes(): Promise<void> {

@@ -13,28 +13,18 @@ import {
   emitFixes,
   launchSignedInApp,
   restartApp,
-  signIn,
 } from '../../support/testApp';
 import {
   driveOnE6,
+  launchRecordingApp,
   listExpectedLabels,
+  readLabels,
   readPoints,
   readTrack,
   recordTrack,
   startTrack,
   stopTrack,
 } from '../../support/tracking';
-
-async function launchRecordingApp() {
-  const app = await launchAppWithRoadData();
-  const id = await startTrack(app);
-  await driveOnE6(app, 0, 120);
-  return {app, id};
-}
-
-async function readLabels(...args: Parameters<typeof readPoints>) {
-  return (await readPoints(...args)).map(point => point.roadRef);
-}
 
 describe('Start and Stop', () => {
   test('of two simultaneous starts, the second is refused', async () => {
@@ -248,50 +238,5 @@ describe('full disk', () => {
     await expect(startTrack(app)).rejects.toThrow(StorageFullError);
 
     expect(app.phone.backgroundLocation.isStarted()).toBe(false);
-  });
-});
-
-describe('shared phone', () => {
-  test('the sign-in of another user stops the track', async () => {
-    const {app, id} = await launchRecordingApp();
-
-    await signIn({...app, user: app.server.accounts.createUser()});
-
-    expect(app.phone.backgroundLocation.isStarted()).toBe(false);
-    expect(await readTrack(await signIn(app), id)).toMatchObject({
-      state: 'synced',
-    });
-  });
-
-  test('a track whose Stop was not stored gets no fixes of the next user', async () => {
-    const {app, id} = await launchRecordingApp();
-    const allowWrites = app.phone.databases.statements.subscribe(sql => {
-      if (sql.includes('UPDATE track_recordings')) {
-        throw new StorageFullError();
-      }
-    });
-    await startTrack(
-      await signIn({...app, user: app.server.accounts.createUser()}),
-    );
-    await driveOnE6(app, 132, 240);
-    await app.services.session.signOut();
-    allowWrites();
-
-    await signIn(app);
-
-    expect(await readLabels(app, id)).toEqual(listExpectedLabels(120));
-    expect(await readTrack(app, id)).toMatchObject({state: 'synced'});
-  });
-
-  test('fixes left in the buffer do not reach a new track, whatever their time', async () => {
-    const app = await launchSignedInApp();
-    await app.phone.backgroundLocation.start({title: '', text: ''});
-    await driveOnE6(app, 0, 120);
-    app.clock.setTime(app.clock.now() - MINUTE_MS);
-
-    const id = await startTrack(app);
-    await stopTrack(app);
-
-    expect(await readPoints(app, id)).toEqual([]);
   });
 });
