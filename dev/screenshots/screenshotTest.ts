@@ -8,6 +8,7 @@ import {
   getVariantName,
   isVariantSelected,
   LANDSCAPE_VARIANTS,
+  PORTAL_PHONE_VARIANT,
   PORTAL_VARIANTS,
   PORTRAIT_VARIANTS,
   type Variant,
@@ -18,7 +19,10 @@ export {expect, signInToPortal} from '../browser/browserTest';
 interface ScreenshotFixtures {
   /** Saves the app's current state in every size, theme and language. */
   captureApp(name: string, options?: {landscape?: boolean}): Promise<void>;
-  capturePortal(name: string, options?: {fullPage?: boolean}): Promise<void>;
+  capturePortal(
+    name: string,
+    options?: {fullPage?: boolean; phone?: boolean},
+  ): Promise<void>;
 }
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
@@ -78,6 +82,11 @@ export const test = browserTest.extend<ScreenshotFixtures>({
     ),
   capturePortal: ({portal}, provide) =>
     provide((name, options) =>
-      captureVariants(portal, name, PORTAL_VARIANTS, options),
+      captureVariants(
+        portal,
+        name,
+        [...PORTAL_VARIANTS, ...(options?.phone ? [PORTAL_PHONE_VARIANT] : [])],
+        {fullPage: options?.fullPage},
+      ),
     ),
 });

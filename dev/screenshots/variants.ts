@@ -41,6 +41,11 @@ export const PORTAL_VARIANTS: Variant[] = [
   {viewport: TABLET, colorScheme: 'light'},
 ];
 
+export const PORTAL_PHONE_VARIANT: Variant = {
+  viewport: SMALL_PHONE,
+  colorScheme: 'light',
+};
+
 /** For example `360x640-dark-nb`. */
 export function getVariantName(variant: Variant): string {
   const {viewport, colorScheme, languageCode, textScale} = variant;

@@ -9,11 +9,11 @@
       {% table _("Road data") %}
         <thead>
           <tr>
-            <th>{% translate "County" %}</th>
-            <th>{% translate "Latest update" %}</th>
-            <th>{% translate "Published version" %}</th>
-            <th class="numeric wide-only">{% translate "Road segments" %}</th>
-            <th class="numeric wide-only">{% translate "Download size" %}</th>
+            <th scope="col">{% translate "County" %}</th>
+            <th scope="col">{% translate "Latest update" %}</th>
+            <th scope="col">{% translate "Published version" %}</th>
+            <th scope="col" class="numeric wide-only">{% translate "Road segments" %}</th>
+            <th scope="col" class="numeric wide-only">{% translate "Download size" %}</th>
             <td></td>
           </tr>
         </thead>

@@ -10,11 +10,11 @@
       {% table _("Audit log") %}
         <thead>
           <tr>
-            <th>{% translate "Licence holder" %}</th>
-            <th>{% translate "Licence change" %}</th>
-            <th>{% translate "Valid until" %}</th>
-            <th>{% translate "Reason" %}</th>
-            <th>{% translate "When and by whom" %}</th>
+            <th scope="col">{% translate "Licence holder" %}</th>
+            <th scope="col">{% translate "Licence change" %}</th>
+            <th scope="col">{% translate "Valid until" %}</th>
+            <th scope="col">{% translate "Reason" %}</th>
+            <th scope="col">{% translate "When and by whom" %}</th>
           </tr>
         </thead>
         <tbody>

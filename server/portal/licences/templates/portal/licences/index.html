@@ -22,11 +22,11 @@
           <thead>
             <tr>
               <td class="shrink"><input type="checkbox" data-select-all aria-label="{% translate 'Select everyone on this page' %}"></td>
-              <th>{% translate "Name" %}</th>
-              <th>{% translate "Organisation" %}</th>
-              <th>{% translate "Licence" %}</th>
-              <th>{% translate "Valid until" %}</th>
-              <th class="wide-only">{% translate "Last checked by the app" %}</th>
+              <th scope="col">{% translate "Name" %}</th>
+              <th scope="col">{% translate "Organisation" %}</th>
+              <th scope="col">{% translate "Licence" %}</th>
+              <th scope="col">{% translate "Valid until" %}</th>
+              <th scope="col" class="wide-only">{% translate "Last checked by the app" %}</th>
             </tr>
           </thead>
           <tbody>

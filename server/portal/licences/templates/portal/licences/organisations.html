@@ -10,10 +10,10 @@
     {% table _("Organisations") %}
       <thead>
         <tr>
-          <th>{% translate "Name" %}</th>
-          <th class="numeric">{% translate "People" %}</th>
-          <th class="numeric">{% translate "Active licences" %}</th>
-          <th class="numeric">{% translate "Expires soon" %}</th>
+          <th scope="col">{% translate "Name" %}</th>
+          <th scope="col" class="numeric">{% translate "People" %}</th>
+          <th scope="col" class="numeric">{% translate "Active licences" %}</th>
+          <th scope="col" class="numeric">{% translate "Expires soon" %}</th>
           <td></td>
         </tr>
       </thead>

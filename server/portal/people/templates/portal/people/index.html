@@ -1,5 +1,5 @@
 {% extends "portal/base.html" %}
-{% load i18n portal_ui %}
+{% load i18n portal_formats portal_ui %}
 
 {% block title %}{% translate "People" %}{% endblock %}
 {% block content %}
@@ -12,12 +12,12 @@
       {% table _("People") %}
         <thead>
           <tr>
-            <th>{% translate "Name" %}</th>
-            {% if user.role == "licence_admin" %}<th class="wide-only">{% translate "Organisation" %}</th>{% endif %}
-            <th>{% translate "Role" %}</th>
-            <th>{% translate "Account" %}</th>
-            <th>{% translate "App licence" %}</th>
-            <th class="wide-only">{% translate "Phone last online" %}</th>
+            <th scope="col">{% translate "Name" %}</th>
+            {% if user.role == "licence_admin" %}<th scope="col" class="wide-only">{% translate "Organisation" %}</th>{% endif %}
+            <th scope="col">{% translate "Role" %}</th>
+            <th scope="col">{% translate "Account" %}</th>
+            <th scope="col">{% translate "App licence" %}</th>
+            <th scope="col" class="wide-only">{% translate "Phone last online" %}</th>
           </tr>
         </thead>
         <tbody>
