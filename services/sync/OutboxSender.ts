@@ -5,12 +5,13 @@ import {
   type OutboxItemState,
 } from '../../models/outbox';
 import {ApiError} from '../api/ApiError';
-import {listLaterOperations} from '../database/repositories/outboxRepository';
+import {listLaterItems} from '../database/repositories/outboxRepository';
 import {
   buildFailureStatement,
   buildRemoveItemStatements,
   buildSupersedeStatements,
 } from '../database/repositories/outboxStatements';
+import type {TrackItemPayload} from '../tracking/trackChanges';
 import {postOutboxItem} from './postOutboxItem';
 import type {SyncContext, SyncHandlers, UploadResult} from './syncTypes';
 
@@ -22,6 +23,13 @@ function getStateAfterFailure(
     return 'rejected';
   }
   return attemptCount >= MAX_ATTEMPT_COUNT ? 'exhausted' : 'pending';
+}
+
+/** Whether `item` carries what an edit does not: a photo's file or a track's points. */
+function hasAttachment({entity, op, payload}: OutboxItem): boolean {
+  return entity === 'track'
+    ? !!(payload as TrackItemPayload).hasPoints
+    : entity === 'photo' && op === 'create';
 }
 
 /** Sends one outbox item and stores the outcome. */
@@ -87,11 +95,12 @@ export class OutboxSender {
     ]);
   }
 
+  /** Whether a later item of the record makes the rejected `item` unnecessary. */
   private async isSuperseded(item: OutboxItem): Promise<boolean> {
-    const operations = await listLaterOperations(this.context.database, item);
-    // A later item carries everything that an earlier one did, except a photo's file.
-    return item.entity === 'photo'
-      ? operations.includes('delete')
-      : operations.length > 0;
+    const laterItems = await listLaterItems(this.context.database, item);
+    return laterItems.some(
+      later =>
+        !hasAttachment(item) || hasAttachment(later) || later.op === 'delete',
+    );
   }
 }

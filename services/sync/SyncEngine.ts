@@ -1,6 +1,7 @@
+import {getRetryDelayMs} from '../../models/outbox';
 import type {Unsubscribe} from '../../utils/EventEmitter';
 import {ObservableValue} from '../../utils/ObservableValue';
-import {MINUTE_MS, SECOND_MS} from '../../utils/time';
+import {MINUTE_MS} from '../../utils/time';
 import {CHANGE_TOPICS} from '../changes';
 import {findLastPullTime} from '../database/repositories/pullCursorRepository';
 import {Timer} from '../Timer';
@@ -9,7 +10,6 @@ import type {SyncContext, SyncHandlers} from './syncTypes';
 import {type SyncAccess, SyncWorker} from './SyncWorker';
 
 const PULL_INTERVAL_MS = 5 * MINUTE_MS;
-const FAILED_RUN_DELAY_MS = 30 * SECOND_MS;
 
 export interface SyncStatus {
   isRunning: boolean;
@@ -33,6 +33,7 @@ export class SyncEngine {
   private subscriptions: Unsubscribe[] = [];
   private activeLoop: Promise<void> | null = null;
   private isRunRequested = false;
+  private failedRunCount = 0;
 
   constructor(
     private readonly context: SyncContext & {outbox: Outbox},
@@ -124,14 +125,22 @@ export class SyncEngine {
       const lastSyncedAt = await findLastPullTime(this.context.database);
       const uploadDelayMs = await this.worker.getUploadDelayMs();
       const hasFailed = this.worker.failedTopics.size > 0;
-      const pullDelayMs = hasFailed ? FAILED_RUN_DELAY_MS : PULL_INTERVAL_MS;
-      this.retryTimer.start(Math.min(uploadDelayMs, pullDelayMs));
+      this.scheduleNextRun(hasFailed, uploadDelayMs);
       this.updateStatus({isRunning: false, hasFailed, lastSyncedAt});
     } catch {
       // The database failed, as on a full disk. Unacknowledged items stay queued.
-      this.retryTimer.start(FAILED_RUN_DELAY_MS);
+      this.scheduleNextRun(true, Infinity);
       this.updateStatus({isRunning: false, hasFailed: true});
     }
+  }
+
+  /** Failed runs back off, because on a full disk each one uploads the same photo again. */
+  private scheduleNextRun(hasFailed: boolean, uploadDelayMs: number): void {
+    this.failedRunCount = hasFailed ? this.failedRunCount + 1 : 0;
+    const runDelayMs = hasFailed
+      ? getRetryDelayMs(this.failedRunCount)
+      : PULL_INTERVAL_MS;
+    this.retryTimer.start(Math.min(uploadDelayMs, runDelayMs));
   }
 
   private updateStatus(fields: Partial<SyncStatus>): void {

@@ -1,14 +1,14 @@
 import {flushPromises} from '../../../dev/standIns/FakeClock';
 import {SECOND_MS} from '../../../utils/time';
-import {launchSignedInApp} from '../../support/testApp';
+import {launchSignedInApp, type SignedInApp} from '../../support/testApp';
 
-let app;
+let app: SignedInApp;
 
 beforeEach(async () => {
   app = await launchSignedInApp();
 });
 
-async function listPathsRequestedBy(action) {
+async function listPathsRequestedBy(action: () => unknown) {
   const earlierCount = app.server.getRequests('/').length;
   await action();
   await flushPromises();

@@ -1,3 +1,4 @@
+import type {Fault, RequestFilter} from '../../../dev/fakeServer/Faults';
 import {flushPromises} from '../../../dev/standIns/FakeClock';
 import {SECOND_MS} from '../../../utils/time';
 import {
@@ -8,15 +9,15 @@ import {
   queueChange,
   reconnectPhone,
 } from '../../support/outboxItems';
-import {restartApp} from '../../support/testApp';
+import {restartApp, type SignedInApp} from '../../support/testApp';
 
-let app;
+let app: SignedInApp;
 
 beforeEach(async () => {
   app = await launchOutboxApp();
 });
 
-function failNextUpload(fault) {
+function failNextUpload(fault: Fault & RequestFilter) {
   return app.server.faults.add({path: '/sync/outbox', count: 1, ...fault});
 }
 
@@ -28,7 +29,7 @@ test('a failed statement stores no outbox item', async () => {
     op: 'create',
     payload: {},
     title: '',
-  };
+  } as const;
 
   await app.userServices.outbox
     .commit([{sql: 'DELETE FROM missing'}], [change])

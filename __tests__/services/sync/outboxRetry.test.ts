@@ -1,3 +1,4 @@
+import {StorageFullError} from '../../../device/StorageFullError';
 import {listFailedUploads} from '../../../services/database/repositories/outboxRepository';
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../utils/time';
 import {
@@ -8,16 +9,17 @@ import {
   queueChange,
   reconnectPhone,
 } from '../../support/outboxItems';
+import type {SignedInApp} from '../../support/testApp';
 
 const TENTH_ATTEMPT_DELAY_MS = 30 * SECOND_MS + 12 * MINUTE_MS + 3 * HOUR_MS;
 
-let app;
+let app: SignedInApp;
 
 beforeEach(async () => {
   app = await launchOutboxApp();
 });
 
-function failUploads(status, fields = {}) {
+function failUploads(status: number, fields = {}) {
   return app.server.faults.add({
     path: '/sync/outbox',
     type: 'status',
@@ -211,4 +213,21 @@ test('an acknowledgement that cannot be stored is repeated when the disk has spa
   await app.clock.advance(30 * SECOND_MS);
 
   expect(await getOutboxCounts(app)).toEqual({pendingCount: 0, failedCount: 0});
+});
+
+test('a disk that stays full limits repeated uploads to one per 5 minutes', async () => {
+  app.phone.network.setOnline(false);
+  await queueChange(app, 'a');
+  app.phone.databases.statements.subscribe(sql => {
+    if (sql.startsWith('DELETE')) {
+      throw new StorageFullError('database or disk is full');
+    }
+  });
+  await reconnectPhone(app);
+  await app.clock.advance(5 * MINUTE_MS);
+  const initialRequestCount = countUploadRequests(app);
+
+  await app.clock.advance(HOUR_MS);
+
+  expect(countUploadRequests(app) - initialRequestCount).toBe(12);
 });

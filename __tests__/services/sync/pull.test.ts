@@ -1,23 +1,31 @@
 import {listProjects} from '../../../services/database/repositories/projectRepository';
 import {MINUTE_MS, SECOND_MS} from '../../../utils/time';
 import {createProject} from '../../support/registrationBuilders';
-import {addPhone, launchSignedInApp} from '../../support/testApp';
+import {
+  addPhone,
+  launchSignedInApp,
+  type SignedInApp,
+} from '../../support/testApp';
 
-let app;
-let otherPhone;
+let app: SignedInApp;
+let otherPhone: SignedInApp;
 
 beforeEach(async () => {
   app = await launchSignedInApp();
   otherPhone = await launchSignedInApp(addPhone(app));
 });
 
-async function createRemoteProject(name) {
+async function createRemoteProject(name: string) {
   const id = await createProject(otherPhone, {name});
   await otherPhone.userServices.sync.run();
   return id;
 }
 
-async function renameProject({userServices}, id, name) {
+async function renameProject(
+  {userServices}: SignedInApp,
+  id: string,
+  name: string,
+) {
   await userServices.registrations.projects.saveProject(id, {
     name,
     center: {lat: 67, lon: 15},

@@ -3,19 +3,27 @@ import type {
   FailedUpload,
   OutboxCounts,
   OutboxItem,
-  OutboxOperation,
 } from '../../../models/outbox';
 import {IS_DUE_SQL, type OutboxQueue} from './outboxStatements';
 
-/** Finds the oldest due item that waits for no earlier change and no parent. */
+const SELECT_ITEMS_SQL = `SELECT id, entity, entity_id AS entityId, op, payload, attempts
+  FROM outbox AS item`;
+
+function parseRow(row: OutboxItem<string>): OutboxItem {
+  return {...row, payload: JSON.parse(row.payload)};
+}
+
+/**
+ * Finds the oldest due item that waits for no earlier change and no parent. The
+ * server knows a parent's id after its create, or after a delete that replaced it.
+ */
 export async function findNextOutboxItem(
   database: Database,
   queue: OutboxQueue,
   now: number,
 ): Promise<OutboxItem | null> {
   const [row] = await database.query<OutboxItem<string>>(
-    `SELECT id, entity, entity_id AS entityId, op, payload, attempts
-    FROM outbox AS item
+    `${SELECT_ITEMS_SQL}
     WHERE state = 'pending' AND queue = ? AND ${IS_DUE_SQL}
       AND NOT EXISTS (
         SELECT 1 FROM outbox AS earlier
@@ -23,11 +31,11 @@ export async function findNextOutboxItem(
       AND NOT EXISTS (
         SELECT 1 FROM outbox_parents
         JOIN outbox AS parent ON parent.entity_id = outbox_parents.parent_id
-        WHERE outbox_parents.item_id = item.id AND parent.op = 'create')
+        WHERE outbox_parents.item_id = item.id AND parent.op <> 'update')
     ORDER BY seq LIMIT 1`,
     [queue, now, now],
   );
-  return row ? {...row, payload: JSON.parse(row.payload)} : null;
+  return row ? parseRow(row) : null;
 }
 
 export async function findNextAttemptTime(
@@ -42,16 +50,16 @@ export async function findNextAttemptTime(
   return time;
 }
 
-/** Lists the operations queued behind `item`, which is first for its record. */
-export async function listLaterOperations(
+/** Lists the items queued behind `item`, which is first for its record. */
+export async function listLaterItems(
   database: Database,
   item: OutboxItem,
-): Promise<OutboxOperation[]> {
-  const rows = await database.query<{op: OutboxOperation}>(
-    'SELECT op FROM outbox WHERE entity_id = ? AND id <> ?',
+): Promise<OutboxItem[]> {
+  const rows = await database.query<OutboxItem<string>>(
+    `${SELECT_ITEMS_SQL} WHERE entity_id = ? AND id <> ?`,
     [item.entityId, item.id],
   );
-  return rows.map(row => row.op);
+  return rows.map(parseRow);
 }
 
 export async function countOutboxRecords(
