@@ -11,7 +11,7 @@ import {Faults} from './Faults';
 import type {FakeRequest, FakeResponse} from './messages';
 import type {Router} from './Router';
 
-const CAPTIVE_PORTAL_RESPONSE: FakeResponse = {
+export const CAPTIVE_PORTAL_RESPONSE: FakeResponse = {
   status: 200,
   body: '<html><body>Sign in to the guest network</body></html>',
   headers: {'content-type': 'text/html'},
@@ -119,7 +119,7 @@ function serializeBody(body: unknown): string | ArrayBuffer {
   return typeof body === 'string' ? body : (JSON.stringify(body) ?? '');
 }
 
-function convertResponse(
+export function convertResponse(
   {status, body, headers}: FakeResponse,
   config: RequestConfig,
 ): AxiosResponse {

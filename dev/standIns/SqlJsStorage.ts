@@ -30,6 +30,10 @@ export class SqlJsStorage {
 
   openDatabase: OpenDatabase = async fileName => {
     const connection = await this.getConnection(fileName);
+    // The file is in memory, where locks and a journal file only cost time.
+    connection.run(
+      'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY',
+    );
     return new SqlJsDatabase({
       connection,
       disk: this.disk,
@@ -64,6 +68,12 @@ export class SqlJsStorage {
       this.modifiedFileNames.delete(fileName);
       this.files.set(fileName, await this.exportFile(fileName));
     }
+  }
+
+  /** Frees the WebAssembly memory, which no garbage collection does. Unflushed changes are lost. */
+  closeConnections(): void {
+    this.connections.forEach(connection => connection.close());
+    this.connections.clear();
   }
 
   private async getConnection(fileName: string): Promise<Connection> {
