@@ -12,6 +12,7 @@ from django.views.decorators.http import require_POST
 
 from accounts.models import AccessToken, Role, User
 from portal.access import ACCOUNT_MANAGER_ROLES, PortalRequest, allow_roles
+from portal.account.models import PasswordMail
 from portal.account.services import queue_password_mail
 from portal.pagination import get_page
 from portal.people.filters import PeopleFilterForm
@@ -52,7 +53,7 @@ def edit_person(request: PortalRequest, pk: UUID) -> HttpResponse:
     context = {
         "form": form,
         "person": person,
-        "latest_mail": person.password_mails.last(),
+        "latest_mail": PasswordMail.objects.filter(recipient=person).last(),
         "open_order_count": orders.exclude(status=WorkOrderStatus.COMPLETED).count(),
     }
     return render(request, "portal/people/detail.html", context)

@@ -72,11 +72,22 @@ def test_deactivation_invalidates_the_link(client, request_reset, mailoutbox):
     assertContains(client.get(extract_link(mailoutbox[0])), "This link no longer works")
 
 
-def test_common_password_is_refused(client, request_reset, mailoutbox):
-    request_reset(UserFactory().email)
-    fields = {"new_password1": "password", "new_password2": "password"}
+@pytest.mark.parametrize(
+    ("password", "expected_error"),
+    [
+        ("password", "Dette passordet er for vanlig."),
+        ("grus-7", "Passordet må ha minst 8 tegn."),
+        ("snowplough12", "Passordet er for likt e-postadressen din."),
+    ],
+)
+def test_weak_password_is_refused_in_the_page_language(
+    client, request_reset, mailoutbox, password, expected_error
+):
+    request_reset(UserFactory(email="snowplough12@example.com").email)
+    client.post("/portal/language", {"language": "nb"})
+    fields = {"new_password1": password, "new_password2": password}
 
-    assertContains(set_password(client, mailoutbox[0], fields), "This password is too common.")
+    assertContains(set_password(client, mailoutbox[0], fields), expected_error)
 
 
 def test_mail_to_one_recipient_is_rate_limited(request_reset, mailoutbox):

@@ -36,7 +36,7 @@ export function createIconsPlugin(
         const source = readFileSync(file, 'utf8');
         for (const [name] of source.matchAll(ICON_NAME_PATTERN)) {
           if (!(name in PATHS_BY_NAME)) {
-            this.warn(`${file}: @mdi/js has no export ${name}.`);
+            this.error(`${file}: @mdi/js has no export ${name}.`);
           }
           names.add(name);
         }

@@ -71,6 +71,21 @@ textarea {
   cursor: pointer;
 }
 
+/* The native unchecked fill is a grey that clashes with the dark theme. */
+:where([type='checkbox']:not(:indeterminate), [type='radio']):not(:checked) {
+  border: 1px solid var(--color-outline);
+  border-radius: 3px;
+  appearance: none;
+
+  &[type='radio'] {
+    border-radius: 50%;
+  }
+
+  &:disabled {
+    opacity: 0.4;
+  }
+}
+
 ::file-selector-button {
   margin-right: var(--space-md);
   padding: var(--space-xs) var(--space-md);
