@@ -41,3 +41,15 @@ export async function addPhotoToForm(): Promise<void> {
   await takePhoto();
   await pressButton('Use photo');
 }
+
+export async function openForm(app?: SignedInApp) {
+  const renderedApp = await renderOnRoad(app);
+  await pressButton('New registration');
+  return renderedApp;
+}
+
+export async function saveForm({server, userServices}: SignedInApp) {
+  await pressButton('Save registration');
+  await actAsync(() => userServices.sync.run());
+  return server.registrations.listRecords().at(-1);
+}

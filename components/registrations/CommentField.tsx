@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {LIMITS} from '../../models/limits';
 import {countCharacters, normalizeText} from '../../models/userText';
 import TextField, {type TextFieldProps} from '../common/TextField';
+import {spacing} from '../common/theme';
 import {useFormatter} from '../common/useFormatter';
 
 /** The counter appears from this length. */
@@ -41,7 +42,15 @@ const CommentField = ({errorMessage, ...props}: CommentFieldProps) => {
 };
 
 const styles = StyleSheet.create({
-  content: {minHeight: 76, maxHeight: 180},
+  // A margin in place of padding keeps scrolled text clear of the label.
+  content: {
+    minHeight: 56,
+    maxHeight: 160,
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: 0,
+  },
 });
 
 export default CommentField;

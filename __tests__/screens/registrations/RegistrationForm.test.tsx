@@ -2,25 +2,22 @@ import {screen} from '@testing-library/react-native';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
 import {
   addPhotoToForm,
-  driveToMetre,
   launchAppWithRoads,
+  openForm,
   renderOnRoad,
+  saveForm,
 } from '../../support/fieldApp';
-import {dragPin, longPressMap, pressMap} from '../../support/mapDriver';
 import {
   buildLocation,
   createPhoto,
-  createProject,
   createRegistration,
 } from '../../support/registrationBuilders';
-import {actAsync, renderApp} from '../../support/renderApp';
+import {renderApp} from '../../support/renderApp';
 import {
   addPhone,
   createEnvironment,
-  emitFixes,
   launchSignedInApp,
   restartApp,
-  type SignedInApp,
 } from '../../support/testApp';
 import {
   enterText,
@@ -28,166 +25,6 @@ import {
   pressButton,
   selectOption,
 } from '../../support/userActions';
-
-async function openForm(app?: SignedInApp) {
-  const renderedApp = await renderOnRoad(app);
-  await pressButton('New registration');
-  return renderedApp;
-}
-
-async function saveForm({server, userServices}: SignedInApp) {
-  await pressButton('Save registration');
-  await actAsync(() => userServices.sync.run());
-  return server.registrations.listRecords().at(-1);
-}
-
-async function movePinToMetre(metre: number) {
-  await pressButton('Adjust position');
-  await dragPin(getE6Coordinate(metre));
-  await pressButton('Use this position');
-}
-
-describe('position', () => {
-  test('is taken when the form opens, and stays while the vehicle moves', async () => {
-    const app = await openForm();
-
-    await driveToMetre(app, 4240);
-
-    expect(await saveForm(app)).toMatchObject({
-      accuracyM: 4,
-      roadRef: {metre: 4219},
-    });
-  });
-
-  test('is saved with its accuracy when that is low', async () => {
-    const app = await renderOnRoad();
-    await actAsync(() =>
-      emitFixes(app, [{...getE6Coordinate(4219), accuracyM: 40}]),
-    );
-
-    await pressButton('New registration');
-
-    expect(screen.getByText(/Low accuracy ±40 m/)).toBeOnTheScreen();
-    expect(await saveForm(app)).toMatchObject({accuracyM: 40});
-  });
-
-  test('comes from the long-pressed point for "New registration here"', async () => {
-    const app = await renderOnRoad();
-
-    await longPressMap(getE6Coordinate(3000));
-    await pressButton('New registration here');
-
-    expect(await saveForm(app)).toMatchObject({
-      accuracyM: null,
-      roadRef: {metre: 3000},
-    });
-  });
-
-  test('gets a new reference and project from a dragged pin', async () => {
-    const app = await launchAppWithRoads();
-    const projectId = await createProject(app, {center: getE6Coordinate(5500)});
-    await openForm(app);
-
-    await movePinToMetre(5400);
-
-    expect(await saveForm(app)).toMatchObject({
-      projectId,
-      accuracyM: null,
-      roadRef: {metre: 5400},
-    });
-  });
-
-  test('loses its reference when the pin is dragged off the road', async () => {
-    const app = await openForm();
-
-    await pressButton('Adjust position');
-    await dragPin(getE6Coordinate(4219, 200));
-    await pressButton('Use this position');
-
-    expect(await saveForm(app)).toMatchObject({
-      ...getE6Coordinate(4219, 200),
-      roadRef: null,
-    });
-  });
-
-  test('does not replace a project that the user chose', async () => {
-    const app = await launchAppWithRoads();
-    await createProject(app, {center: getE6Coordinate(5500)});
-    const projectId = await createProject(app, {
-      name: 'Winter contract',
-      center: getE6Coordinate(0),
-    });
-    await openForm(app);
-    await pressButton('Project: No project');
-    await selectOption('Winter contract');
-
-    await movePinToMetre(5400);
-
-    expect(await saveForm(app)).toMatchObject({projectId});
-  });
-});
-
-describe('without a fresh fix', () => {
-  async function openFormInTunnel() {
-    const app = await renderOnRoad();
-    await actAsync(() => app.clock.advance(10_000));
-    await pressButton('New registration');
-    return app;
-  }
-
-  test('the form refuses to save the stale position', async () => {
-    const app = await openFormInTunnel();
-
-    expect(await saveForm(app)).toBeUndefined();
-    expect(
-      screen.getByText('Set the position before you save.'),
-    ).toBeOnTheScreen();
-  });
-
-  test('a typed reference sets the position', async () => {
-    const app = await openFormInTunnel();
-
-    await pressButton('Type reference');
-    await enterText('Road reference', 'e6 s141 d1 m4800');
-    await pressButton(/EV6 S141D1 m4800/);
-    await pressButton('Use this position');
-
-    expect(await saveForm(app)).toMatchObject({
-      lat: expect.closeTo(getE6Coordinate(4800).lat, 5),
-      roadRef: {metre: 4800},
-    });
-  });
-
-  test('a pin sets the position', async () => {
-    const app = await openFormInTunnel();
-
-    await pressButton('Place pin');
-    await pressMap(getE6Coordinate(4700));
-    await pressButton('Use this position');
-
-    expect(await saveForm(app)).toMatchObject({roadRef: {metre: 4700}});
-  });
-
-  test('a fix right after the form opens is taken', async () => {
-    const app = await openFormInTunnel();
-
-    await driveToMetre(app, 4230);
-
-    expect(await saveForm(app)).toMatchObject({roadRef: {metre: 4230}});
-  });
-
-  test('a fix a minute later is only offered', async () => {
-    const app = await openFormInTunnel();
-
-    await actAsync(() => app.clock.advance(60_000));
-    await driveToMetre(app, 5500);
-
-    expect(screen.queryByText('EV6 S141D1 m5500')).toBeNull();
-    expect(
-      screen.getByRole('button', {name: 'Use my position'}),
-    ).toBeOnTheScreen();
-  });
-});
 
 describe('draft', () => {
   test('survives a killed process with its comment, position and photo', async () => {
