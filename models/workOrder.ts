@@ -40,6 +40,7 @@ export interface WorkOrder extends WorkOrderState {
   doneCount: number;
   /** It was assigned, or its completion overruled, since it was last opened. */
   isUnread: boolean;
+  /** `synced` only when its done entries are synced too. */
   syncState: SyncState;
 }
 

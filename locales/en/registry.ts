@@ -44,7 +44,7 @@ export default {
     lastWork: 'Last work',
     noWork: 'None recorded',
     externalId: 'Object number',
-    openOrder: 'Open work order',
+    openOrder: 'In this work order',
     attributes: 'Attributes',
     showAttributes: 'Show all {{number}} attributes',
     history: 'Work history',

@@ -46,7 +46,7 @@ export default {
     lastWork: 'Siste arbeid',
     noWork: 'Ikke registrert',
     externalId: 'Objektnummer',
-    openOrder: 'Åpen arbeidsordre',
+    openOrder: 'Inngår i denne ordren',
     attributes: 'Egenskaper',
     showAttributes: 'Vis alle {{number}} egenskaper',
     history: 'Arbeidshistorikk',

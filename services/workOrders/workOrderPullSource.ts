@@ -5,12 +5,10 @@ import {buildBulkDeletes} from '../database/buildBulkDeletes';
 import {buildBulkUpserts} from '../database/buildBulkUpserts';
 import {buildStateRow} from '../database/repositories/workOrderRepository';
 import {buildUpsert} from '../database/sqlBuilders';
-import {buildPulledUpsert} from '../database/syncSql';
+import {buildPulledDelete, buildPulledUpsert} from '../database/syncSql';
 import type {PullSource} from '../sync/syncTypes';
 
 type PulledOrder = Schemas['WorkOrder'];
-
-const ORDER_TABLES = ['work_orders', 'work_order_states', 'work_order_reads'];
 
 /** The supervisor's edits always apply. The state waits for a pending transition. */
 function buildOrderStatements(order: PulledOrder): SqlStatement[] {
@@ -51,7 +49,10 @@ export const workOrderPullSource: PullSource<PulledOrder> = {
       ...items.map(order => order.id),
       ...removedIds,
     ]),
-    ...ORDER_TABLES.flatMap(table => buildBulkDeletes(table, 'id', removedIds)),
+    ...buildBulkDeletes('work_orders', 'id', removedIds),
+    ...buildBulkDeletes('work_order_reads', 'id', removedIds),
+    // A pending state is kept, because the order can be reassigned back.
+    ...removedIds.map(id => buildPulledDelete('work_order_states', id)),
     ...items.flatMap(buildOrderStatements),
   ],
 };

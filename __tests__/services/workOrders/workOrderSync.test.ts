@@ -43,7 +43,7 @@ test("a pull applies the supervisor's edit and keeps a pending Start", async () 
   });
 });
 
-test('a completed order stays completed while one of its entries waits for a retry', async () => {
+test('a refused entry leaves its completed order completed, and marks it as failed', async () => {
   app.phone.network.setOnline(false);
   await markDone(0);
   await markDone(1);
@@ -62,7 +62,7 @@ test('a completed order stays completed while one of its entries waits for a ret
   ]);
   expect(await readOrder()).toMatchObject({
     status: 'completed',
-    syncState: 'pending',
+    syncState: 'failed',
   });
 });
 
@@ -91,6 +91,26 @@ test.each(['reassigned', 'deleted'])(
     ).toBe(0);
   },
 );
+
+test('an order that is reassigned and assigned back keeps its pending Start', async () => {
+  const {accounts, faults, supervisor} = app.server;
+  faults.add({path: '/sync/outbox', type: 'status', status: 503});
+  await app.userServices.workOrders.orders.startOrder(order.id);
+  supervisor.updateOrder({
+    orderId: order.id,
+    assigneeId: accounts.createUser().id,
+  });
+  await syncApp();
+  expect(await readOrder()).toBeNull();
+
+  supervisor.updateOrder({orderId: order.id, assigneeId: app.user.id});
+  await syncApp();
+
+  expect(await readOrder()).toMatchObject({
+    status: 'in_progress',
+    syncState: 'pending',
+  });
+});
 
 test('an opened order does not become new again when it is edited', async () => {
   expect((await readOrder()).isUnread).toBe(true);

@@ -112,6 +112,10 @@ export async function listObjects(
       if (farthest && getDistanceM(origin, farthest) <= radiusM) {
         return objects;
       }
+      // A text that matches nothing nearby rarely fills a page from the next box.
+      if (filter.text && objects.length === 0) {
+        break;
+      }
     }
   }
   return selectObjects(database, condition, options);

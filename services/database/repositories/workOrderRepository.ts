@@ -23,6 +23,12 @@ const IS_UNREAD_SQL = `(${IS_OPEN_SQL} AND
 const SORT_SQL = `CASE status WHEN 'in_progress' THEN 0 WHEN 'assigned' THEN 1 ELSE 2 END,
   completed_at DESC, due_date IS NULL, due_date, assigned_at DESC, id`;
 
+// 'failed' < 'pending' < 'synced', so MIN gives the worst state.
+const SYNC_STATE_SQL = `MIN(${buildSyncStateSql('page.id')}, COALESCE((
+  SELECT MIN(${buildSyncStateSql('done_entries.id')})
+  FROM done_entries WHERE work_order_id = page.id
+), 'synced'))`;
+
 /** The limit applies before the per-row subqueries run. */
 async function selectOrders(
   database: Database,
@@ -39,7 +45,7 @@ async function selectOrders(
       completion_comment AS completionComment,
       completion_conflict_at AS completionConflictAt,
       object_count AS objectCount, ${buildDoneCountSql('page.id')} AS doneCount,
-      ${IS_UNREAD_SQL} AS isUnread, ${buildSyncStateSql('page.id')} AS syncState
+      ${IS_UNREAD_SQL} AS isUnread, ${SYNC_STATE_SQL} AS syncState
     FROM (
       SELECT * FROM ${ORDERS_SQL} WHERE ${condition.sql} ORDER BY ${SORT_SQL} LIMIT ?
     ) AS page
