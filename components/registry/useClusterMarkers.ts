@@ -18,7 +18,8 @@ export function useClusterMarkers(
         ({id, lat, lon, kind, name, objectCount, doneCount}): MapMarker => {
           const label = objectCount > 1 ? formatCount(objectCount) : name;
           const marker = {id, label, coordinate: {lat, lon}};
-          if (doneCount === objectCount) {
+          const openCount = objectCount - doneCount;
+          if (openCount === 0) {
             return {
               ...marker,
               label: `${label}, ${t('workOrders.item.done')}`,
@@ -26,8 +27,8 @@ export function useClusterMarkers(
               tone: 'success',
             };
           }
-          return objectCount > 1
-            ? {...marker, count: objectCount - doneCount}
+          return openCount > 1
+            ? {...marker, count: openCount}
             : {...marker, icon: getKindIcon(kind), tone: 'info'};
         },
       ),

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import type {WorkOrder} from '../../models/workOrder';
 import InlineAlert from '../common/InlineAlert';
@@ -10,8 +10,17 @@ import OrderFlags from './OrderFlags';
 import OrderStatusChip from './OrderStatusChip';
 import {useOrderTexts} from './useOrderTexts';
 
-/** The screen's header can cut off a longer title. */
-const MAX_HEADER_TITLE_LENGTH = 22;
+const HEADER_MARGINS_DP = 80;
+const HEADER_CHARACTER_WIDTH_DP = 10.5;
+
+/** Estimates whether the screen's one-line header truncates `title`. */
+function useIsTitleTruncated(title: string): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  return (
+    title.length * HEADER_CHARACTER_WIDTH_DP * fontScale >
+    width - HEADER_MARGINS_DP
+  );
+}
 
 interface OrderSummaryProps {
   order: WorkOrder;
@@ -22,6 +31,7 @@ const OrderSummary = ({order, now}: OrderSummaryProps) => {
   const {t} = useTranslation();
   const progressText = useOrderTexts().formatProgress(order);
   const {title, description, completionComment, objectCount} = order;
+  const isTitleTruncated = useIsTitleTruncated(title);
 
   return (
     <View style={styles.summary}>
@@ -29,7 +39,9 @@ const OrderSummary = ({order, now}: OrderSummaryProps) => {
         <Text variant="titleMedium">
           {objectCount > 0 ? progressText : t('workOrders.detail.task')}
         </Text>
-        <OrderStatusChip order={order} />
+        <OrderFlags order={order} now={now}>
+          <OrderStatusChip order={order} />
+        </OrderFlags>
       </View>
       {objectCount > 0 && (
         <ProgressMeter
@@ -44,11 +56,8 @@ const OrderSummary = ({order, now}: OrderSummaryProps) => {
           message={t('workOrders.detail.conflict')}
         />
       )}
-      <OrderFlags order={order} now={now} />
       <View>
-        {title.length > MAX_HEADER_TITLE_LENGTH && (
-          <Text variant="labelLarge">{title}</Text>
-        )}
+        {isTitleTruncated && <Text variant="labelLarge">{title}</Text>}
         {!!description && (
           <SecondaryText variant="bodyLarge" selectable>
             {description}

@@ -3,13 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text, TouchableRipple} from 'react-native-paper';
 import ContentCard from '../common/ContentCard';
-import IconAction from '../common/IconAction';
 import SecondaryText from '../common/SecondaryText';
 import {radius, spacing, touchSize, useAppTheme} from '../common/theme';
 
 interface TaskCardProps {
   title: string;
   description: string;
+  /** Shown on the route button. Empty without a position. */
+  distance: string;
   isDone: boolean;
   onPress(): void;
   onRoute(): void;
@@ -21,6 +22,7 @@ interface TaskCardProps {
 const TaskCard = ({
   title,
   description,
+  distance,
   isDone,
   onPress,
   onRoute,
@@ -37,16 +39,26 @@ const TaskCard = ({
             accessible
             role="img"
             aria-label={t('workOrders.item.done')}
-            style={styles.doneIcon}>
+            style={styles.leading}>
             <Icon source="check-circle" size={28} color={colors.success} />
           </View>
         ) : (
-          <IconAction
-            icon="directions"
-            color={colors.brandText}
-            label={t('registry.routeTo', {name: title})}
-            onPress={onRoute}
-          />
+          <TouchableRipple
+            borderless
+            role="button"
+            aria-label={t('registry.routeTo', {name: title})}
+            aria-valuetext={distance}
+            onPress={() => onRoute()}
+            style={styles.leading}>
+            <>
+              <Icon source="directions" size={26} color={colors.brandText} />
+              {!!distance && (
+                <Text variant="labelSmall" style={{color: colors.brandText}}>
+                  {distance}
+                </Text>
+              )}
+            </>
+          </TouchableRipple>
         )}
         <TouchableRipple
           borderless
@@ -81,7 +93,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginLeft: -spacing.xs,
   },
-  doneIcon: {width: touchSize.minimum, alignItems: 'center'},
+  leading: {
+    minWidth: touchSize.primary,
+    minHeight: touchSize.minimum,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
+  },
   texts: {
     flex: 1,
     minHeight: touchSize.minimum,

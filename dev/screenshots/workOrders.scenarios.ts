@@ -172,3 +172,61 @@ test('registry', async ({app, page, captureApp}) => {
     .scrollIntoViewIfNeeded();
   await captureApp('object-suggestion');
 });
+
+test('largest order', async ({app, page, captureApp, stack}) => {
+  const account = await createAccount(stack);
+  const {id: assigneeId, orgId} = account.user;
+  await callFixture(stack, 'registry.create_objects', {orgId, count: 5000});
+  await app.openSignedIn(account);
+  const objects = await page.evaluate(async () => {
+    const {database, sync} = window.preview.services.getUserServices();
+    await sync.syncNow();
+    return database.query<{id: string}>('SELECT id FROM objects');
+  });
+  await callFixture(stack, 'workorders.create_order', {
+    assigneeId,
+    title: 'Annual inspection',
+    objectIds: objects.map(object => object.id),
+  });
+  await openOrders(page);
+  await pressButton(page, /Annual inspection/);
+  await page
+    .getByRole('button', {name: /^Mark done: /})
+    .first()
+    .click();
+  await pressButton(page, 'Mark done');
+  await waitForText(page, '1 of 5,000 objects done');
+  await captureApp('largest-order');
+
+  await pressButton(page, 'Back');
+  await page.evaluate(() => {
+    window.preview.phone.databases.statements.subscribe(sql => {
+      if (sql.includes('GROUP BY kind')) {
+        throw new Error('disk I/O error');
+      }
+    });
+  });
+  await pressButton(page, 'Object Registry');
+  await waitForText(page, 'Could not load');
+  await captureApp('registry-error');
+});
+
+test('shared position', async ({app, page, captureApp, stack}) => {
+  const account = await createAccount(stack);
+  for (const name of ['Speed limit 60', 'Moose crossing']) {
+    await callFixture(stack, 'registry.create_object', {
+      orgId: account.user.orgId,
+      kind: 'sign_plate',
+      name,
+    });
+  }
+  await app.openSignedIn(account);
+  await openOrders(page);
+  await pressButton(page, 'Object Registry');
+  await pressButton(page, 'Show on the map');
+  await expect(async () => {
+    await page.getByLabel('2 objects').click({timeout: 2000});
+    await expect(page.getByText('Moose crossing')).toBeVisible({timeout: 2000});
+  }).toPass();
+  await captureApp('shared-position');
+});

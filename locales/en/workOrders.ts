@@ -21,13 +21,12 @@ export default {
   list: {
     openCount_one: '{{count}} open order',
     openCount_other: '{{count}} open orders',
-    all: 'All',
     emptyTitle: 'No work orders',
     emptyMessage:
       'Orders that your supervisor assigns to you appear here, and work without coverage.',
     emptyReadOnlyMessage: 'Orders that are made in the portal appear here.',
     noMatchTitle: 'No orders match',
-    noMatchMessage: 'No order has such a due date.',
+    noMatchMessage: 'Nothing is due on these dates.',
     showAll: 'Show all orders',
   },
   missing: {

@@ -19,13 +19,12 @@ export default {
   list: {
     openCount_one: '{{count}} åpen ordre',
     openCount_other: '{{count}} åpne ordrer',
-    all: 'Alle',
     emptyTitle: 'Ingen arbeidsordrer',
     emptyMessage:
       'Ordrer du får av driftslederen, vises her og kan utføres uten dekning.',
     emptyReadOnlyMessage: 'Ordrer som opprettes i portalen, vises her.',
     noMatchTitle: 'Ingen treff',
-    noMatchMessage: 'Ingen ordrer har en slik frist.',
+    noMatchMessage: 'Ingen ordrer har frist i denne perioden.',
     showAll: 'Vis alle ordrer',
   },
   missing: {

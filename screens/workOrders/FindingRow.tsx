@@ -28,18 +28,14 @@ const FindingRow = ({finding, origin}: FindingRowProps) => {
   const {id, type, location, followUp} = finding;
   const title = getRegistrationTitle(i18n, finding);
   const isDone = isResolved(finding);
-  const distance = useObjectTexts().formatDistanceTo(
-    location,
-    isDone ? null : origin,
-  );
+  const distance = useObjectTexts().formatDistanceTo(location, origin);
 
   return (
     <View style={styles.row}>
       <TaskCard
         title={title}
-        description={[getLocationLabel(location), distance]
-          .filter(Boolean)
-          .join(' · ')}
+        description={getLocationLabel(location)}
+        distance={distance}
         isDone={isDone}
         onPress={() => navigate('RegistrationDetail', {registrationId: id})}
         onRoute={() => openRoute(title, location)}>

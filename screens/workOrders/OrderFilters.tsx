@@ -18,11 +18,6 @@ const OrderFilters = ({filter, onChange}: OrderFiltersProps) => {
   return (
     <FilterBar>
       <FilterChip
-        label={t('workOrders.list.all')}
-        isSelected={filter === null}
-        onPress={() => onChange(null)}
-      />
-      <FilterChip
         icon="calendar-alert"
         label={t('workOrders.overdue')}
         isSelected={isOverdue}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {
   type FieldValues,
   type UseFormReturn,
@@ -32,9 +32,12 @@ const OrderFormScreen = <Values extends FieldValues>({
   const {goBack} = useNavigation();
   const {isDirty, isSubmitting} = useFormState({control: form.control});
   const guard = useLeaveGuard(isDirty);
+  // The button stays on the screen during the closing animation.
+  const [isSaved, setIsSaved] = useState(false);
 
   const submitForm = form.handleSubmit(async values => {
     if (await onSubmit(values)) {
+      setIsSaved(true);
       guard.allowLeave();
       goBack();
     }
@@ -47,7 +50,7 @@ const OrderFormScreen = <Values extends FieldValues>({
       footer={
         <ActionButton
           label={submitLabel}
-          isLoading={isSubmitting}
+          isLoading={isSubmitting || isSaved}
           onPress={submitForm}
         />
       }>

@@ -31,6 +31,7 @@ const OrderItemRow = ({
 }: OrderItemRowProps) => {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const texts = useObjectTexts();
   const actions = useItemActions(order, item);
   const [isUndoing, setIsUndoing] = useState(false);
   const {name, doneEntry} = item;
@@ -39,10 +40,8 @@ const OrderItemRow = ({
     <View style={styles.row}>
       <TaskCard
         title={name}
-        description={useObjectTexts().formatLocation(
-          item,
-          doneEntry ? null : origin,
-        )}
+        description={texts.formatLocation(item, null)}
+        distance={texts.formatDistanceTo(item, origin)}
         isDone={!!doneEntry}
         onPress={() => onSelect(item.id)}
         onRoute={actions.openRoute}>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
+import {touchSize} from '../../components/common/theme';
 import {useRegistrationMarkers} from '../../components/registrations/useRegistrationMarkers';
 import {getBoundsCorners} from '../../models/geometry';
 import type {BoundingBox} from '../../models/position';
@@ -37,7 +38,8 @@ const OrderMap = ({
     <ClusterMap
       scope={{workOrderId}}
       target={{coordinates}}
-      padding={{bottom: bottomPadding}}
+      // The layout's button covers the upper right corner.
+      padding={{bottom: bottomPadding, right: touchSize.primary}}
       otherMarkers={useRegistrationMarkers(openFindings)}
       onObjectPress={onSelectObject}
       onOtherMarkerPress={registrationId =>

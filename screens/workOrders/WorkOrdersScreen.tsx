@@ -55,7 +55,9 @@ const WorkOrdersScreen = () => {
       kind="tab"
       title={t('common.tabs.workOrders')}
       subtitle={
-        counts && t('workOrders.list.openCount', {count: counts.openCount})
+        hasOrders
+          ? t('workOrders.list.openCount', {count: counts.openCount})
+          : undefined
       }
       actions={[registryAction]}>
       {hasOrders && <OrderFilters filter={filter} onChange={setFilter} />}
