@@ -1,0 +1,91 @@
+"""Registrations with their photos, for the PDFs."""
+
+from collections.abc import Mapping
+from io import BytesIO
+from itertools import zip_longest
+from typing import Any
+
+from django.db.models import Prefetch
+from reportlab.lib.units import mm
+from reportlab.platypus import Flowable, Image, KeepInFrame, Spacer, Table
+
+from accounts.models import User
+from portal.coverage.presentation import format_full_time
+from portal.coverage.reports import pdf_style as style
+from portal.coverage.reports.pdf_document import build_heading, build_limit_note
+from portal.coverage.reports.pdf_style import COLORS, CONTENT_WIDTH, build_text
+from portal.registrations.presentation import APPEARANCE_BY_TYPE, get_registration_title
+from registrations.models import Category, Photo, Registration, RegistrationQuerySet
+from registry.models import RegistryObject
+
+# With thumbnails of about 40 kB, these limits keep a section at about 20 MB.
+MAX_REGISTRATION_COUNT = 500
+MAX_PHOTO_COUNT = 500
+PHOTO_SIZE = 48 * mm
+PHOTO_GAP = 2 * mm
+MAX_COMMENT_HEIGHT = 200 * mm
+
+
+def build_registration_section(
+    title: str, user: User, registrations: RegistrationQuerySet
+) -> list[Flowable]:
+    category_names = Category.objects.visible_to(user).get_names_by_key()
+    photos = Prefetch("photos", Photo.objects.exclude_deleted().order_by("created_at"))
+    visible_object = Prefetch("registry_object", RegistryObject.objects.visible_to(user))
+    rows = registrations.select_related("created_by").prefetch_related(photos, visible_object)
+    entries: list[Flowable] = []
+    photo_count = 0
+    for registration in rows[: MAX_REGISTRATION_COUNT + 1]:
+        photo_count += len(registration.photos.all())
+        if len(entries) == MAX_REGISTRATION_COUNT or photo_count > MAX_PHOTO_COUNT:
+            entries.append(build_limit_note(len(entries)))
+            break
+        entries.append(_build_entry(registration, category_names))
+    return [*build_heading(title, PHOTO_SIZE + 5 * mm), *entries] if entries else []
+
+
+def _build_entry(registration: Registration, category_names: Mapping[str, str]) -> Table:
+    """The description is at the left, beside the photos in two columns."""
+    images = [_build_image(photo) for photo in registration.photos.all()]
+    description = _build_description(registration, category_names)
+    columns = ([], images) if len(images) == 1 else (images[::2], images[1::2])
+    rows = zip_longest([description], *columns, fillvalue="")
+    commands: list[Any] = [
+        ("LINEABOVE", (0, 0), (-1, 0), 0.5, COLORS["divider"]),
+        ("VALIGN", (0, 0), (-1, -1), "TOP"),
+        ("LEFTPADDING", (0, 0), (0, -1), 0),
+        ("LEFTPADDING", (1, 0), (-1, -1), PHOTO_GAP),
+        ("RIGHTPADDING", (1, 0), (-1, -1), 0),
+        ("TOPPADDING", (0, 0), (-1, 0), 6),
+        ("BOTTOMPADDING", (0, -1), (-1, -1), 6),
+    ]
+    photo_width = PHOTO_SIZE + PHOTO_GAP
+    widths = [CONTENT_WIDTH - 2 * photo_width, photo_width, photo_width]
+    return Table([list(row) for row in rows], widths, style=commands)
+
+
+def _build_description(
+    registration: Registration, category_names: Mapping[str, str]
+) -> list[Flowable]:
+    tone = APPEARANCE_BY_TYPE[registration.type].tone
+    details = [
+        registration.registry_object.name if registration.registry_object else "",
+        registration.road_ref_label or f"{registration.lat:.5f}, {registration.lon:.5f}",
+        f"{format_full_time(registration.created_at)} · {registration.created_by.display_name}",
+    ]
+    return [
+        build_text(
+            registration.get_type_display(),
+            style.COLUMN_HEADING.clone(tone, textColor=COLORS[tone]),
+        ),
+        build_text(get_registration_title(registration, category_names), style.SUBHEADING),
+        *(build_text(detail, style.SECONDARY) for detail in details if detail),
+        Spacer(0, 4),
+        # A table row cannot be higher than a page.
+        KeepInFrame(0, MAX_COMMENT_HEIGHT, [build_text(registration.comment)]),
+    ]
+
+
+def _build_image(photo: Photo) -> Image:
+    with photo.thumbnail.open() as file:
+        return Image(BytesIO(file.read()), PHOTO_SIZE, PHOTO_SIZE, kind="proportional")

@@ -1,0 +1,165 @@
+from io import BytesIO
+
+import pytest
+from openpyxl import load_workbook
+from pypdf import PdfReader
+
+from common.exports.tables import ROAD_DATA_CREDIT
+from portal.coverage.tests.pages import open_page, read_text
+from registrations.tests.factories import PhotoFactory, RegistrationFactory
+from registry.tests.factories import RegistryObjectFactory
+from route_coverage.tests.factories import build_drive, create_event, get_time, record_track
+from workorders.tests.factories import WorkOrderFactory
+
+DECLARATION = "The activity is declared by the driver."
+
+
+@pytest.fixture(autouse=True)
+def use_temporary_tile_cache(settings, tmp_path_factory):
+    settings.TILE_CACHE_DIRECTORY = tmp_path_factory.getbasetemp() / "report-tiles"
+
+
+def read_pdf(response):
+    return PdfReader(BytesIO(response.getvalue()))
+
+
+def read_pdf_text(response):
+    return " ".join(" ".join(page.extract_text() for page in read_pdf(response).pages).split())
+
+
+def read_sheets(response):
+    workbook = load_workbook(BytesIO(response.getvalue()))
+    return {sheet.title: list(sheet.values)[1:] for sheet in workbook}
+
+
+def create_registration(project, **fields):
+    return RegistrationFactory(
+        organisation=project.organisation, project=project, created_at=get_time("12:00"), **fields
+    )
+
+
+def test_totals_agree_between_the_page_the_pdf_and_the_spreadsheet(client, supervisor, route):
+    create_event(route.project, "01:00", "04:00")
+    for start in ("01:00", "03:30"):
+        record_track(route, build_drive(0, 2690, start))
+    record_track(route, build_drive(0, 1800), activity="salting")
+    record_track(route, build_drive(0, 3000), activity="transport")
+    WorkOrderFactory(
+        organisation=route.organisation, project=route.project, completed_at=get_time("12:00")
+    )
+    create_registration(route.project)
+    expected_figures = {
+        "Kilometres of work": 7.2,
+        "Hours of work": 0.2,
+        "Missed stretches": 1,
+        "Overruns": 2,
+        "Completed orders": 1,
+        "Registrations": 1,
+    }
+
+    page_text = read_text(open_page(client, "report", project=route.project_id))
+    pdf_text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
+    sheets = read_sheets(open_page(client, "project_xlsx", route.project_id))
+
+    assert expected_figures.items() <= dict(sheets["Summary"]).items()
+    assert sheets["Work per activity"] == [
+        ("Ploughing", 2, 5.4, 0, 0.15),
+        ("Salting", 1, 1.8, 0, 0.05),
+        ("Total work", 3, 7.2, 0, 0.2),
+        ("Transport (not work)", 1, 3, 0, 0.08),
+    ]
+    assert [row[3:] for row in sheets["Coverage"]] == [(3, 90, 300, 2)]
+    assert "3.0 km 90% 300 m 2" in page_text
+    assert "3.0 90.0 300 2" in pdf_text
+    for text in (page_text, pdf_text):
+        assert "7.2 Kilometres of work 0.20 Hours of work 1 Missed stretches 2 Overruns" in text
+        assert "1 Completed orders 1 Registrations" in text
+        assert "Ploughing 2 5.4 0.0 0.15 Salting 1 1.8 0.0 0.05 Total work 3 7.2 0.0 0.20" in text
+
+
+def test_track_over_midnight_counts_only_on_the_day_it_starts(client, supervisor, route):
+    record_track(route, build_drive(0, 3000, "23:59"))
+
+    reports = [
+        open_page(client, "report", start=day, end=day).context["report"]
+        for day in ("2026-01-05", "2026-01-06")
+    ]
+
+    assert [report.work_total.kilometres for report in reports] == [3, 0]
+
+
+def test_route_without_a_weather_event_reports_nothing_as_missed(client, supervisor, route):
+    sheets = read_sheets(open_page(client, "project_xlsx", route.project_id))
+
+    assert sheets["Missed stretches"] == []
+    assert sheets["Coverage"][0][2] == "No weather event"
+
+
+def test_reports_say_that_the_driver_declares_the_activity(client, supervisor, route):
+    order = WorkOrderFactory(organisation=route.organisation)
+
+    project_text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
+    order_text = read_pdf_text(open_page(client, "order_pdf", order.pk))
+    summary = read_sheets(open_page(client, "project_xlsx", route.project_id))["Summary"]
+
+    assert all(DECLARATION in text for text in (project_text, order_text, str(summary)))
+    assert ROAD_DATA_CREDIT in project_text
+
+
+def test_reports_are_in_the_users_language(client, sign_in, route):
+    sign_in(organisation=route.organisation, language="nb")
+    record_track(route, build_drive(0, 3000))
+
+    text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
+    sheets = read_sheets(open_page(client, "project_xlsx", route.project_id))
+
+    assert "Brøyting 1 3,0" in text
+    assert sheets["Spor"][0][2] == "Brøyting"
+
+
+@pytest.mark.parametrize(
+    "comment", ["<b>Rail</b> & <para>post", "W" * 2000], ids=["markup", "long"]
+)
+def test_pdf_prints_a_comment_as_it_is(client, supervisor, route, comment):
+    create_registration(route.project, comment=comment)
+
+    text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
+
+    assert comment.replace(" ", "") in text.replace(" ", "")
+
+
+def test_pdf_stops_at_the_photo_limit_and_says_so(client, supervisor, route, monkeypatch):
+    monkeypatch.setattr("portal.coverage.reports.pdf_registrations.MAX_PHOTO_COUNT", 2)
+    for _ in range(3):
+        registration = create_registration(route.project, comment="Bent rail")
+        PhotoFactory(created_by=registration.created_by, registration=registration)
+
+    text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
+
+    assert text.count("Bent rail") == 2
+    assert "The list is cut after 2 entries." in text
+
+
+def test_order_pdf_has_its_objects_and_the_photos_of_its_entries(client, supervisor, route):
+    culvert = RegistryObjectFactory(organisation=route.organisation, name="Culvert 7")
+    order = WorkOrderFactory(organisation=route.organisation, registry_objects=[culvert])
+    entry = create_registration(route.project, work_order=order, comment="Cleared of ice")
+    PhotoFactory(created_by=entry.created_by, registration=entry)
+
+    [page] = read_pdf(open_page(client, "order_pdf", order.pk)).pages
+
+    assert "Culvert 7" in page.extract_text()
+    assert "Cleared of ice" in page.extract_text()
+    assert len(page.images) == 2
+
+
+def test_clients_report_names_no_track_or_object_outside_the_project(client, granted_client, route):
+    record_track(route, build_drive(0, 3400), project_id=None, name="Private road")
+    private_object = RegistryObjectFactory(organisation=route.organisation, name="Private culvert")
+    create_registration(route.project, registry_object=private_object)
+
+    text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
+    sheets = read_sheets(open_page(client, "project_xlsx", route.project_id))
+
+    assert "Private" not in f"{text}{sheets}"
+    assert [row[3:5] for row in sheets["Passages"]] == [("Truck 12", 3)]

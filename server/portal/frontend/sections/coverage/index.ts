@@ -1,0 +1,11 @@
+import './coverage.css';
+import {registerBehavior} from '../../shell/behaviors';
+import {mountPassageFinder, mountPassageResults} from './passageFinder';
+import {mountPeriodPresets} from './periodPresets';
+import {mountRouteEditor, mountRoutePreview} from './routeEditor';
+
+registerBehavior('[data-period-presets]', mountPeriodPresets);
+registerBehavior('[data-passage-finder]', mountPassageFinder);
+registerBehavior('[data-passage-markers]', mountPassageResults);
+registerBehavior('[data-route-editor]', mountRouteEditor);
+registerBehavior('[data-route-preview]', mountRoutePreview);

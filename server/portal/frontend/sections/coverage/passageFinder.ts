@@ -1,0 +1,33 @@
+import {getPortalMap, type Feature} from '../../map';
+import {getElement} from '../../map/dom';
+import {getFeatureBounds} from '../../map/features';
+import {showReferencePopup} from '../../map/referencePopup';
+
+const MAP_SELECTOR = '[data-passage-finder] .map';
+
+/** A click on a road enters its reference in the filter. */
+export function mountPassageFinder(): void {
+  const map = getPortalMap(getElement(document, MAP_SELECTOR));
+  const input = getElement<HTMLInputElement>(document, '[name=reference]');
+  map.element.addEventListener('map:click', async event => {
+    event.preventDefault();
+    const match = await map.findRoadMatch(event.detail);
+    if (match.status === 'matched') {
+      input.value = match.reference.label;
+      input.dispatchEvent(new Event('input', {bubbles: true}));
+    } else if (match.status === 'offNetwork') {
+      showReferencePopup(map, event.detail);
+    }
+  });
+}
+
+/** Marks the point of the results. The map moves only if that is out of view. */
+export function mountPassageResults(results: HTMLElement): void {
+  const map = getPortalMap(getElement(document, MAP_SELECTOR));
+  const markers: Feature[] = JSON.parse(results.dataset.passageMarkers ?? '[]');
+  const view = map.leaflet.getBounds();
+  map.setFeatures([...map.configuration.features, ...markers]);
+  map.fitFeatures(
+    markers.filter(marker => !view.contains(getFeatureBounds(marker))),
+  );
+}
