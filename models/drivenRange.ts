@@ -30,7 +30,9 @@ export interface DrivenRange {
   isConnected: boolean;
 }
 
-export function getRangeLengthM({fromMetre, toMetre}: DrivenRange): number {
+type MetreRange = Pick<DrivenRange, 'stretchLabel' | 'fromMetre' | 'toMetre'>;
+
+export function getRangeLengthM({fromMetre, toMetre}: MetreRange): number {
   return Math.abs(toMetre - fromMetre);
 }
 
@@ -38,7 +40,7 @@ export function isListedRange(range: DrivenRange): boolean {
   return getRangeLengthM(range) >= MIN_LISTED_RANGE_M;
 }
 
-export function formatDrivenRange(range: DrivenRange): string {
+export function formatDrivenRange(range: MetreRange): string {
   return `${range.stretchLabel} m${range.fromMetre}–${range.toMetre}`;
 }
 

@@ -118,6 +118,28 @@ export function interpolatePath(path: Path, fraction: number): Coordinate {
   return path[path.length - 1];
 }
 
+/** The part of `path` between two fractions (0 to 1) of its length. */
+export function slicePath(
+  path: Path,
+  startFraction: number,
+  endFraction: number,
+): Path {
+  if (startFraction === 0 && endFraction === 1) {
+    return path;
+  }
+  const lengthM = getPathLengthM(path);
+  let offsetM = 0;
+  const innerVertices = path.slice(1).filter((vertex, index) => {
+    offsetM += getDistanceM(path[index], vertex);
+    return offsetM > startFraction * lengthM && offsetM < endFraction * lengthM;
+  });
+  return [
+    interpolatePath(path, startFraction),
+    ...innerVertices,
+    interpolatePath(path, endFraction),
+  ];
+}
+
 /** `ring` must end at its first coordinate. */
 export function isInsideRing(ring: Path, coordinate: Coordinate): boolean {
   return booleanPointInPolygon(toLonLat(coordinate), {

@@ -3,6 +3,7 @@ import {spacing} from '../../components/common/theme';
 import SignalChip from '../../components/tracking/SignalChip';
 import StatusBanners from '../common/StatusBanners';
 import {usePosition} from '../navigator/usePosition';
+import RouteProgressChip from './RouteProgressChip';
 
 const LiveBanners = () => (
   <View style={styles.row}>
@@ -10,6 +11,7 @@ const LiveBanners = () => (
       <StatusBanners shape="pill" />
     </View>
     <SignalChip position={usePosition()} />
+    <RouteProgressChip />
   </View>
 );
 

@@ -6,6 +6,7 @@ import {getLastFix} from '../../models/positionState';
 import {spacing} from '../../components/common/theme';
 import RoadMap from '../map/RoadMap';
 import {usePosition} from '../navigator/usePosition';
+import {useRouteProgressLines} from './useRouteProgressLines';
 import {useTrackLayer} from './useTrackLayer';
 
 const FOLLOW_ZOOM = 14;
@@ -14,7 +15,12 @@ const FOLLOW_ZOOM = 14;
 const LiveMap = () => {
   const {t} = useTranslation();
   const fix = getLastFix(usePosition()) ?? undefined;
-  const {lines, markers} = useTrackLayer();
+  const {lines: trackLines, markers} = useTrackLayer();
+  const routeLines = useRouteProgressLines();
+  const lines = useMemo(
+    () => [...trackLines, ...routeLines],
+    [routeLines, trackLines],
+  );
   const [isFollowing, setIsFollowing] = useState(true);
   const target = useMemo(
     () =>

@@ -4,6 +4,7 @@ import ConfirmationSheet from '../../components/common/ConfirmationSheet';
 import RecordingSummary from '../../components/tracking/RecordingSummary';
 import {stopTrack} from '../../redux/actions/trackActions';
 import {useAppDispatch} from '../../redux/hooks';
+import MissedStretches from './MissedStretches';
 import {useRecordingTrack} from './useRecorderState';
 
 interface StopTrackSheetProps {
@@ -41,6 +42,7 @@ const StopTrackSheet = ({onStopped, onClose}: StopTrackSheetProps) => {
       onConfirm={confirmStop}
       onCancel={onClose}>
       <RecordingSummary track={track} />
+      <MissedStretches />
     </ConfirmationSheet>
   );
 };

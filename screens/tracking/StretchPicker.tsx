@@ -3,26 +3,48 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import OptionSheet from '../../components/common/OptionSheet';
-import type {TrackStretch} from '../../models/track';
+import {useFormatter} from '../../components/common/useFormatter';
+import type {TrackActivity, TrackStretch} from '../../models/track';
+import {useMaintenanceRoutesQuery} from '../../redux/queries/maintenanceRouteQueries';
 import {useTrackStretchesQuery} from '../../redux/queries/trackQueries';
 
 interface StretchPickerProps {
   selectedName: string;
-  onSelect(stretch: TrackStretch): void;
+  onSelect(stretch: TrackStretch, routeActivity?: TrackActivity): void;
 }
 
 const StretchPicker = ({selectedName, onSelect}: StretchPickerProps) => {
   const {t} = useTranslation();
+  const formatter = useFormatter();
+  const {data: routes = []} = useMaintenanceRoutesQuery();
   const {data: stretches = []} = useTrackStretchesQuery();
   const [isOpen, setIsOpen] = useState(false);
 
+  const choices = [
+    ...routes.map(({id, name, activity, lengthM}) => ({
+      label: name,
+      description: t('maintenanceRoutes.description', {
+        activity: t(`tracking.activities.${activity}`),
+        distance: formatter.formatDistance(lengthM),
+      }),
+      icon: 'map-marker-path',
+      selectChoice: () =>
+        onSelect({name, workOrderId: null, maintenanceRouteId: id}, activity),
+    })),
+    ...stretches.map(stretch => ({
+      label: stretch.name,
+      description: undefined,
+      icon: 'history',
+      selectChoice: () => onSelect(stretch),
+    })),
+  ];
   const openSheet = () => {
     Keyboard.dismiss();
     setIsOpen(true);
   };
 
   return (
-    stretches.length > 0 && (
+    choices.length > 0 && (
       <>
         <ActionButton
           variant="tonal"
@@ -33,15 +55,16 @@ const StretchPicker = ({selectedName, onSelect}: StretchPickerProps) => {
         {isOpen && (
           <OptionSheet
             title={t('tracking.setup.choose')}
-            options={stretches.map(({name}, index) => ({
-              value: index,
-              label: name,
-              icon: 'history',
+            options={choices.map(({label, description, icon}, value) => ({
+              value,
+              label,
+              description,
+              icon,
             }))}
-            selectedValue={stretches.findIndex(
-              ({name}) => name === selectedName,
+            selectedValue={choices.findIndex(
+              ({label}) => label === selectedName,
             )}
-            onSelect={index => onSelect(stretches[index])}
+            onSelect={index => choices[index].selectChoice()}
             onClose={() => setIsOpen(false)}
           />
         )}

@@ -1,5 +1,6 @@
 import {type Control, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import InlineAlert from '../../components/common/InlineAlert';
 import SectionTitle from '../../components/common/SectionTitle';
 import TextField from '../../components/common/TextField';
 import ActivitySelector from '../../components/tracking/ActivitySelector';
@@ -10,6 +11,7 @@ import {
   type TrackStretch,
 } from '../../models/track';
 import type {WorkOrder} from '../../models/workOrder';
+import {useMaintenanceRoute} from '../../redux/queries/maintenanceRouteQueries';
 import StretchPicker from './StretchPicker';
 import WorkOrderField from './WorkOrderField';
 
@@ -24,6 +26,7 @@ const TrackSetupFields = ({control}: TrackSetupFieldsProps) => {
   const activity = useController({control, name: 'activity'}).field;
   const workOrderId = useController({control, name: 'workOrderId'}).field;
   const routeId = useController({control, name: 'maintenanceRouteId'}).field;
+  const route = useMaintenanceRoute(routeId.value);
   const max = LIMITS.trackNameMaxLength;
 
   const changeStretch = (stretch: TrackStretch) => {
@@ -54,13 +57,27 @@ const TrackSetupFields = ({control}: TrackSetupFieldsProps) => {
         }
         returnKeyType="done"
       />
-      <StretchPicker selectedName={name.field.value} onSelect={changeStretch} />
+      <StretchPicker
+        selectedName={name.field.value}
+        onSelect={(stretch, routeActivity = activity.value) => {
+          changeStretch(stretch);
+          activity.onChange(routeActivity);
+        }}
+      />
       <WorkOrderField workOrderId={workOrderId.value} onChange={changeOrder} />
       <SectionTitle title={t('tracking.setup.activity')} />
       <ActivitySelector
         selectedActivity={activity.value}
         onSelect={activity.onChange}
       />
+      {route && route.activity !== activity.value && (
+        <InlineAlert
+          tone="warning"
+          message={t('maintenanceRoutes.otherActivity', {
+            activity: t(`tracking.activities.${route.activity}`),
+          })}
+        />
+      )}
       <TextField
         ref={vehicleName.field.ref}
         label={t('tracking.setup.vehicle')}

@@ -1,6 +1,7 @@
 import type {OutboxItem} from '../../models/outbox';
 import type {UserContext} from '../contexts';
 import type {SyncHandlers} from '../sync/syncTypes';
+import {maintenanceRoutePullSource} from './maintenanceRoutePullSource';
 import type {TrackItemPayload} from './trackChanges';
 import {createTrackPullSource} from './trackPullSource';
 import {TrackRecorder} from './TrackRecorder';
@@ -28,7 +29,7 @@ export function createTrackingServices(context: UserContext): TrackingServices {
       track: (item, signal) =>
         uploadTrack(context, item as OutboxItem<TrackItemPayload>, signal),
     },
-    pullSources: [createTrackPullSource(context)],
+    pullSources: [maintenanceRoutePullSource, createTrackPullSource(context)],
     async start() {
       await recorder.start();
       // It must neither delay nor prevent the start, and the next start repeats it.

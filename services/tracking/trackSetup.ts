@@ -4,6 +4,7 @@ import {
   trackSetupSchema,
   type TrackStretch,
 } from '../../models/track';
+import {findMaintenanceRoute} from '../database/repositories/maintenanceRouteRepository';
 import {
   findStoredSetup,
   listRecentStretches,
@@ -36,7 +37,7 @@ export async function findNextSetup(
   return setup ? removeClosedOrder(database, setup) : null;
 }
 
-/** The stretches that the driver can pick from. */
+/** The earlier stretches that the driver can pick from, besides the maintenance routes. */
 export async function listStretches(
   database: Database,
 ): Promise<TrackStretch[]> {
@@ -45,15 +46,18 @@ export async function listStretches(
     MAX_RECENT_STRETCH_COUNT,
   );
   return Promise.all(
-    stretches.map(stretch => removeClosedOrder(database, stretch)),
+    stretches
+      .filter(stretch => !stretch.maintenanceRouteId)
+      .map(stretch => removeClosedOrder(database, stretch)),
   );
 }
 
 /** Null leaves the project to be suggested by the track's first point. */
 export async function findSetupProjectId(
   database: Database,
-  {workOrderId}: TrackSetup,
+  {workOrderId, maintenanceRouteId: routeId}: TrackSetup,
 ): Promise<string | null> {
   const order = workOrderId ? await findWorkOrder(database, workOrderId) : null;
-  return order?.projectId ?? null;
+  const route = routeId ? await findMaintenanceRoute(database, routeId) : null;
+  return order?.projectId ?? route?.projectId ?? null;
 }

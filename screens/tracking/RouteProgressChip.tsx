@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import StatusChip from '../../components/common/StatusChip';
+import {useFormatter} from '../../components/common/useFormatter';
+import {useRouteProgress} from './useRouteProgress';
+
+const RouteProgressChip = () => {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const progress = useRouteProgress();
+
+  if (!progress) {
+    return null;
+  }
+  if (progress.remainingM === 0) {
+    return (
+      <StatusChip
+        icon="check-circle"
+        tone="success"
+        label={t('maintenanceRoutes.covered')}
+      />
+    );
+  }
+  const label = t('maintenanceRoutes.progress', {
+    percent: progress.coveredPercent,
+    distance: formatter.formatDistance(progress.remainingM),
+  });
+  return <StatusChip icon="map-marker-path" tone="warning" label={label} />;
+};
+
+export default RouteProgressChip;
