@@ -1,0 +1,67 @@
+import {clickMapLine, createContract} from '../browser/coverageSteps';
+import {setPortalLanguage} from '../browser/portalSteps';
+import {followLink} from '../browser/portalWorkSteps';
+import {expect, signInToPortal, test} from './screenshotTest';
+
+test('routes', async ({portal, capturePortal}) => {
+  await signInToPortal(portal);
+  await portal.goto('/portal/coverage');
+  await capturePortal('routes');
+  await followLink(portal, /valley hills/);
+  await capturePortal('route-missed', {fullPage: true});
+
+  await portal.goBack();
+  await followLink(portal, /Route 1/);
+  await capturePortal('route-overrun', {fullPage: true});
+  await followLink(portal, /Heavy snowfall/);
+  await setPortalLanguage(portal, 'nb');
+  await portal.evaluate(() => window.scrollTo(0, 0));
+  await capturePortal('route-event-nb', {fullPage: true});
+});
+
+test('evidence', async ({portal, capturePortal}) => {
+  await signInToPortal(portal, 'client');
+  await portal.goto('/portal/coverage/passages');
+  await capturePortal('passages-start');
+  await clickMapLine(portal, 0.4);
+  await expect(portal.getByRole('table')).toBeVisible();
+  await capturePortal('passages');
+  await portal.getByLabel('Road reference').fill('EV6 S12D1 m99999');
+  await expect(portal.getByText(/This section runs from/)).toBeVisible();
+  await capturePortal('passages-error');
+
+  await followLink(portal, 'Weather events');
+  await capturePortal('events');
+  await followLink(portal, 'Report');
+  await capturePortal('report', {fullPage: true});
+});
+
+test('editing', async ({portal, capturePortal, stack}) => {
+  await signInToPortal(portal, (await createContract(stack)).supervisor);
+  await portal.goto('/portal/coverage/events');
+  await capturePortal('events-empty');
+  await followLink(portal, 'Declare weather event');
+  await portal.getByLabel('Name').fill('Heavy snowfall');
+  await portal.getByLabel('Project').selectOption({index: 1});
+  await capturePortal('event-form');
+  await portal.getByRole('button', {name: 'Save event'}).click();
+  await capturePortal('events-ongoing');
+
+  await followLink(portal, 'Routes');
+  await capturePortal('routes-empty');
+  await followLink(portal, 'New route');
+  await portal.getByLabel('Name').fill('Route 4: north shore');
+  await portal.getByLabel('Project').selectOption({index: 1});
+  await portal
+    .getByLabel('Reference ranges')
+    .fill('EV6 S12D1 m0-90000\nStorgata');
+  await portal.getByRole('button', {name: 'Save route'}).click();
+  await capturePortal('route-form-errors', {fullPage: true});
+  await portal
+    .getByLabel('Reference ranges')
+    .fill('EV6 S12D1\nFV830 S1D1 m0-4000');
+  await expect(portal.getByText(/in 2 ranges/)).toBeVisible();
+  await capturePortal('route-form', {fullPage: true});
+  await portal.getByRole('button', {name: 'Save route'}).click();
+  await capturePortal('route-undriven', {fullPage: true});
+});
