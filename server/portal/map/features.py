@@ -24,6 +24,8 @@ class Feature:
     tone: str = "brand"
     # The page that a click opens.
     href: str = ""
+    # A background marker is small, lies under the others and joins none of their clusters.
+    is_background: bool = False
 
 
 @dataclass(frozen=True, kw_only=True)

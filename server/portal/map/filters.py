@@ -6,14 +6,14 @@ from typing import Any, cast
 from django import forms
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
-from django.db.models import OuterRef, Q, QuerySet, Subquery
-from django.db.models.functions import Coalesce
+from django.db.models import Q, QuerySet
 from django.http import QueryDict
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import User
 from portal.forms import DateInput
+from portal.map.visible_records import VisibleRecords
 from projects.models import Project
 from registrations.models import Registration, RegistrationQuerySet, RegistrationType
 from tracks.models import Activity, Track, TrackQuerySet, TrackState
@@ -61,10 +61,11 @@ class RecordFilterForm(forms.Form):
     )
 
     def __init__(self, data: QueryDict, user: User) -> None:
-        super().__init__({**data.dict(), "period": data.get("period") or self.choose_period(data)})
         self.user = user
+        self.records = VisibleRecords.load(user)
+        super().__init__({**data.dict(), "period": data.get("period") or self.choose_period(data)})
         self._set_choices("project", Project.objects.visible_to(user).exclude_deleted())
-        self._set_choices("person", _list_authors(user))
+        self._set_choices("person", self.records.list_authors())
 
     def choose_period(self, data: QueryDict) -> Period:
         """Returns the period for a URL that names none."""
@@ -99,7 +100,7 @@ class RecordFilterForm(forms.Form):
         return self.is_valid() and self.cleaned_data.get("status") == DELETED_STATUS
 
     def filter_registrations(self) -> RegistrationQuerySet:
-        registrations = Registration.objects.visible_to(self.user).order_by("-created_at", "-id")
+        registrations = self.records.registrations.order_by("-created_at", "-id")
         if not self.is_valid():
             return registrations.none()
         start, end = self.get_time_range()
@@ -107,7 +108,7 @@ class RecordFilterForm(forms.Form):
         return registrations.filter(condition, created_at__gte=start, created_at__lt=end)
 
     def filter_tracks(self) -> TrackQuerySet:
-        tracks = Track.objects.visible_to(self.user).order_by("-started_at", "-id")
+        tracks = self.records.tracks.order_by("-started_at", "-id")
         if not self.is_valid():
             return tracks.none()
         start, end = self.get_time_range()
@@ -142,8 +143,10 @@ class MapFilterForm(RecordFilterForm):
 
     def choose_period(self, data: QueryDict) -> Period:
         # A link from a project's page asks for all of its records.
-        has_filter = any(data.get(name) for name in self.base_fields)
-        return super().choose_period(data) if has_filter else Period.TODAY
+        if any(data.get(name) for name in self.base_fields):
+            return super().choose_period(data)
+        today = (_get_midnight(timezone.localdate()), timezone.now())
+        return Period.TODAY if self.records.has_finished_work(today) else Period.WEEK
 
     def filter_registrations(self) -> RegistrationQuerySet:
         record_type, activity = self["type"].data, self["activity"].data
@@ -157,16 +160,3 @@ class MapFilterForm(RecordFilterForm):
 
 def _get_midnight(day: date) -> datetime:
     return timezone.make_aware(datetime.combine(day, time.min))
-
-
-def _list_authors(user: User) -> QuerySet[User]:
-    """Returns the people behind the records that `user` sees, which is all a client may learn."""
-    # Unlike EXISTS, the ordering makes PostgreSQL use the author's index.
-    registrations = Registration.objects.visible_to(user).order_by("-created_at")
-    tracks = Track.objects.visible_to(user)
-    record_times = [
-        Subquery(records.filter(created_by=OuterRef("pk")).values("created_at")[:1])
-        for records in (tracks, registrations)
-    ]
-    people = User.objects.filter(organisation=user.organisation_id).order_by("display_name")
-    return people.alias(record_time=Coalesce(*record_times)).filter(record_time__isnull=False)

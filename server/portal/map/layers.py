@@ -1,6 +1,6 @@
 """What the map page draws in a viewport."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import partial
 
 from django.contrib.humanize.templatetags.humanize import intcomma
@@ -66,7 +66,8 @@ def _load_objects(form: MapFilterForm, viewport: Viewport) -> Layer:
         return Layer([])
     objects = RegistryObject.objects.visible_to(form.user).exclude_deleted()
     objects = objects.only("kind", "name", "lat", "lon", "road_ref")
-    return Layer(cluster_records(objects, viewport, build_object_marker, tone="neutral"))
+    features = cluster_records(objects, viewport, build_object_marker, tone="neutral")
+    return Layer([replace(feature, is_background=True) for feature in features])
 
 
 def _load_registrations(form: MapFilterForm, viewport: Viewport) -> Layer:

@@ -41,6 +41,10 @@ class ListItem:
     def day(self) -> date | None:
         return None if self.is_recording else timezone.localdate(self.time)
 
+    @property
+    def day_heading(self) -> str:
+        return _format_day(timezone.localdate(self.time))
+
 
 def build_panel_context(form: MapFilterForm) -> dict[str, Any]:
     registration_count = form.filter_registrations()[: MAX_REGISTRATION_COUNT + 1].count()
@@ -79,14 +83,16 @@ def _format_heading(form: MapFilterForm) -> str:
     if not form.is_valid():
         return str(Period.CUSTOM.label)
     if day := _get_single_day(form):
-        return format_day(day)
+        return _format_day(day)
     period, start, end = (form.cleaned_data[name] for name in ("period", "start", "end"))
-    if period == Period.CUSTOM and (start or end):
-        return " – ".join(date_format(day) if day else "…" for day in (start, end))
-    return str(Period(period).label)
+    if period != Period.CUSTOM or not (start or end):
+        return str(Period(period).label)
+    if start and end and start.year == end.year:
+        return f"{date_format(start, 'SHORT_DATE_FORMAT')} – {date_format(end)}"
+    return " – ".join(date_format(day) if day else "…" for day in (start, end))
 
 
-def format_day(day: date) -> str:
+def _format_day(day: date) -> str:
     """Returns "Friday 8 January", or the date with its year if that is not the current one."""
     format_name = "MONTH_DAY_FORMAT" if day.year == timezone.localdate().year else "DATE_FORMAT"
     return str(capfirst(f"{date_format(day, 'l')} {date_format(day, format_name)}"))

@@ -5,6 +5,7 @@ from collections.abc import Iterable, Mapping
 from django.urls import reverse
 
 from portal.map.features import Circle, Line, Marker
+from portal.objects.presentation import get_kind_icon
 from portal.registrations.presentation import APPEARANCE_BY_TYPE, get_registration_title
 from portal.templatetags.portal_formats import format_timestamp
 from portal.tracks.presentation import get_vehicle_name
@@ -38,7 +39,7 @@ def build_object_marker(registry_object: RegistryObject) -> Marker:
         lon=registry_object.lon,
         label=registry_object.name,
         detail=registry_object.road_ref or registry_object.kind_name,
-        icon="mdiPipe",
+        icon=get_kind_icon(registry_object.kind),
         tone="neutral",
         href=reverse("portal:objects:detail", args=[registry_object.pk]),
     )

@@ -3,13 +3,12 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any, NamedTuple
 
-from django import forms
-from django.core.exceptions import BadRequest
 from django.db.models import Max, Min, Q, QuerySet
 from django.http import HttpRequest
 
+from portal.map.parameters import ViewportForm, clean_parameters
+
 TILE_SIZE_PX = 256
-MAX_ZOOM = 19
 
 
 class Bounds(NamedTuple):
@@ -37,26 +36,6 @@ class Viewport:
         # A whole latitude keeps the cluster grid still while the user pans.
         lat = round((self.bounds.south + self.bounds.north) / 2)
         return self.lon_degrees_per_px * math.cos(math.radians(lat))
-
-
-class ViewportForm(forms.Form):
-    west = forms.FloatField(min_value=-180, max_value=180)
-    south = forms.FloatField(min_value=-90, max_value=90)
-    east = forms.FloatField(min_value=-180, max_value=180)
-    north = forms.FloatField(min_value=-90, max_value=90)
-    zoom = forms.IntegerField(min_value=0, max_value=MAX_ZOOM)
-
-
-class CoordinateForm(forms.Form):
-    lat = forms.FloatField(min_value=-90, max_value=90)
-    lon = forms.FloatField(min_value=-180, max_value=180)
-
-
-def clean_parameters(form: forms.Form) -> dict[str, Any]:
-    """Validates query parameters that a script sets, where an error has no field to appear at."""
-    if not form.is_valid():
-        raise BadRequest(f"Invalid query parameters: {', '.join(form.errors)}.")
-    return form.cleaned_data
 
 
 def parse_viewport(request: HttpRequest) -> Viewport:

@@ -8,7 +8,8 @@ from portal.map.features import build_features_response
 from portal.map.filters import MapFilterForm
 from portal.map.layers import load_layers
 from portal.map.panel import build_panel_context, find_record_bounds
-from portal.map.viewport import CoordinateForm, clean_parameters, parse_viewport
+from portal.map.parameters import CoordinateForm, clean_parameters
+from portal.map.viewport import parse_viewport
 from roads.geometry import Coordinate
 from roads.mirror.pages import serialise_segment
 from roads.models import Segment

@@ -32,7 +32,7 @@ class RegistrationFilterForm(RecordFilterForm):
         label=_("Search"),
         required=False,
         max_length=200,
-        widget=forms.SearchInput({"placeholder": _("Reference, category or comment")}),
+        widget=forms.SearchInput({"placeholder": _("Reference or text")}),
     )
     type = forms.ChoiceField(label=_("Type"), required=False, choices=TYPE_CHOICES)
     status = forms.ChoiceField(label=_("Status"), required=False)

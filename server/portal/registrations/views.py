@@ -8,8 +8,8 @@ from accounts.models import Role
 from common.exports.geojson import build_point
 from portal.access import READER_ROLES, PortalRequest, allow_roles
 from portal.exports import export_records
+from portal.map.parameters import clean_parameters
 from portal.map.record_features import build_registration_marker
-from portal.map.viewport import clean_parameters
 from portal.pagination import get_page
 from portal.registrations.export_fields import list_export_fields
 from portal.registrations.filters import RegistrationFilterForm

@@ -15,7 +15,7 @@ from common.exports.gpx import stream_gpx
 from common.exports.responses import build_download
 from portal.access import READER_ROLES, PortalRequest, allow_roles
 from portal.exports import FETCH_SIZE, build_file_name, export_records
-from portal.map.viewport import CoordinateForm, clean_parameters
+from portal.map.parameters import CoordinateForm, clean_parameters
 from portal.pagination import get_page
 from portal.registrations.queries import select_visible_name
 from portal.tracks.export_fields import build_geometry, build_gpx_track, list_export_fields

@@ -18,7 +18,7 @@ import {
 } from '../../../../models/roadSegment';
 import type {MapConfiguration} from './configuration';
 import {createBaseMap} from './createBaseMap';
-import {getElement, readEmbeddedJson} from './dom';
+import {getElement} from './dom';
 import {FeatureRenderer} from './FeatureRenderer';
 import {
   getFeatureBounds,
@@ -74,7 +74,8 @@ export class PortalMap {
     readonly element: HTMLElement,
     signal: AbortSignal,
   ) {
-    this.configuration = readEmbeddedJson(element);
+    const {content} = getElement<HTMLTemplateElement>(element, 'template');
+    this.configuration = JSON.parse(content.textContent);
     this.features = this.configuration.features;
     this.featuresUrl = this.configuration.featuresUrl;
     this.leaflet = createBaseMap(element, this.configuration, signal);

@@ -36,7 +36,18 @@ function separateCoincidentMarkers(markers: MarkerFeature[]): MarkerFeature[] {
   });
 }
 
-/** Clusters overlapping markers, apart from selected and captioned ones. */
+/** A marker without an id, such as the start of a track, is not a record to count. */
+function isClusterable({id, caption, isBackground}: MarkerFeature): boolean {
+  return id !== '' && !caption && !isBackground;
+}
+
+/** A stable order, in which a background marker yields its position to the others. */
+function compareMarkers(first: MarkerFeature, second: MarkerFeature): number {
+  const layerOrder = Number(!second.isBackground) - Number(!first.isBackground);
+  return layerOrder || first.id.localeCompare(second.id);
+}
+
+/** Clusters overlapping markers, apart from the selected ones. */
 export function arrangeMarkers(
   markers: MarkerFeature[],
   zoom: number,
@@ -46,7 +57,7 @@ export function arrangeMarkers(
     ...marker,
     id: String(index),
     coordinate: marker,
-    isSelected: selectedIds.has(marker.id) || Boolean(marker.caption),
+    isSelected: selectedIds.has(marker.id) || !isClusterable(marker),
   }));
   const groups = groupOverlappingMarkers(overlays, zoom).map(group =>
     group.map(({id}) => markers[Number(id)]),
@@ -54,7 +65,7 @@ export function arrangeMarkers(
   const separateMarkers = groups
     .filter(group => group.length === 1)
     .flat()
-    .sort((first, second) => first.id.localeCompare(second.id));
+    .sort(compareMarkers);
   return [
     ...groups.filter(group => group.length > 1).map(buildCluster),
     ...separateCoincidentMarkers(separateMarkers),

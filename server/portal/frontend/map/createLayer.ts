@@ -15,7 +15,8 @@ export type FeatureShape = L.Marker | L.Polyline | L.Circle;
 const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
 const MARKER_SIZE_PX = 32;
 const CAPTIONED_Z_OFFSET = 500;
-const NEUTRAL_Z_OFFSET = -500;
+const BACKGROUND_Z_OFFSET = -500;
+const BACKGROUND_SCALE = 0.75;
 
 function createIcon(url: string): SVGElement {
   const icon = document.createElementNS(SVG_NAMESPACE, 'svg');
@@ -41,17 +42,20 @@ function createCaption({caption = '', observedAt}: MarkerFeature): HTMLElement {
 function createBadgeMarker(
   feature: MarkerFeature | ClusterFeature,
   content: Node[],
-  sizePx: number,
+  fullSizePx: number,
   [offsetX, offsetY] = [0, 0],
 ): L.Marker {
+  const sizePx = fullSizePx * (feature.isBackground ? BACKGROUND_SCALE : 1);
+  const badge = createElement('span', 'map-badge', ...content);
+  badge.classList.toggle('is-background', feature.isBackground === true);
   const icon = L.divIcon({
-    html: createElement('span', 'map-badge', ...content),
+    html: badge,
     className: `map-${feature.type} tone-${feature.tone}`,
     iconSize: [sizePx, sizePx],
     iconAnchor: [sizePx / 2 - offsetX, sizePx / 2 - offsetY],
     tooltipAnchor: [offsetX, offsetY - sizePx / 2],
   });
-  const zIndexOffset = feature.tone === 'neutral' ? NEUTRAL_Z_OFFSET : 0;
+  const zIndexOffset = feature.isBackground ? BACKGROUND_Z_OFFSET : 0;
   return L.marker(toLatLng(feature), {icon, zIndexOffset, riseOnHover: true});
 }
 

@@ -13,6 +13,11 @@
   white-space: nowrap;
 }
 
+.map-badge.is-background {
+  border-width: 1.5px;
+  font-size: 0.6875rem;
+}
+
 .map :is(.map-marker, .map-cluster) {
   border-radius: 50%;
 }
@@ -46,6 +51,10 @@
   box-shadow: 0 1px 4px rgb(0 0 0 / 25%);
   font-size: 0.8125rem;
   translate: -50%;
+}
+
+.map-caption .age {
+  margin-left: 2px;
 }
 
 .age {

@@ -12,6 +12,7 @@ interface BaseFeature {
   tone: MapTone;
   detail?: string;
   href?: string;
+  isBackground?: boolean;
 }
 
 export interface MarkerFeature extends BaseFeature, Coordinate {

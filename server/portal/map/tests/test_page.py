@@ -28,6 +28,13 @@ def test_map_opens_on_today(client, worker):
     assert list_keys(client) == [f"registration:{today.pk}"]
 
 
+def test_map_opens_on_the_last_week_while_today_has_no_records(client, worker):
+    recent = RegistrationFactory(created_by=worker, created_at=timezone.now() - timedelta(days=2))
+    RegistrationFactory(created_by=worker, created_at=timezone.now() - timedelta(days=8))
+
+    assert list_keys(client) == [f"registration:{recent.pk}"]
+
+
 def test_link_from_a_project_shows_all_of_its_dates(client, worker):
     project = ProjectFactory(created_by=worker)
     created_at = timezone.now() - timedelta(days=90)
@@ -112,6 +119,15 @@ def test_client_can_filter_only_by_authors_in_granted_projects(client, sign_in):
     form = client.get("/portal/map").context["form"]
 
     assert list(form.fields["person"].queryset) == [visible.created_by]
+
+
+def test_client_sees_a_done_entry_through_its_order(client, sign_in):
+    user = sign_in(Role.CLIENT)
+    project = ProjectFactory(organisation=user.organisation, clients=[user])
+    order = WorkOrderFactory(organisation=user.organisation, project=project)
+    entry = RegistrationFactory(organisation=user.organisation, work_order=order)
+
+    assert list_keys(client, period="all") == [f"registration:{entry.pk}"]
 
 
 def test_search_result_keeps_markup_as_text(client, worker):

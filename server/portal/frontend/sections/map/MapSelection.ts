@@ -62,8 +62,6 @@ export class MapSelection {
     document.getElementById(key)?.scrollIntoView({block: 'nearest'});
     const features = await this.loadRecord();
     if (!features) {
-      // After a failed request, the card must not keep describing the previous record.
-      this.card.hidden ||= key === this.key && !this.html;
       return;
     }
     if (movesFocus) {
@@ -112,13 +110,13 @@ export class MapSelection {
     (document.getElementById(this.key) ?? this.map.element).focus();
     this.request.abort();
     this.setKey('');
-    this.card.hidden = true;
-    this.map.setFeatures([]);
   }
 
   private setKey(key: string): void {
     this.key = key;
     this.html = '';
+    this.card.hidden = true;
+    this.map.setFeatures([]);
     writeUrlParameters({selected: key});
     this.map.leaflet.closePopup();
     this.markRecords();

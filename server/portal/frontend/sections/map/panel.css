@@ -85,6 +85,9 @@
 }
 
 .map-list-heading {
+  position: sticky;
+  top: 0;
+  background: var(--color-card);
   display: flex;
   align-items: center;
   gap: var(--space-xs);

@@ -25,10 +25,6 @@
   grid-template-columns: repeat(4, minmax(max-content, 1fr));
 }
 
-.track-explorer {
-  --map-height: 22rem;
-}
-
 .track-point {
   display: grid;
   gap: var(--space-sm);

@@ -1,6 +1,6 @@
 {% load i18n portal_formats portal_ui %}
 {% card %}
-  <div class="card-header"><h2>{% translate "Gaps" %}</h2><strong>{{ track.gap_count }} · {{ track.gap_distance_m|distance }}</strong></div>
+  <div class="card-header"><h2>{% translate "Gaps" %}</h2><strong>{{ track.gap_count }} ({{ track.gap_distance_m|distance }})</strong></div>
   <p class="secondary small">
     {% translate "More than a minute without a position, as in a tunnel. A gap is dashed on the map and counts as a straight line in the distance." %}
     {% if gaps|length < track.gap_count %}{% translate "The longest are listed." %}{% endif %}

@@ -27,7 +27,7 @@
       <td class="wide-only user-text">{{ track.project_name|default:"–" }}</td>
       <td class="numeric wide-only">{{ track.duration|elapsed }}</td>
       <td class="numeric"><strong>{{ track.distance_m|distance }}</strong></td>
-      <td class="numeric wide-only">{% if track.gap_count %}{{ track.gap_count }} · {{ track.gap_distance_m|distance }}{% else %}–{% endif %}</td>
+      <td class="numeric wide-only">{% if track.gap_count %}{{ track.gap_count }} ({{ track.gap_distance_m|distance }}){% else %}–{% endif %}</td>
       <td class="shrink">{% if track.deleted %}{{ track.updated_at|timestamp }}{% else %}{% track_state_chip track %}{% endif %}</td>
     </tr>
   {% endfor %}

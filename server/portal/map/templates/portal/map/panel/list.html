@@ -4,7 +4,7 @@
   {% if not group.grouper %}
     <h2 class="map-list-heading is-recording">{% icon "mdiRecord" %}{% translate "Recording now" %}</h2>
   {% elif group.grouper != heading_day or not forloop.first %}
-    <h2 class="map-list-heading">{{ group.grouper|date:"l"|capfirst }} {{ group.grouper }}</h2>
+    <h2 class="map-list-heading">{{ group.list.0.day_heading }}</h2>
   {% endif %}
   <ul class="map-items">
     {% for item in group.list %}
