@@ -87,6 +87,18 @@ export function isInBounds(
   );
 }
 
+export function doBoundsIntersect(
+  first: BoundingBox,
+  second: BoundingBox,
+): boolean {
+  return (
+    first.minLat <= second.maxLat &&
+    first.maxLat >= second.minLat &&
+    first.minLon <= second.maxLon &&
+    first.maxLon >= second.minLon
+  );
+}
+
 /** Latitude and longitude to 5 decimals, about 1 m. */
 export function formatCoordinate({lat, lon}: Coordinate): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

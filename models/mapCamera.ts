@@ -1,4 +1,9 @@
-import {getBounds, getBoundsAround} from './geometry';
+import {
+  getBounds,
+  getBoundsAround,
+  getBoundsCorners,
+  getLongitudeScale,
+} from './geometry';
 import type {BoundingBox, Coordinate} from './position';
 
 /** At zoom `z` the Web Mercator world is `256 * 2 ** z` dp wide. */
@@ -72,8 +77,7 @@ export function getWorldDistance(from: WorldPoint, to: WorldPoint): number {
 }
 
 export function getMetresPerDp({center, zoom}: MapCamera): number {
-  const parallelLengthM =
-    EQUATOR_LENGTH_M * Math.cos(center.lat * RADIANS_PER_DEGREE);
+  const parallelLengthM = EQUATOR_LENGTH_M * getLongitudeScale(center.lat);
   return parallelLengthM / getWorldSizeDp(zoom);
 }
 
@@ -104,20 +108,11 @@ export function getRegion(camera: MapCamera, size: MapSize): MapRegion {
   };
 }
 
-export function getBoundsTarget(bounds: BoundingBox): MapTarget {
-  return {
-    coordinates: [
-      {lat: bounds.maxLat, lon: bounds.minLon},
-      {lat: bounds.minLat, lon: bounds.maxLon},
-    ],
-  };
-}
-
 export function getCircleTarget(
   center: Coordinate,
   radiusM: number,
 ): MapTarget {
-  return getBoundsTarget(getBoundsAround(center, radiusM));
+  return {coordinates: getBoundsCorners(getBoundsAround(center, radiusM))};
 }
 
 /** Equal for targets that give the same camera; null for an empty target. */

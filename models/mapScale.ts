@@ -1,6 +1,6 @@
 import {getMetresPerDp, type MapCamera} from './mapCamera';
 
-export interface ScaleBar {
+interface ScaleBar {
   lengthM: number;
   widthDp: number;
 }

@@ -17,7 +17,7 @@ export interface StreetLabel {
   widthDp: number;
 }
 
-export const MAX_STREET_LABEL_COUNT = 24;
+const MAX_STREET_LABEL_COUNT = 24;
 /** More than the average glyph, because text cannot be measured here. */
 const GLYPH_WIDTH_DP = 7;
 const LABEL_PADDING_DP = 8;

@@ -26,11 +26,6 @@ export function getTileAt(coordinate: Coordinate, zoom: number): Tile {
   return {zoom, x: Math.floor(x * 2 ** zoom), y: Math.floor(y * 2 ** zoom)};
 }
 
-export function getAncestorTile(tile: Tile, zoom: number): Tile {
-  const scale = 2 ** (tile.zoom - zoom);
-  return {zoom, x: Math.floor(tile.x / scale), y: Math.floor(tile.y / scale)};
-}
-
 export function getTileRange(bounds: BoundingBox, zoom: number): TileRange {
   return {
     northWest: getTileAt({lat: bounds.maxLat, lon: bounds.minLon}, zoom),

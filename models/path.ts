@@ -19,7 +19,7 @@ export interface NearestEdge {
   distanceM: number;
 }
 
-export interface PathProjection extends NearestEdge {
+interface PathProjection extends NearestEdge {
   coordinate: Coordinate;
   /** Distance along the path from its first vertex to `coordinate`. */
   offsetM: number;

@@ -16,7 +16,7 @@ export const STAMP_COLORS = {band: 'rgba(6, 16, 26, 0.8)', text: '#FFFFFF'};
 export const STAMP_LAYOUT = {bandHeight: 0.185, margin: 0.04};
 
 /** The sizes are fractions as in `STAMP_LAYOUT`; `baseline` is from the band's top. */
-export interface StampLine {
+interface StampLine {
   text: string;
   fontSize: number;
   baseline: number;

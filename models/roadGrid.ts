@@ -7,12 +7,12 @@ const CELL_HEIGHT_DEG = 0.002;
 const CELL_WIDTH_DEG = 0.005;
 const COLUMN_COUNT = 360 / CELL_WIDTH_DEG;
 
-export interface GridCell {
+interface GridCell {
   row: number;
   column: number;
 }
 
-export interface GridRange {
+interface GridRange {
   minRow: number;
   maxRow: number;
   minColumn: number;

@@ -80,11 +80,3 @@ export function formatStretch(stretch: Stretch): string {
 export function formatLabel(stretch: Stretch, metre: number): string {
   return `${formatStretch(stretch)} m${Math.round(metre)}`;
 }
-
-export function formatRange(
-  stretch: Stretch,
-  fromMetre: number,
-  toMetre: number,
-): string {
-  return `${formatLabel(stretch, fromMetre)}–${Math.round(toMetre)}`;
-}

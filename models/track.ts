@@ -64,7 +64,7 @@ export interface Track extends TrackRecord {
   syncState: SyncState;
 }
 
-export type TrackPosition = Omit<Fix, 'headingDeg'>;
+type TrackPosition = Omit<Fix, 'headingDeg'>;
 
 export interface TrackPoint extends TrackPosition {
   /** Counts from 0. */

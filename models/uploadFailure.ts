@@ -1,6 +1,6 @@
 import type {FailedUpload} from './outbox';
 
-export type FailureReason =
+type FailureReason =
   | 'unreachable'
   | 'unreadable'
   | 'forbidden'

@@ -1,5 +1,5 @@
-import {lightFormat} from 'date-fns/lightFormat';
 import {z} from 'zod';
+import {formatIsoDate} from '../utils/time';
 import {type Authorship, canChangeRecord} from './authorship';
 import type {DateRange} from './dateRange';
 import {sortByDistance} from './geometry';
@@ -13,7 +13,7 @@ import {buildTextSchema} from './userText';
 
 export type WorkOrderStatus = 'assigned' | 'in_progress' | 'completed';
 
-export type WorkOrderTransition = 'start' | 'complete' | 'reopen';
+type WorkOrderTransition = 'start' | 'complete' | 'reopen';
 
 /** The part of an order that its assignee changes. */
 export interface WorkOrderState {
@@ -104,11 +104,6 @@ export function canCarryOutOrder(
   order: Pick<WorkOrder, 'assigneeId'>,
 ): boolean {
   return canChangeRecord(user, {createdBy: order.assigneeId});
-}
-
-/** The local day of `time`, in the format of `dueDate`. */
-export function formatIsoDate(time: number): string {
-  return lightFormat(time, 'yyyy-MM-dd');
 }
 
 export function isOverdue(

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
+import {formatDrivenRange} from '../../models/drivenRange';
 import {parseLabel, parseReferenceQuery} from '../../models/referenceQuery';
 import {
-  ROAD_CATEGORIES,
   formatLabel,
-  formatRange,
+  formatStretch,
   isSameStretch,
+  ROAD_CATEGORIES,
   type Stretch,
 } from '../../models/roadReference';
 import labelCases from '../cases/referenceLabels.json';
@@ -19,7 +20,11 @@ test.each(labelCases)(
     const label =
       toMetre === undefined
         ? formatLabel(stretch, metre)
-        : formatRange(stretch, metre, toMetre);
+        : formatDrivenRange({
+            stretchLabel: formatStretch(stretch),
+            fromMetre: Math.round(metre),
+            toMetre: Math.round(toMetre),
+          });
 
     expect(label).toBe(expected);
   },

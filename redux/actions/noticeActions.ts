@@ -1,29 +1,44 @@
+import type {TFunction} from 'i18next';
 import {StorageFullError} from '../../device/StorageFullError';
+import {LIMITS} from '../../models/limits';
 import {ApiError} from '../../services/api/ApiError';
 import type {Services} from '../../services/createServices';
+import type {UserServices} from '../../services/createUserServices';
+import {PhotoError} from '../../services/photos/PhotoError';
 import type {AppThunk} from '../createStore';
-import {showNotice} from '../slices/noticeSlice';
+import {showNotice, showToast} from '../slices/noticeSlice';
 
-type ErrorKind = 'network' | 'server' | 'storageFull' | 'unknown';
+const PHOTO_LIMITS = {
+  megabytes: LIMITS.photoMaxBytes / 1e6,
+  megapixels: LIMITS.photoMaxPixels / 1e6,
+  maxCount: LIMITS.photosPerRegistration,
+};
 
-function classifyError(error: unknown): ErrorKind {
-  if (error instanceof ApiError) {
-    return error.status === null ? 'network' : 'server';
+type ErrorTextKey =
+  | `common.errors.${'network' | 'server' | 'storageFull' | 'unknown'}`
+  | `photos.errors.${PhotoError['reason']}`;
+
+function getErrorTextKey(error: unknown): ErrorTextKey {
+  if (error instanceof PhotoError) {
+    return `photos.errors.${error.reason}`;
   }
-  return error instanceof StorageFullError ? 'storageFull' : 'unknown';
+  if (error instanceof ApiError) {
+    return `common.errors.${error.status === null ? 'network' : 'server'}`;
+  }
+  return `common.errors.${error instanceof StorageFullError ? 'storageFull' : 'unknown'}`;
 }
 
 export function reportError(error: unknown): AppThunk {
   return async (dispatch, _getState, {translator}) => {
-    const kind = classifyError(error);
-    if (kind === 'unknown') {
+    const key = getErrorTextKey(error);
+    if (key === 'common.errors.unknown') {
       console.error(error);
     }
     dispatch(
       showNotice({
         tone: 'error',
-        title: translator.t(`common.errors.${kind}.title`),
-        message: translator.t(`common.errors.${kind}.message`),
+        title: translator.t(`${key}.title`),
+        message: translator.t(`${key}.message`, PHOTO_LIMITS),
       }),
     );
   };
@@ -41,5 +56,21 @@ export function runOperation(
       await dispatch(reportError(error));
       return false;
     }
+  };
+}
+
+/** `runOperation` on the signed-in user's services, with an optional toast on success. */
+export function runUserOperation(
+  operation: (services: UserServices) => Promise<unknown>,
+  getConfirmation?: (t: TFunction) => string,
+): AppThunk<boolean> {
+  return async (dispatch, _getState, {translator}) => {
+    const hasSucceeded = await dispatch(
+      runOperation(services => operation(services.getUserServices())),
+    );
+    if (hasSucceeded && getConfirmation) {
+      dispatch(showToast(getConfirmation(translator.t)));
+    }
+    return hasSucceeded;
   };
 }

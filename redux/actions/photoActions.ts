@@ -3,7 +3,7 @@ import type {CapturedPhoto} from '../../models/photo';
 import type {Project} from '../../models/project';
 import type {Capture} from '../../services/photos/PhotoCapture';
 import type {AppThunk} from '../createStore';
-import {reportPhotoError, runRecordWrite} from './runRecordWrite';
+import {reportError, runUserOperation} from './noticeActions';
 
 export function takeStampedPhoto(
   camera: CameraHandle,
@@ -13,7 +13,7 @@ export function takeStampedPhoto(
     try {
       return await photoCapture.takeStampedPhoto(camera);
     } catch (error) {
-      await dispatch(reportPhotoError(error));
+      await dispatch(reportError(error));
       return null;
     }
   };
@@ -26,7 +26,7 @@ export function pickGalleryPhotos(maxCount: number): AppThunk<CapturedPhoto[]> {
       .importFromGallery(maxCount)
       .catch(error => ({photos: [], errors: [error]}));
     if (errors.length > 0) {
-      await dispatch(reportPhotoError(errors[0]));
+      await dispatch(reportError(errors[0]));
     }
     return photos;
   };
@@ -42,7 +42,7 @@ export function addPhotoToRegistration(
   photo: CapturedPhoto,
   registrationId: string,
 ): AppThunk<boolean> {
-  return runRecordWrite(
+  return runUserOperation(
     ({registrations}) =>
       registrations.photos.addToRegistration(photo, registrationId),
     t => t('photos.attach.added'),
@@ -53,7 +53,7 @@ export function addPhotoToProject(
   photo: CapturedPhoto,
   project: Project | undefined,
 ): AppThunk<boolean> {
-  return runRecordWrite(
+  return runUserOperation(
     ({registrations}) =>
       registrations.photos.addToProject(photo, project?.id ?? null),
     t =>
@@ -64,7 +64,7 @@ export function addPhotoToProject(
 }
 
 export function deletePhoto(photoId: string): AppThunk<boolean> {
-  return runRecordWrite(
+  return runUserOperation(
     ({registrations}) => registrations.photos.deletePhoto(photoId),
     t => t('photos.viewer.deleted'),
   );

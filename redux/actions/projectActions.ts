@@ -2,20 +2,20 @@ import type {Coordinate} from '../../models/position';
 import type {ProjectFields} from '../../models/project';
 import {findSuggestedProject} from '../../services/database/repositories/projectRepository';
 import type {AppThunk} from '../createStore';
-import {runRecordWrite} from './runRecordWrite';
+import {runUserOperation} from './noticeActions';
 
 export function saveProject(
   id: string,
   fields: ProjectFields,
 ): AppThunk<boolean> {
-  return runRecordWrite(
+  return runUserOperation(
     ({registrations}) => registrations.projects.saveProject(id, fields),
     t => t('projects.saved'),
   );
 }
 
 export function deleteProject(id: string): AppThunk<boolean> {
-  return runRecordWrite(
+  return runUserOperation(
     ({registrations}) => registrations.projects.deleteProject(id),
     t => t('projects.deleted'),
   );

@@ -6,13 +6,12 @@ import type {
 } from '../../models/registrationDraft';
 import {locatePin} from '../../services/registrations/locatePin';
 import type {AppThunk} from '../createStore';
-import {runOperation} from './noticeActions';
-import {runRecordWrite} from './runRecordWrite';
+import {runUserOperation} from './noticeActions';
 
 export function saveRegistration(
   draft: ValidRegistrationDraft,
 ): AppThunk<boolean> {
-  return runRecordWrite(
+  return runUserOperation(
     ({registrations}) => registrations.records.saveRegistration(draft),
     t => t('registrations.saved'),
   );
@@ -20,7 +19,7 @@ export function saveRegistration(
 
 /** Deleting a done entry can also return its work order to in progress. */
 export function deleteRegistration(id: string): AppThunk<boolean> {
-  return runRecordWrite(
+  return runUserOperation(
     ({workOrders}) => workOrders.orders.deleteRegistration(id),
     t => t('registrations.deleted'),
   );
@@ -39,14 +38,14 @@ export function saveDraft(draft: RegistrationDraft): AppThunk<boolean> {
 }
 
 export function keepDraft(draft: RegistrationDraft): AppThunk<boolean> {
-  return runOperation(services =>
-    services.getUserServices().registrations.drafts.saveDraft(draft),
+  return runUserOperation(({registrations}) =>
+    registrations.drafts.saveDraft(draft),
   );
 }
 
 export function discardDraft(draft: RegistrationDraft): AppThunk<boolean> {
-  return runOperation(services =>
-    services.getUserServices().registrations.drafts.discardDraft(draft),
+  return runUserOperation(({registrations}) =>
+    registrations.drafts.discardDraft(draft),
   );
 }
 

@@ -4,7 +4,7 @@ import {countOutboxRecords} from '../../services/database/repositories/outboxRep
 import type {AppThunk} from '../createStore';
 import {showToast} from '../slices/noticeSlice';
 import {selectIsLicenceBlocked, startupChanged} from '../slices/sessionSlice';
-import {runOperation} from './noticeActions';
+import {runOperation, runUserOperation} from './noticeActions';
 import {refreshPermissions} from './permissionActions';
 
 export type SignInFailure = 'credentials' | 'throttled' | 'network' | 'unknown';
@@ -56,9 +56,7 @@ export function openPasswordReset(): AppThunk<boolean> {
 export function checkLicence(): AppThunk {
   return async (dispatch, getState, {translator}) => {
     const isChecked = await dispatch(
-      runOperation(services =>
-        services.getUserServices().licence.checkLicence(),
-      ),
+      runUserOperation(({licence}) => licence.checkLicence()),
     );
     if (isChecked && selectIsLicenceBlocked(getState())) {
       dispatch(showToast(translator.t('auth.licence.unchanged')));

@@ -1,15 +1,13 @@
 import type {FailedUpload} from '../../models/outbox';
 import type {AppThunk} from '../createStore';
-import {runOperation} from './noticeActions';
+import {runUserOperation} from './noticeActions';
 
 export function syncNow(): AppThunk<boolean> {
-  return runOperation(services => services.getUserServices().sync.syncNow());
+  return runUserOperation(({sync}) => sync.syncNow());
 }
 
 export function retryUploads(
   uploads: Pick<FailedUpload, 'entity' | 'entityId'>[],
 ): AppThunk<boolean> {
-  return runOperation(services =>
-    services.getUserServices().outbox.retryRecords(uploads),
-  );
+  return runUserOperation(({outbox}) => outbox.retryRecords(uploads));
 }

@@ -2,7 +2,7 @@ import type {TrackSetup} from '../../models/track';
 import {AlreadyRecordingError} from '../../services/tracking/TrackRecorder';
 import type {AppThunk} from '../createStore';
 import {showNotice} from '../slices/noticeSlice';
-import {reportError, runOperation} from './noticeActions';
+import {reportError, runOperation, runUserOperation} from './noticeActions';
 
 export function refuseSecondTrack(): AppThunk {
   return async (dispatch, _getState, {translator}) => {
@@ -33,9 +33,7 @@ export function startTrack(setup: TrackSetup): AppThunk<boolean> {
 }
 
 export function stopTrack(): AppThunk<boolean> {
-  return runOperation(services =>
-    services.getUserServices().tracking.stopActiveTrack(),
-  );
+  return runUserOperation(({tracking}) => tracking.stopActiveTrack());
 }
 
 /** Restarts the native recorder and stores the fixes that wait in its buffer. */
@@ -48,24 +46,20 @@ export function resumeRecording(): AppThunk {
 }
 
 export function saveTrackSetup(setup: TrackSetup): AppThunk<boolean> {
-  return runOperation(services =>
-    services.getUserServices().tracking.tracks.saveSetup(setup),
-  );
+  return runUserOperation(({tracking}) => tracking.tracks.saveSetup(setup));
 }
 
 export function changeTrackProject(
   id: string,
   projectId: string | null,
 ): AppThunk<boolean> {
-  return runOperation(services =>
-    services.getUserServices().tracking.tracks.changeProject(id, projectId),
+  return runUserOperation(({tracking}) =>
+    tracking.tracks.changeProject(id, projectId),
   );
 }
 
 export function deleteTrack(id: string): AppThunk<boolean> {
-  return runOperation(services =>
-    services.getUserServices().tracking.tracks.deleteTrack(id),
-  );
+  return runUserOperation(({tracking}) => tracking.tracks.deleteTrack(id));
 }
 
 export function openBatterySettings(): AppThunk<boolean> {

@@ -2,14 +2,12 @@ import type {ObjectSummary} from '../../models/registryObject';
 import type {DoneEntryFields, WorkOrder} from '../../models/workOrder';
 import type {WorkOrderService} from '../../services/workOrders/WorkOrderService';
 import type {AppThunk} from '../createStore';
-import {runOperation} from './noticeActions';
+import {runUserOperation} from './noticeActions';
 
 function runOrderOperation(
   operation: (orders: WorkOrderService) => Promise<unknown>,
 ): AppThunk<boolean> {
-  return runOperation(services =>
-    operation(services.getUserServices().workOrders.orders),
-  );
+  return runUserOperation(({workOrders}) => operation(workOrders.orders));
 }
 
 export function startOrder(id: string): AppThunk<boolean> {

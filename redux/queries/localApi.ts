@@ -1,5 +1,6 @@
 import {miniSerializeError, type SerializedError} from '@reduxjs/toolkit';
 import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
+import type {Database} from '../../device/Database';
 import {CHANGE_TOPICS} from '../../services/changes';
 import type {Services} from '../../services/createServices';
 
@@ -27,3 +28,10 @@ export const localApi = createApi({
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
+
+/** The `query` of an endpoint that reads the signed-in user's database. */
+export function queryDatabase<Arg>(
+  read: (database: Database, arg: Arg) => Promise<unknown>,
+): (arg: Arg) => LocalRead {
+  return arg => services => read(services.getUserServices().database, arg);
+}

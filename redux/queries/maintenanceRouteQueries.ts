@@ -12,7 +12,7 @@ import {
   listMaintenanceRoutes,
 } from '../../services/database/repositories/maintenanceRouteRepository';
 import {listRanges} from '../../services/database/repositories/trackPointRepository';
-import {localApi} from './localApi';
+import {localApi, queryDatabase} from './localApi';
 
 interface RouteProgressArgs {
   routeId: string;
@@ -24,13 +24,11 @@ interface RouteProgressArgs {
 const maintenanceRouteApi = localApi.injectEndpoints({
   endpoints: build => ({
     maintenanceRoutes: build.query<RouteSummary[], void>({
-      query: () => services =>
-        listMaintenanceRoutes(services.getUserServices().database),
+      query: queryDatabase(listMaintenanceRoutes),
       providesTags: ['maintenanceRoutes'],
     }),
     maintenanceRoute: build.query<MaintenanceRoute | null, string>({
-      query: id => services =>
-        findMaintenanceRoute(services.getUserServices().database, id),
+      query: queryDatabase(findMaintenanceRoute),
       providesTags: ['maintenanceRoutes'],
     }),
     routeProgress: build.query<RouteProgress | null, RouteProgressArgs>({

@@ -16,7 +16,7 @@ import {
   findObject,
   listObjects,
 } from '../../services/database/repositories/objectRepository';
-import {localApi} from './localApi';
+import {localApi, queryDatabase} from './localApi';
 
 /** The objects of one order, or those of the registry. */
 export type ClusterScope = {workOrderId: string} | {kind: string | null};
@@ -29,32 +29,28 @@ export const {
 } = localApi.injectEndpoints({
   endpoints: build => ({
     object: build.query<RegistryObject | null, string>({
-      query: id => services =>
-        findObject(services.getUserServices().database, id),
+      query: queryDatabase(findObject),
       providesTags: ['objects', 'registrations'],
     }),
     objects: build.query<ObjectSummary[], ObjectFilter & NearestOptions>({
-      query: request => services =>
-        listObjects(services.getUserServices().database, request, request),
+      query: queryDatabase((database, request) =>
+        listObjects(database, request, request),
+      ),
       providesTags: ['objects'],
     }),
     kindCounts: build.query<KindCount[], void>({
-      query: () => services =>
-        countObjectsByKind(services.getUserServices().database),
+      query: queryDatabase(countObjectsByKind),
       providesTags: ['objects'],
     }),
     objectClusters: build.query<
       ObjectCluster[],
       {scope: ClusterScope; region: MapRegion}
     >({
-      query:
-        ({scope, region}) =>
-        services => {
-          const {database} = services.getUserServices();
-          return 'kind' in scope
-            ? listRegistryClusters(database, region, scope.kind)
-            : listOrderClusters(database, region, scope.workOrderId);
-        },
+      query: queryDatabase((database, {scope, region}) =>
+        'kind' in scope
+          ? listRegistryClusters(database, region, scope.kind)
+          : listOrderClusters(database, region, scope.workOrderId),
+      ),
       providesTags: ['objects', 'registrations', 'workOrders'],
     }),
   }),

@@ -7,21 +7,16 @@ import {
 } from '../../services/database/repositories/photoRepository';
 import type {PageKey} from '../../services/database/sqlConditions';
 import {buildKeysetPaging, PAGE_SIZE} from './keysetPaging';
-import {localApi} from './localApi';
+import {localApi, queryDatabase} from './localApi';
 
 const photoApi = localApi.injectEndpoints({
   endpoints: build => ({
     photo: build.query<Photo | null, string>({
-      query: id => services =>
-        findPhoto(services.getUserServices().database, id),
+      query: queryDatabase(findPhoto),
       providesTags: ['photos'],
     }),
     registrationPhotos: build.query<Photo[], string>({
-      query: registrationId => services =>
-        listRegistrationPhotos(
-          services.getUserServices().database,
-          registrationId,
-        ),
+      query: queryDatabase(listRegistrationPhotos),
       providesTags: ['photos'],
     }),
     projectPhotoPages: build.infiniteQuery<
@@ -30,13 +25,12 @@ const photoApi = localApi.injectEndpoints({
       PageKey | null
     >({
       infiniteQueryOptions: buildKeysetPaging<Photo>(({takenAt}) => takenAt),
-      query:
-        ({queryArg, pageParam}) =>
-        services =>
-          listProjectPhotos(services.getUserServices().database, queryArg, {
-            limit: PAGE_SIZE,
-            after: pageParam,
-          }),
+      query: queryDatabase((database, {queryArg, pageParam}) =>
+        listProjectPhotos(database, queryArg, {
+          limit: PAGE_SIZE,
+          after: pageParam,
+        }),
+      ),
       providesTags: ['photos', 'projects'],
     }),
     attachTargets: build.query<Registration[], CapturedPhoto>({

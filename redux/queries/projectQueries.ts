@@ -1,6 +1,6 @@
 import type {Project} from '../../models/project';
 import {searchProjects} from '../../services/database/repositories/projectRepository';
-import {localApi} from './localApi';
+import {localApi, queryDatabase} from './localApi';
 
 const NO_PROJECTS: Project[] = [];
 
@@ -8,8 +8,7 @@ const projectApi = localApi.injectEndpoints({
   endpoints: build => ({
     /** The argument is a search text; an empty one matches every project. */
     projects: build.query<Project[], string>({
-      query: text => services =>
-        searchProjects(services.getUserServices().database, text),
+      query: queryDatabase(searchProjects),
       providesTags: ['projects'],
     }),
   }),

@@ -1,5 +1,5 @@
 import type {Category} from '../../models/category';
-import type {BoundingBox, Coordinate} from '../../models/position';
+import type {Coordinate} from '../../models/position';
 import type {RecordLocation} from '../../models/recordLocation';
 import type {ReferencePosition} from '../../models/referencePosition';
 import type {Registration, RegistrationFilter} from '../../models/registration';
@@ -11,12 +11,11 @@ import {
   findRegistration,
   listNearbyRegistrations,
   listRegistrations,
-  listRegistrationsInBounds,
 } from '../../services/database/repositories/registrationRepository';
 import type {PageKey} from '../../services/database/sqlConditions';
 import type {OpenedDraft} from '../../services/registrations/DraftService';
 import {buildKeysetPaging, PAGE_SIZE} from './keysetPaging';
-import {localApi} from './localApi';
+import {localApi, queryDatabase} from './localApi';
 
 /** A `Registration` also holds facts about its photos, category and follow-up. */
 const REGISTRATION_TAGS = [
@@ -31,13 +30,13 @@ type LimitedFilter = RegistrationFilter & {limit: number};
 const registrationApi = localApi.injectEndpoints({
   endpoints: build => ({
     registration: build.query<Registration | null, string>({
-      query: id => services =>
-        findRegistration(services.getUserServices().database, id),
+      query: queryDatabase(findRegistration),
       providesTags: REGISTRATION_TAGS,
     }),
     registrations: build.query<Registration[], LimitedFilter>({
-      query: filter => services =>
-        listRegistrations(services.getUserServices().database, filter, filter),
+      query: queryDatabase((database, filter) =>
+        listRegistrations(database, filter, filter),
+      ),
       providesTags: REGISTRATION_TAGS,
     }),
     registrationPages: build.infiniteQuery<
@@ -48,50 +47,31 @@ const registrationApi = localApi.injectEndpoints({
       infiniteQueryOptions: buildKeysetPaging<Registration>(
         ({createdAt}) => createdAt,
       ),
-      query:
-        ({queryArg, pageParam}) =>
-        services =>
-          listRegistrations(services.getUserServices().database, queryArg, {
-            limit: PAGE_SIZE,
-            after: pageParam,
-          }),
+      query: queryDatabase((database, {queryArg, pageParam}) =>
+        listRegistrations(database, queryArg, {
+          limit: PAGE_SIZE,
+          after: pageParam,
+        }),
+      ),
       providesTags: REGISTRATION_TAGS,
     }),
     registrationCount: build.query<number, LimitedFilter>({
-      query: filter => services =>
-        countRegistrations(
-          services.getUserServices().database,
-          filter,
-          filter.limit,
-        ),
+      query: queryDatabase((database, filter) =>
+        countRegistrations(database, filter, filter.limit),
+      ),
       providesTags: ['registrations'],
     }),
-    registrationsInBounds: build.query<
-      Registration[],
-      {bounds: BoundingBox; limit: number}
-    >({
-      query:
-        ({bounds, limit}) =>
-        services =>
-          listRegistrationsInBounds(
-            services.getUserServices().database,
-            bounds,
-            limit,
-          ),
-      providesTags: REGISTRATION_TAGS,
-    }),
+
     nearbyRegistrations: build.query<Registration[], RecordLocation>({
-      query: center => services =>
-        listNearbyRegistrations(services.getUserServices().database, center),
+      query: queryDatabase(listNearbyRegistrations),
       providesTags: REGISTRATION_TAGS,
     }),
     categories: build.query<Category[], void>({
-      query: () => services =>
-        listCategories(services.getUserServices().database),
+      query: queryDatabase(listCategories),
       providesTags: ['categories'],
     }),
     drafts: build.query<StoredDraft[], void>({
-      query: () => services => listDrafts(services.getUserServices().database),
+      query: queryDatabase(listDrafts),
       providesTags: ['drafts'],
     }),
     /** Read once per `formKey`; after that, the form owns the values. */
@@ -123,7 +103,7 @@ export const {
   useRegistrationCountQuery,
   useRegistrationPagesInfiniteQuery,
   useRegistrationQuery,
-  useRegistrationsInBoundsQuery,
+
   useRegistrationsQuery,
   useTypedReferenceQuery,
 } = registrationApi;

@@ -3,20 +3,18 @@ import {
   countOutboxRecords,
   listFailedUploads,
 } from '../../services/database/repositories/outboxRepository';
-import {localApi} from './localApi';
+import {localApi, queryDatabase} from './localApi';
 
 const EMPTY_COUNTS: OutboxCounts = {pendingCount: 0, failedCount: 0};
 
 const syncApi = localApi.injectEndpoints({
   endpoints: build => ({
     outboxCounts: build.query<OutboxCounts, void>({
-      query: () => services =>
-        countOutboxRecords(services.getUserServices().database),
+      query: queryDatabase(countOutboxRecords),
       providesTags: ['outbox'],
     }),
     failedUploads: build.query<FailedUpload[], void>({
-      query: () => services =>
-        listFailedUploads(services.getUserServices().database),
+      query: queryDatabase(listFailedUploads),
       providesTags: ['outbox'],
     }),
   }),

@@ -10,34 +10,29 @@ import {
 import type {PageKey} from '../../services/database/sqlConditions';
 import {findNextSetup, listStretches} from '../../services/tracking/trackSetup';
 import {buildKeysetPaging, PAGE_SIZE} from './keysetPaging';
-import {localApi} from './localApi';
+import {localApi, queryDatabase} from './localApi';
 
 const trackApi = localApi.injectEndpoints({
   endpoints: build => ({
     track: build.query<Track | null, string>({
-      query: id => services =>
-        findTrack(services.getUserServices().database, id),
+      query: queryDatabase(findTrack),
       providesTags: ['tracks'],
     }),
     tracks: build.query<Track[], TrackListFilter & {limit: number}>({
-      query: filter => services =>
-        listTracks(services.getUserServices().database, filter, filter),
+      query: queryDatabase((database, filter) =>
+        listTracks(database, filter, filter),
+      ),
       providesTags: ['tracks'],
     }),
     trackPages: build.infiniteQuery<Track[], TrackListFilter, PageKey | null>({
       infiniteQueryOptions: buildKeysetPaging<Track>(track => track.startedAt),
-      query:
-        ({queryArg, pageParam: after}) =>
-        services =>
-          listTracks(services.getUserServices().database, queryArg, {
-            limit: PAGE_SIZE,
-            after,
-          }),
+      query: queryDatabase((database, {queryArg, pageParam: after}) =>
+        listTracks(database, queryArg, {limit: PAGE_SIZE, after}),
+      ),
       providesTags: ['tracks'],
     }),
     trackListTotals: build.query<TrackListTotals, TrackListFilter>({
-      query: filter => services =>
-        sumTracks(services.getUserServices().database, filter),
+      query: queryDatabase(sumTracks),
       providesTags: ['tracks'],
     }),
     /** It can be a request, so it reloads only when this track has grown or stopped. */
@@ -51,13 +46,11 @@ const trackApi = localApi.injectEndpoints({
       }),
     }),
     trackSetup: build.query<TrackSetup | null, void>({
-      query: () => services =>
-        findNextSetup(services.getUserServices().database),
+      query: queryDatabase(findNextSetup),
       providesTags: ['tracks', 'workOrders'],
     }),
     trackStretches: build.query<TrackStretch[], void>({
-      query: () => services =>
-        listStretches(services.getUserServices().database),
+      query: queryDatabase(listStretches),
       providesTags: ['tracks', 'workOrders'],
     }),
     batteryRestriction: build.query<boolean, void>({

@@ -18,7 +18,7 @@ import {
 } from '../../services/database/repositories/workOrderRepository';
 import {useAppSelector} from '../hooks';
 import {selectCanWrite} from '../slices/sessionSlice';
-import {localApi} from './localApi';
+import {localApi, queryDatabase} from './localApi';
 
 /** Progress is counted from the done entries, which are registrations. */
 const ORDER_TAGS = ['workOrders', 'registrations'] as const;
@@ -34,53 +34,39 @@ export const {
 } = localApi.injectEndpoints({
   endpoints: build => ({
     workOrder: build.query<WorkOrder | null, string>({
-      query: id => services =>
-        findWorkOrder(services.getUserServices().database, id),
+      query: queryDatabase(findWorkOrder),
       providesTags: ORDER_TAGS,
     }),
     workOrders: build.query<WorkOrder[], WorkOrderFilter & {limit: number}>({
-      query: filter => services =>
-        listWorkOrders(
-          services.getUserServices().database,
-          filter,
-          filter.limit,
-        ),
+      query: queryDatabase((database, filter) =>
+        listWorkOrders(database, filter, filter.limit),
+      ),
       providesTags: ORDER_TAGS,
     }),
     workOrderCounts: build.query<WorkOrderCounts, void>({
-      query: () => services =>
-        countWorkOrders(services.getUserServices().database),
+      query: queryDatabase(countWorkOrders),
       providesTags: ['workOrders'],
     }),
     orderItems: build.query<
       OrderItem[],
       NearestOptions & {workOrderId: string}
     >({
-      query: request => services =>
-        listOrderItems(
-          services.getUserServices().database,
-          request.workOrderId,
-          request,
-        ),
+      query: queryDatabase((database, request) =>
+        listOrderItems(database, request.workOrderId, request),
+      ),
       providesTags: ITEM_TAGS,
     }),
     orderItem: build.query<
       OrderItem | null,
       {workOrderId: string; objectId: string}
     >({
-      query:
-        ({workOrderId, objectId}) =>
-        services =>
-          findOrderItem(
-            services.getUserServices().database,
-            workOrderId,
-            objectId,
-          ),
+      query: queryDatabase((database, {workOrderId, objectId}) =>
+        findOrderItem(database, workOrderId, objectId),
+      ),
       providesTags: ITEM_TAGS,
     }),
     orderExtent: build.query<OrderExtent, string>({
-      query: id => services =>
-        getOrderExtent(services.getUserServices().database, id),
+      query: queryDatabase(getOrderExtent),
       providesTags: ['workOrders', 'objects'],
     }),
   }),

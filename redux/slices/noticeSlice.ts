@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 /** A message that stays in a sheet until the user dismisses it. */
-export interface Notice {
+interface Notice {
   tone: 'info' | 'success' | 'warning' | 'error';
   title: string;
   message: string;

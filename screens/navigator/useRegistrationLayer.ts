@@ -3,7 +3,7 @@ import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useRegistrationMarkers} from '../../components/registrations/useRegistrationMarkers';
 import type {MapRegion} from '../../models/mapCamera';
 import type {BoundingBox} from '../../models/position';
-import {useRegistrationsInBoundsQuery} from '../../redux/queries/registrationQueries';
+import {useRegistrationsQuery} from '../../redux/queries/registrationQueries';
 import type {NavigatorLayer} from './useNavigatorLayers';
 
 const MIN_MARKER_ZOOM = 13.5;
@@ -26,7 +26,7 @@ function roundBoundsOutward(bounds: BoundingBox): BoundingBox {
 export function useRegistrationLayer(region: MapRegion | null): NavigatorLayer {
   const navigation = useNavigation();
   const isVisible = region !== null && region.zoom >= MIN_MARKER_ZOOM;
-  const {data} = useRegistrationsInBoundsQuery(
+  const {data} = useRegistrationsQuery(
     isVisible
       ? {bounds: roundBoundsOutward(region.bounds), limit: MAX_MARKER_COUNT}
       : skipToken,

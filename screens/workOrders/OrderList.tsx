@@ -8,11 +8,11 @@ import {spacing} from '../../components/common/theme';
 import {useCurrentTime} from '../../components/common/useCurrentTime';
 import {useGrowingLimit} from '../../components/common/useGrowingLimit';
 import WorkOrderCard from '../../components/workOrders/WorkOrderCard';
-import {canCarryOutOrder, formatIsoDate} from '../../models/workOrder';
+import {canCarryOutOrder} from '../../models/workOrder';
 import {useAppSelector} from '../../redux/hooks';
 import {useWorkOrdersQuery} from '../../redux/queries/workOrderQueries';
 import {selectUser} from '../../redux/slices/sessionSlice';
-import {MINUTE_MS} from '../../utils/time';
+import {formatIsoDate, MINUTE_MS} from '../../utils/time';
 import {useSyncRefresh} from '../common/useSyncRefresh';
 import type {DueFilter} from './OrderFilters';
 

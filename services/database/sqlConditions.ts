@@ -1,3 +1,5 @@
+import type {BoundingBox} from '../../models/position';
+
 export interface SqlCondition {
   sql: string;
   params: (string | number)[];
@@ -22,6 +24,21 @@ export function joinConditions(
   return {
     sql: present.map(({sql}) => `(${sql})`).join(' AND ') || '1',
     params: present.flatMap(({params}) => params),
+  };
+}
+
+/** Null for an absent `value`, which `joinConditions` leaves out. */
+export function buildEqualityFilter(
+  column: string,
+  value: string | null | undefined,
+): SqlCondition | null {
+  return value ? {sql: `${column} = ?`, params: [value]} : null;
+}
+
+export function buildBoundsCondition(bounds: BoundingBox): SqlCondition {
+  return {
+    sql: 'lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?',
+    params: [bounds.minLat, bounds.maxLat, bounds.minLon, bounds.maxLon],
   };
 }
 

@@ -12,6 +12,19 @@ export function buildSyncStateSql(idColumn: string): string {
   ), 'synced')`;
 }
 
+/** The worst `SyncState` of a record and of the rows in `childTable` that refer to it. */
+export function buildWorstSyncStateSql(
+  idColumn: string,
+  childTable: string,
+  parentIdColumn: string,
+): string {
+  // 'failed' < 'pending' < 'synced', so MIN gives the worst state.
+  return `MIN(${buildSyncStateSql(idColumn)}, COALESCE((
+    SELECT MIN(${buildSyncStateSql(`${childTable}.id`)})
+    FROM ${childTable} WHERE ${childTable}.${parentIdColumn} = ${idColumn}
+  ), 'synced'))`;
+}
+
 /** Stores a pulled record unless it has a pending local change. */
 export function buildPulledUpsert(
   table: string,

@@ -12,7 +12,7 @@ interface Overview {
 
 type OverviewsByArea = Record<string, Overview>;
 
-interface DownloadOptions {
+export interface DownloadOptions {
   signal: AbortSignal;
   onProgress(storedBytes: number): void;
 }

@@ -2,6 +2,7 @@ import type {Device} from '../../device/Dependencies';
 import type {TileOverlay} from '../../device/MapView';
 import type {MapTheme, Tile} from '../../models/mapTile';
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../utils/time';
+import {selectExcessFiles} from '../selectExcessFiles';
 import type {MapTileService} from './MapTileService';
 import {getThemeDirectory, getTilePath, listTileFiles} from './tileFiles';
 
@@ -23,7 +24,7 @@ export class TileCache {
   getTileSource(theme: MapTheme): Omit<TileOverlay, 'isOffline' | 'minZoom'> {
     const {apiBaseUrl, fileSystem} = this.device;
     return {
-      urlTemplate: `${apiBaseUrl.replace(/\/$/, '')}/tiles/${theme}/{z}/{x}/{y}.png`,
+      urlTemplate: `${apiBaseUrl}/tiles/${theme}/{z}/{x}/{y}.png`,
       cachePath: fileSystem.getAbsolutePath(getThemeDirectory(theme)),
       cacheMaxAgeS: REFRESH_AGE_MS / SECOND_MS,
     };
@@ -48,18 +49,13 @@ export class TileCache {
     this.evictedAt = now;
     const files = await listTileFiles(fileSystem);
     const overviewPaths = await this.overviews.listOverviewPaths();
-    const newestFirst = files
-      .filter(({path}) => !overviewPaths.has(path))
-      .sort((first, second) => second.modifiedAt - first.modifiedAt);
-    let sizeBytes = 0;
-    for (const file of newestFirst) {
-      sizeBytes += file.sizeBytes;
-      if (
-        sizeBytes > this.maxSizeBytes ||
-        now - file.modifiedAt > EVICTION_AGE_MS
-      ) {
-        await fileSystem.remove(file.path);
-      }
+    const cachedFiles = files.filter(({path}) => !overviewPaths.has(path));
+    const evictedFiles = new Set([
+      ...selectExcessFiles(cachedFiles, this.maxSizeBytes),
+      ...cachedFiles.filter(file => now - file.modifiedAt > EVICTION_AGE_MS),
+    ]);
+    for (const {path} of evictedFiles) {
+      await fileSystem.remove(path);
     }
   }
 }

@@ -1,5 +1,5 @@
 import mapStyle from '../../assets/mapStyle.json';
-import {getBounds} from '../../models/geometry';
+import {doBoundsIntersect, getBounds} from '../../models/geometry';
 import {
   getRoadClass,
   joinSegments,
@@ -41,15 +41,6 @@ const MAX_SEGMENT_COUNT = 3000;
 const MIN_STREET_NAME_ZOOM = 14;
 const MIN_DETAIL_ZOOM = 15;
 const PUBLIC_CATEGORIES: RoadCategory[] = ['E', 'R', 'F', 'K'];
-
-function doBoundsIntersect(first: BoundingBox, second: BoundingBox): boolean {
-  return (
-    first.minLat <= second.maxLat &&
-    first.maxLat >= second.minLat &&
-    first.minLon <= second.maxLon &&
-    first.maxLon >= second.minLon
-  );
-}
 
 async function findAreasWithoutTile(
   cache: TileCache,

@@ -26,7 +26,7 @@ export interface Capture {
   location: RecordLocation | null;
 }
 
-export interface GalleryImport {
+interface GalleryImport {
   photos: CapturedPhoto[];
   /** One error per selected image that was left out. */
   errors: unknown[];

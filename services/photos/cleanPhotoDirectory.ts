@@ -1,8 +1,8 @@
-import type {DirectoryEntry} from '../../device/FileSystem';
 import type {PhotoVariant} from '../../models/photo';
 import type {UserContext} from '../contexts';
 import {listDrafts} from '../database/repositories/draftRepository';
 import {findUploadFlags} from '../database/repositories/photoRepository';
+import {selectExcessFiles} from '../selectExcessFiles';
 import {getPhotoDirectory, parsePhotoId} from './photoPaths';
 
 interface CleanupOptions {
@@ -10,20 +10,6 @@ interface CleanupOptions {
   maxCacheBytes: number;
   /** Photos that are in use although no row or draft refers to them. */
   retainedIds: ReadonlySet<string>;
-}
-
-/** The oldest files, whose removal brings the rest within `maxBytes`. */
-function selectExcessFiles(
-  files: DirectoryEntry[],
-  maxBytes: number,
-): DirectoryEntry[] {
-  let totalBytes = 0;
-  return [...files]
-    .sort((first, second) => second.modifiedAt - first.modifiedAt)
-    .filter(file => {
-      totalBytes += file.sizeBytes;
-      return totalBytes > maxBytes;
-    });
 }
 
 /** Removes orphan files, and evicts uploaded photos beyond `maxCacheBytes`. */

@@ -20,7 +20,7 @@ const JPEG_FORMAT: ImageFormat.JPEG = 3;
 const LINEAR_FILTER: FilterMode.Linear = 1;
 const LINEAR_MIPMAP: MipmapMode.Linear = 2;
 
-export interface RenderedPhoto {
+interface RenderedPhoto {
   size: ImageSize;
   /** Base64 JPEG data without metadata. */
   contents: Record<PhotoVariant, string>;

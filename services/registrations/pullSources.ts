@@ -1,5 +1,5 @@
 import type {FollowUp} from '../../models/registration';
-import {parseOptionalTime} from '../../utils/parseOptionalTime';
+import {parseOptionalTime} from '../../utils/time';
 import type {Schemas} from '../api/types';
 import {
   buildCategoryDelete,

@@ -4,9 +4,11 @@ import {getQuadkey} from '../../models/quadkey';
 import {isKnownKind} from '../../models/registryObject';
 import {foldSearchText} from '../../models/searchText';
 import type {Schemas} from '../api/types';
-import {buildBulkDeletes} from '../database/buildBulkDeletes';
-import {buildBulkUpserts} from '../database/buildBulkUpserts';
-import type {SqlRow} from '../database/sqlBuilders';
+import {
+  buildBulkDeletes,
+  buildBulkUpserts,
+  type SqlRow,
+} from '../database/sqlBuilders';
 import type {PullSource} from '../sync/syncTypes';
 
 type PulledObject = Schemas['RegistryObject'];

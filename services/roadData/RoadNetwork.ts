@@ -8,7 +8,6 @@ import {
 } from '../../models/referencePosition';
 import {parseReferenceQuery} from '../../models/referenceQuery';
 import {matchNearest, type RoadMatch} from '../../models/roadMatching';
-import {isSameStretch, type Stretch} from '../../models/roadReference';
 import type {RoadSegment} from '../../models/roadSegment';
 import type {ChangeEmitter} from '../changes';
 import {listDatasets} from '../database/repositories/roadDatasetRepository';
@@ -61,18 +60,6 @@ export class RoadNetwork {
     filter?: SegmentFilter,
   ): Promise<RoadSegment[]> {
     return findSegmentsInBounds(this.database, bounds, filter);
-  }
-
-  /** Ordered by metre. */
-  async findStretchSegments(stretch: Stretch): Promise<RoadSegment[]> {
-    const segments = await findSectionSegments(
-      this.database,
-      stretch,
-      stretch.section,
-    );
-    return segments
-      .filter(segment => isSameStretch(segment, stretch))
-      .sort((first, second) => first.fromMetre - second.fromMetre);
   }
 
   /** The positions that a reference with a section can mean, nearest first. */

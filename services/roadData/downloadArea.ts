@@ -2,6 +2,7 @@ import type {Database} from '../../device/Database';
 import {StorageFullError} from '../../device/StorageFullError';
 import {getPagesSizeBytes, getStorageSizeBytes} from '../../models/roadArea';
 import type {EncodedSegment} from '../../models/roadSegment';
+import {splitIntoChunks} from '../../utils/collections';
 import {ApiError} from '../api/ApiError';
 import type {AppContext} from '../contexts';
 import {
@@ -11,7 +12,7 @@ import {
   type RoadDataset,
 } from '../database/repositories/roadDatasetRepository';
 import {buildSaveSegmentsStatements} from '../database/repositories/roadSegmentStatements';
-import type {MapTileService} from '../map/MapTileService';
+import type {DownloadOptions, MapTileService} from '../map/MapTileService';
 import {fetchSegmentPage, type RoadArea} from './roadDataApi';
 
 /** Small transactions let rendering and road lookups run between them. */
@@ -20,11 +21,6 @@ const SEGMENTS_PER_TRANSACTION = 250;
 export interface DownloadContext extends Pick<AppContext, 'api' | 'device'> {
   database: Database;
   tiles: Pick<MapTileService, 'downloadOverview' | 'removeOverview'>;
-}
-
-interface DownloadOptions {
-  signal: AbortSignal;
-  onProgress(storedBytes: number): void;
 }
 
 function throwIfAborted(signal: AbortSignal): void {
@@ -53,20 +49,17 @@ async function storePage(
   segments: EncodedSegment[],
 ): Promise<RoadDataset> {
   const {id, storedPageCount, storedSegmentCount} = dataset;
-  for (
-    let start = 0;
-    start < segments.length;
-    start += SEGMENTS_PER_TRANSACTION
-  ) {
-    const chunk = segments.slice(start, start + SEGMENTS_PER_TRANSACTION);
+  let segmentCount = storedSegmentCount;
+  for (const chunk of splitIntoChunks(segments, SEGMENTS_PER_TRANSACTION)) {
     await database.executeBatch(
-      buildSaveSegmentsStatements(id, storedSegmentCount + start, chunk),
+      buildSaveSegmentsStatements(id, segmentCount, chunk),
     );
+    segmentCount += chunk.length;
   }
   const updatedDataset = {
     ...dataset,
     storedPageCount: storedPageCount + 1,
-    storedSegmentCount: storedSegmentCount + segments.length,
+    storedSegmentCount: segmentCount,
   };
   await saveDatasetProgress(database, updatedDataset);
   return updatedDataset;

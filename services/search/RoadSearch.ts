@@ -15,7 +15,7 @@ import {
   findNearestNamedSegments,
   findNearestRoadSegments,
   type NameTerm,
-  type NearestOptions,
+  type NearestSegmentOptions,
 } from '../database/repositories/roadSegmentRepository';
 import type {RoadArea} from '../roadData/roadDataApi';
 import type {RoadNetwork} from '../roadData/RoadNetwork';
@@ -68,7 +68,7 @@ export class RoadSearch {
 
   private async searchReferences(
     text: string,
-    options: NearestOptions,
+    options: NearestSegmentOptions,
   ): Promise<SearchResult[]> {
     const query = parseReferenceQuery(text);
     if (query?.section === null) {
@@ -87,7 +87,7 @@ export class RoadSearch {
 
   private async searchNames(
     terms: NameTerm[],
-    options: NearestOptions,
+    options: NearestSegmentOptions,
   ): Promise<SearchResult[]> {
     if (terms.length === 0) {
       return [];

@@ -1,8 +1,7 @@
 import type {SqlStatement} from '../../device/Database';
 import {getRouteLengthM, type RouteLayout} from '../../models/maintenanceRoute';
 import type {Schemas} from '../api/types';
-import {buildBulkDeletes} from '../database/buildBulkDeletes';
-import {buildUpsert} from '../database/sqlBuilders';
+import {buildBulkDeletes, buildUpsert} from '../database/sqlBuilders';
 import type {PullSource} from '../sync/syncTypes';
 
 function buildRouteUpsert(route: Schemas['MaintenanceRoute']): SqlStatement {

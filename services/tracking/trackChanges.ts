@@ -1,6 +1,6 @@
 import type {OutboxChange, OutboxOperation} from '../../models/outbox';
 import type {TrackRecord} from '../../models/track';
-import {buildUpdate} from '../database/buildUpdate';
+import {buildUpdate} from '../database/sqlBuilders';
 import type {LocalWrite} from '../localWrite';
 
 type TrackKey = Pick<TrackRecord, 'id' | 'name' | 'state'>;

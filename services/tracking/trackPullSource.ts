@@ -1,5 +1,5 @@
 import type {SqlStatement} from '../../device/Database';
-import {parseOptionalTime} from '../../utils/parseOptionalTime';
+import {parseOptionalTime} from '../../utils/time';
 import type {Schemas} from '../api/types';
 import type {UserContext} from '../contexts';
 import {

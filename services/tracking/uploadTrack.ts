@@ -5,7 +5,6 @@ import {formatIsoTime} from '../../utils/time';
 import {ApiError} from '../api/ApiError';
 import type {Schemas} from '../api/types';
 import type {UserContext} from '../contexts';
-import {buildUpdate} from '../database/buildUpdate';
 import {buildEnqueueStatements} from '../database/repositories/outboxStatements';
 import {
   buildTrackDeletes,
@@ -13,6 +12,7 @@ import {
 } from '../database/repositories/recordingRepository';
 import {listPoints} from '../database/repositories/trackPointRepository';
 import {findTrack} from '../database/repositories/trackRepository';
+import {buildUpdate} from '../database/sqlBuilders';
 import {postOutboxItem} from '../sync/postOutboxItem';
 import type {UploadResult} from '../sync/syncTypes';
 import {buildTrackChange, type TrackItemPayload} from './trackChanges';

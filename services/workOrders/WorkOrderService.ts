@@ -14,7 +14,6 @@ import {
 import {formatIsoTime} from '../../utils/time';
 import type {Schemas} from '../api/types';
 import type {UserContext} from '../contexts';
-import {buildUpdate} from '../database/buildUpdate';
 import {
   countDoneEntries,
   findOrderItem,
@@ -27,7 +26,7 @@ import {
   buildStateRow,
   findWorkOrder,
 } from '../database/repositories/workOrderRepository';
-import {buildUpsert} from '../database/sqlBuilders';
+import {buildUpdate, buildUpsert} from '../database/sqlBuilders';
 import {type LocalWrite, mergeWrites} from '../localWrite';
 import type {RegistrationServices} from '../registrations/createRegistrationServices';
 import {locatePin} from '../registrations/locatePin';

@@ -1,10 +1,12 @@
 import type {SqlStatement} from '../../device/Database';
-import {parseOptionalTime} from '../../utils/parseOptionalTime';
+import {parseOptionalTime} from '../../utils/time';
 import type {Schemas} from '../api/types';
-import {buildBulkDeletes} from '../database/buildBulkDeletes';
-import {buildBulkUpserts} from '../database/buildBulkUpserts';
 import {buildStateRow} from '../database/repositories/workOrderRepository';
-import {buildUpsert} from '../database/sqlBuilders';
+import {
+  buildBulkDeletes,
+  buildBulkUpserts,
+  buildUpsert,
+} from '../database/sqlBuilders';
 import {buildPulledDelete, buildPulledUpsert} from '../database/syncSql';
 import type {PullSource} from '../sync/syncTypes';
 

@@ -1,11 +1,16 @@
 import {GridLayer, type Coords, type DoneCallback} from 'leaflet';
 import type {FileSystem} from '../../../device/FileSystem';
 import type {TileOverlay} from '../../../device/MapView';
-import {getAncestorTile, getTileKey, type Tile} from '../../../models/mapTile';
+import {getTileKey, type Tile} from '../../../models/mapTile';
 
 const TILE_SIZE_PX = 512;
 /** How far react-native-maps on Android looks for a tile to enlarge. */
 const MAX_ENLARGED_LEVELS = 3;
+
+function getAncestorTile(tile: Tile, zoom: number): Tile {
+  const scale = 2 ** (tile.zoom - zoom);
+  return {zoom, x: Math.floor(tile.x / scale), y: Math.floor(tile.y / scale)};
+}
 
 function readBlobAsBase64(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {

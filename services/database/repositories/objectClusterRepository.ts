@@ -11,7 +11,7 @@ import {
   type QuadkeyRange,
 } from '../../../models/quadkey';
 import {splitIntoChunks} from '../../../utils/collections';
-import {buildObjectBoundsCondition} from './objectRepository';
+import {buildBoundsCondition} from '../sqlConditions';
 import {ORDER_OBJECTS_SQL} from './orderItemRepository';
 
 /** Cells of 64 to 128 dp. */
@@ -64,7 +64,7 @@ export async function listOrderClusters(
   {bounds, zoom}: MapRegion,
   workOrderId: string,
 ): Promise<ObjectCluster[]> {
-  const condition = buildObjectBoundsCondition(bounds);
+  const condition = buildBoundsCondition(bounds);
   const keyCount = getKeyCountPerCell(getCellLevel(zoom, ORDER_CELL_DEPTH));
   // With MIN(), SQLite takes `kind` and `name` from the row that has the minimum.
   const cells = await database.query<ObjectCluster>(

@@ -4,7 +4,7 @@ import {
   getDistanceM,
   getLongitudeScale,
 } from '../../../models/geometry';
-import type {BoundingBox, Coordinate} from '../../../models/position';
+import type {Coordinate} from '../../../models/position';
 import type {
   KindCount,
   NearestOptions,
@@ -13,7 +13,12 @@ import type {
   RegistryObject,
 } from '../../../models/registryObject';
 import {getSearchWords} from '../../../models/searchText';
-import {joinConditions, type SqlCondition} from '../sqlConditions';
+import {
+  buildBoundsCondition,
+  buildEqualityFilter,
+  joinConditions,
+  type SqlCondition,
+} from '../sqlConditions';
 
 /** Tried in turn before the whole table is scanned. */
 const SEARCH_RADII_M = [500, 2500];
@@ -21,13 +26,6 @@ const SEARCH_RADII_M = [500, 2500];
 export const OBJECT_SUMMARY_SQL = `objects.id AS id, objects.kind AS kind,
   objects.name AS name, objects.lat AS lat, objects.lon AS lon,
   objects.road_ref AS roadRef`;
-
-export function buildObjectBoundsCondition(bounds: BoundingBox): SqlCondition {
-  return {
-    sql: 'objects.lat BETWEEN ? AND ? AND objects.lon BETWEEN ? AND ?',
-    params: [bounds.minLat, bounds.maxLat, bounds.minLon, bounds.maxLon],
-  };
-}
 
 /** The squared planar distance from `origin`, or else the folded name. */
 export function buildObjectSortKey(origin: Coordinate | null): SqlCondition {
@@ -60,7 +58,7 @@ function buildFilterCondition({
   workOrderId,
 }: ObjectFilter): SqlCondition {
   return joinConditions([
-    kind ? {sql: '+kind = ?', params: [kind]} : null,
+    buildEqualityFilter('+kind', kind),
     workOrderId
       ? {
           sql: 'id IN (SELECT object_id FROM work_order_items WHERE work_order_id = ?)',
@@ -99,7 +97,7 @@ export async function listObjects(
   const condition = buildFilterCondition(filter);
   if (origin) {
     for (const radiusM of SEARCH_RADII_M) {
-      const boundsCondition = buildObjectBoundsCondition(
+      const boundsCondition = buildBoundsCondition(
         getBoundsAround(origin, radiusM),
       );
       const objects = await selectObjects(

@@ -1,15 +1,18 @@
 import type {Database, SqlStatement} from '../../../device/Database';
 import type {Photo, PhotoLinks, PhotoRecord} from '../../../models/photo';
 import {splitIntoChunks} from '../../../utils/collections';
-import {buildPlaceholders, type SqlRow} from '../sqlBuilders';
+import {
+  buildPlaceholders,
+  buildUpdate,
+  MAX_VARIABLE_COUNT,
+  type SqlRow,
+} from '../sqlBuilders';
 import {
   buildKeysetCondition,
   joinConditions,
   type PageOptions,
 } from '../sqlConditions';
 import {buildSyncStateSql} from '../syncSql';
-
-const IDS_PER_QUERY = 900;
 
 const SELECT_PHOTOS_SQL = `SELECT id, registration_id AS registrationId,
   project_id AS projectId, remote_key AS remoteKey, width, height,
@@ -71,7 +74,7 @@ export async function findUploadFlags(
   ids: string[],
 ): Promise<Map<string, boolean>> {
   const flags = new Map<string, boolean>();
-  for (const chunk of splitIntoChunks(ids, IDS_PER_QUERY)) {
+  for (const chunk of splitIntoChunks(ids, MAX_VARIABLE_COUNT)) {
     const rows = await database.query<Pick<Photo, 'id' | 'remoteKey'>>(
       `SELECT id, remote_key AS remoteKey FROM photos
       WHERE id IN (${buildPlaceholders(chunk.length)})`,
@@ -103,18 +106,16 @@ export function buildPhotoLinksUpdate(
   id: string,
   {registrationId, projectId}: PhotoLinks,
 ): SqlStatement {
-  return {
-    sql: 'UPDATE photos SET registration_id = ?, project_id = ? WHERE id = ?',
-    params: [registrationId, projectId, id],
-  };
+  return buildUpdate(
+    'photos',
+    {id},
+    {registration_id: registrationId, project_id: projectId},
+  );
 }
 
 export function buildRemoteKeyUpdate(
   id: string,
   remoteKey: string,
 ): SqlStatement {
-  return {
-    sql: 'UPDATE photos SET remote_key = ? WHERE id = ?',
-    params: [remoteKey, id],
-  };
+  return buildUpdate('photos', {id}, {remote_key: remoteKey});
 }

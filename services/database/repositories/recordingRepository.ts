@@ -1,8 +1,7 @@
 import type {Database, SqlStatement} from '../../../device/Database';
 import type {Recording} from '../../../models/recording';
 import type {TrackPoint, TrackRecord} from '../../../models/track';
-import {buildUpdate} from '../buildUpdate';
-import {buildUpsert, type SqlRow} from '../sqlBuilders';
+import {buildUpdate, buildUpsert, type SqlRow} from '../sqlBuilders';
 import {buildDiscardStatements} from './outboxStatements';
 import {
   buildPartUpserts,
@@ -20,7 +19,7 @@ const RECORDING_TABLES = [
   'track_ranges',
 ];
 
-export interface RecordingRow {
+interface RecordingRow {
   filterState: string;
   roadDataVersions: string;
   openLegSeq: number;

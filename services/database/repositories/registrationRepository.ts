@@ -1,41 +1,34 @@
 import type {Database} from '../../../device/Database';
 import {DEFAULT_CATEGORIES, findCategoryNames} from '../../../models/category';
 import {getBoundsAround, getDistanceM} from '../../../models/geometry';
-import type {BoundingBox, Coordinate} from '../../../models/position';
+import type {Coordinate} from '../../../models/position';
 import {
   NEARBY_RADIUS_M,
   type Registration,
   type RegistrationFilter,
   type RegistrationRecord,
 } from '../../../models/registration';
+import type {SqlRow} from '../sqlBuilders';
 import {
+  buildBoundsCondition,
+  buildEqualityFilter,
   buildKeysetCondition,
   joinConditions,
   type PageOptions,
   type SqlCondition,
 } from '../sqlConditions';
-import type {SqlRow} from '../sqlBuilders';
-import {buildSyncStateSql} from '../syncSql';
+import {buildWorstSyncStateSql} from '../syncSql';
 import {buildResolvedAtSql} from '../workOrderSql';
 
 const MAX_NEARBY_COUNT = 100;
 
-const FILTER_COLUMNS = [
-  ['projectId', 'project_id'],
-  ['objectId', 'object_id'],
-  ['workOrderId', 'work_order_id'],
-  ['followUpOrderId', 'follow_up_order_id'],
-  ['createdBy', 'created_by'],
-  ['type', 'type'],
-] as const;
-
 const OWN_PHOTOS_SQL = 'FROM photos WHERE photos.registration_id = page.id';
 
-// 'failed' < 'pending' < 'synced', so MIN gives the worst state.
-const SYNC_STATE_SQL = `MIN(
-  ${buildSyncStateSql('page.id')},
-  COALESCE((SELECT MIN(${buildSyncStateSql('photos.id')}) ${OWN_PHOTOS_SQL}), 'synced')
-)`;
+const SYNC_STATE_SQL = buildWorstSyncStateSql(
+  'page.id',
+  'photos',
+  'registration_id',
+);
 
 interface RegistrationRow
   extends
@@ -102,18 +95,17 @@ async function selectRegistrations(
 function buildFilterCondition(filter: RegistrationFilter): SqlCondition {
   const {dateRange, bounds} = filter;
   return joinConditions([
-    ...FILTER_COLUMNS.map(([name, column]) => {
-      const value = filter[name];
-      return value ? {sql: `${column} = ?`, params: [value]} : null;
-    }),
+    buildEqualityFilter('project_id', filter.projectId),
+    buildEqualityFilter('object_id', filter.objectId),
+    buildEqualityFilter('work_order_id', filter.workOrderId),
+    buildEqualityFilter('follow_up_order_id', filter.followUpOrderId),
+    buildEqualityFilter('created_by', filter.createdBy),
+    buildEqualityFilter('type', filter.type),
     dateRange && {
       sql: 'created_at >= ? AND created_at < ?',
       params: [dateRange.start, dateRange.end],
     },
-    bounds && {
-      sql: 'lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?',
-      params: [bounds.minLat, bounds.maxLat, bounds.minLon, bounds.maxLon],
-    },
+    bounds && buildBoundsCondition(bounds),
   ]);
 }
 
@@ -154,24 +146,15 @@ export async function countRegistrations(
   return rowCount;
 }
 
-/** The newest `limit` registrations inside `bounds`. */
-export function listRegistrationsInBounds(
-  database: Database,
-  bounds: BoundingBox,
-  limit: number,
-): Promise<Registration[]> {
-  return listRegistrations(database, {bounds}, {limit});
-}
-
 /** Newest first, within `NEARBY_RADIUS_M` of `center`. */
 export async function listNearbyRegistrations(
   database: Database,
   center: Coordinate,
 ): Promise<Registration[]> {
-  const candidates = await listRegistrationsInBounds(
+  const candidates = await listRegistrations(
     database,
-    getBoundsAround(center, NEARBY_RADIUS_M),
-    MAX_NEARBY_COUNT,
+    {bounds: getBoundsAround(center, NEARBY_RADIUS_M)},
+    {limit: MAX_NEARBY_COUNT},
   );
   return candidates.filter(
     ({location}) => getDistanceM(center, location) <= NEARBY_RADIUS_M,

@@ -10,6 +10,7 @@ import {
   type RoadCategory,
 } from '../../../models/roadReference';
 import type {RoadSegment, TrafficGroup} from '../../../models/roadSegment';
+import type {SqlCondition} from '../sqlConditions';
 
 interface SegmentRow {
   id: number;
@@ -34,7 +35,7 @@ export interface SegmentFilter {
   categories?: readonly RoadCategory[];
 }
 
-export interface NearestOptions {
+export interface NearestSegmentOptions {
   origin: Coordinate;
   limit: number;
 }
@@ -45,21 +46,16 @@ export interface NameTerm {
   municipalities: number[];
 }
 
-interface Condition {
-  sql: string;
-  params: (string | number)[];
-}
-
-const IS_ACTIVE = `dataset_id IN (SELECT id FROM road_datasets WHERE state = 'active')`;
+const IS_ACTIVE_SQL = `dataset_id IN (SELECT id FROM road_datasets WHERE state = 'active')`;
 
 // CROSS JOIN fixes the join order, so that the segment indexes drive the query.
-const SELECT_SEGMENTS = `SELECT segment.id AS id, municipality, road_category,
+const SELECT_SEGMENTS_SQL = `SELECT segment.id AS id, municipality, road_category,
     road_number, section, subsection, part_json, from_metre, to_metre,
     road_name, traffic_group, is_tunnel, geometry, version
   FROM road_segments segment
   CROSS JOIN road_datasets dataset ON dataset.id = segment.dataset_id`;
 
-function convertRow(row: SegmentRow): RoadSegment {
+function parseRow(row: SegmentRow): RoadSegment {
   return {
     id: String(row.id),
     municipality: row.municipality,
@@ -78,13 +74,13 @@ function convertRow(row: SegmentRow): RoadSegment {
   };
 }
 
-async function querySegments(
+async function selectSegments(
   database: Database,
   clauses: string,
   params: (string | number)[],
 ): Promise<RoadSegment[]> {
-  const sql = `${SELECT_SEGMENTS} ${clauses}`;
-  return (await database.query<SegmentRow>(sql, params)).map(convertRow);
+  const sql = `${SELECT_SEGMENTS_SQL} ${clauses}`;
+  return (await database.query<SegmentRow>(sql, params)).map(parseRow);
 }
 
 export function findSegmentsInBounds(
@@ -100,16 +96,16 @@ export function findSegmentsInBounds(
   );
   const condition = `WHERE segment.id IN (
       SELECT segment_id FROM road_cells
-      WHERE ${IS_ACTIVE} AND cell_row IN (${rows.join()})
+      WHERE ${IS_ACTIVE_SQL} AND cell_row IN (${rows.join()})
         AND cell_column BETWEEN ? AND ?)
     AND max_lat >= ? AND min_lat <= ? AND max_lon >= ? AND min_lon <= ?`;
   const {minLat, maxLat, minLon, maxLon} = bounds;
   const params = [minColumn, maxColumn, minLat, maxLat, minLon, maxLon];
   if (!filter) {
-    return querySegments(database, condition, params);
+    return selectSegments(database, condition, params);
   }
   const {limit, categories = ROAD_CATEGORIES} = filter;
-  return querySegments(
+  return selectSegments(
     database,
     `${condition} AND instr(?, road_category) > 0
       ORDER BY traffic_group = 'G', instr(?, road_category) LIMIT ?`,
@@ -117,8 +113,8 @@ export function findSegmentsInBounds(
   );
 }
 
-function buildRoadCondition(road: Road): Condition {
-  const sql = `${IS_ACTIVE} AND road_category = ? AND road_number = ?`;
+function buildRoadCondition(road: Road): SqlCondition {
+  const sql = `${IS_ACTIVE_SQL} AND road_category = ? AND road_number = ?`;
   const params = [road.roadCategory, road.roadNumber];
   return isNumberedPerMunicipality(road.roadCategory) && road.municipality
     ? {
@@ -134,7 +130,7 @@ export function findSectionSegments(
   section: number,
 ): Promise<RoadSegment[]> {
   const {sql, params} = buildRoadCondition(road);
-  return querySegments(database, `WHERE ${sql} AND section = ?`, [
+  return selectSegments(database, `WHERE ${sql} AND section = ?`, [
     ...params,
     section,
   ]);
@@ -143,14 +139,14 @@ export function findSectionSegments(
 /** Of the matching segments in each group, selects the nearest one. */
 function findNearestPerGroup(
   database: Database,
-  condition: Condition,
+  condition: SqlCondition,
   groupColumns: string,
-  {origin: {lat, lon}, limit}: NearestOptions,
+  {origin: {lat, lon}, limit}: NearestSegmentOptions,
 ): Promise<RoadSegment[]> {
   const squaredScale = getLongitudeScale(lat) ** 2;
   // With MIN(), SQLite takes the bare column `id` from the minimal row.
   // Driveways carry their street's name, so a private road counts as twice as far.
-  return querySegments(
+  return selectSegments(
     database,
     `WHERE segment.id IN (SELECT id FROM (
       SELECT id, MIN(
@@ -166,7 +162,7 @@ function findNearestPerGroup(
 export function findNearestRoadSegments(
   database: Database,
   road: Road,
-  options: NearestOptions,
+  options: NearestSegmentOptions,
 ): Promise<RoadSegment[]> {
   const {sql, params} = buildRoadCondition(road);
   return isNumberedPerMunicipality(road.roadCategory)
@@ -183,14 +179,14 @@ export function findNearestRoadSegments(
 export function findNearestNamedSegments(
   database: Database,
   terms: NameTerm[],
-  options: NearestOptions,
+  options: NearestSegmentOptions,
 ): Promise<RoadSegment[]> {
   const termConditions = terms.map(
     ({municipalities}) =>
       `(instr(search_name, ?) > 0 OR municipality IN (${municipalities.join()}))`,
   );
   const condition = {
-    sql: [IS_ACTIVE, 'search_name IS NOT NULL', ...termConditions].join(
+    sql: [IS_ACTIVE_SQL, 'search_name IS NOT NULL', ...termConditions].join(
       ' AND ',
     ),
     params: terms.map(({word}) => word),

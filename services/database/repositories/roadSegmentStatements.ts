@@ -5,8 +5,7 @@ import {MAX_AREA_SEGMENT_COUNT} from '../../../models/roadArea';
 import {listPathCells} from '../../../models/roadGrid';
 import type {EncodedSegment} from '../../../models/roadSegment';
 import {foldSearchText} from '../../../models/searchText';
-import {buildBulkUpserts} from '../buildBulkUpserts';
-import type {SqlRow} from '../sqlBuilders';
+import {buildBulkUpserts, type SqlRow} from '../sqlBuilders';
 
 /** Each dataset has its own range of ids, so that it can be deleted by range. */
 function getSegmentId(datasetId: number, index: number): number {

@@ -8,7 +8,7 @@ import {
 } from '../../../models/track';
 import {getSpeedIntervalCount} from '../../../models/trackDetail';
 import type {TrackLeg} from '../../../models/trackLeg';
-import {buildBulkUpserts} from '../buildBulkUpserts';
+import {buildBulkUpserts} from '../sqlBuilders';
 
 type PartTable = 'track_legs' | 'track_ranges';
 

@@ -8,6 +8,7 @@ import type {
 } from '../../../models/track';
 import {buildUpsert, type SqlRow} from '../sqlBuilders';
 import {
+  buildEqualityFilter,
   buildKeysetCondition,
   joinConditions,
   type PageOptions,
@@ -57,7 +58,7 @@ function buildFilterCondition({
         AND COALESCE(stopped_at, last_point_at, started_at) >= CAST(? AS INTEGER)`,
       params: [dateRange.end, dateRange.start],
     },
-    workOrderId ? {sql: 'work_order_id = ?', params: [workOrderId]} : null,
+    buildEqualityFilter('work_order_id', workOrderId),
   ]);
 }
 

@@ -1,14 +1,14 @@
 import type {Database} from '../../../device/Database';
-import {
-  formatIsoDate,
-  type WorkOrder,
-  type WorkOrderCounts,
-  type WorkOrderFilter,
-  type WorkOrderState,
+import type {
+  WorkOrder,
+  WorkOrderCounts,
+  WorkOrderFilter,
+  WorkOrderState,
 } from '../../../models/workOrder';
+import {formatIsoDate} from '../../../utils/time';
 import type {SqlRow} from '../sqlBuilders';
 import {joinConditions, type SqlCondition} from '../sqlConditions';
-import {buildSyncStateSql} from '../syncSql';
+import {buildWorstSyncStateSql} from '../syncSql';
 import {buildDoneCountSql} from '../workOrderSql';
 
 const ORDERS_SQL = `work_orders JOIN work_order_states USING (id)
@@ -23,11 +23,11 @@ const IS_UNREAD_SQL = `(${IS_OPEN_SQL} AND
 const SORT_SQL = `CASE status WHEN 'in_progress' THEN 0 WHEN 'assigned' THEN 1 ELSE 2 END,
   completed_at DESC, due_date IS NULL, due_date, assigned_at DESC, id`;
 
-// 'failed' < 'pending' < 'synced', so MIN gives the worst state.
-const SYNC_STATE_SQL = `MIN(${buildSyncStateSql('page.id')}, COALESCE((
-  SELECT MIN(${buildSyncStateSql('done_entries.id')})
-  FROM done_entries WHERE work_order_id = page.id
-), 'synced'))`;
+const SYNC_STATE_SQL = buildWorstSyncStateSql(
+  'page.id',
+  'done_entries',
+  'work_order_id',
+);
 
 /** The limit applies before the per-row subqueries run. */
 async function selectOrders(
