@@ -5,9 +5,8 @@ const REQUEST_TIMEOUT_MS = 60_000;
 
 export function configureHtmx(): void {
   Object.assign(htmx.config, {
-    // The content security policy forbids eval and inline scripts and styles.
+    // The content security policy forbids eval and inline styles.
     allowEval: false,
-    allowScriptTags: false,
     includeIndicatorStyles: false,
     attributesToSettle: [],
     // The history cache would keep field data in the browser after sign-out.
