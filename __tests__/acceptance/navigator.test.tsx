@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {getE6Coordinate} from '../../dev/fakeServer/roadFixture';
-import {
-  driveThrough,
-  renderNavigator,
-  setOnline,
-} from '../support/navigatorDriver';
+import {driveThrough, setOnline} from '../support/appEvents';
+import {renderNavigator} from '../support/navigatorDriver';
 import {renderApp} from '../support/renderApp';
 import {pressButton, submitSignIn} from '../support/userActions';
 

@@ -1,15 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {actAsync} from '../support/renderApp';
+import {setOnline, syncRenderedApp} from '../support/appEvents';
 import {createEnvironment} from '../support/testApp';
 import {pressButton} from '../support/userActions';
-import {renderOrder, syncRenderedApp} from '../support/workOrderApp';
+import {renderOrder} from '../support/workOrderDriver';
 import {assignOrder} from '../support/workOrders';
 
 test('check 10: Complete prompts with one of two objects done; both done completes the order and sets the last work date', async () => {
   const environment = createEnvironment();
   assignOrder(environment, [4200, 5000]);
   const app = await renderOrder(environment);
-  await actAsync(() => app.phone.network.setOnline(false));
+  await setOnline(app, false);
 
   await pressButton('Mark done: Culvert 4200');
   await pressButton('Mark done');
@@ -29,7 +29,7 @@ test('check 10: Complete prompts with one of two objects done; both done complet
 
   expect(await screen.findByText('15 Jan, 09:00')).toBeOnTheScreen();
 
-  await actAsync(() => app.phone.network.setOnline(true));
+  await setOnline(app, true);
   await syncRenderedApp(app);
 
   const lastWorkAt = app.server.getTimestamp();

@@ -1,3 +1,4 @@
+import {FakeClock} from '../../dev/standIns/FakeClock';
 import {createTranslator} from '../../locales/createTranslator';
 import {Formatter} from '../../locales/Formatter';
 
@@ -6,7 +7,7 @@ const NOW = Date.parse('2027-01-15T12:00+01:00');
 function createFormatter(language = 'en') {
   const translator = createTranslator();
   translator.changeLanguage(language);
-  return new Formatter(translator, {now: () => NOW});
+  return new Formatter(translator, new FakeClock(NOW));
 }
 
 test.each([

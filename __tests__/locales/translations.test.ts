@@ -2,7 +2,7 @@ import en from '../../locales/en';
 import nb from '../../locales/nb';
 
 /** Maps each text to the sorted names of its placeholders. */
-function extractPlaceholders(texts) {
+function extractPlaceholders(texts: string | object): object {
   if (typeof texts === 'string') {
     return [...new Set(texts.match(/{{\w+}}/g))].sort();
   }

@@ -1,9 +1,13 @@
-import {evaluateLicence, isLicenceCheckDue} from '../../models/licence';
+import {
+  evaluateLicence,
+  isLicenceCheckDue,
+  type LicenceCheck,
+} from '../../models/licence';
 import {DAY_MS, HOUR_MS} from '../../utils/time';
 
 const CHECKED_AT = Date.UTC(2027, 0, 8);
 
-function buildCheck(fields = {}) {
+function buildCheck(fields?: Partial<LicenceCheck>): LicenceCheck {
   return {
     status: 'active',
     reason: '',
@@ -57,7 +61,7 @@ describe('evaluateLicence', () => {
     });
   });
 
-  test.each(['expired', 'revoked', 'missing'])(
+  test.each(['expired', 'revoked', 'missing'] as const)(
     'blocks with status %s',
     status => {
       const access = evaluateLicence(buildCheck({status}), CHECKED_AT);

@@ -27,6 +27,9 @@ test.each([
   ['rejected', 'not_found', 'notFound'],
   ['rejected', 'http_413', 'tooLarge'],
   ['rejected', 'validation_error', 'invalid'],
-])('state %s with error %s has the reason %s', (state, lastError, expected) => {
-  expect(getFailureReason({state, lastError})).toBe(expected);
-});
+] as const)(
+  'state %s with error %s has the reason %s',
+  (state, lastError, expected) => {
+    expect(getFailureReason({state, lastError})).toBe(expected);
+  },
+);

@@ -1,18 +1,16 @@
-import type {FixInput} from '../../dev/standIns/FakePhone';
-import {actAsync, renderApp} from './renderApp';
+import {driveToMetre} from './appEvents';
+import {renderApp} from './renderApp';
 import {launchAppWithRoadData} from './roadData';
-import {emitFixes, type TestEnvironment} from './testApp';
+import type {SignedInApp, TestEnvironment} from './testApp';
 
 /** Renders the whole app, signed in and with Nordland stored. */
 export async function renderNavigator(environment?: TestEnvironment) {
   return renderApp(await launchAppWithRoadData(environment));
 }
 
-/** Delivers one fix per second. */
-export function driveThrough(app: TestEnvironment, ...fixes: FixInput[]) {
-  return actAsync(() => emitFixes(app, fixes));
-}
-
-export function setOnline({phone}: TestEnvironment, isOnline: boolean) {
-  return actAsync(() => phone.network.setOnline(isOnline));
+/** Shows the Navigator with a fresh fix at `EV6 S141D1 m4219`, at 09:00:01. */
+export async function renderOnRoad(app?: SignedInApp): Promise<SignedInApp> {
+  const renderedApp = await renderApp(app ?? (await launchAppWithRoadData()));
+  await driveToMetre(renderedApp, 4219);
+  return renderedApp;
 }

@@ -54,3 +54,7 @@ export async function reconnectPhone(app: SignedInApp): Promise<void> {
   app.phone.network.setOnline(true);
   await flushPromises();
 }
+
+export async function countPendingRecords(app: SignedInApp): Promise<number> {
+  return (await getOutboxCounts(app)).pendingCount;
+}

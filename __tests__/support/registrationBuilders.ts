@@ -20,7 +20,7 @@ export function buildLocation(metre = 4219): RecordLocation {
   };
 }
 
-export function buildRegistrationInput(
+function buildRegistrationInput(
   overrides?: Partial<RegistrationInput>,
 ): RegistrationInput {
   return {

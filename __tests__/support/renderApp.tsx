@@ -1,4 +1,4 @@
-import {act, render} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import App from '../../App';
 import {createFakeCameraView} from '../../dev/standIns/FakeCameraView';
 import {flushPromises} from '../../dev/standIns/FakeClock';
@@ -7,7 +7,12 @@ import FakeMapView from '../../dev/standIns/FakeMapView';
 import SvgGradient from '../../dev/standIns/SvgGradient';
 import SvgLineChart from '../../dev/standIns/SvgLineChart';
 import {createStore, type AppStore} from '../../redux/createStore';
-import {launchApp, type TestApp} from './testApp';
+import {
+  launchApp,
+  restartApp,
+  type TestApp,
+  type TestEnvironment,
+} from './testApp';
 
 /** Runs `action` and lets the services and the screen react to it. */
 export async function actAsync(
@@ -37,4 +42,11 @@ export async function renderApp<Launched extends TestApp = TestApp>(
   render(<App dependencies={dependencies} services={services} store={store} />);
   await actAsync();
   return {...launchedApp, store};
+}
+
+/** Kills the rendered app without notice, and renders its next launch. */
+export async function renderRestartedApp(app: TestEnvironment) {
+  app.phone.terminateApp();
+  screen.unmount();
+  return renderApp(await restartApp(app));
 }

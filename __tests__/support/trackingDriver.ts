@@ -1,4 +1,4 @@
-import {actAsync, renderApp} from './renderApp';
+import {renderApp} from './renderApp';
 import {launchAppWithRoadData} from './roadData';
 import type {SignedInApp} from './testApp';
 import {openTab, pressButton} from './userActions';
@@ -15,11 +15,4 @@ export async function renderTrackingTab(
 export async function pressStop(): Promise<void> {
   await pressButton('Stop');
   await pressButton('Stop tracking');
-}
-
-export function setForeground(
-  {phone}: SignedInApp,
-  isForeground: boolean,
-): Promise<void> {
-  return actAsync(() => phone.lifecycle.setForeground(isForeground));
 }

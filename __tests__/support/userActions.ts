@@ -26,6 +26,12 @@ export function selectOption(name: string | RegExp): Promise<void> {
   return pressControl('radio', name);
 }
 
+/** For a control whose role and name do not identify it, such as a map marker. */
+export async function pressByLabel(label: string): Promise<void> {
+  const control = await screen.findByLabelText(label);
+  await actAsync(() => fireEvent.press(control));
+}
+
 export function enterText(label: string, text: string): Promise<void> {
   return actAsync(() =>
     fireEvent.changeText(screen.getByLabelText(label), text),

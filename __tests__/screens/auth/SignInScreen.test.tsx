@@ -15,7 +15,7 @@ test.each([
   [{type: 'captivePortal'}, 'No connection'],
   [{type: 'status', status: 429}, /Too many attempts/],
   [{type: 'status', status: 500}, /Could not sign in/],
-])('fault %j gives the message %s', async (fault, expected) => {
+] as const)('fault %j gives the message %s', async (fault, expected) => {
   const app = await renderApp();
   app.server.faults.add(fault);
 
@@ -38,7 +38,7 @@ test('spaces around the e-mail address are ignored', async () => {
 
   await submitSignIn(` ${app.user.email} `);
 
-  expect(app.services.session.current.get().user).toEqual(app.user);
+  expect(app.services.session.current.get()?.user).toEqual(app.user);
 });
 
 test('Forgot password opens the reset page of the portal', async () => {

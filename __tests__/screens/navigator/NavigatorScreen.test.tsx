@@ -6,8 +6,9 @@ import {
 } from '../../../dev/fakeServer/roadFixture';
 import {getDistanceM} from '../../../models/geometry';
 import type {Coordinate} from '../../../models/position';
+import {driveThrough} from '../../support/appEvents';
 import {getMapProps, longPressMap, panMap} from '../../support/mapDriver';
-import {driveThrough, renderNavigator} from '../../support/navigatorDriver';
+import {renderNavigator} from '../../support/navigatorDriver';
 import {createRegistration} from '../../support/registrationBuilders';
 import {actAsync} from '../../support/renderApp';
 import {createEnvironment} from '../../support/testApp';

@@ -4,12 +4,9 @@ import {
   getRv80Coordinate,
 } from '../../../dev/fakeServer/roadFixture';
 import type {Coordinate} from '../../../models/position';
+import {driveThrough, setOnline} from '../../support/appEvents';
 import {getMapProps, longPressMap} from '../../support/mapDriver';
-import {
-  driveThrough,
-  renderNavigator,
-  setOnline,
-} from '../../support/navigatorDriver';
+import {renderNavigator} from '../../support/navigatorDriver';
 import {actAsync} from '../../support/renderApp';
 import {pressButton} from '../../support/userActions';
 

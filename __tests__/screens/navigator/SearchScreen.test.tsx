@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
-import {
-  driveThrough,
-  renderNavigator,
-  setOnline,
-} from '../../support/navigatorDriver';
+import {driveThrough, setOnline} from '../../support/appEvents';
+import {renderNavigator} from '../../support/navigatorDriver';
 import {createProject} from '../../support/registrationBuilders';
 import {actAsync} from '../../support/renderApp';
 import {enterText, pressButton} from '../../support/userActions';

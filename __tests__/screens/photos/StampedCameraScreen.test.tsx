@@ -1,17 +1,15 @@
 import {screen} from '@testing-library/react-native';
 import {FAKE_CAMERA_TEST_ID} from '../../../dev/standIns/FakeCameraView';
 import {createTestImage} from '../../../dev/standIns/testImage';
-import {
-  driveToMetre,
-  launchAppWithRoads,
-  renderOnRoad,
-  takePhoto,
-} from '../../support/fieldApp';
+import {driveToMetre} from '../../support/appEvents';
+import {renderOnRoad} from '../../support/navigatorDriver';
 import {
   createProject,
   createRegistration,
 } from '../../support/registrationBuilders';
+import {takePhoto} from '../../support/registrationDriver';
 import {actAsync} from '../../support/renderApp';
+import {launchAppWithRoadData} from '../../support/roadData';
 import type {SignedInApp} from '../../support/testApp';
 import {pressButton, selectOption} from '../../support/userActions';
 
@@ -85,7 +83,7 @@ test('a new registration gets the position at the shutter', async () => {
 });
 
 test('a photo is added to an existing registration', async () => {
-  const app = await launchAppWithRoads();
+  const app = await launchAppWithRoadData();
   const registrationId = await createRegistration(app);
   await renderOnRoad(app);
   await takePhoto();
@@ -97,7 +95,7 @@ test('a photo is added to an existing registration', async () => {
 });
 
 test('a photo is kept in the photo list of a project', async () => {
-  const app = await launchAppWithRoads();
+  const app = await launchAppWithRoadData();
   const projectId = await createProject(app);
   await renderOnRoad(app);
   await takePhoto();
@@ -111,7 +109,7 @@ test('a photo is kept in the photo list of a project', async () => {
 });
 
 test('a refused camera prompt leaves the gallery, which gives no stamp', async () => {
-  const app = await launchAppWithRoads();
+  const app = await launchAppWithRoadData();
   app.phone.permissions.setStatuses({camera: 'requestable'});
   app.phone.permissions.responses.camera = 'blocked';
   app.phone.imagePicker.selectImages([
@@ -130,7 +128,7 @@ test('a refused camera prompt leaves the gallery, which gives no stamp', async (
 });
 
 test('a gallery photo over the limit is refused with the limit', async () => {
-  const app = await launchAppWithRoads();
+  const app = await launchAppWithRoadData();
   app.phone.permissions.setStatuses({camera: 'blocked'});
   app.phone.imagePicker.selectImages([{base64: '', width: 9000, height: 8000}]);
   await renderOnRoad(app);

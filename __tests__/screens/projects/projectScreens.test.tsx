@@ -1,12 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
-import {launchAppWithRoads, renderOnRoad} from '../../support/fieldApp';
 import {getMapProps, pressMap} from '../../support/mapDriver';
+import {renderOnRoad} from '../../support/navigatorDriver';
 import {
   createPhoto,
   createProject,
   createRegistration,
 } from '../../support/registrationBuilders';
+import {launchAppWithRoadData} from '../../support/roadData';
 import type {SignedInApp} from '../../support/testApp';
 import {enterText, openTab, pressButton} from '../../support/userActions';
 
@@ -19,7 +20,7 @@ async function openProjects(app?: SignedInApp) {
 
 /** Opens a project that has one registration and one photo in its list. */
 async function openProject() {
-  const app = await launchAppWithRoads();
+  const app = await launchAppWithRoadData();
   const projectId = await createProject(app);
   const registrationId = await createRegistration(app, {projectId});
   await app.userServices.registrations.photos.addToProject(
@@ -74,12 +75,18 @@ test('the form names the limits of the name and the radius', async () => {
   ).toBeOnTheScreen();
 });
 
-test('closing the form asks only after a change', async () => {
+test('an untouched form closes without a question', async () => {
   await openProjects();
   await pressButton('New project');
-  await pressButton('Close');
-  await pressButton('New project');
 
+  await pressButton('Close');
+
+  expect(screen.queryByRole('button', {name: 'Save project'})).toBeNull();
+});
+
+test('a changed form asks before it closes', async () => {
+  await openProjects();
+  await pressButton('New project');
   await enterText('Name', 'Fauske');
   await pressButton('Close');
 

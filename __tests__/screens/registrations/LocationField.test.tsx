@@ -1,15 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
-import {
-  driveToMetre,
-  launchAppWithRoads,
-  openForm,
-  renderOnRoad,
-  saveForm,
-} from '../../support/fieldApp';
+import {driveToMetre} from '../../support/appEvents';
 import {dragPin, longPressMap, pressMap} from '../../support/mapDriver';
+import {renderOnRoad} from '../../support/navigatorDriver';
 import {createProject} from '../../support/registrationBuilders';
+import {openForm, saveForm} from '../../support/registrationDriver';
 import {actAsync} from '../../support/renderApp';
+import {launchAppWithRoadData} from '../../support/roadData';
 import {emitFixes} from '../../support/testApp';
 import {enterText, pressButton, selectOption} from '../../support/userActions';
 
@@ -56,7 +53,7 @@ describe('position', () => {
   });
 
   test('gets a new reference and project from a dragged pin', async () => {
-    const app = await launchAppWithRoads();
+    const app = await launchAppWithRoadData();
     const projectId = await createProject(app, {center: getE6Coordinate(5500)});
     await openForm(app);
 
@@ -83,7 +80,7 @@ describe('position', () => {
   });
 
   test('does not replace a project that the user chose', async () => {
-    const app = await launchAppWithRoads();
+    const app = await launchAppWithRoadData();
     await createProject(app, {center: getE6Coordinate(5500)});
     const projectId = await createProject(app, {
       name: 'Winter contract',

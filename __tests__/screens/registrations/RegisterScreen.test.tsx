@@ -1,12 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {DAY_MS} from '../../../utils/time';
-import {launchAppWithRoads} from '../../support/fieldApp';
+import {setOnline} from '../../support/appEvents';
 import {
   createPhoto,
   createProject,
   createRegistration,
 } from '../../support/registrationBuilders';
 import {actAsync, renderApp} from '../../support/renderApp';
+import {launchAppWithRoadData} from '../../support/roadData';
 import {
   addPhone,
   launchSignedInApp,
@@ -33,7 +34,7 @@ async function launchReader(role: 'field_worker' | 'supervisor' | 'client') {
     role,
   });
   author.server.projectGrants.set(user.id, [projectId]);
-  return launchAppWithRoads(addPhone({...author, user}));
+  return launchAppWithRoadData(addPhone({...author, user}));
 }
 
 test.each([
@@ -43,7 +44,7 @@ test.each([
 ])(
   'the %s filter shows only the matching registration',
   async (chip, option) => {
-    const app = await launchAppWithRoads();
+    const app = await launchAppWithRoadData();
     await createRegistration(app);
     await app.clock.advance(DAY_MS);
     await createRegistration(app, {
@@ -62,7 +63,7 @@ test.each([
 );
 
 test('a filter without matches can be cleared', async () => {
-  const app = await launchAppWithRoads();
+  const app = await launchAppWithRoadData();
   await createRegistration(app);
   await openRegister(app);
   await pressButton('Type');
@@ -74,7 +75,7 @@ test('a filter without matches can be cleared', async () => {
 });
 
 test('loads the next page at the end of the list', async () => {
-  const app = await launchAppWithRoads();
+  const app = await launchAppWithRoadData();
   app.phone.network.setOnline(false);
   for (let index = 0; index < 35; index++) {
     await createRegistration(app);
@@ -89,7 +90,7 @@ test('loads the next page at the end of the list', async () => {
 });
 
 test('a refused registration shows as failed and leads to the reason', async () => {
-  const app = await launchAppWithRoads();
+  const app = await launchAppWithRoadData();
   app.server.faults.add({type: 'status', status: 400, path: '/sync/outbox'});
   await createRegistration(app);
   await openRegister(app);
@@ -135,7 +136,7 @@ test("the viewer fetches a colleague's photo when coverage returns", async () =>
   ).toBeOnTheScreen();
 
   await actAsync(() => app.clock.advance(1000));
-  await actAsync(() => app.phone.network.setOnline(true));
+  await setOnline(app, true);
 
   expect(
     await screen.findByRole('img', {name: 'EV6 S141D1 m4219'}),

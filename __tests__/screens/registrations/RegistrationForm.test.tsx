@@ -1,23 +1,22 @@
 import {screen} from '@testing-library/react-native';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
-import {
-  addPhotoToForm,
-  launchAppWithRoads,
-  openForm,
-  renderOnRoad,
-  saveForm,
-} from '../../support/fieldApp';
+import {renderOnRoad} from '../../support/navigatorDriver';
 import {
   buildLocation,
   createPhoto,
   createRegistration,
 } from '../../support/registrationBuilders';
-import {renderApp} from '../../support/renderApp';
+import {
+  addPhotoToForm,
+  openForm,
+  saveForm,
+} from '../../support/registrationDriver';
+import {renderRestartedApp} from '../../support/renderApp';
+import {launchAppWithRoadData} from '../../support/roadData';
 import {
   addPhone,
   createEnvironment,
   launchSignedInApp,
-  restartApp,
 } from '../../support/testApp';
 import {
   enterText,
@@ -31,10 +30,7 @@ describe('draft', () => {
     const app = await openForm();
     await addPhotoToForm();
     await enterText('Comment', 'Two posts bent');
-    app.phone.terminateApp();
-    screen.unmount();
-
-    const restartedApp = await renderApp(await restartApp(app));
+    const restartedApp = await renderRestartedApp(app);
     await openTab('Register');
     await pressButton(/Unfinished registration/);
 
@@ -71,7 +67,7 @@ describe('draft', () => {
 test('offers the default categories before the first pull', async () => {
   const environment = createEnvironment();
   environment.server.faults.add({type: 'offline', path: '/categories'});
-  const app = await openForm(await launchAppWithRoads(environment));
+  const app = await openForm(await launchAppWithRoadData(environment));
 
   await selectOption('Damage');
   await selectOption('Pothole');
@@ -80,7 +76,7 @@ test('offers the default categories before the first pull', async () => {
 });
 
 test("shows colleagues' registrations within 50 m", async () => {
-  const app = await launchAppWithRoads();
+  const app = await launchAppWithRoadData();
   const user = app.server.accounts.createUser({
     orgId: app.user.orgId,
     displayName: 'Truck 7',
@@ -98,7 +94,7 @@ test("shows colleagues' registrations within 50 m", async () => {
 });
 
 test('links the registration to a nearby object', async () => {
-  const app = await launchAppWithRoads();
+  const app = await launchAppWithRoadData();
   const object = app.server.supervisor.createObject({
     orgId: app.user.orgId,
     name: 'Culvert 7896',
@@ -141,7 +137,7 @@ test('keeps the form on a full disk, and saves once there is space', async () =>
 
 describe('editing', () => {
   async function openEditForm(photoCount: number) {
-    const app = await launchAppWithRoads();
+    const app = await launchAppWithRoadData();
     const addedPhotos = await Promise.all(
       Array.from({length: photoCount}, () => createPhoto(app)),
     );

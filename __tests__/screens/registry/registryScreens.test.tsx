@@ -1,16 +1,21 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
+import {setOnline, syncRenderedApp} from '../../support/appEvents';
 import {getMapProps, panMap} from '../../support/mapDriver';
 import {createPhoto} from '../../support/registrationBuilders';
-import {actAsync} from '../../support/renderApp';
 import {
   addPhone,
   createEnvironment,
   launchSignedInApp,
   type TestEnvironment,
 } from '../../support/testApp';
-import {enterText, openTab, pressButton} from '../../support/userActions';
-import {renderOrderList, syncRenderedApp} from '../../support/workOrderApp';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressByLabel,
+} from '../../support/userActions';
+import {renderOrderList} from '../../support/workOrderDriver';
 import {assignOrder, createCulvert} from '../../support/workOrders';
 
 let environment: TestEnvironment;
@@ -25,26 +30,29 @@ async function renderRegistry() {
   return app;
 }
 
-async function pressMarker(label: string) {
-  const marker = await screen.findByLabelText(label);
-  await actAsync(() => fireEvent.press(marker));
-}
+describe('offline', () => {
+  beforeEach(async () => {
+    createCulvert(environment, 4200);
+    createCulvert(environment, 4300, {name: 'Sand trap', kind: 'manhole'});
+    await setOnline(await renderRegistry(), false);
+  });
 
-test('search and the kind filter combine offline, and can be cleared', async () => {
-  createCulvert(environment, 4200);
-  createCulvert(environment, 4300, {name: 'Sand trap', kind: 'manhole'});
-  const {phone} = await renderRegistry();
-  await actAsync(() => phone.network.setOnline(false));
+  test('a search shows only the matching objects', async () => {
+    await enterText('Name, kind or reference', 'sand');
 
-  await enterText('Name, kind or reference', 'sand');
-  expect(screen.getByText('Sand trap')).toBeOnTheScreen();
-  expect(screen.queryByText('Culvert 4200')).toBeNull();
+    expect(screen.getByText('Sand trap')).toBeOnTheScreen();
+    expect(screen.queryByText('Culvert 4200')).toBeNull();
+  });
 
-  await pressButton('Culvert');
-  await pressButton('Show all objects');
+  test('a search and a kind that match nothing together can be cleared', async () => {
+    await enterText('Name, kind or reference', 'sand');
+    await pressButton('Culvert');
 
-  expect(await screen.findByText('Culvert 4200')).toBeOnTheScreen();
-  expect(screen.getByText('Sand trap')).toBeOnTheScreen();
+    await pressButton('Show all objects');
+
+    expect(await screen.findByText('Culvert 4200')).toBeOnTheScreen();
+    expect(screen.getByText('Sand trap')).toBeOnTheScreen();
+  });
 });
 
 test('a cluster zooms in, and then lists the objects that share a position', async () => {
@@ -54,9 +62,9 @@ test('a cluster zooms in, and then lists the objects that share a position', asy
   await pressButton('Show on the map');
   await panMap(getE6Coordinate(4200), 16);
 
-  await pressMarker('2 objects');
+  await pressByLabel('2 objects');
   expect(getMapProps().camera.zoom).toBe(18);
-  await pressMarker('2 objects');
+  await pressByLabel('2 objects');
   await screen.findByText('Speed limit');
   await pressButton(/Moose warning/);
 

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {NORDLAND} from '../../../dev/fakeServer/roadFixture';
+import {setOnline} from '../../support/appEvents';
 import {getMapProps} from '../../support/mapDriver';
-import {renderNavigator, setOnline} from '../../support/navigatorDriver';
+import {renderNavigator} from '../../support/navigatorDriver';
 import {renderApp} from '../../support/renderApp';
 import {matchPageRequest} from '../../support/roadData';
 import {launchSignedInApp} from '../../support/testApp';

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {TEST_PASSWORD} from '../../../dev/fakeServer/FakeAccounts';
 import {DAY_MS} from '../../../utils/time';
+import {setOnline} from '../../support/appEvents';
 import {
   getAppliedIds,
   launchOutboxApp,
@@ -8,7 +9,7 @@ import {
 } from '../../support/outboxItems';
 import {actAsync, renderApp} from '../../support/renderApp';
 import {storeRoadData} from '../../support/roadData';
-import {restartApp} from '../../support/testApp';
+import {restartApp, type SignedInApp} from '../../support/testApp';
 import {
   enterText,
   openTab,
@@ -16,7 +17,7 @@ import {
   selectOption,
 } from '../../support/userActions';
 
-let app;
+let app: SignedInApp;
 
 beforeEach(async () => {
   app = await launchOutboxApp();
@@ -25,7 +26,7 @@ beforeEach(async () => {
   await openTab('Settings');
 });
 
-function queueFailingChange(status) {
+function queueFailingChange(status: number) {
   app.server.faults.add({
     path: '/sync/outbox',
     type: 'status',
@@ -91,7 +92,7 @@ test('sign-out uploads pending records first', async () => {
 });
 
 test('sign-out asks again with the count of records that stay pending', async () => {
-  await actAsync(() => app.phone.network.setOnline(false));
+  await setOnline(app, false);
   await actAsync(() => queueChange(app, 'a'));
   await pressButton('Sign out');
 
@@ -114,7 +115,7 @@ test('the banner for a refused token leads through sign-in and back', async () =
 test('a banner warns after 5 days without a licence check', async () => {
   app.clock.setTime(app.clock.now() + 5 * DAY_MS);
 
-  await actAsync(() => app.phone.network.setOnline(false));
+  await setOnline(app, false);
 
   expect(screen.getByText(/Go online before 22 Jan, 09:00/)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../utils/time';
+import {setOnline} from '../../support/appEvents';
 import {getMapProps} from '../../support/mapDriver';
 import {
   createProject,
@@ -91,7 +92,7 @@ test('a change of project made offline is pending until it is sent', async () =>
   await pressButton(/No project/);
   await selectOption(/Winter contract/);
   expect(await screen.findByText('Pending')).toBeVisible();
-  await actAsync(() => app.phone.network.setOnline(true));
+  await setOnline(app, true);
 
   expect(await screen.findByText('Synced')).toBeVisible();
   expect(app.server.tracks.listRecords()).toMatchObject([{projectId}]);

@@ -1,16 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
 import {LIMITS} from '../../../models/limits';
+import {setForeground} from '../../support/appEvents';
 import {getMapProps} from '../../support/mapDriver';
 import {actAsync, renderApp} from '../../support/renderApp';
 import {launchAppWithRoadData} from '../../support/roadData';
 import {restartApp} from '../../support/testApp';
 import {driveOnE6, recordTrack, startTrack} from '../../support/tracking';
-import {
-  pressStop,
-  renderTrackingTab,
-  setForeground,
-} from '../../support/trackingDriver';
+import {pressStop, renderTrackingTab} from '../../support/trackingDriver';
 import {
   enterText,
   openTab,

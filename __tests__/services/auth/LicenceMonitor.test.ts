@@ -1,12 +1,12 @@
 import {flushPromises} from '../../../dev/standIns/FakeClock';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../utils/time';
-import {launchSignedInApp} from '../../support/testApp';
+import {launchSignedInApp, type SignedInApp} from '../../support/testApp';
 
-function getAccess(app) {
+function getAccess(app: SignedInApp) {
   return app.userServices.licence.state.get().access;
 }
 
-async function skipTime(app, durationMs) {
+async function skipTime(app: SignedInApp, durationMs: number) {
   app.clock.setTime(app.clock.now() + durationMs);
   await app.clock.advance(MINUTE_MS);
 }
@@ -42,7 +42,7 @@ test('unblocks without user action when the connection returns', async () => {
   expect(getAccess(app)).toEqual({state: 'allowed'});
 });
 
-test.each([{type: 'status', status: 500}, {type: 'captivePortal'}])(
+test.each([{type: 'status', status: 500}, {type: 'captivePortal'}] as const)(
   'a check that fails with $type keeps the previous one',
   async fault => {
     const app = await launchSignedInApp();

@@ -1,5 +1,8 @@
 import {SqlJsStorage} from '../../../dev/standIns/SqlJsStorage';
-import {migrateDatabase} from '../../../services/database/migrateDatabase';
+import {
+  migrateDatabase,
+  type Migration,
+} from '../../../services/database/migrateDatabase';
 
 const CREATE_NOTES = [
   'CREATE TABLE notes (body TEXT)',
@@ -8,7 +11,7 @@ const CREATE_NOTES = [
 const ADD_AUTHOR = ["ALTER TABLE notes ADD COLUMN author TEXT DEFAULT 'none'"];
 const INVALID_MIGRATION = ['DELETE FROM notes', 'ALTER TABLE missing ADD x'];
 
-async function openDatabaseAt(migrations) {
+async function openDatabaseAt(migrations: Migration[]) {
   const database = await new SqlJsStorage().openDatabase('test.db');
   await migrateDatabase(database, migrations);
   return database;

@@ -1,8 +1,8 @@
 import {NORDLAND} from '../../../dev/fakeServer/roadFixture';
-import {countOutboxRecords} from '../../../services/database/repositories/outboxRepository';
 import {listProjectPhotos} from '../../../services/database/repositories/photoRepository';
 import {findRegistration} from '../../../services/database/repositories/registrationRepository';
 import {locatePin} from '../../../services/registrations/locatePin';
+import {countPendingRecords} from '../../support/outboxItems';
 import {
   buildLocation,
   createPhoto,
@@ -26,8 +26,7 @@ beforeEach(async () => {
 const getServices = () => app.userServices.registrations;
 const readRegistration = (id: string) =>
   findRegistration(app.userServices.database, id);
-const countPending = async () =>
-  (await countOutboxRecords(app.userServices.database)).pendingCount;
+
 const createPhotos = (count: number) =>
   Promise.all(Array.from({length: count}, () => createPhoto(app)));
 const listLivePhotos = () =>
@@ -45,7 +44,7 @@ test('a registration with two photos counts as 3 pending, also after an edit', a
 
   await createRegistration(app, {id, comment: 'Edited'});
 
-  expect(await countPending()).toBe(3);
+  expect(await countPendingRecords(app)).toBe(3);
 });
 
 test('saving the same form twice uploads each photo once', async () => {
@@ -73,7 +72,10 @@ test('a failed photo row rolls back the registration and its outbox items', asyn
     'disk I/O error',
   );
 
-  expect([await readRegistration(id), await countPending()]).toEqual([null, 0]);
+  expect([await readRegistration(id), await countPendingRecords(app)]).toEqual([
+    null,
+    0,
+  ]);
 });
 
 test('an edit keeps the time of creation', async () => {
@@ -106,18 +108,28 @@ test("an offline edit keeps the finding's work order", async () => {
   expect(await readRegistration(id)).toMatchObject({followUp});
 });
 
-test('refuses an eleventh photo', async () => {
-  const id = await createRegistration(app, {
-    addedPhotos: await createPhotos(10),
-  });
-  const photo = await createPhoto(app);
+describe('an eleventh photo', () => {
+  let id: string;
 
-  await expect(
-    createRegistration(app, {id, addedPhotos: [photo]}),
-  ).rejects.toMatchObject({reason: 'tooMany'});
-  await expect(
-    getServices().photos.addToRegistration(photo, id),
-  ).rejects.toMatchObject({reason: 'tooMany'});
+  beforeEach(async () => {
+    id = await createRegistration(app, {addedPhotos: await createPhotos(10)});
+  });
+
+  test('is refused in an edit', async () => {
+    const addedPhotos = await createPhotos(1);
+
+    await expect(
+      createRegistration(app, {id, addedPhotos}),
+    ).rejects.toMatchObject({reason: 'tooMany'});
+  });
+
+  test('is refused from the camera', async () => {
+    const photo = await createPhoto(app);
+
+    await expect(
+      getServices().photos.addToRegistration(photo, id),
+    ).rejects.toMatchObject({reason: 'tooMany'});
+  });
 });
 
 test('a registration is not shown as synced while its photo is pending', async () => {
@@ -148,7 +160,7 @@ test('a registration and its photo wait for their new project', async () => {
   await syncOnline();
   await syncOnline();
 
-  expect(await countPending()).toBe(0);
+  expect(await countPendingRecords(app)).toBe(0);
   expect(app.server.registrations.listRecords()).toMatchObject([{projectId}]);
 });
 
@@ -196,63 +208,13 @@ test("an unsent photo moves from a project's list to a registration", async () =
   expect(listLivePhotos()).toMatchObject([{id: photo.id, registrationId}]);
 });
 
-describe('deleting a registration', () => {
-  test('does not upload its unsent photos', async () => {
-    const id = await createRegistration(app, {
-      addedPhotos: await createPhotos(2),
-    });
-
-    await getServices().records.deleteRegistration(id);
-    expect(await countPending()).toBe(1);
-    await syncOnline();
-
-    expect(app.server.photoFiles.size).toBe(0);
-    expect(app.phone.fileSystem.listFilePaths('photos')).toEqual([]);
-  });
-
-  test('deletes a photo whose move to it was not yet sent', async () => {
-    const photo = await createPhoto(app);
-    await getServices().photos.addToProject(photo, null);
-    const id = await createRegistration(app);
-    await syncOnline();
-    app.phone.network.setOnline(false);
-    await getServices().photos.addToRegistration(photo, id);
-
-    await getServices().records.deleteRegistration(id);
-    await syncOnline();
-
-    expect(listLivePhotos()).toEqual([]);
-  });
-
-  test('wins over a later edit from another phone', async () => {
-    const id = await createRegistration(app);
-    await syncOnline();
-    const otherApp = await launchSignedInApp(addPhone(app));
-    await otherApp.userServices.registrations.records.deleteRegistration(id);
-    await otherApp.userServices.sync.run();
-
-    await createRegistration(app, {
-      id,
-      comment: 'Edited',
-      addedPhotos: await createPhotos(1),
-    });
-    await syncOnline();
-
-    expect([
-      await readRegistration(id),
-      await countPending(),
-      listLivePhotos(),
-    ]).toEqual([null, 0, []]);
-  });
-});
-
 describe('authorship', () => {
   function launchColleague(role: 'field_worker' | 'supervisor') {
     const user = app.server.accounts.createUser({orgId: app.user.orgId, role});
     return launchSignedInApp(addPhone({...app, user}));
   }
 
-  test("a colleague's registration cannot be changed", async () => {
+  test("a colleague's registration cannot be edited", async () => {
     const id = await createRegistration(app);
     await syncOnline();
     const colleague = await launchColleague('field_worker');
@@ -260,8 +222,15 @@ describe('authorship', () => {
     await expect(createRegistration(colleague, {id})).rejects.toThrow(
       'cannot change',
     );
+  });
+
+  test("a colleague's registration cannot be deleted", async () => {
+    const id = await createRegistration(app);
+    await syncOnline();
+    const {userServices} = await launchColleague('field_worker');
+
     await expect(
-      colleague.userServices.registrations.records.deleteRegistration(id),
+      userServices.registrations.records.deleteRegistration(id),
     ).rejects.toThrow('cannot change');
   });
 

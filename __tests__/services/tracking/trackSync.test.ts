@@ -2,8 +2,8 @@ import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
 import {flushPromises} from '../../../dev/standIns/FakeClock';
 import {offsetCoordinate} from '../../../models/geometry';
 import type {Schemas} from '../../../services/api/types';
-import {countOutboxRecords} from '../../../services/database/repositories/outboxRepository';
 import {DAY_MS, MINUTE_MS, SECOND_MS} from '../../../utils/time';
+import {countPendingRecords} from '../../support/outboxItems';
 import {createProject} from '../../support/registrationBuilders';
 import {launchAppWithRoadData} from '../../support/roadData';
 import {
@@ -23,10 +23,6 @@ import {
 
 const UPLOAD = {path: '/tracks', method: 'post'} as const;
 
-async function getPendingCount({userServices}: SignedInApp): Promise<number> {
-  return (await countOutboxRecords(userServices.database)).pendingCount;
-}
-
 function listBatches({server}: SignedInApp): Schemas['TrackBatchRequest'][] {
   const requests = server
     .getRequests(UPLOAD.path)
@@ -34,7 +30,7 @@ function listBatches({server}: SignedInApp): Schemas['TrackBatchRequest'][] {
   return requests.map(({body}) => body as Schemas['TrackBatchRequest']);
 }
 
-async function setOnline(app: SignedInApp): Promise<void> {
+async function syncOnline(app: SignedInApp): Promise<void> {
   app.phone.network.setOnline(true);
   await app.userServices.sync.run();
 }
@@ -82,7 +78,7 @@ describe('upload', () => {
     const app = await launchSignedInApp();
     const id = await recordLongTrack(app);
 
-    await setOnline(app);
+    await syncOnline(app);
 
     expect(
       listBatches(app)
@@ -165,7 +161,7 @@ describe('pending count', () => {
     await startTrack(app);
     await driveOnE6(app, 0, 600);
 
-    expect(await getPendingCount(app)).toBe(0);
+    expect(await countPendingRecords(app)).toBe(0);
   });
 
   test('a stopped track is 1 until its last batch has arrived', async () => {
@@ -178,9 +174,9 @@ describe('pending count', () => {
         (body as Schemas['TrackBatchRequest']).points[0]?.seq === 2000,
     });
 
-    await setOnline(app);
+    await syncOnline(app);
 
-    expect(await getPendingCount(app)).toBe(1);
+    expect(await countPendingRecords(app)).toBe(1);
   });
 });
 
@@ -194,7 +190,7 @@ describe('project', () => {
     });
     const id = await recordTrack(app);
 
-    await setOnline(app);
+    await syncOnline(app);
 
     expect(app.server.tracks.getRecord(app.user.orgId, id).projectId).toBe(
       projectId,

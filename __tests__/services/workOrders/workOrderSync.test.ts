@@ -1,5 +1,5 @@
-import {countOutboxRecords} from '../../../services/database/repositories/outboxRepository';
 import {findWorkOrder} from '../../../services/database/repositories/workOrderRepository';
+import {countPendingRecords} from '../../support/outboxItems';
 import {
   addPhone,
   launchSignedInApp,
@@ -86,9 +86,7 @@ test.each(['reassigned', 'deleted'])(
 
     expect(await readOrder()).toBeNull();
     expect(registrations.listRecords().map(entry => entry.id)).toEqual(ids);
-    expect(
-      (await countOutboxRecords(app.userServices.database)).pendingCount,
-    ).toBe(0);
+    expect(await countPendingRecords(app)).toBe(0);
   },
 );
 

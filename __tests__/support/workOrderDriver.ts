@@ -1,5 +1,5 @@
-import {launchAppWithRoads, renderOnRoad} from './fieldApp';
-import {actAsync} from './renderApp';
+import {renderOnRoad} from './navigatorDriver';
+import {launchAppWithRoadData} from './roadData';
 import type {SignedInApp, TestEnvironment} from './testApp';
 import {openTab, pressButton} from './userActions';
 
@@ -7,7 +7,7 @@ import {openTab, pressButton} from './userActions';
 export async function renderOrderList(
   environment: TestEnvironment,
 ): Promise<SignedInApp> {
-  const app = await launchAppWithRoads(environment);
+  const app = await launchAppWithRoadData(environment);
   await app.userServices.sync.syncNow();
   await renderOnRoad(app);
   await openTab('Work Orders');
@@ -21,8 +21,4 @@ export async function renderOrder(
   const app = await renderOrderList(environment);
   await pressButton(/Clear culverts/);
   return app;
-}
-
-export function syncRenderedApp(app: SignedInApp): Promise<void> {
-  return actAsync(() => app.userServices.sync.syncNow());
 }
