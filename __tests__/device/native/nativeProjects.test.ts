@@ -46,3 +46,11 @@ test.each([
     expect(status).toBe(expectedStatus);
   },
 );
+
+test('the iOS app compiles the scene delegate that Info.plist names', () => {
+  const className = /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/.exec(INFO_PLIST)?.[1];
+
+  expect(readText('ios/Vegmeter.xcodeproj/project.pbxproj')).toContain(
+    `${className}.swift in Sources */,`,
+  );
+});
