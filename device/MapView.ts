@@ -73,6 +73,8 @@ export interface MapViewProps {
   padding: MapPadding;
   isDark: boolean;
   isInteractive: boolean;
+  /** False while another screen or tab covers the map. */
+  isVisible: boolean;
   /** Shown where no tile is available. */
   backgroundColor: string;
   tiles: TileOverlay;

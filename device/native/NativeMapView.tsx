@@ -28,8 +28,14 @@ function getProviderProps({padding, size}: MapViewProps): LibraryProps {
 
 const NativeMapView = (props: MapViewProps) => {
   const {tiles, isInteractive, onPress, onLongPress, onUserPan} = props;
-  const cameraProps = useNativeCamera(props);
+  // Android detaches a covered screen. On return the library restores outdated
+  // polylines, or no tiles and overlays at all if the map was not yet ready.
+  const isMounted = props.isVisible || Platform.OS !== 'android';
+  const cameraProps = useNativeCamera(props, isMounted);
 
+  if (!isMounted) {
+    return null;
+  }
   return (
     <MapView
       {...cameraProps}

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useImperativeHandle, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -43,6 +44,7 @@ const RoadMap = ({ref, isInteractive = true, ...props}: RoadMapProps) => {
   const {t} = useTranslation();
   const {MapView} = useDependencies().components;
   const {mapColors, dark} = useAppTheme();
+  const isFocused = useIsFocused();
   // The window is the estimate until the first layout.
   const [size, setSize] = useState<MapSize>(useWindowDimensions());
   const [region, setRegion] = useState<MapRegion | null>(null);
@@ -80,6 +82,7 @@ const RoadMap = ({ref, isInteractive = true, ...props}: RoadMapProps) => {
         padding={padding}
         isDark={dark}
         isInteractive={isInteractive}
+        isVisible={isFocused}
         backgroundColor={mapColors.land}
         tiles={tiles}
         onPress={coordinate => {

@@ -29,6 +29,7 @@ const PROPS: MapViewProps = {
   padding: {top: 0, right: 0, bottom: 0, left: 0},
   isDark: false,
   isInteractive: true,
+  isVisible: true,
   backgroundColor: 'ivory',
   tiles: {
     urlTemplate: '/{z}/{x}/{y}.png',
@@ -199,5 +200,45 @@ describe('pin', () => {
 
     expect(getProps('Marker').draggable).toBe(true);
     expect(onDragEnd).toHaveBeenCalledWith(center);
+  });
+});
+
+test.each([
+  {platform: 'android', expectedCount: 0},
+  {platform: 'ios', expectedCount: 1},
+] as const)(
+  'mounts $expectedCount covered maps on $platform',
+  ({platform, expectedCount}) => {
+    renderMap(platform, {isVisible: false});
+
+    expect(findViews('MapView')).toHaveLength(expectedCount);
+  },
+);
+
+describe('an Android map that was covered', () => {
+  function coverAndRevealMap() {
+    screen.rerender(<NativeMapView {...PROPS} isVisible={false} />);
+    screen.rerender(<NativeMapView {...PROPS} />);
+  }
+
+  test('starts at its last camera', () => {
+    const {moveTo} = renderMap('android');
+    getProps('MapView').onMapReady();
+    moveTo({center, zoom: 10});
+
+    coverAndRevealMap();
+
+    expect(getProps('MapView').initialCamera.zoom).toBe(10);
+  });
+
+  test('ignores a region that it reports before it is ready again', () => {
+    renderMap('android');
+    getProps('MapView').onMapReady();
+    coverAndRevealMap();
+
+    getProps('MapView').onRegionChangeComplete({...latLng, longitudeDelta: 90});
+    coverAndRevealMap();
+
+    expect(getProps('MapView').initialCamera.zoom).toBe(16);
   });
 });

@@ -18,6 +18,11 @@ import {dragPin, getMapProps, panMap, pressMap} from '../../support/mapDriver';
 import {actAsync} from '../../support/renderApp';
 import {launchAppWithRoadData} from '../../support/roadData';
 
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
+
 const center = getE6Coordinate(1000);
 const CENTER_TILE_PATH = getTilePath('light', getTileAt(center, 16));
 

@@ -1,4 +1,10 @@
-import {useImperativeHandle, useRef, useState, type RefObject} from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import {Platform} from 'react-native';
 import type MapView from 'react-native-maps';
 import type {MapViewProps as LibraryProps} from 'react-native-maps';
@@ -20,20 +26,27 @@ const IOS_CAMERA_RANGE_M = {
   maxCenterCoordinateDistance: 6_000_000,
 };
 
-/** The props of react-native-maps that control and report its camera. */
-export function useNativeCamera({
-  ref,
-  initialTarget,
-  size,
-  padding,
-  onRegionChange,
-}: MapViewProps): LibraryProps & {ref: RefObject<MapView | null>} {
+/**
+ * The props of react-native-maps that control and report its camera. The
+ * camera is kept while `isMounted` is false.
+ */
+export function useNativeCamera(
+  {ref, initialTarget, size, padding, onRegionChange}: MapViewProps,
+  isMounted: boolean,
+): LibraryProps & {ref: RefObject<MapView | null>} {
   const mapRef = useRef<MapView>(null);
-  const [initialCamera] = useState(() =>
+  const [initialCamera, setInitialCamera] = useState(() =>
     resolveCamera(initialTarget, {size, padding}),
   );
   const cameraRef = useRef(initialCamera);
   const isReadyRef = useRef(false);
+
+  useEffect(() => {
+    if (!isMounted) {
+      isReadyRef.current = false;
+      setInitialCamera(cameraRef.current);
+    }
+  }, [isMounted]);
 
   const animateCamera = (camera: MapCamera, duration: number): void => {
     if (Platform.OS === 'android') {
