@@ -47,4 +47,8 @@ export class FakePermissions implements Permissions {
   async openSystemSettings(): Promise<void> {
     this.settingsOpenCount += 1;
   }
+
+  openLocationSettings(): Promise<void> {
+    return this.openSystemSettings();
+  }
 }

@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {
   PERMISSIONS,
   check,
@@ -85,4 +85,8 @@ export const nativePermissions: Permissions = {
   requestPermission: async name =>
     convertStatus(name, await requestSystemPermission(name)),
   openSystemSettings: () => openSettings('application'),
+  openLocationSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : openSettings('application'),
 };

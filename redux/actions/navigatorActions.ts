@@ -30,6 +30,6 @@ export function deleteRecentSearches(): AppThunk<boolean> {
   );
 }
 
-export function openSystemSettings(): AppThunk<boolean> {
-  return runOperation(({device}) => device.permissions.openSystemSettings());
+export function openLocationSettings(): AppThunk<boolean> {
+  return runOperation(({device}) => device.permissions.openLocationSettings());
 }

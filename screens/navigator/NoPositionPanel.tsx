@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import MessagePanel from '../../components/navigator/MessagePanel';
-import {openSystemSettings} from '../../redux/actions/navigatorActions';
+import {openLocationSettings} from '../../redux/actions/navigatorActions';
 import {requestPermission} from '../../redux/actions/permissionActions';
 import {useAppDispatch} from '../../redux/hooks';
 
@@ -30,7 +30,7 @@ const NoPositionPanel = ({cause}: NoPositionPanelProps) => {
           message={t('navigator.unavailable.message')}
           action={{
             label: t('permissions.openSettings'),
-            onPress: () => dispatch(openSystemSettings()),
+            onPress: () => dispatch(openLocationSettings()),
           }}
         />
       );

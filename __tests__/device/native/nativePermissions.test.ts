@@ -1,3 +1,4 @@
+import {Linking} from 'react-native';
 import {
   PERMISSIONS,
   check,
@@ -113,4 +114,14 @@ test('does not request background location after a refusal of location', async (
   await requestPermission('backgroundLocation');
 
   expect(request).not.toHaveBeenCalled();
+});
+
+test('opens the page with the location switch on Android', async () => {
+  setPlatform('android');
+
+  await nativePermissions.openLocationSettings();
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith(
+    'android.settings.LOCATION_SOURCE_SETTINGS',
+  );
 });
