@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from './theme';
+import {useFocusedFieldScroll} from './useFocusedFieldScroll';
 
 interface ScrollContentProps {
   children: ReactNode;
@@ -9,6 +10,7 @@ interface ScrollContentProps {
 /** A screen's scrolling body, with the standard padding and gaps. */
 const ScrollContent = ({children}: ScrollContentProps) => (
   <ScrollView
+    {...useFocusedFieldScroll()}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.content}>
     {children}

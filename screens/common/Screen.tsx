@@ -1,13 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {SafeAreaView, useSafeAreaInsets} from 'react-native-safe-area-context';
 import ScreenHeader, {
   type ScreenHeaderProps,
 } from '../../components/common/ScreenHeader';
 import {shadow, spacing, useAppTheme} from '../../components/common/theme';
+import {useIsKeyboardVisible} from '../../components/common/useIsKeyboardVisible';
 import StatusBanners from './StatusBanners';
+
+/** In a lower window, the keyboard, header and footer leave no room for a field. */
+const MIN_TYPING_HEIGHT = 480;
 
 interface ScreenLayoutProps extends Pick<
   ScreenHeaderProps,
@@ -34,25 +43,33 @@ const Screen = ({
     page: {icon: 'arrow-left', label: t('common.back'), onPress: goBack},
     form: {icon: 'close', label: t('common.close'), onPress: goBack},
   }[kind];
-  const bodyBottomEdge = kind === 'tab' || footer ? 'off' : 'additive';
+  const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const isBodyOnly = useIsKeyboardVisible() && height < MIN_TYPING_HEIGHT;
+  const showsFooter = !!footer && !isBodyOnly;
+  const bodyBottomEdge = kind === 'tab' || showsFooter ? 'off' : 'additive';
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, and so may cover the padding for it.
+      keyboardVerticalOffset={kind === 'tab' ? 0 : -insets.bottom}
       style={[styles.fill, {backgroundColor: colors.page}]}>
-      <ScreenHeader {...headerProps} leadingAction={leadingAction} />
+      {!isBodyOnly && (
+        <ScreenHeader {...headerProps} leadingAction={leadingAction} />
+      )}
       {kind === 'tab' && <StatusBanners shape="strip" />}
       <SafeAreaView
         edges={{
           left: 'additive',
           right: 'additive',
-          top: 'off',
+          top: isBodyOnly ? 'additive' : 'off',
           bottom: bodyBottomEdge,
         }}
         style={styles.fill}>
         {children}
       </SafeAreaView>
-      {!!footer && (
+      {showsFooter && (
         <SafeAreaView
           edges={['left', 'right', 'bottom']}
           style={[styles.footer, {backgroundColor: colors.card}]}>
