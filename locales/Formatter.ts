@@ -17,6 +17,24 @@ const DAY_KEY_BY_OFFSET = new Map([
   [1, 'common.tomorrow'],
 ] as [number, `common.${'yesterday' | 'today' | 'tomorrow'}`][]);
 
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** Hermes builds a formatter of the operating system for each instance, which is slow. */
+function getNumberFormat(
+  tag: string,
+  fractionDigits: number,
+): Intl.NumberFormat {
+  const key = `${tag}:${fractionDigits}`;
+  const numberFormat =
+    numberFormats.get(key) ??
+    new Intl.NumberFormat(tag, {
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
+  numberFormats.set(key, numberFormat);
+  return numberFormat;
+}
+
 /** Formats numbers and epoch milliseconds in the app's language and local time. */
 export class Formatter {
   constructor(
@@ -25,10 +43,7 @@ export class Formatter {
   ) {}
 
   formatNumber(value: number, fractionDigits = 0): string {
-    return value.toLocaleString(this.formats.tag, {
-      minimumFractionDigits: fractionDigits,
-      maximumFractionDigits: fractionDigits,
-    });
+    return getNumberFormat(this.formats.tag, fractionDigits).format(value);
   }
 
   /** `340 m`, `1.3 km` or `212 km`. */
