@@ -1,8 +1,9 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import TabButton from '../components/common/TabButton';
 import {useAppTheme} from '../components/common/theme';
+import {useIsLandscape} from '../components/common/useIsLandscape';
 
 const ICON_BY_ROUTE_NAME: Record<string, string> = {
   Navigator: 'navigation-variant',
@@ -14,7 +15,7 @@ const ICON_BY_ROUTE_NAME: Record<string, string> = {
 
 const HomeTabBar = ({state, descriptors, navigation}: BottomTabBarProps) => {
   const {colors} = useAppTheme();
-  const {width, height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
 
   return (
     <SafeAreaView
@@ -31,7 +32,7 @@ const HomeTabBar = ({state, descriptors, navigation}: BottomTabBarProps) => {
           label={descriptors[route.key].options.title ?? route.name}
           badge={descriptors[route.key].options.tabBarBadge}
           isSelected={index === state.index}
-          isHorizontal={width > height}
+          isHorizontal={isLandscape}
           onPress={() => navigation.navigate(route.name)}
         />
       ))}

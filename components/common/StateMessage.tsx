@@ -23,6 +23,8 @@ const StateMessage = ({
   children,
 }: StateMessageProps) => (
   <ScrollView
+    // Inside an empty list on iOS, a bounce would take the pull-to-refresh gesture.
+    alwaysBounceVertical={false}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.container}>
     <IconBadge icon={icon} tone={tone} size={96} />

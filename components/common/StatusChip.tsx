@@ -14,7 +14,10 @@ const StatusChip = ({icon, label, tone}: StatusChipProps) => {
   return (
     <View style={[styles.chip, {backgroundColor}]}>
       <Icon source={icon} size={16} color={color} />
-      <Text variant="labelMedium" numberOfLines={1} style={{color}}>
+      <Text
+        variant="labelMedium"
+        numberOfLines={1}
+        style={[styles.label, {color}]}>
         {label}
       </Text>
     </View>
@@ -31,6 +34,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
+  label: {flexShrink: 1},
 });
 
 export default StatusChip;
