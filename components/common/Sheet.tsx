@@ -5,6 +5,7 @@ import {Modalize} from 'react-native-modalize';
 import {Portal, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconAction from './IconAction';
+import {useSheetRegistration} from './SheetBackground';
 import {MAX_CONTENT_WIDTH, spacing, useAppTheme} from './theme';
 
 interface SheetProps {
@@ -18,6 +19,7 @@ const SheetModal = ({title, onClose, children}: SheetProps) => {
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
   const modal = useRef<Modalize>(null);
+  useSheetRegistration();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -28,10 +30,16 @@ const SheetModal = ({title, onClose, children}: SheetProps) => {
     <Modalize
       ref={modal}
       adjustToContentHeight
+      // Modalize compares a height rounded to pixels with an unrounded limit,
+      // and on some screens locks a list that is too long to fit.
+      disableScrollIfPossible={false}
       handlePosition="inside"
       modalTopOffset={insets.top + spacing.lg}
       onClosed={onClose}
-      scrollViewProps={{keyboardShouldPersistTaps: 'handled'}}
+      scrollViewProps={{
+        keyboardShouldPersistTaps: 'handled',
+        alwaysBounceVertical: false,
+      }}
       handleStyle={{backgroundColor: colors.divider}}
       modalStyle={[styles.modal, {backgroundColor: colors.card}]}>
       <View
@@ -39,6 +47,7 @@ const SheetModal = ({title, onClose, children}: SheetProps) => {
         role="dialog"
         aria-modal
         aria-label={title}
+        onAccessibilityEscape={onClose}
         style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
         <View style={styles.header}>
           <Text variant="titleLarge" role="heading" style={styles.title}>

@@ -9,6 +9,7 @@ export interface SystemEvent {
 export class FakeSystem implements System {
   clipboardText: string | null = null;
   isKeptAwake = false;
+  colorScheme = 'system';
   languageCodes = ['en'];
   readonly sharedTexts: string[] = [];
   readonly openedUrls: string[] = [];
@@ -31,6 +32,10 @@ export class FakeSystem implements System {
 
   setKeepAwake(isEnabled: boolean): void {
     this.isKeptAwake = isEnabled;
+  }
+
+  setColorScheme(colorScheme: string): void {
+    this.colorScheme = colorScheme;
   }
 
   getLanguageCodes(): string[] {

@@ -3,7 +3,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import {Linking, Share} from 'react-native';
+import {Appearance, Linking, Share} from 'react-native';
 import {getLocales} from 'react-native-localize';
 import uuid from 'react-native-uuid';
 import type {System} from '../System';
@@ -16,6 +16,10 @@ export const nativeSystem: System = {
   openUrl: url => Linking.openURL(url),
   setKeepAwake: isEnabled =>
     isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
+  setColorScheme: colorScheme =>
+    Appearance.setColorScheme(
+      colorScheme === 'system' ? 'unspecified' : colorScheme,
+    ),
   getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
   // The library uses Math.random, which Hermes seeds with 64 bits from the
   // operating system: unique enough for ids, but unfit for secrets.

@@ -23,6 +23,14 @@ export default {
     message:
       'Your data is still on this phone. Check that the phone has free space, then try again.',
   },
+  renderFailed: {
+    title: 'This screen stopped working',
+    message:
+      'Everything you have saved is still on this phone, and uploads continue.',
+    recordingMessage:
+      'Your track is still recording, and everything you have saved is still on this phone.',
+    action: 'Back to start',
+  },
   errors: {
     network: {
       title: 'No connection',

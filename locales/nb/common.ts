@@ -25,6 +25,14 @@ export default {
     message:
       'Dataene dine ligger fortsatt på telefonen. Sjekk at den har ledig plass, og prøv igjen.',
   },
+  renderFailed: {
+    title: 'Denne siden sluttet å virke',
+    message:
+      'Alt du har lagret, ligger fortsatt på telefonen, og opplastingen fortsetter.',
+    recordingMessage:
+      'Sporingen pågår fortsatt, og alt du har lagret, ligger på telefonen.',
+    action: 'Tilbake til start',
+  },
   errors: {
     network: {
       title: 'Ingen forbindelse',

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Logo from '../../components/auth/Logo';
@@ -8,6 +9,9 @@ import {useAppTheme} from '../../components/common/theme';
 import {startApp} from '../../redux/actions/sessionActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectStartup} from '../../redux/slices/sessionSlice';
+import {Timer} from '../../services/Timer';
+import {MINUTE_MS} from '../../utils/time';
+import {useServices} from '../common/ServicesContext';
 
 /** Continues the launch screen while the stored state loads. */
 const StartupScreen = () => {
@@ -15,6 +19,20 @@ const StartupScreen = () => {
   const {colors} = useAppTheme();
   const dispatch = useAppDispatch();
   const startup = useAppSelector(selectStartup);
+  const {clock} = useServices().device;
+
+  // iOS can resume a recording in the background while the keychain is still
+  // locked. Uploads must then start without the user opening the app.
+  useEffect(() => {
+    if (startup === 'failed') {
+      const retryTimer = new Timer(clock, () => {
+        retryTimer.start(MINUTE_MS);
+        dispatch(startApp());
+      });
+      retryTimer.start(MINUTE_MS);
+      return () => retryTimer.cancel();
+    }
+  }, [clock, dispatch, startup]);
 
   if (startup !== 'failed') {
     return (

@@ -1,11 +1,12 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useRef, useState, useSyncExternalStore} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {fitContainer} from 'react-native-zoom-toolkit';
 import {useDependencies} from '../../components/common/DependenciesContext';
 import IconAction from '../../components/common/IconAction';
 import {darkTheme, spacing} from '../../components/common/theme';
+import {useIsForeground} from '../../components/common/useIsForeground';
 import {useIsLandscape} from '../../components/common/useIsLandscape';
 import DarkLayout from '../../components/photos/DarkLayout';
 import ShutterButton from '../../components/photos/ShutterButton';
@@ -27,11 +28,7 @@ export interface ViewfinderProps {
 
 /** The system takes the camera from an app in the background. */
 function useIsCameraActive(): boolean {
-  const {lifecycle} = useDependencies().device;
-  const isForeground = useSyncExternalStore(
-    listener => lifecycle.subscribe(listener),
-    () => lifecycle.isForeground(),
-  );
+  const isForeground = useIsForeground();
   return useIsFocused() && isForeground;
 }
 

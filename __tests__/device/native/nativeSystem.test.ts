@@ -3,7 +3,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import {Share} from 'react-native';
+import {Appearance, Share} from 'react-native';
 import {nativeSystem} from '../../../device/native/nativeSystem';
 
 jest.mock('@react-native-clipboard/clipboard', () => ({setString: jest.fn()}));
@@ -47,3 +47,17 @@ test('creates a lower-case version 4 UUID', () => {
     /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/,
   );
 });
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)(
+  'passes the colour scheme %s as %s',
+  (colorScheme, expectedName) => {
+    jest.spyOn(Appearance, 'setColorScheme').mockReturnValue();
+
+    nativeSystem.setColorScheme(colorScheme);
+
+    expect(Appearance.setColorScheme).toHaveBeenLastCalledWith(expectedName);
+  },
+);
