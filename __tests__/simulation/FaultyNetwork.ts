@@ -79,6 +79,12 @@ export class FaultyNetwork implements ServerConnection {
     return this.clock.now() < this.outageEndsAt;
   }
 
+  /** Also waits for delayed responses, one of which can be a 401. */
+  async removeFaults(): Promise<void> {
+    this.hasFaults = false;
+    await this.advanceTime(MAX_DELAY_MS);
+  }
+
   /** Resolves when all that remains to be done waits for a later time. */
   async advanceTime(durationMs: number): Promise<void> {
     await this.clock.advance(durationMs);

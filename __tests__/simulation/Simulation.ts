@@ -1,3 +1,4 @@
+import {nodeGraphics} from '../../dev/standIns/nodeGraphics';
 import type {ServerConnection} from '../../dev/standIns/ServerConnection';
 import type {User} from '../../services/api/types';
 import {backend, type ContractAccount} from '../support/backend';
@@ -125,6 +126,8 @@ export async function createSimulation(
   seed: number,
   server: ServerConnection,
 ): Promise<Simulation> {
+  // Loading it during an operation would use simulated time, in the first seed only.
+  await nodeGraphics.loadSkia();
   return new Simulation(seed, server, [
     await createOrganisation(),
     await createOrganisation(),

@@ -63,8 +63,8 @@ async function runOperations(simulation: Simulation): Promise<void> {
   }
 }
 
-function removeFaults({network, phones}: Simulation): void {
-  network.hasFaults = false;
+async function removeFaults({network, phones}: Simulation): Promise<void> {
+  await network.removeFaults();
   for (const phone of phones) {
     phone.scheduleKill(Infinity);
     phone.disk.setFull(false);
@@ -111,7 +111,7 @@ export async function runSimulation(
   const simulation = await createSimulation(seed, server);
   try {
     await runOperations(simulation);
-    removeFaults(simulation);
+    await removeFaults(simulation);
     await assertRecovery(simulation);
   } finally {
     for (const phone of simulation.phones) {

@@ -1,5 +1,5 @@
 import type {ServerConnection} from '../../dev/standIns/ServerConnection';
-import {backend} from '../support/backend';
+import {backend, resetFakeBackend} from '../support/backend';
 import {listSeeds, runSimulation} from './runSimulation';
 
 // axios formats a stack trace for each failed request, which is slow under Jest.
@@ -10,6 +10,8 @@ beforeAll(() => {
 afterAll(() => {
   Error.stackTraceLimit = stackTraceLimit;
 });
+
+beforeEach(resetFakeBackend);
 
 /** Each delivery of an outbox item gets a new id, so the server recognises no repeat. */
 const serverWithoutIdempotency: ServerConnection = {

@@ -23,11 +23,20 @@ export interface ContractAccount extends Account {
   sendOutboxItem(item: object): Promise<AxiosResponse>;
 }
 
-const fakeServer =
-  BACKEND === 'fake' ? createFakeServer(new OffsetClock()) : null;
+let fakeServer = createFakeBackend();
 
-const connection: ServerConnection =
-  fakeServer?.connection ?? connectToServer(getTestStack().serverUrl);
+function createFakeBackend(): FakeServer | null {
+  return BACKEND === 'fake' ? createFakeServer(new OffsetClock()) : null;
+}
+
+function getConnection(): ServerConnection {
+  return fakeServer?.connection ?? connectToServer(getTestStack().serverUrl);
+}
+
+/** Drops the fake server's records, all of which each pull scans. Django keeps its own. */
+export function resetFakeBackend(): void {
+  fakeServer = createFakeBackend();
+}
 
 /**
  * Defines an arrangement step for both backends: `name` is a function in
@@ -58,6 +67,7 @@ const createSession = defineFixture(
 
 /** The client resolves for every status, so that a test can assert on it. */
 function createClient(token?: string): AxiosInstance {
+  const connection = getConnection();
   return axios.create({
     baseURL: connection.apiBaseUrl,
     adapter: connection.httpAdapter,
@@ -83,4 +93,10 @@ async function createAccount(
 }
 
 /** The server under test: the fake one or Django. */
-export const backend = {connection, createAccount, createClient};
+export const backend = {
+  get connection() {
+    return getConnection();
+  },
+  createAccount,
+  createClient,
+};
