@@ -15,6 +15,7 @@ const DRIVING_DRIFT_RADIUS_M = 5;
 /** Slow work advances in steps of this length, which drift hardly lengthens. */
 const MIN_DRIFT_RADIUS_M = 20;
 const DRIFT_RADIUS_PER_ACCURACY = 3;
+const MIN_FINAL_STEP_PER_ACCURACY = 2;
 /** The last movement counts as this many fixes in the mean of a standstill. */
 const INITIAL_CENTER_WEIGHT = 60;
 const MAX_SPIKE_DURATION_MS = 2 * SECOND_MS;
@@ -27,9 +28,10 @@ export interface SamplerState {
   centerWeight: number;
   movedAt: number;
   isDriving: boolean;
+  hasLeftStart: boolean;
 }
 
-export interface SamplerResult {
+interface SamplerResult {
   state: SamplerState;
   point: Fix | null;
 }
@@ -51,6 +53,10 @@ function hasMoved(state: SamplerState, fix: Fix): boolean {
   return !isSpike && getDistanceM(center, fix) > radiusM;
 }
 
+function getMeanSpeedMps({center, movedAt}: SamplerState, fix: Fix): number {
+  return getDistanceM(center, fix) / ((fix.recordedAt - movedAt) / SECOND_MS);
+}
+
 function resolveSpeed(fix: Fix, derivedSpeedMps: number | null): Fix {
   const {speedMps} = fix;
   const isPlausible =
@@ -68,6 +74,7 @@ function keepMovement(point: Fix, isDriving: boolean): SamplerResult {
       centerWeight: INITIAL_CENTER_WEIGHT,
       movedAt: point.recordedAt,
       isDriving,
+      hasLeftStart: true,
     },
   };
 }
@@ -83,18 +90,18 @@ function addToCenter(state: SamplerState, fix: Fix): SamplerState {
 }
 
 /** `state` is null for the first fix. Times must increase. */
-export function samplePoint(
+export function advanceSampler(
   state: SamplerState | null,
   fix: Fix,
   intervalS: number,
 ): SamplerResult {
   if (!state) {
-    return keepMovement(resolveSpeed(fix, null), false);
+    const start = keepMovement(resolveSpeed(fix, null), false);
+    return {...start, state: {...start.state, hasLeftStart: false}};
   }
-  const {lastPoint, center, movedAt} = state;
+  const {lastPoint} = state;
   const isDue = fix.recordedAt - lastPoint.recordedAt >= intervalS * SECOND_MS;
-  const speedMps =
-    getDistanceM(center, fix) / ((fix.recordedAt - movedAt) / SECOND_MS);
+  const speedMps = getMeanSpeedMps(state, fix);
   const point = resolveSpeed(fix, speedMps);
 
   if (
@@ -110,5 +117,22 @@ export function samplePoint(
   return {
     state: {...addToCenter(state, fix), lastPoint: heldPoint, isDriving: false},
     point: heldPoint,
+  };
+}
+
+/** The point that ends the step in progress at Stop, unless drift explains that step. */
+export function findFinalPoint(state: SamplerState): Fix | null {
+  const {lastFix, lastPoint, hasLeftStart} = state;
+  const stepM = getDistanceM(lastPoint, lastFix);
+  const minStepM = MIN_FINAL_STEP_PER_ACCURACY * lastFix.accuracyM;
+  // A longer step that has not become a point is a spike.
+  const maxStepM = getDriftRadiusM(state, lastFix) + POINT_DISTANCE_M;
+  if (!hasLeftStart || stepM < minStepM || stepM > maxStepM) {
+    return null;
+  }
+  return {
+    ...resolveSpeed(lastFix, getMeanSpeedMps(state, lastFix)),
+    // A held point can already have the time of `lastFix`.
+    recordedAt: Math.max(lastFix.recordedAt, lastPoint.recordedAt + SECOND_MS),
   };
 }

@@ -4,7 +4,11 @@ import {
   type OutlierFilterResult,
   type OutlierFilterState,
 } from './outlierFilter';
-import {samplePoint, type SamplerState} from './pointSampler';
+import {
+  advanceSampler,
+  findFinalPoint,
+  type SamplerState,
+} from './pointSampler';
 import type {Fix} from './position';
 
 /** Plain JSON of constant size. It is stored with the points that it produced. */
@@ -35,7 +39,7 @@ export function filterFixes(
   function sampleFixes(result: OutlierFilterResult): void {
     outliers = result.state;
     for (const fix of result.fixes) {
-      const sample = samplePoint(sampler, fix, intervalS);
+      const sample = advanceSampler(sampler, fix, intervalS);
       sampler = sample.state;
       if (sample.point) {
         points.push(sample.point);
@@ -48,6 +52,10 @@ export function filterFixes(
   }
   if (isFinal) {
     sampleFixes(flushCandidates(outliers));
+    const finalPoint = sampler && findFinalPoint(sampler);
+    if (finalPoint) {
+      points.push(finalPoint);
+    }
   }
   return {state: {outliers, sampler}, points};
 }

@@ -27,11 +27,14 @@ describe.each([
       ).toBeLessThan(50);
     });
 
-    test('work at 4 km/h counts within 10%', () => {
-      expect(
-        getRelativeError([{durationS: 600, speedMps: WORK_SPEED_MPS}]),
-      ).toBeLessThan(0.1);
-    });
+    test.each([170, 180, 190, 600])(
+      '%i s of work at 4 km/h counts within 10%%',
+      durationS => {
+        expect(
+          getRelativeError([{durationS, speedMps: WORK_SPEED_MPS}]),
+        ).toBeLessThan(0.1);
+      },
+    );
 
     test('work at 4 km/h counts after a long stop', () => {
       const phases = [

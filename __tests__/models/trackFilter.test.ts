@@ -96,6 +96,35 @@ describe('standstill', () => {
   });
 });
 
+describe('at Stop', () => {
+  test('the unfinished step of slow work becomes a point', () => {
+    const points = listPoints(buildDrive(0, 38, 1));
+
+    expect(listMetres(points).at(-1)).toBe(38);
+  });
+
+  test('the final point is later than a timed point from the same fix', () => {
+    const points = listPoints(buildDrive(0, 39, 1));
+
+    expect(listTimesS(points).slice(-2)).toEqual([39, 40]);
+  });
+
+  test.each([
+    ['drift within the accuracy', 154],
+    ['a spike', 195],
+  ])('%s adds no movement', (_name, northM) => {
+    const parkedFixes = [11, 16, 21].map(timeS => buildFix(timeS, 150));
+
+    const points = listPoints([
+      ...buildDrive(0, 10, 15),
+      ...parkedFixes,
+      buildFix(22, northM),
+    ]);
+
+    expect(listMetres(points).at(-1)).toBe(150);
+  });
+});
+
 describe('invalid fixes', () => {
   const DRIVE = buildDrive(0, 10, 15);
 
