@@ -5,9 +5,8 @@ import type {DateRange} from './dateRange';
 import {sortByDistance} from './geometry';
 import {LIMITS} from './limits';
 import type {SyncState} from './outbox';
-import type {CapturedPhoto} from './photo';
 import type {Coordinate} from './position';
-import {type Registration, registrationSchema} from './registration';
+import type {Registration} from './registration';
 import type {ObjectSummary} from './registryObject';
 import {buildTextSchema} from './userText';
 
@@ -63,12 +62,6 @@ export interface OrderItem extends ObjectSummary {
   /** The latest done entry, or null while the object is open. */
   doneEntry: (Authorship & {id: string}) | null;
 }
-
-export const doneEntrySchema = registrationSchema.pick({comment: true}).extend({
-  addedPhotos: z.array(z.custom<CapturedPhoto>()),
-});
-
-export type DoneEntryFields = z.infer<typeof doneEntrySchema>;
 
 export function getOpenCount({objectCount, doneCount}: WorkOrder): number {
   return objectCount - doneCount;

@@ -18,7 +18,7 @@ const ScrollContent = ({children}: ScrollContentProps) => (
 );
 
 const styles = StyleSheet.create({
-  content: {padding: spacing.lg, gap: spacing.md},
+  content: {flexGrow: 1, padding: spacing.lg, gap: spacing.md},
 });
 
 export default ScrollContent;

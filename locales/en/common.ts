@@ -14,6 +14,11 @@ export default {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
+  discard: {
+    title: 'Discard the changes?',
+    message: 'What you entered is not saved.',
+    confirm: 'Discard changes',
+  },
   loadFailed: {
     title: 'Could not load',
     message: 'Nothing is lost. Try again, or restart the app.',

@@ -35,9 +35,6 @@ export default {
     centerHint: 'Tap the map or drag the pin to set the centre.',
     centerError: 'Set the centre: tap the map or use your position.',
     save: 'Save project',
-    discardTitle: 'Discard the changes?',
-    discardMessage: 'What you entered is not saved.',
-    discard: 'Discard changes',
   },
   detail: {
     noRegistrations: 'No registrations in this project yet.',

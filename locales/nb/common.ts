@@ -1,4 +1,4 @@
-import type en from '../en/common';
+import en from '../en/common';
 
 export default {
   back: 'Tilbake',
@@ -16,6 +16,11 @@ export default {
   today: 'I dag',
   tomorrow: 'I morgen',
   yesterday: 'I går',
+  discard: {
+    title: 'Forkaste endringene?',
+    message: 'Det du har lagt inn, er ikke lagret.',
+    confirm: 'Forkast endringene',
+  },
   loadFailed: {
     title: 'Kunne ikke laste inn',
     message: 'Ingenting er tapt. Prøv igjen, eller start appen på nytt.',

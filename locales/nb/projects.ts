@@ -1,4 +1,4 @@
-import type en from '../en/projects';
+import en from '../en/projects';
 
 export default {
   title: 'Prosjekter',
@@ -37,9 +37,6 @@ export default {
     centerHint: 'Trykk i kartet eller dra nålen for å sette midtpunktet.',
     centerError: 'Sett midtpunktet: trykk i kartet eller bruk posisjonen din.',
     save: 'Lagre prosjekt',
-    discardTitle: 'Forkaste endringene?',
-    discardMessage: 'Det du har lagt inn, er ikke lagret.',
-    discard: 'Forkast endringene',
   },
   detail: {
     noRegistrations: 'Ingen registreringer i prosjektet ennå.',

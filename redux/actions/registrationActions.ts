@@ -8,11 +8,12 @@ import {locatePin} from '../../services/registrations/locatePin';
 import type {AppThunk} from '../createStore';
 import {runUserOperation} from './noticeActions';
 
+/** Saving a done entry can also start or complete its work order. */
 export function saveRegistration(
   draft: ValidRegistrationDraft,
 ): AppThunk<boolean> {
   return runUserOperation(
-    ({registrations}) => registrations.records.saveRegistration(draft),
+    ({workOrders}) => workOrders.orders.saveRegistration(draft),
     t => t('registrations.saved'),
   );
 }

@@ -1,5 +1,6 @@
+import type {ValidRegistrationDraft} from '../../models/registrationDraft';
 import type {ObjectSummary} from '../../models/registryObject';
-import type {DoneEntryFields, WorkOrder} from '../../models/workOrder';
+import type {WorkOrder} from '../../models/workOrder';
 import type {WorkOrderService} from '../../services/workOrders/WorkOrderService';
 import type {AppThunk} from '../createStore';
 import {runUserOperation} from './noticeActions';
@@ -25,9 +26,9 @@ export function reopenOrder(id: string): AppThunk<boolean> {
 export function markObjectDone(
   order: WorkOrder,
   object: ObjectSummary,
-  fields: DoneEntryFields,
+  draft: ValidRegistrationDraft,
 ): AppThunk<boolean> {
-  return runOrderOperation(orders => orders.markDone(order, object, fields));
+  return runOrderOperation(orders => orders.markDone(order, object, draft));
 }
 
 export function undoDoneEntry(id: string): AppThunk<boolean> {

@@ -16,6 +16,11 @@ import {
   findWorkOrder,
   listWorkOrders,
 } from '../../services/database/repositories/workOrderRepository';
+import type {OpenedDraft} from '../../services/registrations/DraftService';
+import type {
+  EntryObject,
+  EntryOrder,
+} from '../../services/workOrders/WorkOrderService';
 import {useAppSelector} from '../hooks';
 import {selectCanWrite} from '../slices/sessionSlice';
 import {localApi, queryDatabase} from './localApi';
@@ -25,6 +30,7 @@ const ORDER_TAGS = ['workOrders', 'registrations'] as const;
 const ITEM_TAGS = [...ORDER_TAGS, 'objects'] as const;
 
 export const {
+  useDoneEntryDraftQuery,
   useOrderExtentQuery,
   useOrderItemQuery,
   useOrderItemsQuery,
@@ -64,6 +70,19 @@ export const {
         findOrderItem(database, workOrderId, objectId),
       ),
       providesTags: ITEM_TAGS,
+    }),
+    /** Read once per `formKey`; after that, the form owns the values. */
+    doneEntryDraft: build.query<
+      OpenedDraft,
+      {order: EntryOrder; object: EntryObject; formKey: string}
+    >({
+      query:
+        ({order, object}) =>
+        services =>
+          services
+            .getUserServices()
+            .workOrders.orders.openDoneEntryDraft(order, object),
+      serializeQueryArgs: ({queryArgs: {formKey}}) => ({formKey}),
     }),
     orderExtent: build.query<OrderExtent, string>({
       query: queryDatabase(getOrderExtent),

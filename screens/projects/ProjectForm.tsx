@@ -1,13 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
-import ActionButton from '../../components/common/ActionButton';
 import {useDependencies} from '../../components/common/DependenciesContext';
 import TextField from '../../components/common/TextField';
-import {spacing} from '../../components/common/theme';
 import {useFormatter} from '../../components/common/useFormatter';
 import {LIMITS} from '../../models/limits';
 import type {Coordinate} from '../../models/position';
@@ -18,9 +14,7 @@ import {
 } from '../../models/project';
 import {saveProject} from '../../redux/actions/projectActions';
 import {useAppDispatch} from '../../redux/hooks';
-import DiscardSheet from '../common/DiscardSheet';
-import Screen from '../common/Screen';
-import {useLeaveGuard} from '../common/useLeaveGuard';
+import FormScreen from '../common/FormScreen';
 import CenterField from './CenterField';
 
 interface ProjectFormProps {
@@ -32,11 +26,10 @@ const ProjectForm = ({project}: ProjectFormProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
-  const {goBack} = useNavigation();
   const {system} = useDependencies().device;
   const [id] = useState(() => project?.id ?? system.createUuid());
   const initialRadiusM = project?.radiusM ?? DEFAULT_PROJECT_RADIUS_M;
-  const {control, formState, handleSubmit, resetField} = useForm({
+  const form = useForm({
     resolver: zodResolver(projectFormSchema),
     defaultValues: {
       name: project?.name ?? '',
@@ -44,80 +37,61 @@ const ProjectForm = ({project}: ProjectFormProps) => {
       radiusM: String(initialRadiusM),
     },
   });
+  const {control, resetField} = form;
   const name = useController({control, name: 'name'}).field;
   const radiusM = useController({control, name: 'radiusM'}).field;
   const center = useController({control, name: 'center'}).field;
-  const {errors, isDirty, isSubmitting} = formState;
-  const guard = useLeaveGuard(isDirty);
+  const {errors} = form.formState;
 
   // The first centre is a default, which is not worth a question on leaving.
   const changeCenter = (coordinate: Coordinate) =>
     center.value
       ? center.onChange(coordinate)
       : resetField('center', {defaultValue: coordinate});
-  const submitForm = handleSubmit(async fields => {
-    if (await dispatch(saveProject(id, fields))) {
-      guard.allowLeave();
-      goBack();
-    }
-  });
+
   const radiusError = t('projects.form.radiusError', {
     min: formatter.formatNumber(LIMITS.projectRadiusMinM),
     max: formatter.formatNumber(LIMITS.projectRadiusMaxM),
   });
 
   return (
-    <Screen
-      kind="form"
+    <FormScreen
       title={t(project ? 'projects.form.editTitle' : 'projects.new')}
-      footer={
-        <ActionButton
-          label={t('projects.form.save')}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      }>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
-        <TextField
-          ref={name.ref}
-          label={t('projects.form.name')}
-          value={name.value}
-          onChangeText={name.onChange}
-          errorMessage={
-            errors.name &&
-            t('projects.form.nameError', {max: LIMITS.projectNameMaxLength})
-          }
-          returnKeyType="done"
-        />
-        <TextField
-          ref={radiusM.ref}
-          label={t('projects.form.radius')}
-          value={radiusM.value}
-          onChangeText={radiusM.onChange}
-          errorMessage={errors.radiusM && radiusError}
-          inputMode="numeric"
-          returnKeyType="done"
-          selectTextOnFocus
-        />
-        <CenterField
-          center={center.value}
-          radiusM={
-            projectFormSchema.shape.radiusM.safeParse(radiusM.value).data ??
-            initialRadiusM
-          }
-          hasError={!!errors.center}
-          onChange={changeCenter}
-        />
-      </ScrollView>
-      <DiscardSheet guard={guard} />
-    </Screen>
+      submitLabel={t('projects.form.save')}
+      form={form}
+      onSubmit={fields => dispatch(saveProject(id, fields))}>
+      <TextField
+        ref={name.ref}
+        label={t('projects.form.name')}
+        value={name.value}
+        onChangeText={name.onChange}
+        errorMessage={
+          errors.name &&
+          t('projects.form.nameError', {max: LIMITS.projectNameMaxLength})
+        }
+        returnKeyType="done"
+      />
+      <TextField
+        ref={radiusM.ref}
+        label={t('projects.form.radius')}
+        value={radiusM.value}
+        onChangeText={radiusM.onChange}
+        errorMessage={errors.radiusM && radiusError}
+        inputMode="numeric"
+        returnKeyType="done"
+        selectTextOnFocus
+      />
+      <CenterField
+        center={center.value}
+        radiusM={
+          projectFormSchema.shape.radiusM.safeParse(radiusM.value).data ??
+          initialRadiusM
+        }
+        hasError={!!errors.center}
+        onChange={changeCenter}
+      />
+    </FormScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  content: {flexGrow: 1, padding: spacing.lg, gap: spacing.md},
-});
 
 export default ProjectForm;

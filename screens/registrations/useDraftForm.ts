@@ -5,12 +5,10 @@ import type {RecordLocation} from '../../models/recordLocation';
 import {
   type RegistrationDraft,
   registrationDraftSchema,
+  type ValidRegistrationDraft,
 } from '../../models/registrationDraft';
 import {findSuggestedProjectId} from '../../redux/actions/projectActions';
-import {
-  saveDraft,
-  saveRegistration,
-} from '../../redux/actions/registrationActions';
+import {saveDraft} from '../../redux/actions/registrationActions';
 import {useAppDispatch} from '../../redux/hooks';
 import type {OpenedDraft} from '../../services/registrations/DraftService';
 
@@ -30,10 +28,12 @@ export interface DraftForm {
   commentRef: RefCallBack;
   updateDraft(changes: Partial<RegistrationDraft>): void;
   setLocation(location: RecordLocation, options?: ChangeOptions): Promise<void>;
-  submitForm(onSaved: () => void): Promise<void>;
+  submitForm(
+    onValid: (draft: ValidRegistrationDraft) => Promise<void>,
+  ): Promise<void>;
 }
 
-/** The registration form's values. Each change is stored, so a killed process loses none. */
+/** A registration's form values. Each change is stored, so a killed process loses none. */
 export function useDraftForm({
   draft: initialDraft,
   isRestored,
@@ -86,11 +86,6 @@ export function useDraftForm({
         options,
       );
     },
-    submitForm: onSaved =>
-      handleSubmit(async validDraft => {
-        if (await dispatch(saveRegistration(validDraft))) {
-          onSaved();
-        }
-      })(),
+    submitForm: onValid => handleSubmit(onValid)(),
   };
 }

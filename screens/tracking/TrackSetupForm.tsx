@@ -1,16 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import ActionButton from '../../components/common/ActionButton';
-import ScrollContent from '../../components/common/ScrollContent';
 import IssueList from '../../components/tracking/IssueList';
 import {type TrackSetup, trackSetupSchema} from '../../models/track';
 import {saveTrackSetup, startTrack} from '../../redux/actions/trackActions';
 import {useAppDispatch} from '../../redux/hooks';
-import DiscardSheet from '../common/DiscardSheet';
-import Screen from '../common/Screen';
-import {useLeaveGuard} from '../common/useLeaveGuard';
+import FormScreen from '../common/FormScreen';
 import TrackSetupFields from './TrackSetupFields';
 import {useRecordingIssues} from './useRecordingIssues';
 
@@ -23,42 +18,25 @@ interface TrackSetupFormProps {
 const TrackSetupForm = ({defaultValues, startsTrack}: TrackSetupFormProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {goBack} = useNavigation();
-  const {control, formState, handleSubmit} = useForm({
+  const form = useForm({
     resolver: zodResolver(trackSetupSchema),
     defaultValues,
   });
   const issues = useRecordingIssues();
-  const guard = useLeaveGuard(formState.isDirty);
-
-  const submitForm = handleSubmit(async setup => {
-    if (
-      await dispatch(startsTrack ? startTrack(setup) : saveTrackSetup(setup))
-    ) {
-      guard.allowLeave();
-      goBack();
-    }
-  });
 
   return (
-    <Screen
-      kind="form"
+    <FormScreen
       title={t(startsTrack ? 'tracking.newTrack' : 'tracking.setup.title')}
       subtitle={t('tracking.setup.subtitle')}
-      footer={
-        <ActionButton
-          icon={startsTrack ? 'play' : undefined}
-          label={t(startsTrack ? 'tracking.setup.start' : 'common.save')}
-          isLoading={formState.isSubmitting}
-          onPress={submitForm}
-        />
+      submitIcon={startsTrack ? 'play' : undefined}
+      submitLabel={t(startsTrack ? 'tracking.setup.start' : 'common.save')}
+      form={form}
+      onSubmit={setup =>
+        dispatch(startsTrack ? startTrack(setup) : saveTrackSetup(setup))
       }>
-      <ScrollContent>
-        {startsTrack && <IssueList issues={issues} />}
-        <TrackSetupFields control={control} />
-      </ScrollContent>
-      <DiscardSheet guard={guard} />
-    </Screen>
+      {startsTrack && <IssueList issues={issues} />}
+      <TrackSetupFields control={form.control} />
+    </FormScreen>
   );
 };
 

@@ -11,7 +11,7 @@ import {
 } from '../../models/workOrder';
 import {completeOrder} from '../../redux/actions/workOrderActions';
 import {useAppDispatch} from '../../redux/hooks';
-import OrderFormScreen from './OrderFormScreen';
+import FormScreen from '../common/FormScreen';
 
 interface CompletionFormProps {
   order: WorkOrder;
@@ -32,7 +32,7 @@ const CompletionForm = ({order}: CompletionFormProps) => {
   const isPartial = openCount > 0;
 
   return (
-    <OrderFormScreen
+    <FormScreen
       title={t('workOrders.detail.complete')}
       subtitle={order.title}
       submitLabel={t(
@@ -72,7 +72,7 @@ const CompletionForm = ({order}: CompletionFormProps) => {
         }
         onChangeText={field.onChange}
       />
-    </OrderFormScreen>
+    </FormScreen>
   );
 };
 

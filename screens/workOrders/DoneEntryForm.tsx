@@ -1,5 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import InlineAlert from '../../components/common/InlineAlert';
 import RowGroup from '../../components/common/RowGroup';
@@ -7,50 +5,49 @@ import CommentField from '../../components/registrations/CommentField';
 import ObjectRow from '../../components/registry/ObjectRow';
 import {useOrderTexts} from '../../components/workOrders/useOrderTexts';
 import {
-  type DoneEntryFields,
-  doneEntrySchema,
   isLastOpenItem,
   type OrderItem,
   type WorkOrder,
 } from '../../models/workOrder';
 import {markObjectDone} from '../../redux/actions/workOrderActions';
 import {useAppDispatch} from '../../redux/hooks';
+import type {OpenedDraft} from '../../services/registrations/DraftService';
 import PhotoField from '../photos/PhotoField';
+import DraftFormScreen from '../registrations/DraftFormScreen';
+import {useDraftForm} from '../registrations/useDraftForm';
 import {useListOrigin} from '../registry/useListOrigin';
-import OrderFormScreen from './OrderFormScreen';
 
 interface DoneEntryFormProps {
   order: WorkOrder;
   item: OrderItem;
+  openedDraft: OpenedDraft;
   /** A pull has removed `order` or `item` since the form opened. */
   isWithdrawn: boolean;
 }
 
-const DoneEntryForm = ({order, item, isWithdrawn}: DoneEntryFormProps) => {
+const DoneEntryForm = ({
+  order,
+  item,
+  openedDraft,
+  isWithdrawn,
+}: DoneEntryFormProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {getMarkDoneLabel} = useOrderTexts();
   // It also keeps GPS running, so that the entry gets a fresh position.
   const origin = useListOrigin();
-  const form = useForm<DoneEntryFields>({
-    resolver: zodResolver(doneEntrySchema),
-    defaultValues: {comment: '', addedPhotos: []},
-  });
-  const comment = useController({control: form.control, name: 'comment'}).field;
-  const photos = useController({
-    control: form.control,
-    name: 'addedPhotos',
-  }).field;
+  const form = useDraftForm(openedDraft);
+  const {draft, updateDraft} = form;
 
   return (
-    <OrderFormScreen
+    <DraftFormScreen
       title={t('workOrders.entry.title')}
       subtitle={order.title}
       submitLabel={
         isWithdrawn ? t('common.save') : getMarkDoneLabel(order, item)
       }
       form={form}
-      onSubmit={fields => dispatch(markObjectDone(order, item, fields))}>
+      onSubmit={entry => dispatch(markObjectDone(order, item, entry))}>
       <RowGroup>
         <ObjectRow object={item} origin={origin} />
       </RowGroup>
@@ -68,13 +65,16 @@ const DoneEntryForm = ({order, item, isWithdrawn}: DoneEntryFormProps) => {
         />
       )}
       <CommentField
-        ref={comment.ref}
+        ref={form.commentRef}
         label={t('workOrders.optionalComment')}
-        value={comment.value}
-        onChangeText={comment.onChange}
+        value={draft.comment}
+        onChangeText={comment => updateDraft({comment})}
       />
-      <PhotoField photos={photos.value} onChange={photos.onChange} />
-    </OrderFormScreen>
+      <PhotoField
+        photos={draft.addedPhotos}
+        onChange={addedPhotos => updateDraft({addedPhotos})}
+      />
+    </DraftFormScreen>
   );
 };
 

@@ -1,5 +1,7 @@
+import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useState} from 'react';
 import {
+  useDoneEntryDraftQuery,
   useOrderItemQuery,
   useWorkOrderQuery,
 } from '../../redux/queries/workOrderQueries';
@@ -22,11 +24,26 @@ const DoneEntryScreen = ({route}: ScreenProps<'DoneEntry'>) => {
   const itemQuery = useOrderItemQuery(route.params);
   const order = useLastPresentValue(orderQuery.data);
   const item = useLastPresentValue(itemQuery.data);
+  const draftQuery = useDoneEntryDraftQuery(
+    order && item
+      ? {order, object: item, formKey: `${route.key}/${item.id}`}
+      : skipToken,
+  );
+  const openedDraft = draftQuery.currentData;
 
-  return order && item ? (
-    <DoneEntryForm order={order} item={item} isWithdrawn={!itemQuery.data} />
+  if (!order || !item) {
+    return <MissingOrderScreen query={order ? itemQuery : orderQuery} />;
+  }
+
+  return openedDraft ? (
+    <DoneEntryForm
+      order={order}
+      item={item}
+      openedDraft={openedDraft}
+      isWithdrawn={!itemQuery.data}
+    />
   ) : (
-    <MissingOrderScreen query={order ? itemQuery : orderQuery} />
+    <MissingOrderScreen query={draftQuery} />
   );
 };
 

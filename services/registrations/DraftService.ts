@@ -1,6 +1,9 @@
 import type {SqlStatement} from '../../device/Database';
 import {getFreshLocation} from '../../models/recordLocation';
-import {registrationSchema} from '../../models/registration';
+import {
+  type RegistrationFields,
+  registrationSchema,
+} from '../../models/registration';
 import type {
   DraftSource,
   RegistrationDraft,
@@ -26,7 +29,7 @@ export interface OpenedDraft {
   isRestored: boolean;
 }
 
-/** Keeps the registration form's values in the database until they are saved. */
+/** Keeps a registration's form values in the database until they are saved. */
 export class DraftService {
   constructor(
     private readonly context: UserContext,
@@ -43,6 +46,22 @@ export class DraftService {
     const stored = storedDrafts.find(({draft}) => draft.id === registrationId);
     const draft = stored?.draft ?? (await this.buildEditDraft(registrationId));
     return draft && {draft, isRestored: !!stored};
+  }
+
+  /** The stored draft for the order and the object of `entry`, or a new one with its fields. */
+  async openDoneEntryDraft(entry: RegistrationFields): Promise<OpenedDraft> {
+    const stored = (await listDrafts(this.context.database)).find(
+      ({draft}) =>
+        draft.isNew &&
+        draft.workOrderId === entry.workOrderId &&
+        draft.objectId === entry.objectId,
+    );
+    const draft = stored?.draft ?? {
+      ...(await this.buildNewDraft({})),
+      ...entry,
+      isProjectChosen: true,
+    };
+    return {draft, isRestored: !!stored};
   }
 
   saveDraft(draft: RegistrationDraft): Promise<void> {

@@ -53,7 +53,7 @@ function buildPayload(
   };
 }
 
-/** Writes a registration together with its photos. */
+/** Writes a registration with its photos and any `relatedWrites` in one transaction. */
 export class RegistrationService {
   constructor(
     private readonly context: UserContext,
@@ -61,19 +61,24 @@ export class RegistrationService {
   ) {}
 
   /** Creates the registration `input.id`, or overwrites it. */
-  async saveRegistration(input: RegistrationInput): Promise<void> {
-    await this.commitWrite(await this.buildSave(input));
+  async saveRegistration(
+    input: RegistrationInput,
+    relatedWrites: LocalWrite[] = [],
+  ): Promise<void> {
+    await this.commitWrites([await this.buildSave(input), ...relatedWrites]);
     this.photoFiles.removePhotos(input.removedPhotoIds ?? []);
   }
 
-  async deleteRegistration(id: string): Promise<void> {
+  async deleteRegistration(
+    id: string,
+    relatedWrites: LocalWrite[] = [],
+  ): Promise<void> {
     const photos = await listRegistrationPhotos(this.context.database, id);
-    await this.commitWrite(await this.buildDelete(id));
+    await this.commitWrites([await this.buildDelete(id), ...relatedWrites]);
     this.photoFiles.removePhotos(photos.map(photo => photo.id));
   }
 
-  /** Validates `input` and builds its write, for a caller's own transaction. */
-  async buildSave(input: RegistrationInput): Promise<LocalWrite> {
+  private async buildSave(input: RegistrationInput): Promise<LocalWrite> {
     const stored = await findRegistration(this.context.database, input.id);
     const record: RegistrationRecord = {
       id: input.id,
@@ -95,7 +100,7 @@ export class RegistrationService {
   }
 
   /** The write is empty for a registration that is already deleted. */
-  async buildDelete(id: string): Promise<LocalWrite> {
+  private async buildDelete(id: string): Promise<LocalWrite> {
     const {database} = this.context;
     const registration = await findRegistration(database, id);
     if (!registration) {
@@ -117,7 +122,8 @@ export class RegistrationService {
     return mergeWrites([write, ...photoWrites]);
   }
 
-  private async commitWrite({statements, changes}: LocalWrite): Promise<void> {
+  private async commitWrites(writes: LocalWrite[]): Promise<void> {
+    const {statements, changes} = mergeWrites(writes);
     await this.context.outbox.commit(statements, changes);
     this.context.changes.emit(['drafts']);
   }

@@ -1,13 +1,9 @@
-import {
-  getFreshLocation,
-  type RecordLocation,
-} from '../../models/recordLocation';
+import {getFreshLocation} from '../../models/recordLocation';
 import {isOnSite, type ObjectSummary} from '../../models/registryObject';
 import {
   applyTransition,
   buildCompletionSchema,
   canCarryOutOrder,
-  type DoneEntryFields,
   isLastOpenItem,
   type WorkOrder,
 } from '../../models/workOrder';
@@ -20,7 +16,6 @@ import {
   listOrderObjectIds,
   listUnsyncedEntryIds,
 } from '../database/repositories/orderItemRepository';
-import {listRegistrationPhotos} from '../database/repositories/photoRepository';
 import {findRegistration} from '../database/repositories/registrationRepository';
 import {
   buildStateRow,
@@ -29,12 +24,18 @@ import {
 import {buildUpdate, buildUpsert} from '../database/sqlBuilders';
 import {type LocalWrite, mergeWrites} from '../localWrite';
 import type {RegistrationServices} from '../registrations/createRegistrationServices';
+import type {OpenedDraft} from '../registrations/DraftService';
 import {locatePin} from '../registrations/locatePin';
+import type {RegistrationInput} from '../registrations/RegistrationService';
 
 type TransitionFields = Omit<
   Schemas['WorkOrderTransitionRequest'],
   'occurredAt'
 >;
+
+export type EntryOrder = Pick<WorkOrder, 'id' | 'projectId'>;
+
+export type EntryObject = Pick<ObjectSummary, 'id' | 'lat' | 'lon'>;
 
 /** The assignee's actions. Each one commits in a single transaction. */
 export class WorkOrderService {
@@ -62,43 +63,43 @@ export class WorkOrderService {
     await this.commitWrites(this.buildReopen(order));
   }
 
+  async openDoneEntryDraft(
+    order: EntryOrder,
+    object: EntryObject,
+  ): Promise<OpenedDraft> {
+    return this.registrations.drafts.openDoneEntryDraft(
+      await this.buildDoneEntry(order, object),
+    );
+  }
+
   /**
    * Saves a done entry and resolves to its id. It takes records, not ids, because
    * the entry is kept even if a pull has meanwhile removed `order` or `object`.
    */
   async markDone(
-    order: Pick<WorkOrder, 'id' | 'projectId'>,
-    object: Pick<ObjectSummary, 'id' | 'lat' | 'lon'>,
-    {comment = '', addedPhotos}: Partial<DoneEntryFields> = {},
+    order: EntryOrder,
+    object: EntryObject,
+    fields?: Partial<RegistrationInput>,
   ): Promise<string> {
-    const id = this.context.device.system.createUuid();
-    const entry = await this.registrations.records.buildSave({
-      id,
-      type: 'work_performed',
-      category: '',
-      comment,
-      addedPhotos,
-      location: await this.locateWork(object),
-      projectId: order.projectId,
-      objectId: object.id,
-      workOrderId: order.id,
-    });
-    await this.commitWrites([
-      entry,
-      ...(await this.buildProgress(order.id, object.id, id)),
-    ]);
-    return id;
+    const entry = await this.buildDoneEntry(order, object, fields);
+    await this.saveRegistration(entry);
+    return entry.id;
+  }
+
+  /** Saves any registration. A done entry can start or complete its order. */
+  async saveRegistration(input: RegistrationInput): Promise<void> {
+    await this.registrations.records.saveRegistration(
+      input,
+      await this.buildProgress(input),
+    );
   }
 
   /** Deletes any registration. If that makes an object open, its order reopens. */
   async deleteRegistration(id: string): Promise<void> {
-    const {records, photoFiles} = this.registrations;
-    const photos = await listRegistrationPhotos(this.context.database, id);
-    await this.commitWrites([
-      await records.buildDelete(id),
-      ...(await this.buildUndo(id)),
-    ]);
-    photoFiles.removePhotos(photos.map(photo => photo.id));
+    await this.registrations.records.deleteRegistration(
+      id,
+      await this.buildUndo(id),
+    );
   }
 
   /** Stores a server time, so that the device's clock cannot hide a later event. */
@@ -125,30 +126,48 @@ export class WorkOrderService {
     return this.context.outbox.commit(statements, changes);
   }
 
-  /** Work that is reported from elsewhere gets the object's position, as a pin. */
-  private async locateWork(
-    object: Pick<ObjectSummary, 'lat' | 'lon'>,
-  ): Promise<RecordLocation> {
-    const {network, position} = this.context.roads;
-    const location = getFreshLocation(position.getState());
-    return location && isOnSite(location, object)
-      ? location
-      : locatePin(network, object);
+  /** Away from `object`, the position is that of `fields`, or else the object's as a pin. */
+  private async buildDoneEntry(
+    order: EntryOrder,
+    object: EntryObject,
+    fields?: Partial<RegistrationInput>,
+  ): Promise<RegistrationInput> {
+    const {device, roads} = this.context;
+    const ownLocation = getFreshLocation(roads.position.getState());
+    const location =
+      ownLocation && isOnSite(ownLocation, object)
+        ? ownLocation
+        : fields?.location;
+    return {
+      id: device.system.createUuid(),
+      category: '',
+      comment: '',
+      ...fields,
+      type: 'work_performed',
+      location: location ?? (await locatePin(roads.network, object)),
+      projectId: order.projectId,
+      objectId: object.id,
+      workOrderId: order.id,
+    };
   }
 
-  /** The transition, if any, that the unsaved done entry `entryId` causes. */
-  private async buildProgress(
-    orderId: string,
-    objectId: string,
-    entryId: string,
-  ): Promise<LocalWrite[]> {
-    const order = await findWorkOrder(this.context.database, orderId);
-    const item = await findOrderItem(this.context.database, orderId, objectId);
+  /** The transition, if any, that saving the registration causes. */
+  private async buildProgress({
+    id,
+    workOrderId,
+    objectId,
+  }: RegistrationInput): Promise<LocalWrite[]> {
+    if (!workOrderId || !objectId) {
+      return [];
+    }
+    const {database} = this.context;
+    const order = await findWorkOrder(database, workOrderId);
+    const item = await findOrderItem(database, workOrderId, objectId);
     if (!order) {
       return [];
     }
     return item && isLastOpenItem(order, item)
-      ? [await this.buildCompletion(order, '', [entryId])]
+      ? [await this.buildCompletion(order, '', [id])]
       : this.buildStart(order);
   }
 

@@ -176,6 +176,19 @@ describe('editing', () => {
     expect(app.server.photos.listRecords()).toMatchObject([{deleted: true}]);
   });
 
+  test('leaves no draft in the list after the registration is deleted', async () => {
+    await openEditForm(0);
+    await enterText('Comment', 'Three posts');
+    await pressButton('Close');
+    await pressButton('Keep draft');
+
+    await pressButton('Delete');
+    await pressButton('Delete registration');
+
+    await screen.findByText('No registrations yet');
+    expect(screen.queryByText('Unsaved changes')).toBeNull();
+  });
+
   test('offers no eleventh photo', async () => {
     await openEditForm(10);
 

@@ -1,7 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
-import {driveToMetre, syncRenderedApp} from '../../support/appEvents';
+import {driveToMetre} from '../../support/appEvents';
 import {createRegistration} from '../../support/registrationBuilders';
-import {addPhotoToForm} from '../../support/registrationDriver';
 import {actAsync} from '../../support/renderApp';
 import {
   addPhone,
@@ -111,43 +110,6 @@ test('Undo asks first, and then reopens the completed order', async () => {
 
   expect(await screen.findByText('0 of 1 object done')).toBeOnTheScreen();
   expect(screen.getByText('In progress')).toBeOnTheScreen();
-});
-
-test('a comment and a photo are saved although the order is deleted while the form is open', async () => {
-  const {order} = assignOrder(environment, [4200, 5000]);
-  const app = await renderOrder(environment);
-  await pressButton('Mark done: Culvert 4200');
-  await enterText('Comment (optional)', 'Steamed open');
-  await addPhotoToForm();
-  app.server.supervisor.deleteOrder({orderId: order.id});
-  await syncRenderedApp(app);
-
-  await pressButton('Save');
-  await syncRenderedApp(app);
-
-  expect(
-    await screen.findByText('This order is not on the phone'),
-  ).toBeOnTheScreen();
-  expect(app.server.registrations.listRecords()).toMatchObject([
-    {comment: 'Steamed open', workOrderId: order.id},
-  ]);
-  expect(app.server.photos.listRecords()).toHaveLength(1);
-});
-
-test('a failed save keeps the comment, and closing the form asks first', async () => {
-  assignOrder(environment, [4200, 5000]);
-  const {phone} = await renderOrder(environment);
-  await pressButton('Mark done: Culvert 4200');
-  await enterText('Comment (optional)', 'Steamed open');
-  phone.disk.setFull(true);
-
-  await pressButton('Mark done');
-  await screen.findByText('The phone is full');
-  await pressButton('OK');
-  await pressButton('Close');
-
-  expect(await screen.findByText('Discard the changes?')).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('Steamed open')).toBeOnTheScreen();
 });
 
 test('the worker is told when an added object keeps the order in progress', async () => {

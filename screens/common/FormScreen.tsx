@@ -5,30 +5,34 @@ import {
   type UseFormReturn,
   useFormState,
 } from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
+import ConfirmationSheet from '../../components/common/ConfirmationSheet';
 import ScrollContent from '../../components/common/ScrollContent';
-import DiscardSheet from '../common/DiscardSheet';
-import Screen from '../common/Screen';
-import {useLeaveGuard} from '../common/useLeaveGuard';
+import Screen from './Screen';
+import {useLeaveGuard} from './useLeaveGuard';
 
-interface OrderFormScreenProps<Values extends FieldValues> {
+interface FormScreenProps<Input extends FieldValues, Output> {
   title: string;
-  subtitle: string;
+  subtitle?: string;
+  submitIcon?: string;
   submitLabel: string;
-  form: UseFormReturn<Values>;
+  form: UseFormReturn<Input, unknown, Output>;
   /** Resolves to whether the values were saved. */
-  onSubmit(values: Values): Promise<boolean>;
+  onSubmit(values: Output): Promise<boolean>;
   children: ReactNode;
 }
 
 /** A form that closes after a save, and asks before it drops input. */
-const OrderFormScreen = <Values extends FieldValues>({
+const FormScreen = <Input extends FieldValues, Output>({
+  submitIcon,
   submitLabel,
   form,
   onSubmit,
   children,
   ...titles
-}: OrderFormScreenProps<Values>) => {
+}: FormScreenProps<Input, Output>) => {
+  const {t} = useTranslation();
   const {goBack} = useNavigation();
   const {isDirty, isSubmitting} = useFormState({control: form.control});
   const guard = useLeaveGuard(isDirty);
@@ -49,15 +53,25 @@ const OrderFormScreen = <Values extends FieldValues>({
       {...titles}
       footer={
         <ActionButton
+          icon={submitIcon}
           label={submitLabel}
           isLoading={isSubmitting || isSaved}
           onPress={submitForm}
         />
       }>
       <ScrollContent>{children}</ScrollContent>
-      <DiscardSheet guard={guard} />
+      {guard.isAsking && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('common.discard.title')}
+          message={t('common.discard.message')}
+          confirmLabel={t('common.discard.confirm')}
+          onConfirm={guard.confirmLeave}
+          onCancel={guard.cancelLeave}
+        />
+      )}
     </Screen>
   );
 };
 
-export default OrderFormScreen;
+export default FormScreen;
