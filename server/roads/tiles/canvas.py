@@ -5,11 +5,11 @@ from collections.abc import Sequence
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from PIL import Image, ImageDraw
-from shapely import LineString, Point, Polygon
+from shapely import LineString, Polygon
 
 from roads.tiles.mercator import PIXELS_PER_DP, TILE_SIZE_DP, Points
-from roads.tiles.paths import MeasuredPath
 from roads.tiles.style import get_colors
 
 SUPERSAMPLING = 3
@@ -26,12 +26,27 @@ def scale_points(points: Points) -> list[list[int]]:
     return scaled
 
 
-def clip_lines(lines: Sequence[LineString]) -> list[list[list[int]]]:
-    """Return the canvas points of each visible piece of `lines`."""
-    pieces = shapely.get_parts(shapely.clip_by_rect(lines, *CLIP_BOUNDS))
-    points = scale_points(shapely.get_coordinates(pieces))
-    ends = np.cumsum(shapely.get_num_coordinates(pieces)).tolist()
+def list_canvas_points(lines: NDArray[np.object_]) -> list[list[list[int]]]:
+    """Return the canvas points of each of `lines`, converted in bulk."""
+    points = scale_points(shapely.get_coordinates(lines))
+    ends = np.cumsum(shapely.get_num_coordinates(lines)).tolist()
     return [points[start:end] for start, end in zip([0, *ends], ends, strict=False)]
+
+
+def build_dashes(lines: Sequence[LineString], period_dp: float) -> Points:
+    """Return one row for each visible dash: the x and y of its start, and of its end."""
+    pieces, indexes = shapely.get_parts(
+        shapely.clip_by_rect(lines, *CLIP_BOUNDS), return_index=True
+    )
+    # The phase counts from the unclipped start, so that adjacent tiles agree.
+    offsets = shapely.line_locate_point(np.array(lines)[indexes], shapely.get_point(pieces, 0))
+    phases = offsets % period_dp
+    counts = np.ceil((shapely.length(pieces) + phases) / period_dp).astype(int)
+    dash_indexes = np.arange(counts.sum()) - np.repeat(counts.cumsum() - counts, counts)
+    starts = dash_indexes * period_dp - np.repeat(phases, counts)
+    distances = starts[:, None] + np.array([0, DASH_FRACTION]) * period_dp
+    ends = shapely.line_interpolate_point(np.repeat(pieces, counts)[:, None], distances.clip(0))
+    return shapely.get_coordinates(ends).reshape(-1, 4)
 
 
 class Canvas:
@@ -48,32 +63,26 @@ class Canvas:
 
     def fill_polygons(self, polygons: Sequence[Polygon], color: str, hole_color: str) -> None:
         # A polygon inside a hole is narrower than the polygon around it, and is drawn later.
-        for polygon in sorted(polygons, key=lambda item: item.bounds[0] - item.bounds[2]):
-            for index, ring in enumerate(shapely.get_rings(polygon)):
-                fill = self._indexes[hole_color if index else color]
-                self._draw.polygon(scale_points(shapely.get_coordinates(ring)), fill)
+        bounds = shapely.bounds(polygons)
+        order = np.argsort(bounds[:, 0] - bounds[:, 2], kind="stable")
+        rings, indexes = shapely.get_rings(np.array(polygons, object)[order], return_index=True)
+        hole_flags = np.diff(indexes, prepend=-1) == 0
+        for points, is_hole in zip(list_canvas_points(rings), hole_flags, strict=True):
+            self._draw.polygon(points, self._indexes[hole_color if is_hole else color])
 
     def draw_lines(self, lines: Sequence[LineString], color: str, width_dp: float) -> None:
         fill = self._indexes[color]
         radius = round(width_dp * SCALE) // 2
-        for points in clip_lines(lines):
+        pieces = list_canvas_points(shapely.get_parts(shapely.clip_by_rect(lines, *CLIP_BOUNDS)))
+        for points in pieces:
             self._draw.line(points, fill, 2 * radius + 1)
-            if width_dp >= MIN_ROUNDED_WIDTH_DP:
-                for point in points:
-                    self._draw.circle(point, radius, fill)
+        if width_dp >= MIN_ROUNDED_WIDTH_DP:
+            for point in {(x, y) for points in pieces for x, y in points}:
+                self._draw.circle(point, radius, fill)
 
     def draw_dashes(self, lines: Sequence[LineString], color: str, width_dp: float) -> None:
-        period_dp = 3 + 3 * width_dp
-        for line in lines:
-            for piece in shapely.get_parts(shapely.clip_by_rect(line, *CLIP_BOUNDS)):
-                points = shapely.get_coordinates(piece)
-                path = MeasuredPath(points)
-                # The phase counts from the unclipped start, so that adjacent tiles agree.
-                phase = line.project(Point(points[0])) % period_dp
-                starts = np.arange(-phase, path.length, period_dp)
-                distances = starts[:, None] + np.array([0, DASH_FRACTION]) * period_dp
-                for dash in scale_points(path.interpolate_points(distances).reshape(-1, 4)):
-                    self._draw.line(dash, self._indexes[color], math.ceil(width_dp * SCALE))
+        for dash in scale_points(build_dashes(lines, period_dp=3 + 3 * width_dp)):
+            self._draw.line(dash, self._indexes[color], math.ceil(width_dp * SCALE))
 
     def get_image(self) -> Image.Image:
         return self._image.convert("RGB").reduce(SUPERSAMPLING)

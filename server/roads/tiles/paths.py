@@ -11,6 +11,7 @@ class MeasuredPath:
         edges = points[1:] - points[:-1]
         self._distances = np.concatenate([[0], np.hypot(edges[:, 0], edges[:, 1]).cumsum()])
         self.length = float(self._distances[-1])
+        self.start: list[float] = points[0].tolist()
 
     def interpolate_points(self, distances: Points) -> Points:
         """Add a last axis of (x, y) to `distances`, which are clamped to the path."""

@@ -3,6 +3,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 
 from roads.tiles.labels.label import Label
+from roads.tiles.paths import MeasuredPath
 
 CELL_SIZE_DP = 6
 SHIELD_CLEARANCE_DP = 14
@@ -27,11 +28,17 @@ class LabelLayout:
         """Add each candidate that fits and is `repeat_distance_dp` from labels of equal text."""
         for label in candidates:
             center = label.center.tolist()
-            centers = self._centers_by_text[label.text]
-            is_repeat = any(math.dist(center, other) < repeat_distance_dp for other in centers)
+            is_repeat = self._has_text_near(label.text, center, repeat_distance_dp)
             if not is_repeat and self._reserve_cells(label):
-                centers.append(center)
+                self._centers_by_text[label.text].append(center)
                 self.labels.append(label)
+
+    def is_path_labelled(self, path: MeasuredPath, text: str, repeat_distance_dp: float) -> bool:
+        """Return True only if `text` would be a repeat at every point of `path`."""
+        return self._has_text_near(text, path.start, repeat_distance_dp - path.length)
+
+    def _has_text_near(self, text: str, point: list[float], distance_dp: float) -> bool:
+        return any(math.dist(point, other) < distance_dp for other in self._centers_by_text[text])
 
     def _reserve_cells(self, label: Label) -> bool:
         radius = SHIELD_CLEARANCE_DP if label.is_shield else label.font.size_dp * 0.65

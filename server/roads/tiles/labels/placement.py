@@ -80,10 +80,13 @@ def place_labels(source: MapSource, corner: Tile) -> list[Label]:
     if zoom in MUNICIPALITY_ZOOMS:
         add_municipality_names(layout, source, corner)
     paths = find_paths(source, corner)
+    shield_distance_dp = 28 * zoom
     for road, path in paths:
-        if has_shield(road, zoom):
+        # At a low zoom, most of a road's many short pieces need no candidates.
+        is_labelled = layout.is_path_labelled(path, road.shield, shield_distance_dp)
+        if has_shield(road, zoom) and not is_labelled:
             shields = iterate_shields(road.shield, road.road_class, path)
-            layout.add_candidates(shields, repeat_distance_dp=28 * zoom)
+            layout.add_candidates(shields, shield_distance_dp)
     for road, path in paths:
         if road.name and zoom >= MIN_STREET_NAME_ZOOM:
             labels = iterate_street_labels(road.name, road.road_class, path, zoom)
