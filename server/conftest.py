@@ -26,7 +26,10 @@ def user(api_client):
 def published_changes(monkeypatch):
     """Collects the (organisation_id, topic) pairs of committed changes instead of sending them."""
     changes = []
-    monkeypatch.setattr("common.live.submit_change", lambda *change: changes.append(change))
+    monkeypatch.setattr(
+        "common.live.submit_change",
+        lambda change: changes.append((change.organisation_id, change.topic)),
+    )
     return changes
 
 

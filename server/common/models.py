@@ -79,7 +79,11 @@ class ChangeTrackedModel(OrganisationOwnedModel):
 
     def save(self, **kwargs: Any) -> None:
         super().save(**_add_change_fields(kwargs))
-        publish_change(self.organisation_id, self.live_topic)
+        publish_change(self.organisation_id, self.live_topic, self.get_private_owner_id())
+
+    def get_private_owner_id(self) -> uuid.UUID | None:
+        """Returns the only field worker who may see the record, or None if all may."""
+        return None
 
     def soft_delete(self) -> None:
         self.deleted = True

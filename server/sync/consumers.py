@@ -3,6 +3,8 @@
 import asyncio
 import json
 import logging
+import time
+from contextlib import suppress
 from enum import IntEnum
 from importlib import import_module
 from typing import Any
@@ -14,15 +16,18 @@ from django.conf import settings
 from django.db import DatabaseError
 from redis import RedisError
 
-from accounts.models import AccessToken, LicenceStatus, User
+from accounts.models import AccessToken, LicenceStatus, Role, User
 from accounts.permissions import CanReadFieldData
-from common.live import Topic, get_group_name
+from common.live import REVIEWER_AUDIENCE, Topic, get_group_name
+from sync.topic_throttle import TopicThrottle
 
 logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 # A phone that uploads a week of work must not cause one pull per record on every other phone.
 BATCH_INTERVAL_SECONDS = 0.5
+# Redis drops a group membership after a day, and when it restarts.
+MEMBERSHIP_RENEWAL_SECONDS = 30
 
 
 class CloseCode(IntEnum):
@@ -33,11 +38,16 @@ class CloseCode(IntEnum):
 
 
 class LiveConsumer(AsyncJsonWebsocketConsumer):
+    throttle_interval_s = 0
+
     def __init__(self) -> None:
         super().__init__()
         self.groups: list[str] = []
         self.pending_topics: set[str] = set()
         self.flush_task: asyncio.Task[None] | None = None
+        self.renewal_task: asyncio.Task[None] | None = None
+        self.timeout_task: asyncio.Task[None] | None = None
+        self.throttle = TopicThrottle(self.throttle_interval_s)
 
     async def __call__(self, *args: Any, **kwargs: Any) -> None:
         try:
@@ -45,7 +55,9 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         except RedisError as error:
             # The client reconnects and pulls, which covers the messages that it misses.
             logger.warning("Closing a live socket because Redis is unavailable: %r", error)
-            await self.disconnect(CloseCode.UNAVAILABLE)
+        finally:
+            for task in filter(None, [self.flush_task, self.renewal_task, self.timeout_task]):
+                task.cancel()
 
     async def load_user(self) -> User | None:
         raise NotImplementedError
@@ -57,9 +69,10 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         """Returns the user, or closes the socket. Each batch repeats it, to notice a revocation."""
         try:
             user = await self.load_user()
-        except DatabaseError:
+        except DatabaseError as error:
+            logger.warning("Closing a live socket because the database failed: %r", error)
             await self.close(CloseCode.UNAVAILABLE)
-            raise
+            return None
         if user is not None and self.is_allowed(user):
             return user
         await self.close(CloseCode.UNAUTHENTICATED if user is None else CloseCode.FORBIDDEN)
@@ -68,9 +81,20 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
     async def join_organisation(self) -> None:
         if user := await self.authorise_user():
             # Channels leaves the groups in this list on disconnect.
-            self.groups = [get_group_name(user.organisation_id)]
-            await self.channel_layer.group_add(self.groups[0], self.channel_name)
+            self.groups = _list_group_names(user)
+            await self.join_groups()
+            self.renewal_task = asyncio.create_task(self.renew_memberships())
             await self.send_json({"type": "ready"})
+
+    async def join_groups(self) -> None:
+        for group_name in self.groups:
+            await self.channel_layer.group_add(group_name, self.channel_name)
+
+    async def renew_memberships(self) -> None:
+        while True:
+            await asyncio.sleep(MEMBERSHIP_RENEWAL_SECONDS)
+            with suppress(RedisError):
+                await self.join_groups()
 
     async def forward_change(self, event: dict[str, str]) -> None:
         self.pending_topics.add(event["topic"])
@@ -79,11 +103,12 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
 
     async def flush_topics(self) -> None:
         while self.pending_topics:
-            topics, self.pending_topics = self.pending_topics, set()
+            topics = self.throttle.acquire_topics(self.pending_topics, time.monotonic())
+            self.pending_topics -= topics
             if Topic.LICENCE in topics:
                 # Sent before the authorisation, which closes the socket of a revoked licence.
                 await self.send_change(Topic.LICENCE)
-            if not await self.authorise_user():
+            if topics and not await self.authorise_user():
                 return
             for topic in sorted(topics - {Topic.LICENCE}):
                 await self.send_change(topic)
@@ -93,14 +118,11 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
     async def send_change(self, topic: str) -> None:
         await self.send_json({"type": "changed", "topic": topic})
 
-    async def disconnect(self, code: int) -> None:
-        if self.flush_task is not None:
-            self.flush_task.cancel()
-
 
 class AppConsumer(LiveConsumer):
     """Takes `{"token": ...}` as its first frame, which keeps the token out of URLs and logs."""
 
+    throttle_interval_s = 15
     key: str | None = None
 
     async def connect(self) -> None:
@@ -109,13 +131,13 @@ class AppConsumer(LiveConsumer):
 
     async def close_after_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
-        await self.close(CloseCode.TIMEOUT)
+        if self.key is None:
+            await self.close(CloseCode.TIMEOUT)
 
     async def receive(
         self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any
     ) -> None:
         if self.key is None:
-            self.timeout_task.cancel()
             self.key = _parse_key(text_data or "")
             await self.join_organisation()
 
@@ -125,10 +147,6 @@ class AppConsumer(LiveConsumer):
 
     def is_allowed(self, user: User) -> bool:
         return super().is_allowed(user) and user.licence_status == LicenceStatus.ACTIVE
-
-    async def disconnect(self, code: int) -> None:
-        self.timeout_task.cancel()
-        await super().disconnect(code)
 
 
 class PortalConsumer(LiveConsumer):
@@ -142,6 +160,11 @@ class PortalConsumer(LiveConsumer):
         scope: Any = {"session": session_store(self.scope["session"].session_key)}
         user = await get_user(scope)
         return user if isinstance(user, User) else None
+
+
+def _list_group_names(user: User) -> list[str]:
+    audience = str(user.pk) if user.role == Role.FIELD_WORKER else REVIEWER_AUDIENCE
+    return [get_group_name(user.organisation_id), get_group_name(user.organisation_id, audience)]
 
 
 def _parse_key(frame: str) -> str:

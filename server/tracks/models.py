@@ -1,6 +1,7 @@
 from dataclasses import fields
 from datetime import UTC, datetime, timedelta
 from typing import Self
+from uuid import UUID
 
 from django.db import models
 from django.db.models import F
@@ -101,6 +102,9 @@ class Track(AuthoredModel, BoundedModel):
 
     def __str__(self) -> str:
         return self.name
+
+    def get_private_owner_id(self) -> UUID:
+        return self.created_by_id
 
     @property
     def duration(self) -> timedelta:

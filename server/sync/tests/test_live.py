@@ -14,6 +14,7 @@ from registrations.models import Registration
 from registrations.tests.factories import RegistrationFactory
 from sync.tests.factories import send_registration
 from sync.tests.sockets import open_app_socket, open_portal_socket, open_socket
+from tracks.tests.factories import create_track
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -59,6 +60,48 @@ async def test_app_is_told_the_topic_of_a_change_in_its_organisation_only(user, 
         await run_sync(RegistrationFactory, created_by=user)
 
         assert await socket.receive_message() == {"type": "changed", "topic": "registrations"}
+
+
+async def test_field_worker_is_not_told_of_a_colleagues_track(user, key):
+    async with open_app_socket(key) as socket:
+        await socket.receive_message()
+
+        await run_sync(lambda: create_track(UserFactory(organisation=user.organisation)))
+        await run_sync(live.publish_change, user.organisation_id, live.Topic.WORK_ORDERS)
+
+        assert await socket.receive_message() == {"type": "changed", "topic": "workOrders"}
+
+
+async def test_field_worker_is_told_of_their_own_track(user, key):
+    async with open_app_socket(key) as socket:
+        await socket.receive_message()
+
+        await run_sync(create_track, user)
+
+        assert await socket.receive_message() == {"type": "changed", "topic": "tracks"}
+
+
+async def test_supervisor_is_told_of_a_field_workers_track(client, supervisor):
+    async with open_portal_socket(client) as socket:
+        await socket.receive_message()
+
+        await run_sync(lambda: create_track(UserFactory(organisation=supervisor.organisation)))
+
+        assert await socket.receive_message() == {"type": "changed", "topic": "tracks"}
+
+
+async def test_group_membership_is_renewed(user, key, monkeypatch):
+    group_names = asyncio.Queue()
+    monkeypatch.setattr("sync.consumers.MEMBERSHIP_RENEWAL_SECONDS", 0.01)
+    monkeypatch.setattr(
+        "channels_redis.core.RedisChannelLayer.group_add",
+        lambda layer, group_name, channel_name: group_names.put(group_name),
+    )
+
+    async with open_app_socket(key), asyncio.timeout(TIMEOUT_SECONDS):
+        joined_names = [await group_names.get() for _ in range(4)]
+
+    assert joined_names.count(live.get_group_name(user.organisation_id)) == 2
 
 
 async def test_change_during_a_batch_interval_is_delivered(user, key):
