@@ -1,5 +1,7 @@
 """Validation and normalisation of uploaded photos."""
 
+import threading
+from contextlib import nullcontext
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -13,6 +15,11 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 IMAGE_QUALITY = 90
 THUMBNAIL_QUALITY = 80
 THUMBNAIL_SIZE = (480, 480)
+# More than the app sends.
+LARGE_IMAGE_PIXELS = 12 * 10**6
+
+# A small file can decode to 256 MB, so a process converts one large image at a time.
+_large_image_lock = threading.Lock()
 
 
 @dataclass(frozen=True)
@@ -34,34 +41,42 @@ def process_image(file: "File[bytes]") -> ProcessedImage:
     if file.size > PHOTO_MAX_BYTES:
         raise PhotoTooLargeError
     try:
-        image = _decode_image(file)
-        width, height = image.size
-        encoded_image = _encode_jpeg(image, IMAGE_QUALITY)
+        # open() reads only the header, so the size is checked before any pixel is allocated.
+        image = Image.open(file, formats=ACCEPTED_FORMATS)
+        pixel_count = image.width * image.height
+        if pixel_count > PHOTO_MAX_PIXELS:
+            raise PhotoTooLargeError
+        with _large_image_lock if pixel_count > LARGE_IMAGE_PIXELS else nullcontext():
+            return _convert_image(image)
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (EOFError, OSError, SyntaxError, ValueError) as error:
         detail = "The file is not a complete JPEG, PNG or WebP image."
         raise ApiError("invalid_image", detail) from error
-    image.thumbnail(THUMBNAIL_SIZE)
-    return ProcessedImage(encoded_image, _encode_jpeg(image, THUMBNAIL_QUALITY), width, height)
 
 
-def _decode_image(file: "File[bytes]") -> Image.Image:
-    # open() reads only the header, so the size is checked before any pixel is allocated.
-    image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
-    if image.width * image.height > PHOTO_MAX_PIXELS:
-        raise PhotoTooLargeError
-    image = ImageOps.exif_transpose(image)
+def _convert_image(image: Image.Image) -> ProcessedImage:
+    ImageOps.exif_transpose(image, in_place=True)
     # Wide-gamut photos need their profile, but it does not apply after a change of mode.
     icc_profile = image.info.get("icc_profile") if image.mode == "RGB" else None
     if image.mode != "RGB":
-        background = Image.new("RGBA", image.size, "white")
-        image = Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
-    image.info = {"icc_profile": icc_profile}
-    return image
+        image = _flatten_image(image)
+    width, height = image.size
+    encoded_image = _encode_jpeg(image, IMAGE_QUALITY, icc_profile)
+    image.thumbnail(THUMBNAIL_SIZE)
+    thumbnail = _encode_jpeg(image, THUMBNAIL_QUALITY, icc_profile)
+    return ProcessedImage(encoded_image, thumbnail, width, height)
 
 
-def _encode_jpeg(image: Image.Image, quality: int) -> bytes:
+def _flatten_image(image: Image.Image) -> Image.Image:
+    foreground = image if image.mode == "RGBA" else image.convert("RGBA")
+    background = Image.new("RGB", image.size, "white")
+    background.paste(foreground, mask=foreground)
+    return background
+
+
+def _encode_jpeg(image: Image.Image, quality: int, icc_profile: bytes | None) -> bytes:
     output = BytesIO()
-    image.save(output, "JPEG", quality=quality, icc_profile=image.info["icc_profile"])
+    # The comment is the only metadata that Pillow copies by default.
+    image.save(output, "JPEG", quality=quality, icc_profile=icc_profile, comment=None)
     return output.getvalue()

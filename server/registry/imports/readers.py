@@ -1,6 +1,7 @@
 """Reads CSV and XLSX files as sheets of trimmed text, without their empty rows."""
 
 import csv
+import fnmatch
 import io
 import math
 import re
@@ -10,6 +11,7 @@ import zipfile
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from datetime import datetime, time
+from functools import partial
 from itertools import islice
 from typing import IO, Any, NamedTuple
 
@@ -26,6 +28,11 @@ from registry.imports.columns import parse_header
 CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 CSV_DELIMITERS = ";\t,|"
 ZIP_SIGNATURE = b"PK\x03\x04"
+SCAN_CHUNK_BYTES = 2**20
+# The end of a row whose last cell has a value. Rows that are only formatted do not match.
+_FILLED_ROW_END_PATTERN = re.compile(
+    rb"</c></row>(?:(?<=[^>]</v></c></row>)|(?<=[^>]</t></is></c></row>))"
+)
 _NORWEGIAN_NUMBER_PATTERN = re.compile(r"-?\d+(\xa0\d{3})*(,\d+)?")
 
 Row = tuple[int, list[str]]
@@ -93,10 +100,23 @@ def read_workbook_sheets(stream: IO[bytes]) -> Iterator[Sheet]:
             # zipfile never reads past an entry's declared size.
             if sum(entry.file_size for entry in archive.infolist()) > limits.MAX_UNPACKED_BYTES:
                 raise ImportFailedError(ImportFailure.UNPACKED_TOO_LARGE)
+            if _estimate_data_row_count(archive) > limits.MAX_ROW_COUNT:
+                raise ImportFailedError(ImportFailure.TOO_MANY_ROWS)
         workbook = openpyxl.load_workbook(stream, read_only=True, data_only=True, keep_links=False)
     with closing(workbook):
         for worksheet in workbook.worksheets:
             yield Sheet(worksheet.title, _iterate_worksheet_rows(worksheet))
+
+
+def _estimate_data_row_count(archive: zipfile.ZipFile) -> int:
+    """Returns a lower bound, in a small fraction of the time that parsing the XML takes."""
+    total_count = 0
+    for name in fnmatch.filter(archive.namelist(), "xl/worksheets/*.xml"):
+        with archive.open(name) as sheet:
+            chunks = iter(partial(sheet.read, SCAN_CHUNK_BYTES), b"")
+            row_count = sum(len(_FILLED_ROW_END_PATTERN.findall(chunk)) for chunk in chunks)
+        total_count += max(row_count - limits.HEADER_SEARCH_ROW_COUNT, 0)
+    return total_count
 
 
 def _iterate_worksheet_rows(worksheet: Any) -> Iterator[Row]:

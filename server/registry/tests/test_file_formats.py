@@ -149,3 +149,20 @@ def test_oversized_file_fails(monkeypatch, limit_name, expected):
     monkeypatch.setattr(f"registry.imports.limits.{limit_name}", 1000)
 
     assert read_failure(VARIANTS["workbook"]).failure == expected
+
+
+def test_workbook_far_over_the_row_limit_fails_before_its_first_row(monkeypatch):
+    monkeypatch.setattr("registry.imports.limits.MAX_ROW_COUNT", 10)
+    content = build_workbook({"Kum": [["Lat", "Lon"], *[[67, 15]] * 200]})
+
+    with pytest.raises(ImportFailedError) as error_info:
+        next(FileSource(BytesIO(content)).iterate_rows())
+
+    assert error_info.value.failure == "too_many_rows"
+
+
+def test_empty_workbook_rows_do_not_count_towards_the_row_limit(monkeypatch):
+    monkeypatch.setattr("registry.imports.limits.MAX_ROW_COUNT", 10)
+    content = build_workbook({"Kum": [["Lat", "Lon"], [67, 15], *[["", '=""']] * 200]})
+
+    assert len(list(FileSource(BytesIO(content)).iterate_rows())) == 1
