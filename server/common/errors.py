@@ -1,9 +1,11 @@
 """The API's error format: `{code, detail}`, with `fields` for a validation error."""
 
+import logging
 from collections.abc import Iterator
 from typing import Any
 
 from django.core import exceptions as django_exceptions
+from django.db import InterfaceError, OperationalError
 from django.http import Http404
 from rest_framework import exceptions
 from rest_framework.response import Response
@@ -13,6 +15,8 @@ from rest_framework.settings import api_settings
 from common.camel_case import to_camel_case
 from common.limits import JSON_REQUEST_MAX_BYTES
 
+logger = logging.getLogger(__name__)
+
 
 class ApiError(exceptions.APIException):
     """A refusal with a stable snake_case `code`, which clients translate."""
@@ -21,6 +25,12 @@ class ApiError(exceptions.APIException):
         super().__init__(detail, code)
         self.code = code
         self.status_code = status_code
+
+
+class RequestTooLargeError(ApiError):
+    def __init__(self) -> None:
+        detail = f"A JSON request can be at most {JSON_REQUEST_MAX_BYTES // 10**6} MB."
+        super().__init__("request_too_large", detail, status_code=413)
 
 
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response | None:
@@ -45,8 +55,10 @@ def _convert_django_error(error: Exception) -> Exception:
         case django_exceptions.PermissionDenied():
             return exceptions.PermissionDenied()
         case django_exceptions.RequestDataTooBig():
-            detail = f"A JSON request can be at most {JSON_REQUEST_MAX_BYTES // 10**6} MB."
-            return ApiError("request_too_large", detail, status_code=413)
+            return RequestTooLargeError()
+        case OperationalError() | InterfaceError():
+            logger.error("The database failed: %r", error)
+            return ApiError("database_unavailable", "The database is unavailable.", status_code=503)
         case django_exceptions.ValidationError():
             return exceptions.ValidationError(as_serializer_error(error))
     return error

@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db import OperationalError, connection
+from django.db import connection
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.permissions import AllowAny
@@ -8,7 +8,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from common.errors import ApiError
 from common.serializers import ErrorSerializer
 
 
@@ -25,11 +24,6 @@ class HealthView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Checks the database. Redis is not checked, because the API works without it."""
-        try:
-            with connection.cursor() as cursor:
-                cursor.execute("SELECT 1")
-        except OperationalError as error:
-            raise ApiError(
-                "database_unavailable", "The database is unavailable.", status_code=503
-            ) from error
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         return Response({"status": "ok"})

@@ -19,3 +19,7 @@ urlpatterns = [
     path("admin/", admin.site.urls),
     path("", RedirectView.as_view(url="/portal/"), name="root"),
 ]
+
+handler400 = "common.error_views.handle_bad_request"
+handler404 = "common.error_views.handle_not_found"
+handler500 = "common.error_views.handle_server_error"

@@ -5,6 +5,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from botocore.config import Config
 from celery.schedules import crontab
 from csp.constants import NONE, SELF
 
@@ -60,7 +61,6 @@ INSTALLED_APPS = [
     "django.contrib.staticfiles",
     "django.forms",
     "csp",
-    "django_filters",
     "django_htmx",
     "drf_spectacular",
     "rest_framework",
@@ -80,6 +80,7 @@ MIDDLEWARE = [
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "django_htmx.middleware.HtmxMiddleware",
     "portal.middleware.PortalMiddleware",
+    "common.middleware.force_sync_mode",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -108,6 +109,10 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", 10),
     "max_idle": 60,
+    # During an outage, a request gets its 503 after this many seconds.
+    "timeout": 10,
+    # Ends the pool's exponential backoff, which would outlast a long outage by minutes.
+    "reconnect_timeout": 5,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -203,7 +208,14 @@ STORAGES: dict[str, dict[str, Any]] = {
 if bucket_name := env.str("S3_BUCKET", ""):
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
-        "OPTIONS": {"bucket_name": bucket_name, "endpoint_url": env.str("S3_ENDPOINT_URL", None)},
+        "OPTIONS": {
+            "bucket_name": bucket_name,
+            "endpoint_url": env.str("S3_ENDPOINT_URL", None),
+            # A waiting upload holds a database connection, and the defaults wait for minutes.
+            "client_config": Config(
+                connect_timeout=2, read_timeout=10, retries={"total_max_attempts": 2}
+            ),
+        },
     }
 # Limits a request body, not counting uploaded files.
 DATA_UPLOAD_MAX_MEMORY_SIZE = JSON_REQUEST_MAX_BYTES

@@ -1,0 +1,3 @@
+{% extends "400.html" %}
+
+{% block message %}{% firstof detail block.super %}{% endblock %}
