@@ -29,3 +29,11 @@ export function matchPageRequest(page: number) {
   return ({path, query}: FakeRequest) =>
     path.endsWith('/segments') && Number(query.page) === page;
 }
+
+export function failRoadReads({phone}: TestEnvironment): void {
+  phone.databases.statements.subscribe(sql => {
+    if (sql.includes('road_segments')) {
+      throw new Error('disk I/O error');
+    }
+  });
+}

@@ -38,6 +38,12 @@ export function enterText(label: string, text: string): Promise<void> {
   );
 }
 
+export function pressReturnKey(label: string): Promise<void> {
+  return actAsync(() => {
+    fireEvent(screen.getByLabelText(label), 'submitEditing');
+  });
+}
+
 export async function submitSignIn(
   email: string,
   password = TEST_PASSWORD,

@@ -1,6 +1,7 @@
 import {PERMISSION_NAMES, type PermissionName} from '../../models/permission';
 import type {AppThunk} from '../createStore';
 import {permissionChecked, selectPermissions} from '../slices/permissionsSlice';
+import {runOperation} from './noticeActions';
 
 export function refreshPermissions(): AppThunk {
   return async (dispatch, _getState, {device}) => {
@@ -12,15 +13,18 @@ export function refreshPermissions(): AppThunk {
 }
 
 /** Shows the system prompt, or opens the system settings if it is blocked. */
-export function requestPermission(name: PermissionName): AppThunk {
-  return async (dispatch, getState, {device}) => {
-    const wasBlocked = selectPermissions(getState())[name] === 'blocked';
-    const status = await device.permissions.requestPermission(name);
-    dispatch(permissionChecked({name, status}));
-    // One prompt can change several permissions.
-    await dispatch(refreshPermissions());
-    if (wasBlocked && status === 'blocked') {
-      await device.permissions.openSystemSettings();
-    }
-  };
+export function requestPermission(name: PermissionName): AppThunk<boolean> {
+  return (dispatch, getState) =>
+    dispatch(
+      runOperation(async ({device}) => {
+        const wasBlocked = selectPermissions(getState())[name] === 'blocked';
+        const status = await device.permissions.requestPermission(name);
+        dispatch(permissionChecked({name, status}));
+        // One prompt can change several permissions.
+        await dispatch(refreshPermissions());
+        if (wasBlocked && status === 'blocked') {
+          await device.permissions.openSystemSettings();
+        }
+      }),
+    );
 }

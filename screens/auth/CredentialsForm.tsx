@@ -68,7 +68,7 @@ const CredentialsForm = ({fixedEmail}: CredentialsFormProps) => {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={() => !formState.isSubmitting && submitForm()}
         right={
           <TextInput.Icon
             icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}

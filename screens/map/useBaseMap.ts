@@ -58,7 +58,9 @@ function useStoredMap(
     let isCurrent = true;
     const sources = {cache: map.cache, network: roads.network};
     const reloadMap = async (): Promise<void> => {
-      const result = await loadStoredMap(sources, theme, loadedRange);
+      const result = await loadStoredMap(sources, theme, loadedRange).catch(
+        () => null,
+      );
       if (isCurrent) {
         setStoredMap(result);
       }
@@ -97,7 +99,8 @@ export function useBaseMap(camera: MapCamera | null, size: MapSize): BaseMap {
   const minZoom = isOffline && range ? range.northWest.zoom : MIN_ZOOM - 1;
 
   useEffect(() => {
-    cache.evictTiles();
+    // The next eviction deletes what a failed one has left.
+    cache.evictTiles().catch(() => {});
   }, [cache, camera]);
 
   return {

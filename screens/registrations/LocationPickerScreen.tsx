@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
@@ -27,10 +27,18 @@ const LocationPickerScreen = ({
   const [location, setLocation] = useState(route.params.location);
   // The map stays still while the pin is dragged.
   const [center, setCenter] = useState<Coordinate | null>(location);
+  const latestPin = useRef<Coordinate>(null);
 
-  const movePin = async (coordinate: Coordinate) =>
-    setLocation(await dispatch(findPinLocation(coordinate)));
+  const movePin = async (coordinate: Coordinate) => {
+    latestPin.current = coordinate;
+    const pinLocation = await dispatch(findPinLocation(coordinate));
+    // A lookup far from a road is slower, so an earlier one can finish last.
+    if (latestPin.current === coordinate) {
+      setLocation(pinLocation);
+    }
+  };
   const jumpToLocation = (nextLocation: RecordLocation) => {
+    latestPin.current = nextLocation;
     setLocation(nextLocation);
     setCenter(nextLocation);
   };

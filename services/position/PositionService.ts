@@ -5,7 +5,6 @@ import {
   applyFixAge,
   type PositionState,
 } from '../../models/positionState';
-import type {RoadMatch} from '../../models/roadMatching';
 import {EventEmitter, type Unsubscribe} from '../../utils/EventEmitter';
 import {SECOND_MS} from '../../utils/time';
 import type {RoadMatcher} from '../roadData/RoadMatcher';
@@ -82,10 +81,7 @@ export class PositionService {
   }
 
   private async matchFix(fix: Fix, measuredAt: number): Promise<void> {
-    // Unreadable road data must not cost a registration its coordinates.
-    const match = await this.matcher
-      .matchFix(fix)
-      .catch((): RoadMatch => ({status: 'noData'}));
+    const match = await this.matcher.matchFix(fix);
     this.measuredAt = measuredAt;
     this.setState({status: 'fresh', fix, match, ageS: 0});
   }

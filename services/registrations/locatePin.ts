@@ -8,6 +8,9 @@ export async function locatePin(
   network: RoadNetwork,
   {lat, lon}: Coordinate,
 ): Promise<RecordLocation> {
-  const match = await network.findNearest({lat, lon});
-  return {lat, lon, accuracyM: null, roadRef: getMatchedReference(match)};
+  // Unreadable road data must not cost a record its coordinates.
+  const roadRef = await network
+    .findNearest({lat, lon})
+    .then(getMatchedReference, () => null);
+  return {lat, lon, accuracyM: null, roadRef};
 }

@@ -25,7 +25,12 @@ export class RoadMatcher {
 
   constructor(private readonly network: RoadNetwork) {}
 
-  async matchFix(fix: Fix): Promise<RoadMatch> {
+  /** Never rejects: unreadable road data must not cost a record its coordinates. */
+  matchFix(fix: Fix): Promise<RoadMatch> {
+    return this.selectMatch(fix).catch(() => ({status: 'noData'}));
+  }
+
+  private async selectMatch(fix: Fix): Promise<RoadMatch> {
     const segments = await this.loadSegmentsAround(fix);
     const candidates = findCandidates(segments, fix, MAX_MATCH_DISTANCE_M);
     this.selection = selectRoad(this.selection, candidates, fix);

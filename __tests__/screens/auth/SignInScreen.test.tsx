@@ -1,6 +1,12 @@
 import {screen} from '@testing-library/react-native';
+import {TEST_PASSWORD} from '../../../dev/fakeServer/FakeAccounts';
 import {renderApp} from '../../support/renderApp';
-import {pressButton, submitSignIn} from '../../support/userActions';
+import {
+  enterText,
+  pressButton,
+  pressReturnKey,
+  submitSignIn,
+} from '../../support/userActions';
 
 test('wrong credentials give an inline message', async () => {
   const app = await renderApp();
@@ -49,4 +55,16 @@ test('Forgot password opens the reset page of the portal', async () => {
   expect(app.phone.system.openedUrls).toEqual([
     `${app.services.device.apiBaseUrl}/portal/password-reset`,
   ]);
+});
+
+test("the keyboard's Go key does not start a second sign-in", async () => {
+  const {server, user} = await renderApp();
+  server.faults.add({type: 'holdResponse'});
+  await enterText('E-mail', user.email);
+  await enterText('Password', TEST_PASSWORD);
+
+  await pressReturnKey('Password');
+  await pressReturnKey('Password');
+
+  expect(server.getRequests('/auth/login')).toHaveLength(1);
 });

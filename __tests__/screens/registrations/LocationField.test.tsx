@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
 import {driveToMetre} from '../../support/appEvents';
-import {dragPin, longPressMap, pressMap} from '../../support/mapDriver';
+import {
+  dragPin,
+  getMapProps,
+  longPressMap,
+  pressMap,
+} from '../../support/mapDriver';
 import {renderOnRoad} from '../../support/navigatorDriver';
 import {createProject} from '../../support/registrationBuilders';
 import {openForm, saveForm} from '../../support/registrationDriver';
@@ -77,6 +82,19 @@ describe('position', () => {
       ...getE6Coordinate(4219, 200),
       roadRef: null,
     });
+  });
+
+  test('is that of the later of two quick taps', async () => {
+    const app = await openForm();
+    await pressButton('Adjust position');
+
+    await actAsync(() => {
+      getMapProps().onPress?.(getE6Coordinate(4000, 900));
+      getMapProps().onPress?.(getE6Coordinate(4700));
+    });
+    await pressButton('Use this position');
+
+    expect(await saveForm(app)).toMatchObject({roadRef: {metre: 4700}});
   });
 
   test('does not replace a project that the user chose', async () => {

@@ -1,7 +1,7 @@
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
 import {flushPromises} from '../../../dev/standIns/FakeClock';
 import {getFreshFix, getFreshReference} from '../../../models/positionState';
-import {launchAppWithRoadData} from '../../support/roadData';
+import {failRoadReads, launchAppWithRoadData} from '../../support/roadData';
 import {emitFixes} from '../../support/testApp';
 
 async function startWatching() {
@@ -129,11 +129,7 @@ test('recovers when location services are switched on again', async () => {
 
 test('keeps the coordinates when the road data cannot be read', async () => {
   const app = await startWatching();
-  app.phone.databases.statements.subscribe(sql => {
-    if (sql.includes('road_segments')) {
-      throw new Error('disk I/O error');
-    }
-  });
+  failRoadReads(app);
 
   await emitFixes(app, [getE6Coordinate(100)]);
 

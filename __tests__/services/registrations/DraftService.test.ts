@@ -9,6 +9,7 @@ import {
   createPhoto,
   createRegistration,
 } from '../../support/registrationBuilders';
+import {failRoadReads} from '../../support/roadData';
 import {
   emitFixes,
   launchSignedInApp,
@@ -68,4 +69,13 @@ test('discarding a draft keeps the files of a photo that is already saved', asyn
   await drafts.discardDraft(draft);
 
   expect(app.phone.fileSystem.listFilePaths('photos')).toHaveLength(2);
+});
+
+test('a pin keeps its coordinates when the road data cannot be read', async () => {
+  const coordinate = getE6Coordinate(100);
+  failRoadReads(app);
+
+  expect(await openDraft({coordinate})).toMatchObject({
+    location: {...coordinate, roadRef: null},
+  });
 });

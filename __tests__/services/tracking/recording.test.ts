@@ -7,7 +7,7 @@ import {createServices} from '../../../services/createServices';
 import {runBackgroundTask} from '../../../services/runBackgroundTask';
 import {AlreadyRecordingError} from '../../../services/tracking/TrackRecorder';
 import {HOUR_MS, MINUTE_MS} from '../../../utils/time';
-import {launchAppWithRoadData} from '../../support/roadData';
+import {failRoadReads, launchAppWithRoadData} from '../../support/roadData';
 import {
   createEnvironment,
   emitFixes,
@@ -239,4 +239,13 @@ describe('full disk', () => {
 
     expect(app.phone.backgroundLocation.isStarted()).toBe(false);
   });
+});
+
+test('unreadable road data gives points without a reference', async () => {
+  const app = await launchAppWithRoadData();
+  failRoadReads(app);
+
+  const id = await recordTrack(app);
+
+  expect(await readLabels(app, id)).toEqual(Array(20).fill(null));
 });
