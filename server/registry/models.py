@@ -1,4 +1,5 @@
 from typing import Any, Self
+from uuid import UUID
 
 from django.contrib.postgres.indexes import GinIndex
 from django.contrib.postgres.search import SearchQuery, SearchVector, SearchVectorField
@@ -22,7 +23,7 @@ NAME_MAX_LENGTH = 200
 EXTERNAL_ID_MAX_LENGTH = 80
 # Names and values together. It bounds the size of a page of objects on the phone.
 ATTRIBUTES_MAX_LENGTH = 10_000
-MAX_KIND_CHOICE_COUNT = 500
+MAX_LISTED_KIND_COUNT = 500
 # Skips through the index from one kind to the next, where DISTINCT would read every object.
 _LIST_KINDS_SQL = """
     WITH RECURSIVE kinds (kind) AS (
@@ -49,12 +50,12 @@ def build_search_text(*, kind: str, name: str, road_ref: str, external_id: str) 
 
 class RegistryObjectQuerySet(ChangeTrackedQuerySet["RegistryObject"]):
     def visible_to(self, user: User) -> Self:
-        is_visible = build_visibility_filter(user, "work_orders__project")
         if user.role != Role.CLIENT:
-            return self.filter(is_visible)
+            return self.filter(build_visibility_filter(user))
         # A join would repeat an object that is in several orders.
-        ordered_objects = RegistryObject.objects.filter(is_visible, work_orders__deleted=False)
-        return self.filter(pk__in=ordered_objects.values("pk"))
+        projects = user.granted_projects.filter(work_orders__deleted=False)
+        object_ids = projects.values("work_orders__items__registry_object")
+        return self.filter(organisation=user.organisation_id, pk__in=object_ids)
 
     def search(self, text: str) -> Self:
         """Matches word prefixes in the kind (either language), name, reference and external id."""
@@ -124,16 +125,10 @@ class RegistryObject(ChangeTrackedModel):
         return get_kind_name(self.kind)
 
 
-def list_kind_choices(user: User) -> list[tuple[str, str]]:
-    """Returns the kinds of the objects that `user` may see, with their names, ordered by name."""
-    if user.role == Role.SUPERVISOR:
-        with connection.cursor() as cursor:
-            cursor.execute(_LIST_KINDS_SQL, [user.organisation_id, MAX_KIND_CHOICE_COUNT])
-            rows = cursor.fetchall()
-    else:
-        objects = RegistryObject.objects.visible_to(user).exclude_deleted()
-        rows = objects.values_list("kind").distinct()[:MAX_KIND_CHOICE_COUNT]
-    return sorted(((kind, get_kind_name(kind)) for (kind,) in rows), key=lambda pair: pair[1])
+def list_used_kinds(organisation_id: UUID) -> list[str]:
+    with connection.cursor() as cursor:
+        cursor.execute(_LIST_KINDS_SQL, [organisation_id, MAX_LISTED_KIND_COUNT])
+        return [kind for (kind,) in cursor.fetchall()]
 
 
 class ImportStatus(models.TextChoices):

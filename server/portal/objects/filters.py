@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import cached_property
 from typing import cast
 
 from django import forms
@@ -7,12 +8,13 @@ from django.http import QueryDict
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
-from accounts.models import User
+from accounts.models import Role, User
+from registry.kinds import KINDS_BY_KEY, get_kind_name
 from registry.models import (
     NAME_MAX_LENGTH,
     RegistryObject,
     RegistryObjectQuerySet,
-    list_kind_choices,
+    list_used_kinds,
 )
 
 
@@ -38,9 +40,12 @@ class ObjectFilterForm(forms.Form):
     def __init__(self, data: QueryDict, user: User) -> None:
         super().__init__(data)
         self.visible_objects = RegistryObject.objects.visible_to(user).exclude_deleted()
-        kinds = list_kind_choices(user)
-        self.has_objects = bool(kinds)
-        cast(forms.ChoiceField, self.fields["kind"]).choices = [("", _("All types")), *kinds]
+        choices = [("", _("All types")), *_list_kind_choices(user)]
+        cast(forms.ChoiceField, self.fields["kind"]).choices = choices
+
+    @cached_property
+    def has_objects(self) -> bool:
+        return self.visible_objects.exists()
 
     def filter_objects(self) -> RegistryObjectQuerySet:
         if not self.is_valid():
@@ -53,6 +58,12 @@ class ObjectFilterForm(forms.Form):
             # In index order, PostgreSQL would read every kind that precedes the first match.
             return objects.order_by("name", "pk")
         return objects.order_by("kind", "name", "pk")
+
+
+def _list_kind_choices(user: User) -> list[tuple[str, str]]:
+    # A client gets the standard kinds, since a free-text kind may belong to a hidden object.
+    kinds = KINDS_BY_KEY if user.role == Role.CLIENT else list_used_kinds(user.organisation_id)
+    return [(kind, get_kind_name(kind)) for kind in sorted(kinds, key=get_kind_name)]
 
 
 def _build_work_filter(last_work: str) -> Q:

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from typing import Any
 
 from django import forms
@@ -41,8 +42,8 @@ class ObjectForm(forms.Form):
                 self.add_error(name, _("Enter both coordinates, or neither."))
 
     def build_fields(self) -> ObjectFields:
-        position = {"lat": None, "lon": None} if self._is_moved_by_reference() else {}
-        return ObjectFields(**self.cleaned_data | position)
+        fields = ObjectFields(**self.cleaned_data)
+        return replace(fields, lat=None, lon=None) if self._is_moved_by_reference() else fields
 
     def _is_moved_by_reference(self) -> bool:
         """A reference that replaces another moves the object, unless the coordinates change too."""

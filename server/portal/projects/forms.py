@@ -5,6 +5,7 @@ from django.utils.translation import gettext_lazy as _
 from accounts.models import Role, User
 from common import limits
 from projects.models import Project
+from registry.positions import COORDINATE_DECIMALS
 
 DEFAULT_RADIUS_M = 500
 
@@ -34,6 +35,9 @@ class ProjectForm(forms.ModelForm[Project]):
 
     def __init__(self, data: QueryDict | None, project: Project) -> None:
         super().__init__(data, instance=project)
+        for name in ("center_lat", "center_lon"):
+            if self.initial[name] is not None:
+                self.initial[name] = round(self.initial[name], COORDINATE_DECIMALS)
         self.fields["clients"] = forms.ModelMultipleChoiceField(
             User.objects.filter(organisation=project.organisation_id, role=Role.CLIENT),
             label=_("Clients with access"),

@@ -4,11 +4,13 @@ from django.contrib import messages
 from django.db import transaction
 from django.http import HttpResponse
 from django.shortcuts import get_object_or_404, redirect, render
+from django.urls import reverse
 from django.utils.translation import gettext as _
 from django.views.decorators.http import require_POST
 
 from accounts.models import Role
 from portal.access import READER_ROLES, PortalRequest, allow_roles
+from portal.map.features import Marker
 from portal.map.record_features import build_project_circle, build_registration_marker
 from portal.pagination import get_page
 from portal.projects.forms import DEFAULT_RADIUS_M, ProjectForm, ProjectSearchForm
@@ -29,10 +31,12 @@ def list_projects(request: PortalRequest) -> HttpResponse:
     matches = projects.none()
     if filter_form.is_valid():
         matches = projects.filter(name__icontains=filter_form.cleaned_data["search"])
+    page = get_page(request, matches)
     context = {
         "filter_form": filter_form,
         "has_projects": projects.exists(),
-        "page": get_page(request, matches),
+        "page": page,
+        "features": [*map(build_project_circle, page.rows), *map(_build_marker, page.rows)],
     }
     return render(request, "portal/projects/index.html", context)
 
@@ -80,6 +84,18 @@ def delete_project(request: PortalRequest, pk: UUID) -> HttpResponse:
     _lock_project(request, pk).soft_delete()
     messages.success(request, _("The project is deleted."))
     return redirect("portal:projects:index")
+
+
+def _build_marker(project: Project) -> Marker:
+    return Marker(
+        id=str(project.pk),
+        lat=project.center_lat,
+        lon=project.center_lon,
+        label=project.name,
+        icon="mdiFolderMarker",
+        tone="info",
+        href=reverse("portal:projects:detail", args=[project.pk]),
+    )
 
 
 def _lock_project(request: PortalRequest, pk: UUID) -> Project:

@@ -14,7 +14,7 @@ from workorders.models import WorkOrder
 
 @allow_roles(*READER_ROLES)
 def export_orders(request: PortalRequest, file_format: str) -> StreamingHttpResponse:
-    orders = OrderFilterForm(request.GET, request.user).filter_orders()
+    orders = OrderFilterForm(request.GET, request.user).filter_orders().annotate_progress()
     return export_records(file_format, _("Work orders"), _list_fields(), orders, _build_geometry)
 
 

@@ -50,7 +50,7 @@ class OrderFilterForm(forms.Form):
     def filter_orders(self) -> WorkOrderQuerySet:
         orders = self._search_orders()
         status = self.cleaned_data.get("status", "")
-        return orders.filter(_build_status_conditions().get(status, Q())).annotate_progress()
+        return orders.filter(_build_status_conditions().get(status, Q()))
 
     def count_by_status(self) -> dict[str, int]:
         """Applies every filter but the status."""

@@ -12,7 +12,7 @@ from accounts.models import Role
 from common.limits import OBJECTS_PER_WORK_ORDER
 from portal.access import PortalRequest, allow_roles
 from portal.map.clustering import cluster_records
-from portal.map.features import Marker, build_features_response
+from portal.map.features import Marker, build_features_response, serialise_features
 from portal.map.record_features import build_object_marker
 from portal.map.viewport import find_bounds, parse_viewport
 from portal.objects.filters import ObjectFilterForm
@@ -38,7 +38,12 @@ def list_rows(request: PortalRequest) -> HttpResponse:
         objects = _list_selected_objects(request, parse_ids(request.POST.get("registry_objects")))
     else:
         objects = ObjectFilterForm(request.POST, request.user).filter_objects()
-    context = {"page": get_page(request, objects), "shows_selection": shows_selection}
+    page = get_page(request, objects)
+    context = {
+        "page": page,
+        "markers": serialise_features(map(_build_marker, page.rows)),
+        "shows_selection": shows_selection,
+    }
     return render(request, "portal/workorders/picker_rows.html", context)
 
 

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import UUID
 
 from django.http import HttpResponse
@@ -15,11 +16,15 @@ from portal.workorders.queries import get_order
 @allow_roles(*READER_ROLES)
 def list_orders(request: PortalRequest) -> HttpResponse:
     filter_form = OrderFilterForm(request.GET, request.user)
+    orders = filter_form.filter_orders()
+    # A second query adds the progress, which PostgreSQL would also compute for skipped rows.
+    page = get_page(request, orders)
+    rows = orders.filter(pk__in=[order.pk for order in page.rows]).annotate_progress()
     context = {
         "filter_form": filter_form,
         "has_orders": filter_form.visible_orders.exists(),
         "counts": filter_form.count_by_status(),
-        "page": get_page(request, filter_form.filter_orders()),
+        "page": replace(page, rows=list(rows)),
     }
     return render(request, "portal/workorders/index.html", context)
 

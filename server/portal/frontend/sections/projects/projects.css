@@ -55,3 +55,7 @@
     color: var(--color-secondary-text);
   }
 }
+
+.detail-map.project-map {
+  --map-height: 27rem;
+}

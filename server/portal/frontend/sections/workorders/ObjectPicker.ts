@@ -1,6 +1,6 @@
-import * as L from 'leaflet';
 import {getPortalMap, type Feature, type PortalMap} from '../../map';
-import {getElement} from '../../map/dom';
+import {getElement, readEmbeddedJson} from '../../map/dom';
+import {toLatLng, type MarkerFeature} from '../../map/features';
 import {fetchJson} from '../../map/fetchJson';
 
 /** Selects an order's objects from a list and a map into one hidden field. */
@@ -9,6 +9,7 @@ export class ObjectPicker {
   private readonly filters: HTMLFormElement;
   private readonly map: PortalMap;
   private selectedIds: Set<string>;
+  private listedMarkers: MarkerFeature[] = [];
   /** False until the filters change, if the map opened on findings or a selection. */
   private followsList: boolean;
 
@@ -38,12 +39,7 @@ export class ObjectPicker {
       event.preventDefault();
       this.handleMarkerClick(event.detail);
     });
-    element.addEventListener('htmx:afterSwap', () => {
-      this.renderSelection();
-      if (this.followsList) {
-        this.showOnMap(this.listCheckboxes());
-      }
-    });
+    element.addEventListener('htmx:afterSwap', () => this.handleNewRows());
     this.filters.addEventListener('input', () => (this.followsList = true));
     this.filters.addEventListener('htmx:beforeRequest', () =>
       this.map.setFeaturesUrl(this.buildUrl('featuresUrl')),
@@ -66,10 +62,21 @@ export class ObjectPicker {
     }
   }
 
+  private handleNewRows(): void {
+    this.listedMarkers = readEmbeddedJson(
+      getElement(this.element, '#picker-rows'),
+    );
+    this.renderSelection();
+    if (this.followsList) {
+      this.map.fitFeatures(this.listedMarkers, {animate: false});
+    }
+  }
+
   private handleRowClick(checkbox: HTMLInputElement): void {
     this.toggleObject(checkbox.value);
-    if (checkbox.checked) {
-      this.showOnMap([checkbox]);
+    const marker = this.listedMarkers.find(({id}) => id === checkbox.value);
+    if (marker && checkbox.checked) {
+      this.map.leaflet.panInside(toLatLng(marker), {padding: [40, 40]});
     }
   }
 
@@ -124,17 +131,17 @@ export class ObjectPicker {
     getElement(this.element, '[data-selected-count]').textContent =
       this.selectedIds.size.toLocaleString(document.documentElement.lang);
     this.map.setSelectedIds(this.selectedIds);
-  }
-
-  private showOnMap(checkboxes: HTMLInputElement[]): void {
-    const positions = checkboxes.map(({dataset}) =>
-      L.latLng(Number(dataset.lat), Number(dataset.lon)),
-    );
-    this.map.fitBounds(L.latLngBounds(positions));
+    // Embedded markers stay visible where the server clusters the objects.
+    this.map.setFeatures([
+      ...this.map.configuration.features,
+      ...this.listedMarkers.filter(({id}) => this.selectedIds.has(id)),
+    ]);
   }
 
   private listCheckboxes(): HTMLInputElement[] {
-    return [...this.element.querySelectorAll<HTMLInputElement>('[data-lat]')];
+    return [
+      ...this.element.querySelectorAll<HTMLInputElement>('[type=checkbox]'),
+    ];
   }
 
   private showsSelection(): boolean {

@@ -81,7 +81,11 @@ html:has(.order-actions) {
   }
 
   .map-marker.is-selected .map-badge {
+    height: 100%;
+    margin: 0;
     background: var(--marker-brand);
+    box-shadow: 0 0 0 2px var(--color-brand-text);
+    font-size: var(--font-small);
   }
 }
 
@@ -174,5 +178,9 @@ html:has(.order-actions) {
 @media (width >= 1280px) {
   .order-editor {
     grid-template-columns: 22rem minmax(0, 1fr);
+  }
+
+  .order-actions {
+    width: 23rem;
   }
 }

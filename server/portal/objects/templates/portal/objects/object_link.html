@@ -1,6 +1,6 @@
-{% load portal_ui %}
+{% load portal_objects portal_ui %}
 <div class="media">
-  {% if is_done %}{% badge "mdiCheck" "success" %}{% else %}{% badge "mdiPipe" "brand" %}{% endif %}
+  {% if is_done %}{% badge "mdiCheck" "success" %}{% else %}{% badge registry_object.kind|kind_icon %}{% endif %}
   <div class="media-body">
     {% if registry_object.deleted %}
       <strong>{{ registry_object.name }}</strong>

@@ -9,7 +9,7 @@
       <button class="button button-danger-text" type="button" data-open-dialog="delete">{% icon "mdiDeleteOutline" %}{% translate "Delete" %}</button>
       <a class="button" href="{% url 'portal:projects:edit' project.pk %}">{% icon "mdiPencil" %}{% translate "Edit" %}</a>
     {% endif %}
-    {% url 'portal:coverage:report' as report_url %}<a class="button button-primary" href="{{ report_url }}?project={{ project.pk }}">{% icon "mdiFileChartOutline" %}{% translate "Report" %}</a>
+    <a class="button button-primary" href="{% url 'portal:coverage:report' %}?project={{ project.pk }}">{% icon "mdiFileChartOutline" %}{% translate "Report" %}</a>
   {% endpage_header %}
   <nav class="project-links" aria-label="{% translate 'Project' %}">
     <a href="{% url 'portal:map:index' %}?project={{ project.pk }}&amp;period=all">{% icon "mdiMap" %}{% translate "Map" %}</a>

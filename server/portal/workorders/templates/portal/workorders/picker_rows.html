@@ -1,4 +1,5 @@
 {% load humanize i18n l10n portal_ui %}
+{{ markers|json_script }}
 <div class="picker-toolbar">
   <strong>{% include "portal/objects/object_count.html" %}</strong>
   {% if page.rows and shows_selection %}
@@ -11,7 +12,7 @@
   {% for registry_object in page.rows %}
     <li>
       <label class="checkbox">
-        <input type="checkbox" id="object-{{ registry_object.pk }}" value="{{ registry_object.pk }}" data-lat="{{ registry_object.lat|unlocalize }}" data-lon="{{ registry_object.lon|unlocalize }}">
+        <input type="checkbox" id="object-{{ registry_object.pk }}" value="{{ registry_object.pk }}">
         <span class="media-body">
           <strong>{{ registry_object.name }}</strong>
           <span class="secondary">{{ registry_object.kind_name }}{% if registry_object.road_ref %} · {{ registry_object.road_ref }}{% endif %}</span>
