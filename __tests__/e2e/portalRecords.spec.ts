@@ -164,3 +164,23 @@ test('the chart and the map pick a point of a track', async ({
   await expect(portal.getByRole('slider')).toHaveValue('0');
   await auditPortalPage(portal);
 });
+
+test('a live update keeps the focus and scroll position of the list', async ({
+  portal,
+}) => {
+  let announceChange = () => {};
+  await portal.routeWebSocket('**/portal/live', socket => {
+    announceChange = () => socket.send('{"type":"changed","topic":"tracks"}');
+  });
+  await signInToPortal(portal);
+  await portal.goto('/portal/map?period=all');
+  const item = portal.locator('#map-list button').nth(15);
+  await item.focus();
+  const staleItem = await item.elementHandle();
+
+  announceChange();
+  await staleItem?.waitForElementState('hidden');
+
+  await expect(item).toBeFocused();
+  await expect(item).toBeInViewport();
+});

@@ -57,13 +57,17 @@ class RecordFilterForm(forms.Form):
         Project.objects.none(), label=_("Project"), required=False, empty_label=_("All projects")
     )
     person = forms.ModelChoiceField(
-        User.objects.none(), label=_("Person"), required=False, empty_label=_("Everyone")
+        User.objects.none(), label=_("Person"), required=False, empty_label=_("All people")
     )
 
     def __init__(self, data: QueryDict, user: User) -> None:
         self.user = user
         self.records = VisibleRecords.load(user)
-        super().__init__({**data.dict(), "period": data.get("period") or self.choose_period(data)})
+        values = {**data.dict(), "period": data.get("period") or self.choose_period(data)}
+        if values["period"] != Period.CUSTOM:
+            # The page hides the date fields, but still submits them.
+            values |= {"start": "", "end": ""}
+        super().__init__(values)
         self._set_choices("project", Project.objects.visible_to(user).exclude_deleted())
         self._set_choices("person", self.records.list_authors())
 
@@ -80,8 +84,6 @@ class RecordFilterForm(forms.Form):
             values["start"], values["end"] = (
                 today - timedelta(days=days) for days in DAYS_AGO_BY_PERIOD[period]
             )
-        elif period != Period.CUSTOM:
-            values["start"] = values["end"] = None
         elif values.get("start") and values.get("end") and values["end"] < values["start"]:
             self.add_error("end", _("The last day cannot be before the first."))
         return values

@@ -18,7 +18,7 @@ import {
 } from '../../../../models/roadSegment';
 import type {MapConfiguration} from './configuration';
 import {createBaseMap} from './createBaseMap';
-import {getElement} from './dom';
+import {getElement, readEmbeddedJson} from './dom';
 import {FeatureRenderer} from './FeatureRenderer';
 import {
   getFeatureBounds,
@@ -74,8 +74,7 @@ export class PortalMap {
     readonly element: HTMLElement,
     signal: AbortSignal,
   ) {
-    const {content} = getElement<HTMLTemplateElement>(element, 'template');
-    this.configuration = JSON.parse(content.textContent);
+    this.configuration = readEmbeddedJson(element);
     this.features = this.configuration.features;
     this.featuresUrl = this.configuration.featuresUrl;
     this.leaflet = createBaseMap(element, this.configuration, signal);

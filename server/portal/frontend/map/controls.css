@@ -71,6 +71,18 @@
   .leaflet-tooltip-top::before {
     border-top-color: var(--color-card);
   }
+  /* Marks the popup's exact position. */
+  .leaflet-popup::after {
+    content: '';
+    position: absolute;
+    bottom: -20px;
+    left: calc(50% - 7px);
+    width: 14px;
+    height: 14px;
+    border: 3px solid var(--color-on-offline);
+    border-radius: 50%;
+    background: var(--color-offline);
+  }
   .leaflet-popup-content {
     margin: var(--space-md) var(--space-lg);
     font-size: var(--font-body);
@@ -146,5 +158,12 @@
 
   &:empty {
     visibility: hidden;
+  }
+}
+
+/* The dark land has the colour of the page. */
+@media (prefers-color-scheme: dark) {
+  .page .map {
+    border: 1px solid var(--color-divider);
   }
 }

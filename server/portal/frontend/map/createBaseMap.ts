@@ -34,7 +34,6 @@ export function createBaseMap(
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     maxBounds: WORLD_BOUNDS,
-    zoomSnap: 0.5,
     zoomControl: false,
     fadeAnimation: false,
   });

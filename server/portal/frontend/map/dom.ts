@@ -32,9 +32,12 @@ export function readEmbeddedJson<Data>(parent: Element): Data {
 
 /** htmx keeps the focus on an element with the same id, and mounts behaviours. */
 export function swapContent(target: Element, html: string): void {
+  // The browser's scroll anchoring would follow the old content, which htmx removes last.
+  const {scrollTop} = target;
   htmx.swap(target, html, {
     swapStyle: 'innerHTML',
     swapDelay: 0,
     settleDelay: 0,
   });
+  target.scrollTop = scrollTop;
 }

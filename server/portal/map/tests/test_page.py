@@ -71,6 +71,12 @@ def test_type_and_activity_choose_the_kinds(client, worker, filters, expected_ki
     assert {key.partition(":")[0] for key in keys} == expected_kinds
 
 
+def test_hidden_dates_do_not_affect_a_named_period(client, worker):
+    RegistrationFactory(created_by=worker)
+
+    assert len(list_keys(client, period="all", end="0002-01-01")) == 1
+
+
 def test_person_filter_keeps_that_author(client, worker):
     track = create_track(worker)
     RegistrationFactory(organisation=worker.organisation)

@@ -63,8 +63,15 @@
   }
 
   .filter-date {
-    flex: 1 1 45%;
+    display: grid;
+    flex-basis: 100%;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: inherit;
+  }
+
+  .filter-date input {
     min-width: 0;
+    padding-inline: var(--space-md) var(--space-sm);
   }
 }
 

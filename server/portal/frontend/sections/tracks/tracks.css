@@ -154,3 +154,12 @@
     grid-template-columns: minmax(0, 1fr) 22rem;
   }
 }
+
+@media (width < 1100px) {
+  .track-totals {
+    grid-template-columns: 1fr 1fr;
+  }
+  .activity-totals {
+    grid-column: 1 / -1;
+  }
+}

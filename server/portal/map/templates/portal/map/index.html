@@ -18,11 +18,14 @@
       <div id="map-stats" class="stats">{% include "portal/map/panel/stats.html" %}</div>
       <form class="filter-bar map-filters" aria-label="{% translate 'Filters' %}" autocomplete="off">
         {% for field in form %}
-          <div class="filter filter-{{ field.widget_type }}">
-            <label for="{{ field.id_for_label }}"{% if field.widget_type == "select" %} class="visually-hidden"{% endif %}>{{ field.label }}</label>
-            {{ field }}
-          </div>
+          {% if field.widget_type == "select" %}
+            <div class="filter"><label class="visually-hidden" for="{{ field.id_for_label }}">{{ field.label }}</label>{{ field }}</div>
+          {% endif %}
         {% endfor %}
+        <div class="filter-date">
+          <div class="filter"><label for="{{ form.start.id_for_label }}">{{ form.start.label }}</label>{{ form.start }}</div>
+          <div class="filter"><label for="{{ form.end.id_for_label }}">{{ form.end.label }}</label>{{ form.end }}</div>
+        </div>
       </form>
     </div>
     <div id="map-list" class="map-list">{% include "portal/map/panel/list.html" %}</div>

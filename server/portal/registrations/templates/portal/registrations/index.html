@@ -14,7 +14,7 @@
   {% if page.rows %}
     <form class="card" method="post" action="{% url 'portal:workorders:create' %}">
       {% csrf_token %}
-      <div class="card-header list-toolbar">
+      <div class="card-header">
         <h2>
           {% with total=page.row_count|intcomma suffix=page.is_count_capped|yesno:"+," %}
             {% blocktranslate count counter=page.row_count %}{{ total }}{{ suffix }} registration{% plural %}{{ total }}{{ suffix }} registrations{% endblocktranslate %}

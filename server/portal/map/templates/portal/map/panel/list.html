@@ -11,7 +11,7 @@
       <li>
         <button type="button" class="map-item media" id="{{ item.key }}" data-selection-key="{{ item.key }}">
           {% badge item.appearance.icon item.appearance.tone %}
-          <span class="media-body"><strong>{{ item.title }}</strong> <span class="secondary">{{ item.subtitle }}</span></span>
+          <span class="media-body"><strong>{{ item.title }}</strong> <span class="secondary single-line">{{ item.subtitle }}</span></span>
           <time class="{{ item.is_recording|yesno:'age,secondary' }} small" datetime="{{ item.time.isoformat }}">{{ item.time|time }}</time>
         </button>
       </li>
