@@ -1,5 +1,7 @@
 from collections.abc import Iterable, Iterator
+from dataclasses import replace
 from datetime import datetime
+from itertools import chain, islice
 from tempfile import TemporaryFile
 from typing import Any
 
@@ -21,6 +23,8 @@ from common.exports.tables import (
 )
 
 MAX_TITLE_LENGTH = 31
+# Below the heading row.
+MAX_ROW_COUNT = 1_048_575
 HEADING_FONT = Font(name="Calibri", size=11, bold=True, color="FFFFFF")
 HEADING_FILL = PatternFill("solid", fgColor="055083")
 
@@ -28,7 +32,7 @@ HEADING_FILL = PatternFill("solid", fgColor="055083")
 def stream_xlsx(sheets: Iterable[Sheet]) -> Iterator[bytes]:
     """Builds the workbook in temporary files, so that memory does not grow with the row count."""
     workbook = Workbook(write_only=True)
-    for sheet in sheets:
+    for sheet in chain.from_iterable(map(_split_sheet, sheets)):
         title = INVALID_TITLE_REGEX.sub(" ", replace_forbidden_characters(sheet.title))
         _write_sheet(workbook.create_sheet(title[:MAX_TITLE_LENGTH]), sheet)
     workbook.create_sheet(CREDIT_TITLE).append([ROAD_DATA_CREDIT])
@@ -37,6 +41,14 @@ def stream_xlsx(sheets: Iterable[Sheet]) -> Iterator[bytes]:
         file.seek(0)
         while chunk := file.read(CHUNK_SIZE_BYTES):
             yield chunk
+
+
+def _split_sheet(sheet: Sheet) -> Iterator[Sheet]:
+    """Continues in further sheets what exceeds Excel's row limit."""
+    rows = iter(sheet.rows)
+    yield replace(sheet, rows=islice(rows, MAX_ROW_COUNT))
+    for first_row in rows:
+        yield replace(sheet, rows=islice(chain([first_row], rows), MAX_ROW_COUNT))
 
 
 def _write_sheet(worksheet: Any, sheet: Sheet) -> None:

@@ -48,6 +48,15 @@ def test_xlsx_makes_any_title_a_valid_sheet_name():
     assert export_workbook(1, title="E6/E10: " + "x" * 40).active.title == "E6 E10  " + "x" * 23
 
 
+def test_xlsx_continues_in_another_sheet_at_the_row_limit(monkeypatch):
+    monkeypatch.setattr("common.exports.xlsx.MAX_ROW_COUNT", 2)
+
+    content = b"".join(stream_xlsx([Sheet("Rows", [Column("N")], [[1], [2], [3]])]))
+
+    sheets = load_workbook(BytesIO(content)).worksheets[:-1]
+    assert [[cell.value for cell in sheet["A"]] for sheet in sheets] == [["N", 1, 2], ["N", 3]]
+
+
 def test_xlsx_carries_the_credit():
     assert export_workbook(1)["NLOD"]["A1"].value == ROAD_DATA_CREDIT
 
