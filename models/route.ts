@@ -51,6 +51,9 @@ export interface ActiveRoute {
   hasArrived: boolean;
 }
 
+/** What a route continues from after a restart. */
+export type ResumableRoute = Pick<ActiveRoute, 'destination' | 'plan'>;
+
 /** A decoded plan, with the length that remains after each vertex. */
 export interface RouteLine {
   path: Path;

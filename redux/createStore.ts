@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {Services} from '../services/createServices';
+import {persistRoute} from './persistRoute';
 import {localApi} from './queries/localApi';
 import {noticeSlice} from './slices/noticeSlice';
 import {permissionsSlice} from './slices/permissionsSlice';
@@ -50,5 +51,6 @@ export function createStore(services: Services): AppStore {
       }).concat(localApi.middleware),
   });
   subscribeToServices(store.dispatch, services);
+  persistRoute(store, services.device);
   return store;
 }

@@ -5,6 +5,7 @@ import {
   type Destination,
 } from '../../models/route';
 import {fetchRoutePlan} from '../../services/route/fetchRoutePlan';
+import {loadRoute} from '../../services/route/storedRoute';
 import type {AppThunk} from '../createStore';
 import {
   destinationReached,
@@ -15,6 +16,7 @@ import {
   selectRoute,
   selectRouteLine,
 } from '../slices/routeSlice';
+import {selectUser} from '../slices/sessionSlice';
 
 /** Detects arrival, and fetches a plan when one is missing or has been left. */
 export function updateRoute(): AppThunk {
@@ -51,7 +53,18 @@ export function updateRoute(): AppThunk {
 
 export function startRoute({label, lat, lon}: Destination): AppThunk {
   return async dispatch => {
-    dispatch(routeStarted({label, lat, lon}));
+    dispatch(routeStarted({destination: {label, lat, lon}, plan: null}));
     await dispatch(updateRoute());
+  };
+}
+
+/** Continues the route that the signed-in user had when the last process ended. */
+export function restoreRoute(): AppThunk {
+  return async (dispatch, getState, {device}) => {
+    const user = selectUser(getState());
+    const route = user && (await loadRoute(device, user.id));
+    if (route) {
+      dispatch(routeStarted(route));
+    }
   };
 }

@@ -3,9 +3,14 @@ import {ApiError} from '../../services/api/ApiError';
 import {countOutboxRecords} from '../../services/database/repositories/outboxRepository';
 import type {AppThunk} from '../createStore';
 import {showToast} from '../slices/noticeSlice';
-import {selectIsLicenceBlocked, startupChanged} from '../slices/sessionSlice';
+import {
+  selectIsLicenceBlocked,
+  selectStartup,
+  startupChanged,
+} from '../slices/sessionSlice';
 import {runOperation, runUserOperation} from './noticeActions';
 import {refreshPermissions} from './permissionActions';
+import {restoreRoute} from './routeActions';
 
 export type SignInFailure = 'credentials' | 'throttled' | 'network' | 'unknown';
 
@@ -18,11 +23,14 @@ const SIGN_IN_FAILURE_BY_STATUS = new Map<number | null, SignInFailure>([
 
 /** Safe to repeat: it also runs each time the app returns to the foreground. */
 export function startApp(): AppThunk {
-  return async (dispatch, _getState, services) => {
+  return async (dispatch, getState, services) => {
     try {
       await services.start();
       await dispatch(refreshPermissions());
-      dispatch(startupChanged('complete'));
+      if (selectStartup(getState()) !== 'complete') {
+        await dispatch(restoreRoute());
+        dispatch(startupChanged('complete'));
+      }
     } catch (error) {
       console.error(error);
       dispatch(startupChanged('failed'));

@@ -5,9 +5,9 @@ import {
 } from '@reduxjs/toolkit';
 import {decodePath} from '../../models/path';
 import {
-  buildRouteLine,
   type ActiveRoute,
-  type Destination,
+  buildRouteLine,
+  type ResumableRoute,
   type RouteRequest,
 } from '../../models/route';
 import type {RouteResponse} from '../../services/route/fetchRoutePlan';
@@ -30,10 +30,9 @@ export const routeSlice = createSlice({
   name: 'route',
   initialState,
   reducers: {
-    routeStarted(state, action: PayloadAction<Destination>) {
+    routeStarted(state, action: PayloadAction<ResumableRoute>) {
       state.active = {
-        destination: action.payload,
-        plan: null,
+        ...action.payload,
         lastRequest: null,
         isLoading: false,
         failure: null,
@@ -59,6 +58,12 @@ export const routeSlice = createSlice({
   selectors: {
     selectRoute: state => state.active,
     selectDestination: state => state.active?.destination,
+    selectResumableRoute: createSelector(
+      ({active}: RouteState) =>
+        active?.hasArrived ? undefined : active?.destination,
+      ({active}: RouteState) => active?.plan ?? null,
+      (destination, plan) => (destination ? {destination, plan} : null),
+    ),
     selectRouteLine: createSelector(
       (state: RouteState) => state.active?.plan,
       plan => (plan ? buildRouteLine(decodePath(plan.geometry)) : null),
@@ -73,5 +78,9 @@ export const {
   destinationReached,
   endRoute,
 } = routeSlice.actions;
-export const {selectRoute, selectDestination, selectRouteLine} =
-  routeSlice.selectors;
+export const {
+  selectRoute,
+  selectDestination,
+  selectResumableRoute,
+  selectRouteLine,
+} = routeSlice.selectors;

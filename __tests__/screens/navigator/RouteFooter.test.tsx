@@ -4,10 +4,12 @@ import {
   getRv80Coordinate,
 } from '../../../dev/fakeServer/roadFixture';
 import type {Coordinate} from '../../../models/position';
+import {HOUR_MS} from '../../../utils/time';
 import {driveThrough, setOnline} from '../../support/appEvents';
 import {getMapProps, longPressMap} from '../../support/mapDriver';
 import {renderNavigator} from '../../support/navigatorDriver';
-import {actAsync} from '../../support/renderApp';
+import {actAsync, renderRestartedApp} from '../../support/renderApp';
+import type {SignedInApp} from '../../support/testApp';
 import {pressButton} from '../../support/userActions';
 
 async function renderAtMetre(metre: number) {
@@ -106,4 +108,36 @@ test('ending the route removes its line', async () => {
   await pressButton('End route');
 
   expect(hasRouteLine()).toBe(false);
+});
+
+describe('after the process is killed', () => {
+  let app: SignedInApp;
+
+  beforeEach(async () => {
+    app = await renderAtMetre(1000);
+    await startRouteTo(getE6Coordinate(5000));
+  });
+
+  test('the route continues without coverage', async () => {
+    await setOnline(app, false);
+
+    await driveThrough(await renderRestartedApp(app), getE6Coordinate(3500));
+
+    expect(screen.getByText('1.5 km · 2 min')).toBeVisible();
+  });
+
+  test.each([
+    ['was ended', () => pressButton('End route')],
+    ['reached its destination', () => driveThrough(app, getE6Coordinate(5000))],
+    [
+      'is 12 hours old',
+      () => app.clock.setTime(app.clock.now() + 12 * HOUR_MS),
+    ],
+  ])('a route that %s is not restored', async (_name, finishRoute) => {
+    await finishRoute();
+
+    await renderRestartedApp(app);
+
+    expect(screen.getByRole('button', {name: 'Search'})).toBeVisible();
+  });
 });
