@@ -96,7 +96,8 @@ def _classify_by_age(coverage: Coverage) -> Iterator[tuple[AgeClass, list[Interv
     route = coverage.route
     end_time = coverage.measured_until.timestamp()
     remaining: list[Interval] = [(0, route.length_m)]
-    for age in AGE_CLASSES:
+    *limited_classes, oldest_class = AGE_CLASSES
+    for age in limited_classes:
         spans = clip_spans(coverage.spans, end_time - age.max_age.total_seconds(), end_time)
         missed = find_missed_stretches(
             route.route_ranges, spans, is_each_direction=route.is_each_direction
@@ -104,3 +105,7 @@ def _classify_by_age(coverage: Coverage) -> Iterator[tuple[AgeClass, list[Interv
         older = merge_intervals(stretch.range.interval for stretch in missed)
         yield age, subtract_intervals(remaining, older)
         remaining = older
+    yield (
+        oldest_class,
+        subtract_intervals(remaining, (item.range.interval for item in coverage.missed)),
+    )

@@ -71,7 +71,10 @@ def build_trips(user: User, spans: Iterable[Span]) -> dict[UUID, Trip]:
     }
 
 
-def link_overruns(user: User, overruns: list[Overrun]) -> list[tuple[Overrun, list[TrackLink]]]:
+def link_overruns(
+    user: User, overruns: list[Overrun], trips: dict[UUID, Trip]
+) -> list[tuple[Overrun, list[TrackLink]]]:
     """Pairs each overrun with the tracks before and after it, which can precede the period."""
-    links = load_track_links(user, {pk for overrun in overruns for pk in overrun.track_ids})
+    earlier_ids = {pk for overrun in overruns for pk in overrun.track_ids} - trips.keys()
+    links = load_track_links(user, earlier_ids) | {pk: trip.link for pk, trip in trips.items()}
     return [(overrun, [links[pk] for pk in overrun.track_ids]) for overrun in overruns]

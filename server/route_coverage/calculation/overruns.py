@@ -9,6 +9,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
 
@@ -65,7 +66,7 @@ class Overrun:
     def length_m(self) -> int:
         return sum(part.length_m for part in self.ranges)
 
-    @property
+    @cached_property
     def track_ids(self) -> list[UUID]:
         """Return the tracks of the passages before it, then those of the passages after it."""
         ids = (patch.track_ids[side] for side in (0, 1) for patch in self.patches)

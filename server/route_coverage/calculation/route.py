@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
+from functools import cached_property
 
 from roads.references.positions import Interval
 
@@ -23,11 +24,11 @@ class RouteRange:
     def length_m(self) -> int:
         return abs(self.to_metre - self.from_metre)
 
-    @property
+    @cached_property
     def interval(self) -> Interval:
         return self.start_m, self.start_m + self.length_m
 
-    @property
+    @cached_property
     def orientation(self) -> int:
         return 1 if self.to_metre >= self.from_metre else -1
 

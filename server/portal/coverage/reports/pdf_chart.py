@@ -22,7 +22,8 @@ def build_legend(entries: Iterable[tuple[str, str]], note: str = "") -> Drawing:
     drawing = Drawing(CONTENT_WIDTH, 16)
     x = 0.0
     for label, color in entries:
-        drawing.add(Rect(x, 2, 7, 7, 2, 2, fillColor=COLORS[color], strokeColor=None))
+        paint: dict[str, Any] = {"fillColor": COLORS[color], "strokeColor": None}
+        drawing.add(Rect(x, 2, 7, 7, 2, 2, **paint))
         drawing.add(_build_label(x + 10, 3, label, "start"))
         x += stringWidth(label, REGULAR_FONT, FONT_SIZE) + 22
     drawing.add(_build_label(CONTENT_WIDTH, 3, note, "end"))

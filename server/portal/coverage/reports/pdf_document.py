@@ -11,6 +11,7 @@ from django.utils import timezone
 from django.utils.text import Truncator
 from django.utils.translation import get_language
 from django.utils.translation import gettext as _
+from reportlab import rl_config
 from reportlab.lib.units import mm
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import (
@@ -38,6 +39,9 @@ from portal.coverage.reports.pdf_style import (
 )
 from portal.templatetags.portal_formats import MISSING_VALUE
 
+# ASCII85 would make each photo a quarter larger, and is slow.
+rl_config.useA85 = 0
+
 # ReportLab holds a whole document in memory.
 MAX_TABLE_ROW_COUNT = 5000
 MASTHEAD_HEIGHT = 22 * mm
@@ -50,7 +54,6 @@ LOGO_DASHES = [(24, 10), (42, 11), (61, 13)]
 
 
 def render_document(kind: str, title: str, subtitle: str, story: list[Flowable]) -> bytes:
-    """Consumes `story`, which frees each photo once it is drawn."""
     heading = Table(
         [[[build_text(title, style.TITLE), build_text(subtitle, style.SUBTITLE)]]],
         [CONTENT_WIDTH],
@@ -77,8 +80,7 @@ def render_document(kind: str, title: str, subtitle: str, story: list[Flowable])
         lang=get_language(),
         initialFontName=style.REGULAR_FONT,
     )
-    story.insert(0, Spacer(0, banner_height - MARGIN + BANNER_PADDING))
-    document.build(story)
+    document.build([Spacer(0, banner_height - MARGIN + BANNER_PADDING), *story])
     return output.getvalue()
 
 

@@ -7,7 +7,8 @@ from typing import Any
 
 from django.db.models import Prefetch
 from reportlab.lib.units import mm
-from reportlab.platypus import Flowable, Image, KeepInFrame, Spacer, Table
+from reportlab.lib.utils import ImageReader
+from reportlab.platypus import Flowable, KeepInFrame, Spacer, Table
 
 from accounts.models import User
 from portal.coverage.presentation import format_full_time
@@ -24,6 +25,20 @@ MAX_PHOTO_COUNT = 500
 PHOTO_SIZE = 48 * mm
 PHOTO_GAP = 2 * mm
 MAX_COMMENT_HEIGHT = 200 * mm
+
+
+class Thumbnail(Flowable):
+    """Reads its file only to draw it. ReportLab's Image would keep each photo's decoded pixels."""
+
+    def __init__(self, photo: Photo) -> None:
+        super().__init__()
+        self._file = photo.thumbnail
+        scale = PHOTO_SIZE / max(photo.width, photo.height)
+        self.width, self.height = photo.width * scale, photo.height * scale
+
+    def draw(self) -> None:
+        with self._file.open() as file:
+            self.canv.drawImage(ImageReader(BytesIO(file.read())), 0, 0, self.width, self.height)
 
 
 def build_registration_section(
@@ -46,7 +61,7 @@ def build_registration_section(
 
 def _build_entry(registration: Registration, category_names: Mapping[str, str]) -> Table:
     """The description is at the left, beside the photos in two columns."""
-    images = [_build_image(photo) for photo in registration.photos.all()]
+    images = [Thumbnail(photo) for photo in registration.photos.all()]
     description = _build_description(registration, category_names)
     columns = ([], images) if len(images) == 1 else (images[::2], images[1::2])
     rows = zip_longest([description], *columns, fillvalue="")
@@ -84,8 +99,3 @@ def _build_description(
         # A table row cannot be higher than a page.
         KeepInFrame(0, MAX_COMMENT_HEIGHT, [build_text(registration.comment)]),
     ]
-
-
-def _build_image(photo: Photo) -> Image:
-    with photo.thumbnail.open() as file:
-        return Image(BytesIO(file.read()), PHOTO_SIZE, PHOTO_SIZE, kind="proportional")

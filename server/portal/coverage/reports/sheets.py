@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from django.db.models import Count, Q
+from django.db.models import Prefetch
 from django.utils.translation import gettext as _
 
 from common.exports.tables import Column, Sheet, Value
@@ -18,7 +18,7 @@ from portal.coverage.presentation import (
 from portal.coverage.reports.project_report import ProjectReport, RouteReport
 from portal.exports import FETCH_SIZE
 from portal.registrations.presentation import get_registration_title
-from registrations.models import Category
+from registrations.models import Category, Photo
 from tracks.models import TrackQuerySet
 
 
@@ -190,10 +190,9 @@ def _build_summary_sheet(report: ProjectReport) -> Sheet:
         [_("Contractor"), report.project.organisation.name],
         [_("Period"), format_period(report.period)],
         [_("Report created"), format_full_time(report.created_at)],
-        *([figure.label, figure.value] for figure in report.key_figures),
-        [None, None],
-        *([note, None] for note in report.list_notes()),
     ]
+    rows += [[figure.label, figure.value] for figure in report.key_figures]
+    rows += [[note, None] for note in ["", *report.list_notes()]]
     return Sheet(_("Summary"), [Column(_("Project"), 26), Column(report.project.name, 34)], rows)
 
 
@@ -232,9 +231,8 @@ def _build_registration_sheet(report: ProjectReport) -> Sheet:
         Column(_("Photos"), 10, 0),
         Column(_("Comment"), 60),
     ]
-    registrations = report.registrations.select_related("created_by").annotate(
-        photo_count=Count("photos", filter=Q(photos__deleted=False))
-    )
+    photos = Prefetch("photos", Photo.objects.exclude_deleted().only("registration"))
+    registrations = report.registrations.select_related("created_by").prefetch_related(photos)
     rows = (
         (
             registration.created_at,
@@ -242,7 +240,7 @@ def _build_registration_sheet(report: ProjectReport) -> Sheet:
             get_registration_title(registration, category_names),
             registration.road_ref_label,
             registration.created_by.display_name,
-            registration.photo_count,
+            len(registration.photos.all()),
             registration.comment,
         )
         for registration in registrations.iterator(FETCH_SIZE)

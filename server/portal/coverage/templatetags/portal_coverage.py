@@ -1,5 +1,3 @@
-import json
-
 from django import template
 
 from portal.coverage import presentation
@@ -20,9 +18,3 @@ register.filter("period_query", presentation.format_period_query)
 register.filter("requirement", presentation.format_requirement)
 register.filter("svg_path", format_svg_path)
 register.simple_tag(presentation.get_declaration, name="declaration")
-
-
-@register.filter("json")
-def format_json(value: object) -> str:
-    """For a data attribute: htmx removes the output of `json_script` from swapped content."""
-    return json.dumps(value)

@@ -53,7 +53,7 @@ def test_client_sees_only_the_route_part_of_another_projects_track(client, grant
 
     response = open_page(client, "detail", route.pk)
 
-    [trip] = response.context["trips"]
+    [trip] = response.context["page"].rows
     assert (trip.link.vehicle_name, trip.entered_at, trip.distance_m) == (
         "Truck 12",
         get_time("01:00:40"),
@@ -90,6 +90,19 @@ def test_list_shows_the_status_of_each_route(
 )
 def test_bad_period_names_its_cause(client, supervisor, route, end, message):
     assert message in read_text(open_page(client, "detail", route.pk, end=end))
+
+
+def test_second_page_of_tracks_keeps_the_event_as_its_period(
+    client, supervisor, route, monkeypatch
+):
+    monkeypatch.setattr("portal.coverage.views.routes.TRIPS_PER_PAGE", 1)
+    event = create_event(route.project, "01:00", "03:00")
+    for start in ("01:00", "02:00", "09:00"):
+        record_track(route, build_drive(0, 100, start))
+
+    page = client.get(get_url("event_detail", route.pk, event.pk), {"page": 2}).context["page"]
+
+    assert [trip.entered_at for trip in page.rows] == [get_time("01:00")]
 
 
 def test_query_count_does_not_grow_with_the_tracks(

@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID
 
+from django.core.paginator import Paginator
 from django.http import HttpResponse
 from django.shortcuts import get_object_or_404, render
 
@@ -8,13 +9,14 @@ from portal.access import READER_ROLES, PortalRequest, allow_roles
 from portal.coverage.chart import build_chart
 from portal.coverage.filters import PeriodForm, RouteFilterForm
 from portal.coverage.route_map import AGE_CLASSES, build_coverage_features
-from portal.coverage.trips import build_trips, link_overruns
-from portal.pagination import get_page
+from portal.coverage.trips import Trip, build_trips, link_overruns
+from portal.pagination import Page, get_page
 from route_coverage.coverage import calculate_coverage
 from route_coverage.models import MaintenanceRoute, MaintenanceRouteQuerySet, WeatherEvent
 from route_coverage.period import Period
 
 ROUTES_PER_PAGE = 12
+TRIPS_PER_PAGE = 20
 # The spreadsheet lists every overrun.
 MAX_LISTED_OVERRUN_COUNT = 100
 
@@ -46,7 +48,9 @@ def show_route(request: PortalRequest, pk: UUID, event_id: UUID | None = None) -
     """With `event_id`, the period is that weather event until the user changes the dates."""
     route = get_object_or_404(filter_routes(request), pk=pk)
     events = WeatherEvent.objects.filter_by_route(route)
-    event = get_object_or_404(events, pk=event_id) if event_id and not request.GET else None
+    event = (
+        get_object_or_404(events, pk=event_id) if event_id and "start" not in request.GET else None
+    )
     form = PeriodForm(request.GET, event.period if event else None)
     context: dict[str, Any] = {"route": route, "filter_form": form, "selected_event": event}
     if form.is_valid():
@@ -64,9 +68,14 @@ def _build_results(
     overruns = coverage.overruns[-MAX_LISTED_OVERRUN_COUNT:]
     return {
         "coverage": coverage,
-        "trips": trips.values(),
-        "overruns": link_overruns(request.user, overruns),
+        "page": _get_trip_page(request, [*reversed(trips.values())]),
+        "overruns": link_overruns(request.user, overruns, trips),
         "chart": build_chart(coverage, trips),
         "features": build_coverage_features(coverage),
         "age_classes": AGE_CLASSES,
     }
+
+
+def _get_trip_page(request: PortalRequest, trips: list[Trip]) -> Page[Trip]:
+    page = Paginator(trips, TRIPS_PER_PAGE).get_page(request.GET.get("page"))
+    return Page(list(page), page.number, page.start_index() - 1, len(trips), is_count_capped=False)

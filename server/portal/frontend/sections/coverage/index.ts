@@ -6,6 +6,6 @@ import {mountRouteEditor, mountRoutePreview} from './routeEditor';
 
 registerBehavior('[data-period-presets]', mountPeriodPresets);
 registerBehavior('[data-passage-finder]', mountPassageFinder);
-registerBehavior('[data-passage-markers]', mountPassageResults);
+registerBehavior('[data-passage-results]', mountPassageResults);
 registerBehavior('[data-route-editor]', mountRouteEditor);
 registerBehavior('[data-route-preview]', mountRoutePreview);

@@ -1,5 +1,5 @@
 import {getPortalMap, type Feature} from '../../map';
-import {getElement} from '../../map/dom';
+import {getElement, readEmbeddedJson} from '../../map/dom';
 import {getFeatureBounds} from '../../map/features';
 import {showReferencePopup} from '../../map/referencePopup';
 
@@ -24,7 +24,7 @@ export function mountPassageFinder(): void {
 /** Marks the point of the results. The map moves only if that is out of view. */
 export function mountPassageResults(results: HTMLElement): void {
   const map = getPortalMap(getElement(document, MAP_SELECTOR));
-  const markers: Feature[] = JSON.parse(results.dataset.passageMarkers ?? '[]');
+  const markers = readEmbeddedJson<Feature[]>(results);
   const view = map.leaflet.getBounds();
   map.setFeatures([...map.configuration.features, ...markers]);
   map.fitFeatures(

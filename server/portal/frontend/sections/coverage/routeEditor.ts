@@ -21,13 +21,9 @@ function getField(form: HTMLElement, name: string): HTMLInputElement {
   return getElement<HTMLInputElement>(form, `[name=${name}]`);
 }
 
-function readPreview({dataset}: HTMLElement): RoutePreview {
-  return JSON.parse(dataset.routePreview ?? '');
-}
-
 function readPreviewFeatures(form: HTMLElement): Feature[] {
-  const preview = form.querySelector<HTMLElement>('[data-route-preview]');
-  return preview ? readPreview(preview).features : [];
+  const preview = form.querySelector('[data-route-preview]');
+  return preview ? readEmbeddedJson<RoutePreview>(preview).features : [];
 }
 
 function requestStretch(
@@ -94,10 +90,13 @@ export function mountRouteEditor(form: HTMLElement): void {
 
 export function mountRoutePreview(preview: HTMLElement): void {
   const form = getElement(document, '[data-route-editor]');
-  const {addedText, features} = readPreview(preview);
+  const {addedText, features} = readEmbeddedJson<RoutePreview>(preview);
   SOURCE_FIELD_NAMES.forEach(name => (getField(form, name).value = ''));
+  const ranges = getField(form, 'ranges_text');
+  // The preview's verdict replaces that of the last attempt to save.
+  ranges.ariaInvalid = null;
+  form.querySelector(`#${ranges.id}_error`)?.replaceChildren();
   if (addedText) {
-    const ranges = getField(form, 'ranges_text');
     ranges.value = `${ranges.value.trim()}\n${addedText}`.trim();
     // Marks the form as changed without requesting another preview.
     form.dispatchEvent(new Event('input'));
@@ -106,7 +105,7 @@ export function mountRoutePreview(preview: HTMLElement): void {
   const map = getPortalMap(form.querySelector('.map'));
   const view = map.leaflet.getBounds();
   const isFirstPreview = !('hasPreview' in form.dataset);
-  form.dataset.hasPreview = '';
+  form.toggleAttribute('data-has-preview', features.length > 0);
   map.setFeatures(features);
   if (
     isFirstPreview ||
