@@ -114,9 +114,9 @@ export function buildProgressLines(
       subtractIntervals([0, getRouteLengthM(ranges)], undriven),
       {},
     ),
-    ...buildLines('remaining', undriven, {tone: 'warning'}),
+    ...buildLines('remaining', undriven, {tone: 'error'}),
     ...buildLines('remaining-lane', oneLaneLeft, {
-      tone: 'warning',
+      tone: 'error',
       isDashed: true,
     }),
   ];

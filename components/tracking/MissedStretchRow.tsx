@@ -16,31 +16,20 @@ const MissedStretchRow = ({stretch}: MissedStretchRowProps) => {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const metreDirection = stretch.direction * getOrientation(stretch);
+  const details = [
+    formatter.formatDistance(getRangeLengthM(stretch)),
+    metreDirection > 0 && t('maintenanceRoutes.withMetres'),
+    metreDirection < 0 && t('maintenanceRoutes.againstMetres'),
+  ];
 
   return (
     <View accessible style={styles.row}>
-      <View style={styles.texts}>
-        <Text variant="labelLarge">{formatDrivenRange(stretch)}</Text>
-        {metreDirection !== 0 && (
-          <SecondaryText>
-            {t(
-              metreDirection > 0
-                ? 'maintenanceRoutes.withMetres'
-                : 'maintenanceRoutes.againstMetres',
-            )}
-          </SecondaryText>
-        )}
-      </View>
-      <SecondaryText variant="bodyLarge">
-        {formatter.formatDistance(getRangeLengthM(stretch))}
-      </SecondaryText>
+      <Text variant="labelLarge">{formatDrivenRange(stretch)}</Text>
+      <SecondaryText>{details.filter(Boolean).join(' · ')}</SecondaryText>
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md},
-  texts: {flex: 1},
-});
+const styles = StyleSheet.create({row: {paddingHorizontal: spacing.md}});
 
 export default MissedStretchRow;

@@ -1,6 +1,7 @@
 export default {
   description: 'Route · {{activity}} · {{distance}}',
   otherActivity: 'Only “{{activity}}” counts towards this route.',
+  percent: '{{percent}}%',
   progress: '{{percent}}% · {{distance}} left',
   covered: 'Route covered',
   nothingMissed: 'This track covers the whole route.',

@@ -3,6 +3,7 @@ import type en from '../en/maintenanceRoutes';
 export default {
   description: 'Rode · {{activity}} · {{distance}}',
   otherActivity: 'Bare «{{activity}}» teller på denne roden.',
+  percent: '{{percent}} %',
   progress: '{{percent}} % · {{distance}} igjen',
   covered: 'Roden er dekket',
   nothingMissed: 'Dette sporet dekker hele roden.',

@@ -93,7 +93,9 @@ test('Stop names each missed stretch and its direction', async () => {
 
   expect(await screen.findByText('EV6 S141D1 m250–600')).toBeOnTheScreen();
   expect(screen.getByText('EV6 S141D1 m0–250')).toBeOnTheScreen();
-  expect(screen.getByText('Not driven against the metres')).toBeOnTheScreen();
+  expect(
+    screen.getByText('250 m · Not driven against the metres'),
+  ).toBeOnTheScreen();
 });
 
 test('Stop confirms a route that is wholly covered', async () => {
