@@ -1,4 +1,3 @@
-import {existsSync} from 'node:fs';
 import {ROOT_DIRECTORY} from './paths';
 import {getLoopbackUrl} from './ports';
 import type {Command, ProcessGroup} from './ProcessGroup';
@@ -21,19 +20,15 @@ function buildPortalCommand(...options: string[]): Command {
 export async function buildPortalBundle(
   processes: ProcessGroup,
 ): Promise<void> {
-  if (existsSync(PORTAL_CONFIG_PATH)) {
-    await processes.runCommand(buildPortalCommand());
-  }
+  await processes.runCommand(buildPortalCommand());
 }
 
 export async function watchPortalBundle(
   processes: ProcessGroup,
 ): Promise<void> {
-  if (existsSync(PORTAL_CONFIG_PATH)) {
-    await processes.startService(
-      buildPortalCommand('--watch', '--no-emptyOutDir'),
-    );
-  }
+  await processes.startService(
+    buildPortalCommand('--watch', '--no-emptyOutDir'),
+  );
 }
 
 export function startPreview(
