@@ -25,7 +25,10 @@ export function getSpeedIntervalCount(durationMs: number): number {
 /** Gives each interval without points the speed of the one before it. */
 export function fillMissingSpeeds(speeds: (number | null)[]): number[] {
   let lastSpeed = speeds.find(speed => speed !== null) ?? 0;
-  return speeds.map(speed => (lastSpeed = speed ?? lastSpeed));
+  return speeds.map(speed => {
+    lastSpeed = speed ?? lastSpeed;
+    return lastSpeed;
+  });
 }
 
 /** The ranges and the gaps in order of time. */

@@ -7,6 +7,6 @@ import type {Services} from './createServices';
 export async function runBackgroundTask(services: Services): Promise<void> {
   await services.start();
   const userServices = services.session.current.get()?.services;
-  await userServices?.tracking.drainFixes();
+  await userServices?.tracking.recorder.drainFixes();
   await userServices?.sync.waitUntilIdle();
 }

@@ -1,8 +1,9 @@
 import {useMemo, useState, type ReactNode} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {MapPadding} from '../../models/mapCamera';
 import {spacing, touchSize} from '../common/theme';
+import {useIsLandscape} from '../common/useIsLandscape';
 
 const MARGIN = spacing.md;
 const INITIAL_HEADER_HEIGHT = 152;
@@ -24,11 +25,10 @@ const NavigatorLayout = ({
   footer,
   buttons,
 }: NavigatorLayoutProps) => {
-  const {width, height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const {top, left, right} = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT);
   const [footerHeight, setFooterHeight] = useState(touchSize.primary);
-  const isLandscape = width > height;
   const padding = useMemo(
     () =>
       isLandscape

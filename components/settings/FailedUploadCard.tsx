@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {FailedUpload, OutboxEntity} from '../../models/outbox';
+import {getFailureReason} from '../../models/uploadFailure';
 import ActionButton from '../common/ActionButton';
 import ContentCard from '../common/ContentCard';
 import InlineAlert from '../common/InlineAlert';
 import ListRow from '../common/ListRow';
 import {spacing} from '../common/theme';
 import {useFormatter} from '../common/useFormatter';
-import {getFailureReason} from '../../models/uploadFailure';
 
 const ICON_BY_ENTITY: Record<OutboxEntity, string> = {
   project: 'folder-marker-outline',

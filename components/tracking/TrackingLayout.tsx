@@ -3,15 +3,15 @@ import {
   type LayoutChangeEvent,
   ScrollView,
   StyleSheet,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import CurvedField from '../common/CurvedField';
+import {useDependencies} from '../common/DependenciesContext';
 import ScreenHeader, {type ScreenHeaderProps} from '../common/ScreenHeader';
 import SecondaryText from '../common/SecondaryText';
 import {radius, shadow, spacing, touchSize, useAppTheme} from '../common/theme';
-import {useDependencies} from '../common/DependenciesContext';
+import {useIsLandscape} from '../common/useIsLandscape';
 import {useIsCompactHeight} from './useIsCompactHeight';
 
 const MIN_MAP_HEIGHT = 88;
@@ -39,7 +39,7 @@ const TrackingLayout = ({
 }: TrackingLayoutProps) => {
   const {Gradient} = useDependencies().components;
   const {colors} = useAppTheme();
-  const {width, height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const {left, right} = useSafeAreaInsets();
   const footerSpacing = useIsCompactHeight() ? spacing.xs : spacing.md;
   const [isMapFitting, setIsMapFitting] = useState(true);
@@ -57,7 +57,7 @@ const TrackingLayout = ({
     }
   };
 
-  if (width > height) {
+  if (isLandscape) {
     return (
       <Gradient colors={[colors.brand, colors.brandDeep]} style={styles.fill}>
         <ScreenHeader {...header} isTransparent />

@@ -79,8 +79,6 @@ export default {
   detail: {
     author: 'Registered by',
     coordinates: 'Coordinates',
-    failed: 'The upload failed',
-    showReason: 'Nothing is lost. See the reason and retry.',
     delete: 'Delete registration',
     deleteTitle: 'Delete the registration?',
     deleteMessage:

@@ -24,6 +24,8 @@ export default {
   failedUploads: {
     title: 'Failed uploads',
     subtitle: 'They stay on this phone until they are sent',
+    linkTitle: 'The upload failed',
+    linkMessage: 'Nothing is lost. See the reason and retry.',
     retryAll: 'Retry all',
     showAll: 'Show all {{count}}',
     emptyTitle: 'No failed uploads',

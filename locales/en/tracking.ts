@@ -116,8 +116,6 @@ export default {
     startMarker: 'Start of track',
     endMarker: 'End of track',
     latestMarker: 'Latest position',
-    expandMap: 'Enlarge the map',
-    collapseMap: 'Show the details',
     distance: 'Distance',
     duration: 'Duration',
     points: 'Points',
@@ -138,8 +136,6 @@ export default {
       'This track is recording on another phone, or that phone has stopped working. Its uploaded points are safe.',
     interrupted:
       'This track was never stopped. It ends at its last uploaded point.',
-    uploadFailed: 'The upload failed',
-    showReason: 'See why, and try again',
     offlineTitle: 'The map needs a connection',
     offlineMessage: 'The points of this track are stored on the server.',
     missingTitle: 'This track is gone',

@@ -1,4 +1,4 @@
-import type en from '../en/map';
+import en from '../en/map';
 
 export default {
   label: 'Kart',
@@ -6,5 +6,7 @@ export default {
   pin: 'Valgt posisjon',
   cluster: '{{markerCount}} markører. Zoom inn',
   scale: 'Målestokk: {{distance}}',
+  expand: 'Forstørr kartet',
+  collapse: 'Vis detaljene',
   credit: '© Statens vegvesen (NLOD), Kartverket',
 } satisfies typeof en;

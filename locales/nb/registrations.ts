@@ -1,4 +1,4 @@
-import type en from '../en/registrations';
+import en from '../en/registrations';
 
 export default {
   registration: 'Registrering',
@@ -82,8 +82,6 @@ export default {
   detail: {
     author: 'Registrert av',
     coordinates: 'Koordinater',
-    failed: 'Opplastingen mislyktes',
-    showReason: 'Ingenting er tapt. Se årsaken og prøv igjen.',
     delete: 'Slett registreringen',
     deleteTitle: 'Slette registreringen?',
     deleteMessage:

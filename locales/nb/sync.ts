@@ -1,4 +1,4 @@
-import type en from '../en/sync';
+import en from '../en/sync';
 
 export default {
   title: 'Synkronisering',
@@ -26,6 +26,8 @@ export default {
   failedUploads: {
     title: 'Mislykkede opplastinger',
     subtitle: 'De ligger på telefonen til de er sendt',
+    linkTitle: 'Opplastingen mislyktes',
+    linkMessage: 'Ingenting er tapt. Se årsaken og prøv igjen.',
     retryAll: 'Prøv alle igjen',
     showAll: 'Vis alle {{count}}',
     emptyTitle: 'Ingen mislykkede opplastinger',

@@ -1,4 +1,4 @@
-import type en from '../en/tracking';
+import en from '../en/tracking';
 
 export default {
   notificationTitle: 'Vegmeter sporer kjøringen',
@@ -118,8 +118,6 @@ export default {
     startMarker: 'Starten på sporet',
     endMarker: 'Slutten på sporet',
     latestMarker: 'Siste posisjon',
-    expandMap: 'Forstørr kartet',
-    collapseMap: 'Vis detaljene',
     distance: 'Lengde',
     duration: 'Varighet',
     points: 'Punkter',
@@ -140,8 +138,6 @@ export default {
       'Denne sporingen pågår på en annen telefon, eller så har den telefonen sluttet å virke. Punktene som er lastet opp, er trygge.',
     interrupted:
       'Denne sporingen ble aldri stoppet. Sporet slutter ved det siste opplastede punktet.',
-    uploadFailed: 'Opplastingen mislyktes',
-    showReason: 'Se hvorfor, og prøv igjen',
     offlineTitle: 'Kartet trenger nettforbindelse',
     offlineMessage: 'Punktene i dette sporet er lagret på serveren.',
     missingTitle: 'Sporet er borte',

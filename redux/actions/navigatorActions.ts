@@ -5,7 +5,7 @@ import {
 } from '../../services/search/recentSearches';
 import type {AppThunk} from '../createStore';
 import {showToast} from '../slices/noticeSlice';
-import {runOperation} from './noticeActions';
+import {runOperation, runUserOperation} from './noticeActions';
 
 export function copyText(text: string): AppThunk {
   return async (dispatch, _getState, {device, translator}) => {
@@ -19,17 +19,9 @@ export function shareText(text: string): AppThunk<boolean> {
 }
 
 export function saveRecentSearch(result: SearchResult): AppThunk<boolean> {
-  return runOperation(services =>
-    addRecentSearch(services.getUserServices(), result),
-  );
+  return runUserOperation(services => addRecentSearch(services, result));
 }
 
 export function deleteRecentSearches(): AppThunk<boolean> {
-  return runOperation(services =>
-    clearRecentSearches(services.getUserServices()),
-  );
-}
-
-export function openLocationSettings(): AppThunk<boolean> {
-  return runOperation(({device}) => device.permissions.openLocationSettings());
+  return runUserOperation(clearRecentSearches);
 }

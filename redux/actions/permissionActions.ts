@@ -28,3 +28,7 @@ export function requestPermission(name: PermissionName): AppThunk<boolean> {
       }),
     );
 }
+
+export function openLocationSettings(): AppThunk<boolean> {
+  return runOperation(({device}) => device.permissions.openLocationSettings());
+}

@@ -1,4 +1,9 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {getBoundsCorners} from '../../models/geometry';
 import type {RoadDataState} from '../../models/roadArea';
 
 const initialState: RoadDataState = {storedAreas: [], downloads: []};
@@ -12,11 +17,15 @@ export const roadDataSlice = createSlice({
   },
   selectors: {
     selectRoadData: state => state,
-    selectStoredAreas: state => state.storedAreas,
+    selectStoredAreaCorners: createSelector(
+      (state: RoadDataState) => state.storedAreas,
+      storedAreas =>
+        storedAreas.flatMap(({area}) => getBoundsCorners(area.bounds)),
+    ),
     selectHasRoadData: state => state.storedAreas.length > 0,
   },
 });
 
 export const {roadDataChanged} = roadDataSlice.actions;
-export const {selectRoadData, selectStoredAreas, selectHasRoadData} =
+export const {selectRoadData, selectStoredAreaCorners, selectHasRoadData} =
   roadDataSlice.selectors;

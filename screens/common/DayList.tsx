@@ -1,12 +1,11 @@
 import {isSameDay} from 'date-fns/isSameDay';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import LoadingState from '../../components/common/LoadingState';
 import SectionTitle from '../../components/common/SectionTitle';
 import {spacing} from '../../components/common/theme';
 import {useFormatter} from '../../components/common/useFormatter';
-import {syncNow} from '../../redux/actions/syncActions';
-import {useAppDispatch} from '../../redux/hooks';
+import {useSyncRefresh} from './useSyncRefresh';
 
 interface DayListProps<Item> {
   /** An infinite query whose items are ordered by time. */
@@ -36,28 +35,23 @@ const DayList = <Item extends {id: string}>({
   bottomInset = 0,
   testID,
 }: DayListProps<Item>) => {
-  const dispatch = useAppDispatch();
   const formatter = useFormatter();
   const items = useMemo(
     () => query.currentData?.pages.flat(),
     [query.currentData],
   );
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = useSyncRefresh();
 
   if (!items) {
     return <LoadingState query={query} />;
   }
 
-  const refreshList = async () => {
-    setIsRefreshing(true);
-    await dispatch(syncNow());
-    setIsRefreshing(false);
-  };
   const startsDay = (index: number) =>
     index === 0 || !isSameDay(getTime(items[index]), getTime(items[index - 1]));
 
   return (
     <FlatList
+      {...refreshProps}
       testID={testID}
       data={items}
       renderItem={({item, index}) => (
@@ -69,8 +63,7 @@ const DayList = <Item extends {id: string}>({
         </View>
       )}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
+
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       contentContainerStyle={[

@@ -49,7 +49,7 @@ const RoadMap = ({ref, isInteractive = true, ...props}: RoadMapProps) => {
   const [size, setSize] = useState<MapSize>(useWindowDimensions());
   const [region, setRegion] = useState<MapRegion | null>(null);
   const padding = {...NO_PADDING, ...props.padding};
-  const {mapRef, initialTarget, moveTo, releaseTarget} = useMapTarget(
+  const {mapViewRef, initialTarget, moveTo, releaseTarget} = useMapTarget(
     props.target,
     {size, padding},
   );
@@ -75,7 +75,7 @@ const RoadMap = ({ref, isInteractive = true, ...props}: RoadMapProps) => {
       onLayout={handleLayout}>
       <MapView
         {...overlays}
-        ref={mapRef}
+        ref={mapViewRef}
         accessibilityLabel={t('map.label')}
         initialTarget={initialTarget}
         size={size}

@@ -15,7 +15,7 @@ import {
 } from '../../models/mapCamera';
 
 interface MapTargetControl {
-  mapRef: RefObject<MapViewHandle | null>;
+  mapViewRef: RefObject<MapViewHandle | null>;
   initialTarget: MapTarget;
   moveTo(target: MapTarget): void;
   /** Stops restoring the current target when the viewport changes. */
@@ -27,7 +27,7 @@ export function useMapTarget(
   target: MapTarget | undefined,
   viewport: MapViewport,
 ): MapTargetControl {
-  const mapRef = useRef<MapViewHandle>(null);
+  const mapViewRef = useRef<MapViewHandle>(null);
   const [initialTarget] = useState(target ?? NORWAY_CAMERA);
   const currentTargetRef = useRef<MapTarget>(null);
   const hasMovedRef = useRef(false);
@@ -41,7 +41,7 @@ export function useMapTarget(
       !hasMovedRef.current && 'center' in nextTarget && !nextTarget.zoom;
     hasMovedRef.current = true;
     currentTargetRef.current = nextTarget;
-    mapRef.current?.moveTo(
+    mapViewRef.current?.moveTo(
       needsZoom ? {...nextTarget, zoom: STREET_ZOOM} : nextTarget,
     );
   };
@@ -55,12 +55,12 @@ export function useMapTarget(
   const viewportKey = JSON.stringify(viewport);
   useEffect(() => {
     if (currentTargetRef.current) {
-      mapRef.current?.moveTo(currentTargetRef.current);
+      mapViewRef.current?.moveTo(currentTargetRef.current);
     }
   }, [viewportKey]);
 
   const releaseTarget = (): void => {
     currentTargetRef.current = null;
   };
-  return {mapRef, initialTarget, moveTo, releaseTarget};
+  return {mapViewRef, initialTarget, moveTo, releaseTarget};
 }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {useIsLandscape} from '../../components/common/useIsLandscape';
 import {
   STREET_ZOOM,
   type MapPadding,
@@ -7,12 +7,12 @@ import {
 } from '../../models/mapCamera';
 import type {Coordinate} from '../../models/position';
 import {getLastFix} from '../../models/positionState';
+import {usePosition} from '../common/usePosition';
 import RoadMap from '../map/RoadMap';
 import PointSheet from './PointSheet';
 import {useCameraTarget} from './useCameraTarget';
 import type {NavigatorCamera} from './useNavigatorCamera';
 import {useNavigatorLayers} from './useNavigatorLayers';
-import {usePosition} from './usePosition';
 
 const ZOOM_TOLERANCE = 0.3;
 /** The part of the map that `PointSheet` covers in portrait. */
@@ -24,14 +24,14 @@ interface NavigatorMapProps {
 }
 
 const NavigatorMap = ({camera, padding}: NavigatorMapProps) => {
-  const {width, height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const position = usePosition();
   const [region, setRegion] = useState<MapRegion | null>(null);
   const [selectedPoint, setSelectedPoint] = useState<Coordinate>();
   const target = useCameraTarget(camera, position);
   const layers = useNavigatorLayers(region);
 
-  const handleRegionChange = (nextRegion: MapRegion) => {
+  const updateRegion = (nextRegion: MapRegion) => {
     setRegion(nextRegion);
     if (
       camera.mode === 'recentre' &&
@@ -48,7 +48,7 @@ const NavigatorMap = ({camera, padding}: NavigatorMapProps) => {
         showsScale
         target={selectedPoint ? {center: selectedPoint} : target}
         padding={
-          selectedPoint && height > width
+          selectedPoint && !isLandscape
             ? {...padding, bottom: SHEET_HEIGHT}
             : padding
         }
@@ -56,7 +56,7 @@ const NavigatorMap = ({camera, padding}: NavigatorMapProps) => {
         pin={selectedPoint}
         onLongPress={setSelectedPoint}
         onUserPan={() => camera.setMode('free')}
-        onRegionChange={handleRegionChange}
+        onRegionChange={updateRegion}
       />
       {selectedPoint && (
         <PointSheet

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import MessagePanel from '../../components/navigator/MessagePanel';
-import {openLocationSettings} from '../../redux/actions/navigatorActions';
-import {requestPermission} from '../../redux/actions/permissionActions';
+import {
+  openLocationSettings,
+  requestPermission,
+} from '../../redux/actions/permissionActions';
 import {useAppDispatch} from '../../redux/hooks';
 
 interface NoPositionPanelProps {

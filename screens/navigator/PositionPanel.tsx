@@ -7,8 +7,8 @@ import {formatCoordinate} from '../../models/geometry';
 import {copyText} from '../../redux/actions/navigatorActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectPermissions} from '../../redux/slices/permissionsSlice';
+import {usePosition} from '../common/usePosition';
 import NoPositionPanel from './NoPositionPanel';
-import {usePosition} from './usePosition';
 
 /** Shows the current road reference, or why there is none. */
 const PositionPanel = () => {

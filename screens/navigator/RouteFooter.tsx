@@ -9,7 +9,7 @@ import {
   selectRouteLine,
 } from '../../redux/slices/routeSlice';
 import {selectIsOnline} from '../../redux/slices/syncSlice';
-import {usePosition} from './usePosition';
+import {usePosition} from '../common/usePosition';
 
 /** Shows the active route and keeps it up to date with the position. */
 const RouteFooter = () => {

@@ -1,16 +1,15 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import SearchField from '../../components/common/SearchField';
 import {spacing} from '../../components/common/theme';
-import {getLastFix} from '../../models/positionState';
 import type {SearchResult} from '../../models/searchResult';
 import {saveRecentSearch} from '../../redux/actions/navigatorActions';
 import {startRoute} from '../../redux/actions/routeActions';
 import {useAppDispatch} from '../../redux/hooks';
 import Screen from '../common/Screen';
 import type {ScreenProps} from '../common/ScreenProps';
-import {useServices} from '../common/ServicesContext';
+import {useInitialFix, useKeepGpsOn} from '../common/usePosition';
 import RecentSearches from './RecentSearches';
 import SearchResults from './SearchResults';
 import {useSearch} from './useSearch';
@@ -18,15 +17,14 @@ import {useSearch} from './useSearch';
 const SearchScreen = ({navigation}: ScreenProps<'Search'>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {position} = useServices().roads;
   // A fixed origin keeps the rows from moving under the finger.
-  const [origin] = useState(() => getLastFix(position.getState()));
+  const origin = useInitialFix();
   const [input, setInput] = useState('');
   const text = input.trim();
   const search = useSearch({text, origin});
 
   // GPS stays on, so that the route starts from the current position.
-  useEffect(() => position.subscribe(() => {}), [position]);
+  useKeepGpsOn();
 
   const selectResult = (result: SearchResult) => {
     dispatch(startRoute(result));

@@ -7,7 +7,7 @@ import {
   type PositionState,
 } from '../../models/positionState';
 import {useAppSelector} from '../../redux/hooks';
-import {selectStoredAreas} from '../../redux/slices/roadDataSlice';
+import {selectStoredAreaCorners} from '../../redux/slices/roadDataSlice';
 import {
   selectDestination,
   selectRouteLine,
@@ -46,7 +46,7 @@ export function useCameraTarget(
   position: PositionState,
 ): MapTarget | undefined {
   const {clock} = useServices().device;
-  const storedAreas = useAppSelector(selectStoredAreas);
+  const areaCorners = useAppSelector(selectStoredAreaCorners);
   const overviewTarget = useOverviewTarget();
   const fix = getLastFix(position);
 
@@ -66,11 +66,7 @@ export function useCameraTarget(
     return mode === 'overview' ? overviewTarget : undefined;
   }
   if (!fix) {
-    return {
-      coordinates: storedAreas.flatMap(({area}) =>
-        getBoundsCorners(area.bounds),
-      ),
-    };
+    return {coordinates: areaCorners};
   }
   return {
     center: {lat: fix.lat, lon: fix.lon},

@@ -8,7 +8,7 @@ import StampOverlay from '../../components/photos/StampOverlay';
 import {getPhotoStamp} from '../../locales/registrationTexts';
 import {getFreshLocation} from '../../models/recordLocation';
 import {SECOND_MS} from '../../utils/time';
-import {usePosition} from '../navigator/usePosition';
+import {usePosition} from '../common/usePosition';
 
 interface LiveStampProps {
   /** The shorter edge of the viewfinder. */

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
 import ConfirmationSheet from '../../components/common/ConfirmationSheet';
@@ -7,8 +7,8 @@ import {useAppDispatch} from '../../redux/hooks';
 import type {Capture} from '../../services/photos/PhotoCapture';
 import type {ScreenProps} from '../common/ScreenProps';
 import {cameraResults} from '../common/screenResults';
-import {useServices} from '../common/ServicesContext';
 import {useLeaveGuard} from '../common/useLeaveGuard';
+import {useKeepGpsOn} from '../common/usePosition';
 import PhotoDestinations from './PhotoDestinations';
 import PhotoReview from './PhotoReview';
 import PhotoSource from './PhotoSource';
@@ -19,13 +19,12 @@ const StampedCameraScreen = ({
 }: ScreenProps<'StampedCamera'>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {position} = useServices().roads;
   const [capture, setCapture] = useState<Capture | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const guard = useLeaveGuard(capture !== null);
   const requestId = route.params?.requestId;
   // Keeps GPS running during the review, so that a retake has a fresh fix.
-  useEffect(() => position.subscribe(() => {}), [position]);
+  useKeepGpsOn();
 
   if (!capture) {
     return (

@@ -7,7 +7,7 @@ import {radius, spacing, useAppTheme} from '../../components/common/theme';
 import {getCircleTarget} from '../../models/mapCamera';
 import type {Coordinate} from '../../models/position';
 import {getFreshFix} from '../../models/positionState';
-import {usePosition} from '../navigator/usePosition';
+import {usePosition} from '../common/usePosition';
 import PinMap from '../registrations/PinMap';
 
 interface CenterFieldProps {

@@ -17,7 +17,7 @@ import {
 import {selectCanWrite} from '../../redux/slices/sessionSlice';
 import Screen from '../common/Screen';
 import type {ScreenProps} from '../common/ScreenProps';
-import {usePosition} from '../navigator/usePosition';
+import {usePosition} from '../common/usePosition';
 import PhotoListRow from './PhotoListRow';
 
 /** A shorter list fits on the screen and needs no search field. */

@@ -12,7 +12,7 @@ import {
   getFreshLocation,
   type RecordLocation,
 } from '../../models/recordLocation';
-import {usePosition} from '../navigator/usePosition';
+import {usePosition} from '../common/usePosition';
 import type {ChangeOptions} from './useDraftForm';
 
 interface LocationPromptProps {

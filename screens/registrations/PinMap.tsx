@@ -1,23 +1,17 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../components/common/theme';
 import MapButton from '../../components/map/MapButton';
-import {getBoundsCorners} from '../../models/geometry';
 import type {MapTarget} from '../../models/mapCamera';
-import {
-  getFreshFix,
-  getLastFix,
-  type PositionState,
-} from '../../models/positionState';
+import {getFreshFix} from '../../models/positionState';
 import {
   getFreshLocation,
   type RecordLocation,
 } from '../../models/recordLocation';
 import {useAppSelector} from '../../redux/hooks';
-import {selectStoredAreas} from '../../redux/slices/roadDataSlice';
+import {selectStoredAreaCorners} from '../../redux/slices/roadDataSlice';
+import {useInitialFix, usePosition} from '../common/usePosition';
 import RoadMap, {type RoadMapProps} from '../map/RoadMap';
-import {usePosition} from '../navigator/usePosition';
 
 interface PinMapProps extends Pick<
   RoadMapProps,
@@ -27,16 +21,10 @@ interface PinMapProps extends Pick<
 }
 
 /** The last known fix when the map opens, or else the stored counties. */
-function useInitialTarget(position: PositionState): MapTarget {
-  const [fix] = useState(getLastFix(position));
-  const storedAreas = useAppSelector(selectStoredAreas);
-  return fix
-    ? {center: fix}
-    : {
-        coordinates: storedAreas.flatMap(({area}) =>
-          getBoundsCorners(area.bounds),
-        ),
-      };
+function useInitialTarget(): MapTarget {
+  const fix = useInitialFix();
+  const areaCorners = useAppSelector(selectStoredAreaCorners);
+  return fix ? {center: fix} : {coordinates: areaCorners};
 }
 
 /** A map with a draggable pin, and a button for the user's own position. */
@@ -44,7 +32,7 @@ const PinMap = ({target, onUseOwnPosition, ...mapProps}: PinMapProps) => {
   const {t} = useTranslation();
   const position = usePosition();
   const ownLocation = getFreshLocation(position);
-  const initialTarget = useInitialTarget(position);
+  const initialTarget = useInitialTarget();
 
   return (
     <View style={styles.map}>

@@ -6,11 +6,10 @@ import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
 import SearchField from '../../components/common/SearchField';
 import {MAX_CONTENT_WIDTH, spacing} from '../../components/common/theme';
-import {getLastFix} from '../../models/positionState';
 import type {RecordLocation} from '../../models/recordLocation';
 import type {ReferencePosition} from '../../models/referencePosition';
 import {useTypedReferenceQuery} from '../../redux/queries/registrationQueries';
-import {useServices} from '../common/ServicesContext';
+import {useInitialFix} from '../common/usePosition';
 
 interface ReferenceSearchProps {
   autoFocus?: boolean;
@@ -20,8 +19,7 @@ interface ReferenceSearchProps {
 /** Floats over a map, and resolves a typed road reference from the stored data. */
 const ReferenceSearch = ({autoFocus, onSelect}: ReferenceSearchProps) => {
   const {t} = useTranslation();
-  const {position} = useServices().roads;
-  const [origin] = useState(() => getLastFix(position.getState()));
+  const origin = useInitialFix();
   const [text, setText] = useState('');
   const {data: results = []} = useTypedReferenceQuery({text, origin});
 

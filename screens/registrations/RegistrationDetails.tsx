@@ -1,16 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
 import ActionButton from '../../components/common/ActionButton';
 import ContentCard from '../../components/common/ContentCard';
-import ListRow from '../../components/common/ListRow';
-import RowGroup from '../../components/common/RowGroup';
 import ScrollContent from '../../components/common/ScrollContent';
 import SecondaryText from '../../components/common/SecondaryText';
 import {getLocationLabel} from '../../locales/registrationTexts';
 import type {Registration} from '../../models/registration';
 import {copyText} from '../../redux/actions/navigatorActions';
 import {useAppDispatch} from '../../redux/hooks';
+import FailedUploadLink from '../common/FailedUploadLink';
 import RegistrationPhotos from '../photos/RegistrationPhotos';
 import RegistrationLinks from '../workOrders/RegistrationLinks';
 import LocationCard from './LocationCard';
@@ -23,22 +21,11 @@ interface RegistrationDetailsProps {
 const RegistrationDetails = ({registration}: RegistrationDetailsProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {navigate} = useNavigation();
   const {id, type, location, comment, syncState} = registration;
 
   return (
     <ScrollContent>
-      {syncState === 'failed' && (
-        <RowGroup>
-          <ListRow
-            icon="cloud-alert-outline"
-            tone="error"
-            title={t('registrations.detail.failed')}
-            description={t('registrations.detail.showReason')}
-            onPress={() => navigate('FailedUploads')}
-          />
-        </RowGroup>
-      )}
+      {syncState === 'failed' && <FailedUploadLink />}
       <LocationCard id={id} type={type} location={location}>
         <ActionButton
           variant="text"

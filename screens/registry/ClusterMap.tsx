@@ -9,8 +9,8 @@ import {
   type ClusterScope,
   useObjectClustersQuery,
 } from '../../redux/queries/objectQueries';
+import {usePosition} from '../common/usePosition';
 import RoadMap, {type RoadMapHandle, type RoadMapProps} from '../map/RoadMap';
-import {usePosition} from '../navigator/usePosition';
 import ClusterSheet from './ClusterSheet';
 import OwnPositionButton from './OwnPositionButton';
 

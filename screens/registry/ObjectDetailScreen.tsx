@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
-import MapSheetLayout from '../../components/tracking/MapSheetLayout';
+import MapSheetLayout from '../../components/map/MapSheetLayout';
 import {getKindName} from '../../locales/objectTexts';
 import {getFreshFix} from '../../models/positionState';
 import {isOnSite} from '../../models/registryObject';

@@ -9,8 +9,8 @@ import {spacing} from '../../components/common/theme';
 import {useGrowingLimit} from '../../components/common/useGrowingLimit';
 import ObjectRow from '../../components/registry/ObjectRow';
 import {useObjectsQuery} from '../../redux/queries/objectQueries';
+import {useListOrigin} from '../common/useListOrigin';
 import {useSyncRefresh} from '../common/useSyncRefresh';
-import {useListOrigin} from './useListOrigin';
 
 interface ObjectListProps {
   text: string;

@@ -3,8 +3,8 @@ import {getKindIcon} from '../../components/registry/kindIcons';
 import type {MapMarker} from '../../models/mapOverlay';
 import {getLastFix} from '../../models/positionState';
 import type {ObjectSummary} from '../../models/registryObject';
+import {usePosition} from '../common/usePosition';
 import RoadMap from '../map/RoadMap';
-import {usePosition} from '../navigator/usePosition';
 
 interface ObjectMapProps {
   object: ObjectSummary;

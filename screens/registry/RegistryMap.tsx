@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../components/common/theme';
-import {getLastFix} from '../../models/positionState';
 import {useObjectsQuery} from '../../redux/queries/objectQueries';
-import {useServices} from '../common/ServicesContext';
+import {useInitialFix} from '../common/usePosition';
 import ClusterMap from './ClusterMap';
 
 const FITTED_OBJECT_COUNT = 30;
@@ -16,8 +14,7 @@ interface RegistryMapProps {
 /** It opens on the nearest objects of `kind`, so that its first view is never empty. */
 const RegistryMap = ({kind}: RegistryMapProps) => {
   const {navigate} = useNavigation();
-  const {position} = useServices().roads;
-  const [origin] = useState(() => getLastFix(position.getState()));
+  const origin = useInitialFix();
   const {data: nearestObjects} = useObjectsQuery({
     kind,
     origin,

@@ -1,10 +1,10 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import ContentCard from '../../components/common/ContentCard';
 import ListRow from '../../components/common/ListRow';
 import {spacing} from '../../components/common/theme';
-import {useEffect} from 'react';
 import {useServices} from '../common/ServicesContext';
 
 interface DetailUnavailableProps {

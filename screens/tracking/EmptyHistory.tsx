@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
 import StateMessage from '../../components/common/StateMessage';
-import {syncNow} from '../../redux/actions/syncActions';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {useAppSelector} from '../../redux/hooks';
 import {selectCanWrite} from '../../redux/slices/sessionSlice';
+import SyncButton from '../common/SyncButton';
 
 interface EmptyHistoryProps {
   isFiltered: boolean;
@@ -13,7 +13,6 @@ interface EmptyHistoryProps {
 
 const EmptyHistory = ({isFiltered, onClearFilter}: EmptyHistoryProps) => {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const {goBack} = useNavigation();
   const canWrite = useAppSelector(selectCanWrite);
 
@@ -46,11 +45,7 @@ const EmptyHistory = ({isFiltered, onClearFilter}: EmptyHistoryProps) => {
           onPress={goBack}
         />
       ) : (
-        <ActionButton
-          variant="tonal"
-          label={t('sync.syncNow')}
-          onPress={() => dispatch(syncNow())}
-        />
+        <SyncButton />
       )}
     </StateMessage>
   );

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../components/common/theme';
 import SignalChip from '../../components/tracking/SignalChip';
 import StatusBanners from '../common/StatusBanners';
-import {usePosition} from '../navigator/usePosition';
+import {usePosition} from '../common/usePosition';
 import RouteProgressChip from './RouteProgressChip';
 
 const LiveBanners = () => (

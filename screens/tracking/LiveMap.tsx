@@ -1,11 +1,11 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../components/common/theme';
 import MapButton from '../../components/map/MapButton';
 import {getLastFix} from '../../models/positionState';
-import {spacing} from '../../components/common/theme';
+import {usePosition} from '../common/usePosition';
 import RoadMap from '../map/RoadMap';
-import {usePosition} from '../navigator/usePosition';
 import {useRouteProgressLines} from './useRouteProgressLines';
 import {useTrackLayer} from './useTrackLayer';
 

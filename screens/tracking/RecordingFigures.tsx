@@ -1,6 +1,6 @@
 import LiveFigures from '../../components/tracking/LiveFigures';
 import {getFreshFix} from '../../models/positionState';
-import {usePosition} from '../navigator/usePosition';
+import {usePosition} from '../common/usePosition';
 import {useRecordingTrack} from './useRecorderState';
 
 const RecordingFigures = () => {

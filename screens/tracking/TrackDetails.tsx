@@ -10,7 +10,7 @@ import LoadingState from '../../components/common/LoadingState';
 import SecondaryText from '../../components/common/SecondaryText';
 import SectionTitle from '../../components/common/SectionTitle';
 import {spacing} from '../../components/common/theme';
-import MapSheetLayout from '../../components/tracking/MapSheetLayout';
+import MapSheetLayout from '../../components/map/MapSheetLayout';
 import TimelineRow from '../../components/tracking/TimelineRow';
 import type {Registration} from '../../models/registration';
 import {getEndTime, type Track} from '../../models/track';

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {skipToken} from '@reduxjs/toolkit/query';
+import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ListRow from '../../components/common/ListRow';

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import DateRangeFilter from '../../components/common/DateRangeFilter';
 import FilterBar from '../../components/common/FilterBar';
+import {useFormatter} from '../../components/common/useFormatter';
 import type {DateRange} from '../../models/dateRange';
 import {
   useTrackListTotalsQuery,
   useTrackPagesInfiniteQuery,
 } from '../../redux/queries/trackQueries';
-import {useFormatter} from '../../components/common/useFormatter';
 import DayList from '../common/DayList';
 import Screen from '../common/Screen';
 import EmptyHistory from './EmptyHistory';

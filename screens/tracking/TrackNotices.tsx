@@ -1,11 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import InlineAlert from '../../components/common/InlineAlert';
-import ListRow from '../../components/common/ListRow';
-import RowGroup from '../../components/common/RowGroup';
 import type {Track} from '../../models/track';
 import {useAppSelector} from '../../redux/hooks';
 import {selectCanWrite} from '../../redux/slices/sessionSlice';
+import FailedUploadLink from '../common/FailedUploadLink';
 import {useRecordingTrackId} from './useRecorderState';
 
 interface TrackNoticesProps {
@@ -15,24 +13,13 @@ interface TrackNoticesProps {
 /** Explains why a track is incomplete. */
 const TrackNotices = ({track}: TrackNoticesProps) => {
   const {t} = useTranslation();
-  const {navigate} = useNavigation();
   const isDriver = useAppSelector(selectCanWrite);
   const isRecordedHere = useRecordingTrackId() === track.id;
   const isRecording = track.state === 'recording';
 
   return (
     <>
-      {track.syncState === 'failed' && (
-        <RowGroup>
-          <ListRow
-            icon="cloud-alert-outline"
-            tone="error"
-            title={t('tracking.detail.uploadFailed')}
-            description={t('tracking.detail.showReason')}
-            onPress={() => navigate('FailedUploads')}
-          />
-        </RowGroup>
-      )}
+      {track.syncState === 'failed' && <FailedUploadLink />}
       {isRecording && isDriver && !isRecordedHere && (
         <InlineAlert
           tone="info"

@@ -1,4 +1,4 @@
-import {skipToken} from '@reduxjs/toolkit/query';
+import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useTranslation} from 'react-i18next';
 import LoadingState from '../../components/common/LoadingState';
 import {buildOrderStretch, type TrackSetup} from '../../models/track';

@@ -1,4 +1,4 @@
-import {skipToken} from '@reduxjs/toolkit/query';
+import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import OptionSheet from '../../components/common/OptionSheet';

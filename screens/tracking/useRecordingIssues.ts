@@ -1,6 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useNavigation} from '@react-navigation/native';
 import type {RecordingIssue} from '../../components/tracking/IssueList';
 import {requestPermission} from '../../redux/actions/permissionActions';
 import {

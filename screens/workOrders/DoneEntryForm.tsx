@@ -12,10 +12,10 @@ import {
 import {markObjectDone} from '../../redux/actions/workOrderActions';
 import {useAppDispatch} from '../../redux/hooks';
 import type {OpenedDraft} from '../../services/registrations/DraftService';
+import {useListOrigin} from '../common/useListOrigin';
 import PhotoField from '../photos/PhotoField';
 import DraftFormScreen from '../registrations/DraftFormScreen';
 import {useDraftForm} from '../registrations/useDraftForm';
-import {useListOrigin} from '../registry/useListOrigin';
 
 interface DoneEntryFormProps {
   order: WorkOrder;

@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useState} from 'react';
 import LoadingState from '../../components/common/LoadingState';
-import MapSheetLayout from '../../components/tracking/MapSheetLayout';
+import MapSheetLayout from '../../components/map/MapSheetLayout';
 import type {WorkOrder} from '../../models/workOrder';
 import {useRegistrationsQuery} from '../../redux/queries/registrationQueries';
 import {

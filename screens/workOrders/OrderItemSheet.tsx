@@ -11,7 +11,7 @@ import {getKindIcon} from '../../components/registry/kindIcons';
 import {useObjectTexts} from '../../components/registry/useObjectTexts';
 import {getKindName} from '../../locales/objectTexts';
 import type {OrderItem, WorkOrder} from '../../models/workOrder';
-import {useListOrigin} from '../registry/useListOrigin';
+import {useListOrigin} from '../common/useListOrigin';
 import UndoSheet from './UndoSheet';
 import {useItemActions} from './useItemActions';
 

@@ -14,7 +14,7 @@ import {
   type WorkOrder,
 } from '../../models/workOrder';
 import {useOrderItemsQuery} from '../../redux/queries/workOrderQueries';
-import {useListOrigin} from '../registry/useListOrigin';
+import {useListOrigin} from '../common/useListOrigin';
 import OrderTracks from '../tracking/OrderTracks';
 import FindingRow from './FindingRow';
 import OrderFacts from './OrderFacts';

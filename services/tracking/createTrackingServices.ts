@@ -15,7 +15,6 @@ export interface TrackingServices extends SyncHandlers {
   start(): Promise<void>;
   /** Stops a recording track, because its user is leaving the phone. */
   stop(): Promise<void>;
-  drainFixes(): Promise<void>;
   stopActiveTrack(): Promise<void>;
 }
 
@@ -36,7 +35,6 @@ export function createTrackingServices(context: UserContext): TrackingServices {
       tracks.deleteExpiredPoints().catch(() => {});
     },
     stop: () => recorder.stop(),
-    drainFixes: () => recorder.drainFixes(),
     stopActiveTrack: () => recorder.stopTrack(),
   };
 }

@@ -1,8 +1,9 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing, useAppTheme} from '../common/theme';
-import MapButton from '../map/MapButton';
+import {useIsLandscape} from '../common/useIsLandscape';
+import MapButton from './MapButton';
 
 const SHEET_OVERLAP = spacing.xl;
 
@@ -16,12 +17,12 @@ interface MapSheetLayoutProps {
 const MapSheetLayout = ({renderMap, children}: MapSheetLayoutProps) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
-  const {width, height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isStacked = height >= width && !!renderMap && !isExpanded;
+  const isStacked = !isLandscape && !!renderMap && !isExpanded;
 
   return (
-    <View style={[styles.fill, width > height && styles.row]}>
+    <View style={[styles.fill, isLandscape && styles.row]}>
       {renderMap && (
         // A new map fits its content to the new size.
         <View key={`${isExpanded}-${isStacked}`} style={styles.map}>
@@ -29,11 +30,7 @@ const MapSheetLayout = ({renderMap, children}: MapSheetLayoutProps) => {
           <View style={styles.button}>
             <MapButton
               icon={isExpanded ? 'arrow-collapse' : 'arrow-expand'}
-              label={t(
-                isExpanded
-                  ? 'tracking.detail.collapseMap'
-                  : 'tracking.detail.expandMap',
-              )}
+              label={t(isExpanded ? 'map.collapse' : 'map.expand')}
               onPress={() => setIsExpanded(!isExpanded)}
             />
           </View>

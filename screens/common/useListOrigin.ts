@@ -3,7 +3,7 @@ import {useCallback, useState} from 'react';
 import {getDistanceM} from '../../models/geometry';
 import type {Coordinate} from '../../models/position';
 import {getLastFix, type PositionState} from '../../models/positionState';
-import {useServices} from '../common/ServicesContext';
+import {useServices} from './ServicesContext';
 
 const MIN_MOVEMENT_M = 25;
 
