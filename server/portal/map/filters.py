@@ -110,16 +110,18 @@ class RecordFilterForm(forms.Form):
         return registrations.filter(condition, created_at__gte=start, created_at__lt=end)
 
     def filter_tracks(self) -> TrackQuerySet:
+        """Matches by start time, so that no track counts in the totals of two periods."""
+        tracks = self._filter_tracks_until_end()
+        return (
+            tracks.filter(started_at__gte=self.get_time_range()[0]) if self.is_valid() else tracks
+        )
+
+    def _filter_tracks_until_end(self) -> TrackQuerySet:
         tracks = self.records.tracks.order_by("-started_at", "-id")
         if not self.is_valid():
             return tracks.none()
-        start, end = self.get_time_range()
-        reaches_period = Q(ended_at__gte=start)
-        if start <= timezone.now():
-            # A vehicle without coverage since before `start` is still recording.
-            reaches_period |= Q(state=TrackState.RECORDING)
         condition = self._build_condition(activity="activity")
-        return tracks.filter(condition, reaches_period, started_at__lt=end)
+        return tracks.filter(condition, started_at__lt=self.get_time_range()[1])
 
     def _build_condition(self, **field_names_by_lookup: str) -> Q:
         condition = Q(deleted=self.shows_deleted)
@@ -155,9 +157,21 @@ class MapFilterForm(RecordFilterForm):
         is_hidden = record_type == TRACKS_TYPE or (activity and not record_type)
         return Registration.objects.none() if is_hidden else super().filter_registrations()
 
-    def filter_tracks(self) -> TrackQuerySet:
+    def filter_overlapping_tracks(self) -> TrackQuerySet:
+        """Also matches the tracks that started before the period and continue into it."""
+        tracks = self._filter_tracks_until_end()
+        if not self.is_valid():
+            return tracks
+        start = self.get_time_range()[0]
+        reaches_period = Q(ended_at__gte=start)
+        if start <= timezone.now():
+            # A vehicle without coverage since before `start` is still recording.
+            reaches_period |= Q(state=TrackState.RECORDING)
+        return tracks.filter(reaches_period)
+
+    def _filter_tracks_until_end(self) -> TrackQuerySet:
         is_hidden = self["type"].data in RegistrationType.values and not self["activity"].data
-        return Track.objects.none() if is_hidden else super().filter_tracks()
+        return Track.objects.none() if is_hidden else super()._filter_tracks_until_end()
 
 
 def _get_midnight(day: date) -> datetime:

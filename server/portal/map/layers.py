@@ -88,7 +88,7 @@ def _load_registrations(form: MapFilterForm, viewport: Viewport) -> Layer:
 def _load_tracks(form: MapFilterForm, viewport: Viewport) -> Layer:
     is_detailed = viewport.zoom >= TRACK_DETAIL_ZOOM
     fields = ["name", "activity", "started_at", *([] if is_detailed else ["overview_paths"])]
-    matches = form.filter_tracks().intersecting(*viewport.bounds).only(*fields)
+    matches = form.filter_overlapping_tracks().intersecting(*viewport.bounds).only(*fields)
     tracks = list(matches[: MAX_TRACK_COUNT + 1])
     notice = ""
     if len(tracks) > MAX_TRACK_COUNT:
@@ -114,6 +114,6 @@ def _load_legs(tracks: list[Track], viewport: Viewport) -> dict[Track, list[tupl
 
 
 def _load_vehicles(form: MapFilterForm) -> Layer:
-    tracks = form.filter_tracks().filter(state=TrackState.RECORDING)
+    tracks = form.filter_overlapping_tracks().filter(state=TrackState.RECORDING)
     markers = map(build_vehicle_marker, tracks.select_related("created_by").defer("overview_paths"))
     return Layer([marker for marker in markers if marker])

@@ -67,7 +67,9 @@ def build_panel_context(form: MapFilterForm) -> dict[str, Any]:
 def find_record_bounds(form: MapFilterForm) -> Bounds | None:
     boxes = [
         find_bounds(form.filter_registrations()[:MAX_REGISTRATION_COUNT]),
-        find_box_bounds(form.filter_tracks().filter(point_count__gt=0)[:MAX_TRACK_COUNT]),
+        find_box_bounds(
+            form.filter_overlapping_tracks().filter(point_count__gt=0)[:MAX_TRACK_COUNT]
+        ),
     ]
     return merge_bounds(filter(None, boxes)) if any(boxes) else None
 
@@ -103,7 +105,7 @@ def _list_items(form: MapFilterForm) -> list[ListItem]:
     limit = MAX_ITEM_COUNT + 1
     category_names = load_category_names(form.user)
     registrations = form.filter_registrations().only(*REGISTRATION_FIELDS)
-    tracks = form.filter_tracks().select_related("created_by")
+    tracks = form.filter_overlapping_tracks().select_related("created_by")
     tracks = tracks.only(
         "name", "activity", "vehicle_name", "state", "ended_at", "created_by__display_name"
     )

@@ -91,6 +91,20 @@ def test_recording_track_is_listed_before_newer_records(client, worker):
     assert list_keys(client, period="all")[0] == f"track:{track.pk}"
 
 
+@pytest.mark.parametrize(("day", "expected_count"), [("2027-01-05", 1), ("2027-01-06", 0)])
+def test_night_track_is_shown_on_both_days_and_counted_on_the_first(
+    client, worker, day, expected_count
+):
+    before_midnight = datetime(2027, 1, 5, 22, 59, 30, tzinfo=UTC)
+    create_track(worker, build_points(range(0, 1001, 10), started_at=before_midnight))
+
+    context = client.get("/portal/map", {"start": day, "end": day}).context
+
+    assert len(context["items"]) == 1
+    assert round(context["distance_km"]) == expected_count
+    assert client.get(context["urls"]["tracks"]).context["totals"].track_count == expected_count
+
+
 def test_totals_leave_out_deleted_records(client, worker):
     for is_deleted in (False, True):
         RegistrationFactory(created_by=worker, deleted=is_deleted)
