@@ -5,7 +5,7 @@ from django.contrib.postgres.indexes import GinIndex
 from django.contrib.postgres.search import SearchVector
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
-from django.db.models import Q
+from django.db.models import Exists, OuterRef, Q
 from django.db.models.fields.json import KT
 from django.utils.translation import get_language
 from django.utils.translation import gettext_lazy as _
@@ -147,7 +147,8 @@ class PhotoQuerySet(ChangeTrackedQuerySet["Photo"]):
         if user.role != Role.CLIENT:
             return self.filter(in_photo_list)
         # An attached photo follows its registration, whichever project it was taken in.
-        is_attached = Q(registration__in=Registration.objects.visible_to(user))
+        registrations = Registration.objects.visible_to(user)
+        is_attached = Q(Exists(registrations.filter(pk=OuterRef("registration"))))
         return self.filter(is_attached | (Q(registration=None) & in_photo_list))
 
 
