@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {Services} from '../services/createServices';
+import {SECOND_MS} from '../utils/time';
 import {persistRoute} from './persistRoute';
 import {localApi} from './queries/localApi';
 import {noticeSlice} from './slices/noticeSlice';
@@ -47,7 +48,12 @@ export function createStore(services: Services): AppStore {
         thunk: {extraArgument: services},
         // Both checks walk every cached list on each action in debug builds.
         immutableCheck: false,
-        serializableCheck: {ignoredPaths: [localApi.reducerPath]},
+        serializableCheck: {
+          ignoreActions: true,
+          ignoredPaths: [localApi.reducerPath],
+          // The default of 32 ms also reports a garbage collection.
+          warnAfter: SECOND_MS,
+        },
       }).concat(localApi.middleware),
   });
   subscribeToServices(store.dispatch, services);

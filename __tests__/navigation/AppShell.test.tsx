@@ -7,11 +7,12 @@ import {setForeground} from '../support/appEvents';
 import {getMapProps} from '../support/mapDriver';
 import {actAsync, renderApp} from '../support/renderApp';
 import {launchAppWithRoadData} from '../support/roadData';
+import type {SignedInApp} from '../support/testApp';
 import {driveOnE6, startTrack} from '../support/tracking';
 import {pressStop} from '../support/trackingDriver';
 import {openTab, pressButton, selectOption} from '../support/userActions';
 
-let app;
+let app: SignedInApp;
 
 const getRecording = () =>
   app.userServices.tracking.recorder.state.get().recording;
@@ -26,7 +27,7 @@ beforeEach(async () => {
 });
 
 describe('after a render error in a sheet', () => {
-  let spies;
+  let spies: jest.SpyInstance[];
 
   beforeEach(async () => {
     spies = [

@@ -14,6 +14,23 @@ import {
   type TestEnvironment,
 } from './testApp';
 
+const FRAME_MS = 16;
+/** The store notifies React once per frame, and one query can mount the next. */
+const SETTLING_FRAME_COUNT = 3;
+
+// The timers of animations and lists then run only inside act().
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: [
+      'setImmediate',
+      'nextTick',
+      'queueMicrotask',
+      'Date',
+      'performance',
+    ],
+  });
+});
+
 /** Runs `action` and lets the services and the screen react to it. */
 export async function actAsync(
   action: () => unknown = () => {},
@@ -22,6 +39,12 @@ export async function actAsync(
     await action();
     await flushPromises();
   });
+  for (let frame = 0; frame < SETTLING_FRAME_COUNT; frame++) {
+    await act(async () => {
+      jest.advanceTimersByTime(FRAME_MS);
+      await flushPromises();
+    });
+  }
 }
 
 /** Renders the whole app on the services of `app`, by default a fresh install. */

@@ -39,7 +39,10 @@ test.each([
       'currentlyFocusedInput',
     ) as jest.Mock;
     focusSpy.mockReturnValueOnce({
-      measureLayout: (_ancestor, onSuccess) => onSuccess(0, fieldTop, 360, 100),
+      measureLayout: (
+        _ancestor: unknown,
+        onSuccess: (...frame: number[]) => void,
+      ) => onSuccess(0, fieldTop, 360, 100),
     });
     render(<ScrollContent>{null}</ScrollContent>);
     fireEvent(screen.root, 'layout', {nativeEvent: {layout: {height: 300}}});
