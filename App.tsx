@@ -10,7 +10,7 @@ import {ServicesContext} from './screens/common/ServicesContext';
 import type {Services} from './services/createServices';
 
 /** An entry point creates each of these once per process. */
-export interface AppProps {
+interface AppProps {
   dependencies: Dependencies;
   services: Services;
   store: AppStore;

@@ -1,14 +1,11 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
-import type {
-  NavigatorParams,
-  NavigatorTabParams,
-} from './params/navigatorParams';
+import type {NavigatorParams} from './params/navigatorParams';
 import type {RegistrationParams} from './params/registrationParams';
 import type {TrackingParams, TrackingTabParams} from './params/trackingParams';
 import type {WorkOrderParams} from './params/workOrderParams';
 
 export type HomeTabParams = {
-  Navigator: NavigatorTabParams;
+  Navigator: undefined;
   Register: undefined;
   Tracking: TrackingTabParams;
   WorkOrders: undefined;

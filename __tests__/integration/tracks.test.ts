@@ -22,7 +22,7 @@ test('Django and the phone compute the same totals and speeds', async () => {
   for (const fix of simulateFixes(phases)) {
     phone.emitFix({...fix, recordedAt: startedAt + fix.recordedAt});
   }
-  await tracking.stopActiveTrack();
+  await tracking.recorder.stopTrack();
   await sync.run();
 
   const track = (await findTrack(database, id))!;

@@ -59,7 +59,7 @@ async function recordAndUpload(rows: FixRow[]): Promise<string> {
   for (const {fix} of rows) {
     app.phone.emitFix({...fix, recordedAt: startedAt + fix.recordedAt});
   }
-  await tracking.stopActiveTrack();
+  await tracking.recorder.stopTrack();
   await sync.syncNow();
   return trackId;
 }

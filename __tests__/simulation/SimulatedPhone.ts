@@ -71,7 +71,7 @@ export class SimulatedPhone extends FakePhone {
 
   stopTrack(): Promise<void> {
     this.activeTrack = null;
-    return this.userServices.tracking.stopActiveTrack();
+    return this.userServices.tracking.recorder.stopTrack();
   }
 
   override terminateApp(): void {

@@ -29,7 +29,7 @@ export async function startTrack(
 }
 
 export async function stopTrack({services}: TestApp): Promise<void> {
-  await services.getUserServices().tracking.stopActiveTrack();
+  await services.getUserServices().tracking.recorder.stopTrack();
   await flushPromises();
 }
 

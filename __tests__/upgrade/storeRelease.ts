@@ -84,7 +84,7 @@ async function workOffline(
   await workOrders.orders.markDone(order, object, {comment: 'Flushed'});
 
   const stoppedTrackId = await driveTrack(app, 'Stopped');
-  await tracking.stopActiveTrack();
+  await tracking.recorder.stopTrack();
   await tracking.tracks.changeProject(stoppedTrackId, projectId);
   await driveTrack(app, 'Recording');
 

@@ -1,5 +1,3 @@
-export type NavigatorTabParams = undefined;
-
 export type NavigatorParams = {
   RoadData: undefined;
   Search: undefined;

@@ -76,7 +76,7 @@ export function checkLicence(): AppThunk {
 export function uploadBeforeSignOut(): AppThunk<number> {
   return async (_dispatch, _getState, services) => {
     const {database, sync, tracking} = services.getUserServices();
-    await tracking.stopActiveTrack();
+    await tracking.recorder.stopTrack();
     await sync.syncNow();
     return (await countOutboxRecords(database)).pendingCount;
   };

@@ -33,7 +33,7 @@ export function startTrack(setup: TrackSetup): AppThunk<boolean> {
 }
 
 export function stopTrack(): AppThunk<boolean> {
-  return runUserOperation(({tracking}) => tracking.stopActiveTrack());
+  return runUserOperation(({tracking}) => tracking.recorder.stopTrack());
 }
 
 /** Restarts the native recorder and stores the fixes that wait in its buffer. */

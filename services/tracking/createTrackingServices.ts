@@ -15,7 +15,6 @@ export interface TrackingServices extends SyncHandlers {
   start(): Promise<void>;
   /** Stops a recording track, because its user is leaving the phone. */
   stop(): Promise<void>;
-  stopActiveTrack(): Promise<void>;
 }
 
 export function createTrackingServices(context: UserContext): TrackingServices {
@@ -35,6 +34,5 @@ export function createTrackingServices(context: UserContext): TrackingServices {
       tracks.deleteExpiredPoints().catch(() => {});
     },
     stop: () => recorder.stop(),
-    stopActiveTrack: () => recorder.stopTrack(),
   };
 }
