@@ -30,6 +30,8 @@ export interface Device {
   system: System;
   permissions: Permissions;
   openDatabase: OpenDatabase;
+  /** The file must exist and be closed. */
+  deleteDatabase(fileName: string): Promise<void>;
   keyValueStore: KeyValueStore;
   secureStore: KeyValueStore;
   fileSystem: FileSystem;

@@ -47,7 +47,7 @@ describe('after a render error in a sheet', () => {
   test('the track keeps recording', async () => {
     await actAsync(() => driveOnE6(app, 1000, 1120));
 
-    expect(getRecording().track.pointCount).toBeGreaterThan(0);
+    expect(getRecording()?.track.pointCount).toBeGreaterThan(0);
   });
 
   test('the track can be stopped', async () => {

@@ -71,6 +71,7 @@ export class FakePhone {
         appProcess.trackSubscription(() => database.close());
         return appProcess.bindObject(database);
       },
+      deleteDatabase: async fileName => this.databases.deleteFile(fileName),
       keyValueStore: appProcess.bindObject(this.keyValueStore),
       secureStore: appProcess.bindObject(this.secureStore),
       fileSystem: appProcess.bindObject(this.fileSystem),

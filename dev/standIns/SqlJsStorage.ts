@@ -62,6 +62,12 @@ export class SqlJsStorage {
     this.files.set(fileName, content);
   }
 
+  deleteFile(fileName: string): void {
+    this.connections.get(fileName)?.close();
+    this.connections.delete(fileName);
+    this.files.delete(fileName);
+  }
+
   /** Writes the databases that changed since the last call to the disk. */
   async flushToDisk(): Promise<void> {
     for (const fileName of [...this.modifiedFileNames]) {

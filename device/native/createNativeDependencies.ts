@@ -16,7 +16,7 @@ import NativeMapView from './NativeMapView';
 import {nativePermissions} from './nativePermissions';
 import {nativeSecureStore} from './nativeSecureStore';
 import {nativeSystem} from './nativeSystem';
-import {openNativeDatabase} from './openNativeDatabase';
+import {deleteNativeDatabase, openNativeDatabase} from './openNativeDatabase';
 import {openNativeSocket} from './openNativeSocket';
 import {pickNativeImages} from './pickNativeImages';
 
@@ -46,6 +46,7 @@ export function createNativeDependencies(): NativeDependencies {
       system: nativeSystem,
       permissions: nativePermissions,
       openDatabase: openNativeDatabase,
+      deleteDatabase: deleteNativeDatabase,
       keyValueStore: createAsyncStorage('vegmeter'),
       secureStore: nativeSecureStore,
       fileSystem: nativeFileSystem,

@@ -67,3 +67,8 @@ export async function openNativeDatabase(fileName: string): Promise<Database> {
   });
   return new NativeDatabase(connection as Connection);
 }
+
+export async function deleteNativeDatabase(fileName: string): Promise<void> {
+  SQLite.enablePromise(true);
+  await SQLite.deleteDatabase({name: fileName, location: 'default'});
+}

@@ -18,7 +18,7 @@ export function createRoadServices(
   context: AppContext,
   {tiles}: MapServices,
 ): RoadServices {
-  const database = new RoadDatabase(context.device.openDatabase);
+  const database = new RoadDatabase(context.device);
   const network = new RoadNetwork(database, context.changes);
   const data = new RoadDataService({...context, database, tiles});
   return {

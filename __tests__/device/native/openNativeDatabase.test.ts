@@ -1,5 +1,8 @@
 import {NativeModules} from 'react-native';
-import {openNativeDatabase} from '../../../device/native/openNativeDatabase';
+import {
+  deleteNativeDatabase,
+  openNativeDatabase,
+} from '../../../device/native/openNativeDatabase';
 import {StorageFullError} from '../../../device/StorageFullError';
 
 interface Statement {
@@ -39,15 +42,28 @@ test('opens the file in the directory that iOS excludes from backups', async () 
   });
 });
 
-test('rejects when the file cannot be opened', async () => {
+test('rejects with the cause when the file cannot be opened', async () => {
   NativeModules.SQLite = {
     open: (_options: unknown, _onSuccess: Callback, onError: Callback) =>
-      setImmediate(onError),
+      setImmediate(() => onError('file is not a database')),
   };
 
   await expect(openNativeDatabase('corrupt.db')).rejects.toThrow(
-    'Could not open database',
+    'file is not a database',
   );
+});
+
+test('deletes a file from the directory that it was opened in', async () => {
+  NativeModules.SQLite = {
+    delete: jest.fn((_options, onSuccess: Callback) => onSuccess()),
+  };
+
+  await deleteNativeDatabase('roads.db');
+
+  expect(NativeModules.SQLite.delete.mock.calls[0][0]).toEqual({
+    path: 'roads.db',
+    dblocation: 'nosync',
+  });
 });
 
 test('returns the rows of a query', async () => {
