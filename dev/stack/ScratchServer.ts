@@ -10,13 +10,11 @@ import {
   dropDatabase,
 } from './backingServices';
 import {DjangoServer} from './DjangoServer';
-import {ROOT_DIRECTORY} from './paths';
+import {LOG_DIRECTORY} from './paths';
 import {findFreePort, getLoopbackUrl} from './ports';
 import {checkBackingServices} from './prerequisites';
 import {ProcessGroup} from './ProcessGroup';
 import {exitHandlers} from './runScript';
-
-const LOG_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/logs');
 
 /** A server whose database, files and Redis keys are deleted by `stop`. */
 export class ScratchServer extends DjangoServer {

@@ -11,6 +11,8 @@ export const REFERENCE_DATA_DIRECTORY = path.resolve(
   process.env.REFERENCE_DATA_DIRECTORY ?? '../shared',
 );
 
+export const LOG_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/logs');
+
 export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
 export function findReferencePath(relativePath: string): string | null {
