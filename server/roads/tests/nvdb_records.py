@@ -1,8 +1,11 @@
 """Builds segment records in NVDB's format. It needs no Django set-up."""
 
+from collections.abc import Sequence
 from itertools import count
+from typing import Any
 
 from roads.geometry import Coordinate, get_metre_scale
+from roads.references.labels import ReferenceRange
 from roads.references.parsing import parse_range
 
 ORIGIN = Coordinate(lat=67.25, lon=15.4)
@@ -11,29 +14,30 @@ PART_KEYS = {"KD": ("kryssystem", "kryssdel"), "SD": ("sideanlegg", "sideanleggs
 _link_numbers = count(1)
 
 
-def get_coordinate(east_m, north_m):
+def get_coordinate(east_m: float, north_m: float) -> Coordinate:
     lon_scale, lat_scale = get_metre_scale(ORIGIN.lat).tolist()
     return Coordinate(ORIGIN.lat + north_m / lat_scale, ORIGIN.lon + east_m / lon_scale)
 
 
 def build_record(
-    label="EV6 S141D1 m0-1000",
-    points_m=None,
+    label: str = "EV6 S141D1 m0-1000",
+    points_m: Sequence[Sequence[float]] | None = None,
     *,
-    coordinates=None,
-    name="",
-    phase="V",
-    direction="MED",
-    traffic_group="K",
-    medium=None,
-    **overrides,
-):
+    coordinates: Sequence[Coordinate] | None = None,
+    name: str = "",
+    phase: str = "V",
+    direction: str = "MED",
+    traffic_group: str = "K",
+    medium: str | None = None,
+    **overrides: Any,
+) -> dict[str, Any]:
     """Return a segment record for the range `label`.
 
     `points_m` are (east, north) offsets from ORIGIN; by default metre N lies N metres north of it.
     Records that share an end point share a node. `overrides` replace top-level NVDB fields.
     """
     reference_range = parse_range(label)
+    assert reference_range, f"{label!r} is not a reference range"
     points_m = points_m or [(0, reference_range.from_metre), (0, reference_range.to_metre)]
     coordinates = coordinates or [get_coordinate(*point) for point in points_m]
     vertices = [f"{lat:.8f} {lon:.8f} 10" for lat, lon in coordinates]
@@ -53,7 +57,9 @@ def build_record(
     }
 
 
-def _build_reference(reference_range, phase, direction, traffic_group):
+def _build_reference(
+    reference_range: ReferenceRange, phase: str, direction: str, traffic_group: str
+) -> dict[str, Any]:
     stretch = reference_range.stretch
     road = {"vegkategori": stretch.road_category, "fase": phase, "nummer": stretch.road_number}
     section = {"strekning": stretch.section, "delstrekning": stretch.subsection}
