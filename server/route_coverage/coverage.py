@@ -102,6 +102,7 @@ def _load_passages(route: MaintenanceRoute, period: Period) -> dict[UUID, list[D
     passages = Passage.objects.filter_overlapping(period).filter(
         organisation=route.organisation_id,
         activity=route.activity,
+        track__deleted=False,
         stretch_label__in={route_range.stretch_label for route_range in route.route_ranges},
     )
     passages_by_track = defaultdict(list)

@@ -7,7 +7,7 @@ from typing import NamedTuple
 from django.db.models import Q
 from django.db.models.functions import Greatest, Least
 
-from accounts.models import User
+from accounts.models import Role, User
 from roads.geometry import Coordinate, get_distance_m
 from roads.references.labels import format_stretch
 from roads.references.positions import Location
@@ -34,13 +34,15 @@ class PointPassage(NamedTuple):
 def filter_passages_at(user: User, location: Location, period: Period) -> PassageQuerySet:
     """Return the passages at `location` that `user` may see, newest first.
 
-    Those of the user's own tracks count anywhere. On a route that the user may see, so does the
-    work of the whole organisation.
+    Those of a visible track count anywhere. On a visible route, so does the work of the whole
+    organisation. A supervisor also gets those of the tracks that their drivers have deleted.
     """
     update_pending_passages(user.organisation_id)
     is_visible = Q(track__in=Track.objects.visible_to(user))
     if _is_on_visible_route(user, location):
         is_visible |= ~Q(activity=Activity.TRANSPORT)
+    if user.role != Role.SUPERVISOR:
+        is_visible &= Q(track__deleted=False)
     return (
         Passage.objects.filter_overlapping(period)
         .alias(low=Least("from_metre", "to_metre"), high=Greatest("from_metre", "to_metre"))

@@ -11,8 +11,7 @@ from tracks.models import Track
 
 
 def build_track_passages(track: Track, locator: ReferenceLocator) -> list[DrivenPassage]:
-    ranges = [] if track.deleted else [row.to_value() for row in track.ranges.all()]
-    return build_passages(ranges, locator)
+    return build_passages([row.to_value() for row in track.ranges.all()], locator)
 
 
 @transaction.atomic

@@ -7,6 +7,7 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from django.urls import reverse
+from django.utils.translation import gettext as _
 
 from accounts.models import User
 from route_coverage.calculation.intervals import sum_lengths
@@ -38,13 +39,16 @@ class Trip:
 
 def load_track_links(user: User, track_ids: Iterable[UUID]) -> dict[UUID, TrackLink]:
     tracks = Track.objects.filter(organisation=user.organisation_id, pk__in=list(track_ids))
-    vehicles = tracks.values_list("pk", "vehicle_name", "created_by__display_name")
     links = {
-        pk: TrackLink(vehicle_name or driver_name) for pk, vehicle_name, driver_name in vehicles
+        pk: TrackLink(vehicle_name or _("Unnamed vehicle"))
+        for pk, vehicle_name in tracks.values_list("pk", "vehicle_name")
     }
-    for pk, name, started_at in tracks.visible_to(user).values_list("pk", "name", "started_at"):
+    visible_rows = tracks.visible_to(user).values_list(
+        "pk", "vehicle_name", "created_by__display_name", "name", "started_at"
+    )
+    for pk, vehicle_name, driver_name, name, started_at in visible_rows:
         url = reverse("portal:tracks:detail", args=[pk])
-        links[pk] = TrackLink(links[pk].vehicle_name, name, url, started_at)
+        links[pk] = TrackLink(vehicle_name or driver_name, name, url, started_at)
     return links
 
 

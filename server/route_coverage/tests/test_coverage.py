@@ -94,6 +94,12 @@ def test_track_with_another_activity_does_not_count(route, activity):
     assert calculate_coverage(route, WHOLE_DAY).covered_percent == 0
 
 
+def test_deleted_track_does_not_count(route):
+    record_track(route, build_drive(0, 3000)).soft_delete()
+
+    assert calculate_coverage(route, WHOLE_DAY).covered_percent == 0
+
+
 def test_passage_over_midnight_is_divided_between_the_days(route):
     record_track(route, build_drive(0, 3000, "23:59"))
 

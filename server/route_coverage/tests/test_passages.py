@@ -5,10 +5,10 @@ import pytest
 
 from accounts.tests.factories import UserFactory
 from route_coverage.calculation.passages import DrivenPassage
-from route_coverage.models import Passage, PendingTrack
+from route_coverage.models import PendingTrack
 from route_coverage.tasks import requeue_pending_tracks
 from route_coverage.tests.factories import build_drive, get_time
-from tracks.services import TrackBatch, delete_track, store_batch
+from tracks.services import TrackBatch, store_batch
 from tracks.tests.factories import create_track
 
 pytestmark = pytest.mark.usefixtures("network")
@@ -80,16 +80,6 @@ def test_late_repeated_and_shuffled_batches_give_the_same_passages(run_jobs, see
     )
     assert len(expected) == 4
     assert actual == expected
-
-
-def test_deleted_track_loses_its_passages(run_jobs):
-    with run_jobs():
-        track = create_track(points=build_drive(0, 1000))
-
-    with run_jobs():
-        delete_track(track.created_by, track.pk)
-
-    assert not Passage.objects.exists()
 
 
 def test_periodic_task_catches_up_with_a_job_that_was_never_queued():

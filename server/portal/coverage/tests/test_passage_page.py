@@ -71,3 +71,26 @@ def test_client_sees_the_granted_projects_tracks_off_the_route(client, granted_c
 )
 def test_bad_reference_names_its_cause(client, supervisor, reference, message):
     assert message in read_text(open_page(client, "passages", reference=reference))
+
+
+def test_supervisor_sees_the_passage_of_a_deleted_track(client, supervisor, route):
+    record_track(route, build_drive(0, 1000)).soft_delete()
+
+    text = read_text(open_page(client, "passages", reference="EV6 S141D1 m600"))
+
+    assert "Ploughing Deleted" in text
+
+
+def test_client_does_not_see_the_passage_of_a_deleted_track(client, granted_client, route):
+    record_track(route, build_drive(0, 1000)).soft_delete()
+
+    assert list_passes(client, 600) == []
+
+
+def test_client_does_not_learn_the_driver_of_another_projects_track(client, granted_client, route):
+    track = record_track(route, build_drive(0, 1000), project_id=None, vehicle_name="")
+
+    text = read_text(open_page(client, "passages", reference="EV6 S141D1 m600"))
+
+    assert "Unnamed vehicle" in text
+    assert track.created_by.display_name not in text
