@@ -5,6 +5,7 @@ from typing import Any
 from django.contrib import admin
 from django.contrib.auth.admin import UserAdmin as BaseUserAdmin
 from django.contrib.auth.models import Group
+from django.http import HttpRequest
 
 from accounts.models import Organisation, User
 
@@ -26,3 +27,7 @@ class UserAdmin(BaseUserAdmin[Any]):
     list_filter = ("role", "is_active")
     ordering = ("email",)
     search_fields = ("email", "display_name")
+
+    def get_readonly_fields(self, request: HttpRequest, obj: User | None = None) -> list[str]:
+        # A moved user's phones would upload the old organisation's records to the new one.
+        return ["organisation"] if obj else []

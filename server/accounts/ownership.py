@@ -14,7 +14,7 @@ AuthoredT = TypeVar("AuthoredT", bound=AuthoredModel)
 TrackedT = TypeVar("TrackedT", bound=ChangeTrackedModel)
 
 
-def lock_author(user: User) -> None:
+def lock_user(user: User) -> None:
     """Serialises the writes of `user`, including those to records that have no row to lock yet."""
     User.objects.select_for_update(no_key=True).values("pk").get(pk=user.pk)
 

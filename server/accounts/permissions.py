@@ -1,3 +1,4 @@
+from django.core.exceptions import PermissionDenied
 from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.views import APIView
@@ -34,3 +35,8 @@ class IsFieldWorker(HasRole):
 READ_PERMISSIONS = (CanReadFieldData, HasActiveLicence)
 # Uploads need no licence, so that work recorded before a licence ended still arrives.
 UPLOAD_PERMISSIONS = (IsFieldWorker,)
+
+
+def check_supervisor(actor: User) -> None:
+    if actor.role != Role.SUPERVISOR:
+        raise PermissionDenied

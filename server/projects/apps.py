@@ -5,4 +5,4 @@ class ProjectsConfig(AppConfig):
     name = "projects"
 
     def ready(self) -> None:
-        from projects import signals  # noqa: F401
+        from projects import receivers  # noqa: F401

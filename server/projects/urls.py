@@ -1,5 +1,5 @@
 from django.urls import path
 
-from projects.views import ProjectListView
+from projects.views import ProjectViewSet
 
-urlpatterns = [path("projects", ProjectListView.as_view(), name="projects")]
+urlpatterns = [path("projects", ProjectViewSet.as_view({"get": "list"}), name="projects")]

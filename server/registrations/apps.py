@@ -5,4 +5,4 @@ class RegistrationsConfig(AppConfig):
     name = "registrations"
 
     def ready(self) -> None:
-        from registrations import done_entries, findings, signals  # noqa: F401
+        from registrations import done_entries, findings, receivers  # noqa: F401

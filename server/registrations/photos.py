@@ -17,7 +17,7 @@ from accounts.ownership import (
     check_author,
     find_own_record,
     find_record_to_delete,
-    lock_author,
+    lock_user,
     resolve_reference,
 )
 from common.limits import PHOTOS_PER_REGISTRATION
@@ -49,7 +49,7 @@ def store_photo(user: User, upload: PhotoUpload) -> tuple[Photo, bool]:
         image_name = _store_file(f"{prefix}.jpg", processed.image, cleanup)
         thumbnail_name = _store_file(f"{prefix}-thumbnail.jpg", processed.thumbnail, cleanup)
         with transaction.atomic():
-            lock_author(user)
+            lock_user(user)
             if duplicate := _find_duplicate(user, upload.id):
                 return duplicate, False
             photo = build_own_record(Photo, user, upload.id, upload.taken_at)

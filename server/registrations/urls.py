@@ -1,11 +1,19 @@
 from django.urls import path
 
-from registrations import views
+from registrations.views import CategoryViewSet, PhotoViewSet, RegistrationViewSet
 
 urlpatterns = [
-    path("categories", views.CategoryListView.as_view(), name="categories"),
-    path("registrations", views.RegistrationListView.as_view(), name="registrations"),
-    path("photos", views.PhotoListView.as_view(), name="photos"),
-    path("photos/<uuid:pk>/image", views.PhotoImageView.as_view(), name="photo-image"),
-    path("photos/<uuid:pk>/thumbnail", views.PhotoThumbnailView.as_view(), name="photo-thumbnail"),
+    path("categories", CategoryViewSet.as_view({"get": "list"}), name="categories"),
+    path("registrations", RegistrationViewSet.as_view({"get": "list"}), name="registrations"),
+    path("photos", PhotoViewSet.as_view({"get": "list", "post": "create"}), name="photos"),
+    path(
+        "photos/<uuid:pk>/image",
+        PhotoViewSet.as_view({"get": "retrieve_image"}),
+        name="photo-image",
+    ),
+    path(
+        "photos/<uuid:pk>/thumbnail",
+        PhotoViewSet.as_view({"get": "retrieve_thumbnail"}),
+        name="photo-thumbnail",
+    ),
 ]

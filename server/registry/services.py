@@ -3,11 +3,12 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from django.core.exceptions import PermissionDenied, ValidationError
+from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 
-from accounts.models import Organisation, Role, User
+from accounts.models import Organisation, User
+from accounts.permissions import check_supervisor
 from common import limits
 from registry.causes import ImportFailure, RejectionCause, RowError
 from registry.kinds import normalise_kind
@@ -32,11 +33,6 @@ class ObjectFields:
     lon: float | None = None
     road_ref: str = ""
     attributes: dict[str, str] = field(default_factory=dict)
-
-
-def check_supervisor(actor: User) -> None:
-    if actor.role != Role.SUPERVISOR:
-        raise PermissionDenied
 
 
 def lock_object_count(organisation_id: UUID) -> int:

@@ -1,5 +1,5 @@
 from django.urls import path
 
-from registry.views import RegistryObjectListView
+from registry.views import RegistryObjectViewSet
 
-urlpatterns = [path("objects", RegistryObjectListView.as_view(), name="objects")]
+urlpatterns = [path("objects", RegistryObjectViewSet.as_view({"get": "list"}), name="objects")]

@@ -9,6 +9,7 @@ import shapely
 from numpy.typing import NDArray
 from pyproj import Geod
 
+KMH_PER_MPS = 3.6
 METRES_PER_DEGREE = 111_195.0
 POLYLINE_PRECISION = 6
 # The mean earth radius, so that distances equal the haversine distances in the app.
@@ -51,6 +52,10 @@ def list_coordinates(vertices: Vertices) -> list[Coordinate]:
 def encode_polyline(vertices: Vertices) -> str:
     encoded: str = polyline.encode(vertices.tolist(), POLYLINE_PRECISION, geojson=True)
     return encoded
+
+
+def decode_polyline(path: str) -> Vertices:
+    return np.array(polyline.decode(path, POLYLINE_PRECISION, geojson=True))
 
 
 def simplify_vertices(vertices: Vertices, tolerance_m: float) -> Vertices:

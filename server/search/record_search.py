@@ -3,9 +3,10 @@
 from accounts.models import User
 from projects.models import Project
 from registry.models import RegistryObject, RegistryObjectQuerySet
+from roads.distances import build_squared_distance
 from roads.geometry import Coordinate, get_bounds_around
 from roads.references.names import fold_name
-from search.results import MAX_RESULT_COUNT, SearchResult, SearchResultKind, build_squared_distance
+from search.results import MAX_RESULT_COUNT, SearchResult, SearchResultKind
 
 # A common word matches most of a registry, and then the matches nearby fill the results.
 NEARBY_RADII_M = (1000, 5000, 25_000)

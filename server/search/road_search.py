@@ -7,13 +7,14 @@ from functools import cache
 from django.db.models import Q
 from django.db.models.functions import Length
 
+from roads.distances import build_squared_distance
 from roads.geometry import Coordinate
 from roads.models import RoadName, Segment, SegmentQuerySet
 from roads.references.labels import MUNICIPAL_CATEGORIES, format_road
 from roads.references.names import fold_name
 from roads.references.parsing import ReferenceQuery, parse_query
 from roads.references.positions import resolve_query
-from search.results import MAX_RESULT_COUNT, SearchResult, SearchResultKind, build_squared_distance
+from search.results import MAX_RESULT_COUNT, SearchResult, SearchResultKind
 
 ROAD_START_ORDER = ("section", "subsection", "from_metre")
 

@@ -4,7 +4,7 @@ from django.utils.text import capfirst
 from drf_spectacular.utils import PolymorphicProxySerializer, inline_serializer
 from rest_framework import serializers
 
-from sync.entities import HANDLERS
+from sync.handlers import HANDLERS
 from sync.models import Operation
 
 

@@ -6,11 +6,11 @@ from uuid import UUID
 from django.db import transaction
 
 from accounts.models import User
-from accounts.ownership import lock_author
+from accounts.ownership import lock_user
 from common.errors import ApiError
 from common.models import ChangeTrackedModel, ChangeTrackedQuerySet
 from common.serializers import validate_data
-from sync.entities import HANDLERS
+from sync.handlers import HANDLERS
 from sync.models import Operation, Receipt
 
 
@@ -26,7 +26,7 @@ class OutboxItem:
 @transaction.atomic
 def process_item(user: User, item: OutboxItem) -> datetime:
     """Applies `item` exactly once and returns the time of its record's latest change."""
-    lock_author(user)
+    lock_user(user)
     receipt, is_new = Receipt.objects.get_or_create(
         user=user, item_id=item.id, defaults={"entity_id": item.entity_id}
     )

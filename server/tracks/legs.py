@@ -4,9 +4,13 @@ from collections.abc import Iterable, Iterator, Sequence
 from itertools import groupby, pairwise
 
 import numpy as np
-import polyline
 
-from roads.geometry import POLYLINE_PRECISION, Vertices, encode_polyline, simplify_vertices
+from roads.geometry import (
+    Vertices,
+    decode_polyline,
+    encode_polyline,
+    simplify_vertices,
+)
 from tracks.points import Point, is_gap
 
 MAX_LEG_POINT_COUNT = 500
@@ -37,7 +41,7 @@ def get_vertices(points: Iterable[Point]) -> Vertices:
 def build_overview_paths(legs: Iterable[tuple[bool, str]]) -> list[str]:
     """Join `legs`, given as (is_gap, path), into one coarse polyline per run between gaps."""
     lines = [
-        np.vstack([polyline.decode(path, POLYLINE_PRECISION, geojson=True) for _, path in run])
+        np.vstack([decode_polyline(path) for _, path in run])
         for is_gap_run, run in groupby(legs, key=lambda leg: leg[0])
         if not is_gap_run
     ]

@@ -11,12 +11,13 @@ from django.utils.translation import gettext_lazy as _
 from accounts.models import Role, User
 from common import limits
 from common.live import Topic
-from common.models import AuthoredModel, ChangeTrackedQuerySet
+from common.models import AppendOnlyModel, AuthoredModel, ChangeTrackedQuerySet
 from projects.models import Project, build_visibility_filter
 from roads.bounds import BoundedModel, BoundedQuerySet
-from roads.geometry import Coordinate, get_metre_scale
+from roads.distances import build_squared_distance
+from roads.geometry import Coordinate
 from roads.references.labels import format_stretch
-from roads.references.parsing import parse_label
+from roads.references.parsing import parse_stretch
 from tracks.points import Point
 from tracks.ranges import DrivenRange
 from workorders.models import WorkOrder
@@ -112,15 +113,26 @@ class Track(AuthoredModel, BoundedModel):
         return self.ended_at.astimezone(UTC) - self.started_at
 
 
+class ProjectChange(AppendOnlyModel):
+    """A track's move out of a project, which removes it from that project's clients and reports."""
+
+    track = models.ForeignKey(Track, on_delete=models.PROTECT, related_name="project_changes")
+    actor = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
+    previous_project = models.ForeignKey(Project, on_delete=models.PROTECT, related_name="+")
+
+    class Meta:
+        ordering = ["-id"]
+
+    def __str__(self) -> str:
+        return f"{self.track} left {self.previous_project}"
+
+
 class TrackPointQuerySet(models.QuerySet["TrackPoint"]):
     def list_values(self) -> list[Point]:
         return [Point(*row) for row in self.order_by("seq").values_list(*Point._fields)]
 
     def find_nearest(self, coordinate: Coordinate) -> "TrackPoint | None":
-        lon_scale, lat_scale = get_metre_scale(coordinate.lat).tolist()
-        east_m = (F("lon") - coordinate.lon) * lon_scale
-        north_m = (F("lat") - coordinate.lat) * lat_scale
-        return self.order_by(east_m * east_m + north_m * north_m, "seq").first()
+        return self.order_by(build_squared_distance(coordinate), "seq").first()
 
 
 class TrackPoint(models.Model):
@@ -203,8 +215,8 @@ class TrackRange(models.Model):
         return cls(track=track, stretch_label=format_stretch(value.stretch), **values)
 
     def to_value(self) -> DrivenRange:
-        reference = parse_label(f"{self.stretch_label} m0")
-        if reference is None:
+        stretch = parse_stretch(self.stretch_label)
+        if stretch is None:
             raise ValueError(f"stretch_label {self.stretch_label!r} is not a stretch.")
         values = {name: getattr(self, name) for name in self.VALUE_FIELDS}
-        return DrivenRange(reference.stretch, **values)
+        return DrivenRange(stretch, **values)

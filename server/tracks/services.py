@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from django.core.exceptions import PermissionDenied
@@ -12,7 +13,7 @@ from accounts.ownership import (
     build_own_record,
     find_own_record,
     find_record_to_delete,
-    lock_author,
+    lock_user,
     resolve_reference,
 )
 from common.errors import ApiError
@@ -44,7 +45,7 @@ class TrackBatch:
 @transaction.atomic
 def store_batch(user: User, batch: TrackBatch) -> Track:
     """Store what is new in `batch`. The description, the Stop and each point are written once."""
-    lock_author(user)
+    lock_user(user)
     track = find_own_record(Track, user, batch.id) or _create_track(user, batch)
     if track.deleted:
         Track.objects.filter(pk=track.pk).mark_changed()
@@ -75,10 +76,17 @@ def change_track_project(*, actor: User, track_id: UUID, project_id: UUID | None
         raise PermissionDenied
     tracks = Track.objects.visible_to(actor).select_for_update(no_key=True)
     track = get_object_or_404(tracks, pk=track_id)
-    if not track.deleted:
-        track.project = resolve_reference(Project, actor, project_id)
-        track.save(update_fields=["project"])
+    if track.deleted:
+        return track
+    if track.project_id and track.project_id != project_id:
+        track.project_changes.create(actor=actor, previous_project_id=track.project_id)
+    track.project = resolve_reference(Project, actor, project_id)
+    track.save(update_fields=["project"])
     return track
+
+
+def save_track(user: User, track_id: UUID, payload: dict[str, Any]) -> None:
+    change_track_project(actor=user, track_id=track_id, project_id=payload["project_id"])
 
 
 def delete_track(user: User, track_id: UUID) -> None:
@@ -89,7 +97,8 @@ def delete_track(user: User, track_id: UUID) -> None:
 
 def interrupt_tracks(tracks: TrackQuerySet) -> None:
     """Mark those of `tracks` that are recording as interrupted. A later point or Stop undoes it."""
-    recording_tracks = tracks.filter(state=TrackState.RECORDING)
+    # `updated_at` of a deleted track is the time of its deletion.
+    recording_tracks = tracks.exclude_deleted().filter(state=TrackState.RECORDING)
     organisation_ids = set(recording_tracks.values_list("organisation_id", flat=True))
     recording_tracks.update(state=TrackState.INTERRUPTED)
     for organisation_id in organisation_ids:

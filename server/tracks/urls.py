@@ -1,8 +1,8 @@
 from django.urls import path
 
-from tracks.views import TrackDetailView, TrackListView
+from tracks.views import TrackViewSet
 
 urlpatterns = [
-    path("tracks", TrackListView.as_view(), name="tracks"),
-    path("tracks/<uuid:pk>", TrackDetailView.as_view(), name="track-detail"),
+    path("tracks", TrackViewSet.as_view({"get": "list", "post": "create"}), name="tracks"),
+    path("tracks/<uuid:pk>", TrackViewSet.as_view({"get": "retrieve"}), name="track-detail"),
 ]

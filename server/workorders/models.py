@@ -1,5 +1,6 @@
 from typing import Self
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.core.validators import MaxLengthValidator
 from django.db import models
 from django.db.models import Count, Max, Min, OuterRef, Q, Subquery
@@ -41,15 +42,24 @@ class WorkOrderAction(models.TextChoices):
     DELETED = "deleted", _("Deleted")
 
 
+IS_OPEN = ~Q(status=WorkOrderStatus.COMPLETED)
+
+
+def build_overdue_filter() -> Q:
+    return IS_OPEN & Q(due_date__lt=timezone.localdate())
+
+
 class WorkOrderQuerySet(ChangeTrackedQuerySet["WorkOrder"]):
     def visible_to(self, user: User) -> Self:
         orders = self.filter(build_visibility_filter(user, "project"))
         return orders.filter(assignee=user) if user.role == Role.FIELD_WORKER else orders
 
     def filter_overdue(self) -> Self:
-        return self.exclude(status=WorkOrderStatus.COMPLETED).filter(
-            due_date__lt=timezone.localdate()
-        )
+        return self.filter(build_overdue_filter())
+
+    def annotate_object_ids(self) -> Self:
+        items = WorkOrderItem.objects.filter(work_order=OuterRef("pk")).order_by("pk")
+        return self.annotate(object_ids=ArraySubquery(items.values("registry_object_id")))
 
     def annotate_progress(self) -> Self:
         """Adds `object_count` and `done_count`, as subqueries that run only for returned rows."""
@@ -113,10 +123,6 @@ class WorkOrder(ChangeTrackedModel):
     def is_overdue(self) -> bool:
         is_open = self.status != WorkOrderStatus.COMPLETED
         return is_open and self.due_date is not None and self.due_date < timezone.localdate()
-
-    def clear_completion(self) -> None:
-        self.completion_reported_at = None
-        self.completion_comment = ""
 
     def derive_status(self) -> None:
         """Sets the status from what has arrived so far, which makes the upload order irrelevant."""

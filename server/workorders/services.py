@@ -13,18 +13,18 @@ from django.utils.text import normalize_newlines
 from django.utils.translation import gettext as _
 
 from accounts.models import Role, User
+from accounts.permissions import check_supervisor
 from common import limits
 from common.jobs import enqueue_task
 from common.live import Topic, publish_change
 from projects.models import Project
 from registry.models import RegistryObject
-from registry.services import check_supervisor
 from workorders.models import (
+    IS_OPEN,
     PendingAssignmentMail,
     WorkOrder,
     WorkOrderAction,
     WorkOrderItem,
-    WorkOrderStatus,
 )
 from workorders.signals import items_added, project_changed
 from workorders.tasks import send_assignment_mails
@@ -113,8 +113,8 @@ def delete_object(*, actor: User, object_id: UUID) -> None:
     check_supervisor(actor)
     objects = RegistryObject.objects.visible_to(actor).exclude_deleted()
     registry_object = get_object_or_404(objects, pk=object_id)
-    open_orders = WorkOrder.objects.filter(items__registry_object=object_id).exclude(
-        status=WorkOrderStatus.COMPLETED
+    open_orders = WorkOrder.objects.exclude_deleted().filter(
+        IS_OPEN, items__registry_object=object_id
     )
     for order in open_orders.select_for_update(no_key=True, of=["self"]).order_by("pk"):
         order.items.filter(registry_object=object_id).delete()

@@ -1,5 +1,5 @@
 from django.urls import path
 
-from workorders.views import WorkOrderListView
+from workorders.views import WorkOrderViewSet
 
-urlpatterns = [path("workorders", WorkOrderListView.as_view(), name="workorders")]
+urlpatterns = [path("workorders", WorkOrderViewSet.as_view({"get": "list"}), name="workorders")]

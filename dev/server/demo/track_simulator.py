@@ -9,12 +9,11 @@ from uuid import uuid4
 
 from accounts.models import User
 from demo.drive import DrivePoint
-from roads.geometry import Coordinate, get_distance_m
+from roads.geometry import KMH_PER_MPS, Coordinate, get_distance_m
 from tracks.models import Track
 from tracks.points import Point
 from tracks.services import TrackBatch, store_batch
 
-KMH_PER_MPS = 3.6
 ACCELERATION_MPS2 = 0.7
 PARKED_INTERVAL_S = 5
 # The amplitude, as a share of the target speed, and the wavelength in metres of each variation.

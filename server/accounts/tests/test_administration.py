@@ -67,3 +67,15 @@ def test_visible_accounts_depend_on_the_role(role, expected_names):
     UserFactory(display_name="foreign")
 
     assert {str(user) for user in User.objects.visible_to(users[role])} == expected_names
+
+
+def test_operator_cannot_move_an_account_to_another_organisation(client):
+    user = UserFactory()
+    client.force_login(UserFactory(is_staff=True, is_superuser=True))
+    data = {"email": user.email, "display_name": "Truck 9", "role": user.role, "language": "nb"}
+
+    client.post(
+        f"/admin/accounts/user/{user.pk}/change/", data | {"organisation": OrganisationFactory().pk}
+    )
+
+    assert User.objects.get(display_name="Truck 9").organisation == user.organisation

@@ -11,13 +11,13 @@ from django.shortcuts import get_object_or_404
 from django.utils.translation import gettext as _
 
 from accounts.models import User
+from accounts.permissions import check_supervisor
 from common.jobs import enqueue_task
 from registry.causes import ImportFailure
 from registry.imports import limits
 from registry.imports.nvdb import NvdbQuery
 from registry.imports.staging import STAGED_PROGRESS_PERCENT
 from registry.models import ImportJob, ImportStatus
-from registry.services import check_supervisor
 from registry.tasks import run_import
 
 

@@ -1,14 +1,13 @@
 """Runs an import job, in a Celery worker or in a management command."""
 
 import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
 from typing import IO
 from uuid import UUID
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.utils import timezone
 
+from common.database import try_advisory_lock
 from registry.causes import ImportFailedError, ImportFailure
 from registry.imports.files import FileSource
 from registry.imports.nvdb import NvdbQuery, iterate_nvdb_rows
@@ -21,7 +20,7 @@ logger = logging.getLogger(__name__)
 
 def run_queued_job(job_id: UUID) -> None:
     """Runs the job unless another process does or did, so a repeated message is harmless."""
-    with _try_lock_job(job_id) as is_locked:
+    with try_advisory_lock(get_lock_key(job_id)) as is_locked:
         job = ImportJob.objects.filter(pk=job_id).first()
         if job is None or not is_locked:
             return
@@ -34,26 +33,12 @@ def run_queued_job(job_id: UUID) -> None:
 
 def run_new_job(job: ImportJob, file: IO[bytes] | None = None) -> None:
     """Saves `job` and runs it in this process."""
-    with _try_lock_job(job.pk):
+    with try_advisory_lock(get_lock_key(job.pk)):
         _run_job(job, file)
 
 
 def get_lock_key(job_id: UUID) -> int:
     return int.from_bytes(job_id.bytes[:8], signed=True)
-
-
-@contextmanager
-def _try_lock_job(job_id: UUID) -> Iterator[bool]:
-    """Takes a session-level advisory lock, which PostgreSQL releases if the process dies."""
-    lock_key = get_lock_key(job_id)
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_try_advisory_lock(%s)", [lock_key])
-        (is_locked,) = cursor.fetchone()
-        try:
-            yield is_locked
-        finally:
-            if is_locked:
-                cursor.execute("SELECT pg_advisory_unlock(%s)", [lock_key])
 
 
 def _run_job(job: ImportJob, file: IO[bytes] | None) -> None:

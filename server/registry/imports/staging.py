@@ -4,17 +4,18 @@ The registry changes in one transaction, and no step holds more than one batch i
 """
 
 import json
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator
 from itertools import islice
 
 from django.db import connection
 
+from common.database import analyse_table, copy_rows
 from common.limits import OBJECTS_PER_ORGANISATION
 from common.live import Topic, publish_change
 from registry.causes import ImportFailedError, ImportFailure, RejectionCause, RowError
 from registry.imports import limits
 from registry.imports.rows import ObjectValues, SourceRow
-from registry.models import ImportJob, build_search_text
+from registry.models import ImportJob, RejectedRow, StagedRow, build_search_text
 from registry.services import lock_object_count
 
 BATCH_SIZE = 2000
@@ -22,14 +23,10 @@ REJECTED_VALUE_MAX_LENGTH = 120
 # The rest of the progress bar is the merge.
 STAGED_PROGRESS_PERCENT = 80
 
-_COPY_STAGED_SQL = """
-    COPY registry_stagedrow (job_id, row_index, sheet, row_number,
-        import_key, external_id, kind, name, lat, lon, road_ref, attributes, search_text)
-    FROM STDIN
-"""
-_COPY_REJECTED_SQL = """
-    COPY registry_rejectedrow (job_id, row_index, sheet, row_number, cause, value) FROM STDIN
-"""
+ORIGIN_COLUMNS = ("job_id", "row_index", "sheet", "row_number")
+STAGED_COLUMNS = (*ORIGIN_COLUMNS, *ObjectValues._fields, "search_text")
+REJECTED_COLUMNS = (*ORIGIN_COLUMNS, "cause", "value")
+
 # Rows without an id are the same object only if their attributes are equal too.
 _REJECT_REPEATED_SQL = """
     WITH ranked AS (
@@ -95,9 +92,8 @@ def stage_rows(job: ImportJob, rows: Iterator[SourceRow]) -> None:
         percent = int(batch[-1].progress * STAGED_PROGRESS_PERCENT)
         job.progress_percent = max(job.progress_percent, percent)
         job.save(update_fields=["row_count", "progress_percent"])
+    analyse_table(StagedRow, "job_id", "external_id", "import_key")
     with connection.cursor() as cursor:
-        # Without fresh statistics the planner takes the job to be empty and picks nested loops.
-        cursor.execute("ANALYZE registry_stagedrow (job_id, external_id, import_key)")
         parameters = {"job_id": str(job.pk), "cause": RejectionCause.REPEATED_OBJECT.value}
         cursor.execute(_REJECT_REPEATED_SQL, parameters)
         cursor.execute(_NUMBER_EQUAL_KEYS_SQL, parameters)
@@ -115,8 +111,8 @@ def _copy_batch(job: ImportJob, batch: list[SourceRow]) -> None:
             rejected_rows.append((*origin, result.cause.value, value))
         else:
             staged_rows.append((*origin, *_list_staged_values(result)))
-    _copy_rows(_COPY_STAGED_SQL, staged_rows)
-    _copy_rows(_COPY_REJECTED_SQL, rejected_rows)
+    copy_rows(StagedRow, STAGED_COLUMNS, staged_rows)
+    copy_rows(RejectedRow, REJECTED_COLUMNS, rejected_rows)
 
 
 def _list_staged_values(values: ObjectValues) -> list[object]:
@@ -125,12 +121,6 @@ def _list_staged_values(values: ObjectValues) -> list[object]:
         kind=values.kind, name=values.name, road_ref=values.road_ref, external_id=values.external_id
     )
     return [*scalars, json.dumps(attributes), search_text]
-
-
-def _copy_rows(sql: str, rows: Iterable[Sequence[object]]) -> None:
-    with connection.cursor() as cursor, cursor.copy(sql) as copy:
-        for row in rows:
-            copy.write_row(row)
 
 
 def merge_staged_rows(job: ImportJob) -> None:

@@ -4,10 +4,10 @@ from itertools import islice
 
 import numpy as np
 import shapely
-from django.db import connection
 from django.db.models import F, Max, Min
 from django.db.models.functions import Floor
 
+from common.database import analyse_table, copy_rows
 from roads.geometry import encode_polyline
 from roads.mirror.pages import store_pages
 from roads.mirror.snapshot import Snapshot
@@ -16,8 +16,7 @@ from roads.references.labels import format_road
 from roads.references.names import fold_name
 from roads.signals import version_imported
 
-# Each batch commits by itself: a long transaction would hold back every phone's pull cursor.
-COPY_BATCH_SIZE = 5000
+BATCH_SIZE = 5000
 # Degrees of longitude and latitude: about 2 km each in Norway.
 COVERAGE_CELL_SIZE = (0.05, 0.02)
 # In cells. Roadless gaps narrower than twice this value count as covered.
@@ -35,21 +34,15 @@ def import_snapshot(area: RoadArea, snapshot: Snapshot) -> RoadDataVersion:
     _set_extent(version, segments)
     version.save()
     version_imported.send(sender=RoadDataVersion, version=version)
-    version.save(update_fields=["tile_size_bytes"])
     return version
 
 
 def _copy_segments(version: RoadDataVersion, snapshot: Snapshot) -> None:
-    table = Segment._meta.db_table
     segments = snapshot.iterate_segments()
-    with connection.cursor() as cursor:
-        while batch := list(islice(segments, COPY_BATCH_SIZE)):
-            columns = ", ".join(batch[0])
-            with cursor.copy(f"COPY {table} (version_id, {columns}) FROM STDIN") as copy:
-                for values in batch:
-                    copy.write_row([version.pk, *values.values()])
-        # Without fresh statistics the planner takes the new version to be empty.
-        cursor.execute(f"ANALYZE {table}")
+    while batch := list(islice(segments, BATCH_SIZE)):
+        rows = ([version.pk, *values.values()] for values in batch)
+        copy_rows(Segment, ["version_id", *batch[0]], rows)
+    analyse_table(Segment)
 
 
 def _store_road_names(version: RoadDataVersion, segments: SegmentQuerySet) -> None:
@@ -70,7 +63,7 @@ def _store_road_names(version: RoadDataVersion, segments: SegmentQuerySet) -> No
         )
         for segment in longest_segments.iterator()
     )
-    RoadName.objects.bulk_create(names, batch_size=COPY_BATCH_SIZE)
+    RoadName.objects.bulk_create(names, batch_size=BATCH_SIZE)
 
 
 def _set_extent(version: RoadDataVersion, segments: SegmentQuerySet) -> None:

@@ -3,11 +3,11 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from django.db import connection
 from django.db.models import QuerySet
 from django.db.models.expressions import RawSQL
 from django.utils import timezone
 
+from common.database import try_advisory_lock
 from roads.mirror.errors import MirrorAlreadyRunningError, SnapshotRejectedError
 from roads.models import MirrorErrorCode, MirrorStatus, RoadArea
 from roads.nvdb.client import NvdbError
@@ -22,16 +22,10 @@ _LOCKED_CODES_SQL = """
 
 @contextmanager
 def lock_county(county_code: int) -> Iterator[None]:
-    """Hold a session-level advisory lock, which PostgreSQL releases if the process dies."""
-    lock_keys = [LOCK_NAMESPACE, county_code]
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_try_advisory_lock(%s, %s)", lock_keys)
-        if not cursor.fetchone()[0]:
+    with try_advisory_lock(LOCK_NAMESPACE, county_code) as is_locked:
+        if not is_locked:
             raise MirrorAlreadyRunningError(f"County {county_code} is already being mirrored")
-        try:
-            yield
-        finally:
-            cursor.execute("SELECT pg_advisory_unlock(%s, %s)", lock_keys)
+        yield
 
 
 @contextmanager

@@ -40,6 +40,10 @@ class ReferenceRange:
     from_metre: float
     to_metre: float
 
+    @property
+    def length_m(self) -> float:
+        return abs(self.to_metre - self.from_metre)
+
 
 def round_metre(metre: float) -> int:
     """Round half up, as NVDB does; the built-in `round` rounds half to even."""

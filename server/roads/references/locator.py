@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from functools import lru_cache
 
 from roads.geometry import Coordinate
@@ -34,23 +35,19 @@ class ReferenceLocator:
 
     def get_intervals(self, stretch: Stretch) -> list[Interval]:
         """Return the metres that exist; a ferry or a county that is not mirrored leaves a gap."""
-        return merge_intervals(
-            (segment.from_metre, segment.to_metre) for segment in self._list_segments(stretch)
-        )
+        return _merge_metres(self._list_segments(stretch))
 
     def get_tunnel_intervals(self, stretch: Stretch) -> list[Interval]:
-        return merge_intervals(
-            (segment.from_metre, segment.to_metre)
-            for segment in self._list_segments(stretch)
-            if segment.is_tunnel
+        return _merge_metres(
+            segment for segment in self._list_segments(stretch) if segment.is_tunnel
         )
 
     def get_drivable_intervals(
         self, stretch: Stretch, direction: TravelDirection
     ) -> list[Interval]:
         """Return the metres that have a carriageway in `direction`."""
-        return merge_intervals(
-            (segment.from_metre, segment.to_metre)
+        return _merge_metres(
+            segment
             for segment in self._list_segments(stretch)
             if segment.travel_direction in (TravelDirection.BOTH, direction)
         )
@@ -73,6 +70,10 @@ class ReferenceLocator:
             return geometries[stretch]
         nearest_stretch = select_stretch(geometries, stretch.subsection, stretch.part)
         return geometries[nearest_stretch] if nearest_stretch else None
+
+
+def _merge_metres(segments: Iterable[Segment]) -> list[Interval]:
+    return merge_intervals((segment.from_metre, segment.to_metre) for segment in segments)
 
 
 def _load_section(

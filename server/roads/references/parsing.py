@@ -84,6 +84,12 @@ def parse_label(text: str) -> Reference | None:
     return Reference(stretch, query.metre) if stretch else None
 
 
+def parse_stretch(text: str) -> Stretch | None:
+    """Returns the stretch if `text` is a label without its metre."""
+    reference = parse_label(f"{text} m0")
+    return reference.stretch if reference else None
+
+
 def parse_range(text: str) -> ReferenceRange | None:
     """Return the range, lowest metre first, if `text` identifies exactly one."""
     query = parse_query(text)

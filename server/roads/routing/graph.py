@@ -12,6 +12,7 @@ from numpy.typing import NDArray
 from scipy.sparse import csr_array, vstack
 from scipy.sparse.csgraph import dijkstra
 
+from roads.geometry import KMH_PER_MPS
 from roads.models import RoadDataVersion, Segment, SegmentQuerySet, TravelDirection
 from roads.routing.gaps import iterate_gaps
 
@@ -54,7 +55,7 @@ class Path(NamedTuple):
 
 def estimate_duration_s(length_m: float, road_category: str, *, is_ferry: bool) -> float:
     road_speed_kmh = SPEEDS_KMH.get(road_category, UNNUMBERED_ROAD_SPEED_KMH)
-    return length_m * 3.6 / (FERRY_SPEED_KMH if is_ferry else road_speed_kmh)
+    return length_m * KMH_PER_MPS / (FERRY_SPEED_KMH if is_ferry else road_speed_kmh)
 
 
 class RoadGraph:

@@ -1,5 +1,4 @@
 from dataclasses import dataclass
-from itertools import groupby
 
 import numpy as np
 
@@ -12,8 +11,6 @@ from roads.geometry import (
     simplify_vertices,
 )
 from roads.models import Segment, TravelDirection
-from roads.references.labels import ReferenceRange
-from roads.references.positions import merge_intervals
 from roads.routing.graph import estimate_duration_s
 
 DISPLAY_TOLERANCE_M = 2.0
@@ -44,11 +41,6 @@ class Leg:
         return estimate_duration_s(
             self.distance_m, self.segment.road_category, is_ferry=self.segment.is_ferry
         )
-
-    @property
-    def metre_interval(self) -> tuple[float, float]:
-        low, high = sorted([self.start_fraction, self.end_fraction])
-        return self.segment.get_metre(low), self.segment.get_metre(high)
 
     def build_vertices(self) -> Vertices:
         span = self.end_fraction - self.start_fraction
@@ -81,16 +73,6 @@ class Route:
     @property
     def geometry(self) -> str:
         return encode_polyline(self._build_vertices())
-
-    @property
-    def ranges(self) -> list[ReferenceRange]:
-        """The stretches in the order driven, each with its lowest metre first."""
-        legs = (leg for leg in self.legs if leg.segment.is_matchable and leg.distance_m > 0)
-        return [
-            ReferenceRange(stretch, *interval)
-            for stretch, group in groupby(legs, lambda leg: leg.segment.stretch)
-            for interval in merge_intervals(leg.metre_interval for leg in group)
-        ]
 
     def _build_vertices(self) -> Vertices:
         vertices = np.concatenate([leg.build_vertices() for leg in self.legs])

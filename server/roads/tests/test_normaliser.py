@@ -6,18 +6,27 @@ from roads.nvdb.client import NvdbError
 from roads.nvdb.normaliser import normalise_record
 from roads.tests.factories import build_record
 
+LINES_WITH_AND_WITHOUT_HEIGHTS = [
+    "LINESTRING Z (67 15 3.2,67.001 15 -999999)",
+    "LINESTRING(67 15, 67.001 15)",
+]
+
 
 def get_coordinates(values):
     return list_coordinates(decode_vertices(values["geometry"]))
 
 
-@pytest.mark.parametrize(
-    "wkt", ["LINESTRING Z (67 15 3.2,67.001 15 -999999)", "LINESTRING(67 15, 67.001 15)"]
-)
-def test_reads_latitude_first_and_measures_in_two_dimensions(wkt):
-    values = normalise_record(build_record(geometri={"wkt": wkt, "srid": 4326, "lengde": 999999}))
+@pytest.mark.parametrize("wkt", LINES_WITH_AND_WITHOUT_HEIGHTS)
+def test_reads_latitude_first(wkt):
+    values = normalise_record(build_record(geometri={"wkt": wkt, "srid": 4326}))
 
     assert get_coordinates(values) == [(67, 15), (67.001, 15)]
+
+
+@pytest.mark.parametrize("wkt", LINES_WITH_AND_WITHOUT_HEIGHTS)
+def test_measures_the_length_in_two_dimensions(wkt):
+    values = normalise_record(build_record(geometri={"wkt": wkt, "srid": 4326, "lengde": 999999}))
+
     assert values["length_m"] == pytest.approx(111.2, abs=0.1)
 
 

@@ -8,8 +8,8 @@ from typing import NamedTuple
 
 import numpy as np
 import shapely
-from django.db import connection
 
+from common.database import analyse_table, copy_rows
 from roads.geometry import Vertices
 from roads.models import PartType, RoadCategory, RoadDataVersion, Segment, TrafficGroup
 from roads.tiles.mercator import TILE_SIZE_DP, project_points
@@ -108,10 +108,7 @@ def store_lines(version: RoadDataVersion, segments: list[Segment]) -> None:
         **dict(zip(Appearance._fields, zip(*appearances, strict=True), strict=True)),
         **dict(zip(BOUNDS_FIELDS, shapely.bounds(lines).T.tolist(), strict=True)),
     }
-    statement = f"COPY {MapLine._meta.db_table} ({', '.join(columns)}) FROM STDIN"
-    with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for row in zip(*columns.values(), strict=True):
-            copy.write_row(row)
+    copy_rows(MapLine, columns, zip(*columns.values(), strict=True))
 
 
 def build_center(version: RoadDataVersion, segments: list[Segment]) -> MunicipalityCenter:
@@ -146,5 +143,4 @@ def generalise_version(version: RoadDataVersion) -> None:
         segments = list(group)
         store_lines(version, segments)
         build_center(version, segments).save()
-    with connection.cursor() as cursor:
-        cursor.execute(f"ANALYZE {MapLine._meta.db_table}")
+    analyse_table(MapLine)

@@ -2,14 +2,13 @@ import math
 from dataclasses import dataclass
 from io import BytesIO
 
-import numpy as np
 from PIL import Image
 
 from roads.tiles.cache import get_tile_png
 from roads.tiles.mercator import (
     TILE_SIZE_PX,
     Bounds,
-    get_world_size_m,
+    Points,
     iterate_tiles,
     project_bounds,
     project_points,
@@ -31,16 +30,8 @@ class StaticMap:
         west, _, east, _ = self.world_bounds
         return self.image.width / (east - west)
 
-    @property
-    def metres_per_pixel(self) -> float:
-        _, north, _, south = self.world_bounds
-        return get_world_size_m((north + south) / 2) / self.world_size_px
-
-    def project(self, lon: float, lat: float) -> tuple[float, float]:
-        """Return the position on `image` in pixels."""
-        world_point = project_points(np.array([[lon, lat]]))[0]
-        x, y = ((world_point - self.world_bounds[:2]) * self.world_size_px).tolist()
-        return x, y
+    def convert_to_pixels(self, lon_lat: Points) -> Points:
+        return (project_points(lon_lat) - self.world_bounds[:2]) * self.world_size_px
 
 
 def join_tiles(world_bounds: Bounds, zoom: int, size: tuple[int, int], theme: str) -> Image.Image:

@@ -8,8 +8,8 @@ from django.db import transaction
 
 from accounts.models import Role
 from accounts.tests.factories import UserFactory
+from accounts.viewsets import FieldDataViewSet
 from common.cursor import take_snapshot
-from common.pull import PullView
 from common.tests.threads import TIMEOUT_SECONDS, start_thread
 from projects.models import Project
 from projects.tests.factories import ProjectFactory
@@ -33,7 +33,7 @@ WRITES = {
 
 @pytest.fixture(autouse=True)
 def small_pages(monkeypatch):
-    monkeypatch.setattr(PullView, "page_size", 2)
+    monkeypatch.setattr(FieldDataViewSet, "page_size", 2)
 
 
 @pytest.fixture

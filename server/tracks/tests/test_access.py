@@ -91,6 +91,23 @@ def test_driver_changes_the_project(api_client, user, project):
     assert Track.objects.get().project == project
 
 
+def test_move_out_of_a_project_is_recorded(api_client, user, project):
+    track = create_track(user, project_id=project.pk)
+
+    send_project(api_client, track, ProjectFactory(created_by=user))
+
+    change = track.project_changes.get()
+    assert (change.actor, change.previous_project) == (user, project)
+
+
+def test_first_project_is_not_recorded_as_a_move(api_client, user, project):
+    track = create_track(user)
+
+    send_project(api_client, track, project)
+
+    assert not track.project_changes.exists()
+
+
 def test_colleague_cannot_change_the_project(api_client, user, project):
     track = create_track(create_colleague(user, Role.FIELD_WORKER))
 

@@ -63,10 +63,15 @@ def test_gap_leg_has_the_references_on_both_sides():
     assert (gap.first_road_ref, gap.last_road_ref) == ("EV6 S141D1 m6000", "EV6 S141D1 m7000")
 
 
-def test_summary_has_the_first_reference_and_the_latest_position():
+def test_summary_has_the_references_at_both_ends():
     track = store_batches([TUNNEL_POINTS[:700], TUNNEL_POINTS[700:]])
 
     assert (track.first_road_ref, track.last_road_ref) == ("EV6 S141D1 m0", "EV6 S141D1 m6000")
+
+
+def test_summary_has_the_latest_point():
+    track = store_batches([TUNNEL_POINTS[:700], TUNNEL_POINTS[700:]])
+
     assert (track.last_lat, track.last_lon) == get_coordinate(0, 6000)
     assert track.last_point_at == TUNNEL_POINTS[-1].recorded_at
 

@@ -184,3 +184,13 @@ def test_only_a_track_without_recent_uploads_times_out():
 
     states = dict(Track.objects.values_list("pk", "state"))
     assert states == {inactive.pk: "interrupted", active.pk: "recording"}
+
+
+def test_timeout_keeps_the_deletion_time_of_a_recording_track():
+    create_track(is_recording=True)
+    deleted_at = timezone.now() - RECORDING_TIMEOUT
+    Track.objects.update(deleted=True, updated_at=deleted_at)
+
+    interrupt_inactive_tracks()
+
+    assert Track.objects.get().updated_at == deleted_at

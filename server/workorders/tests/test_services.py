@@ -134,3 +134,15 @@ def test_order_is_overdue_from_the_day_after_its_due_date(order, day_offset, exp
     order = edit_order(order, due_date=timezone.localdate() + timedelta(days=day_offset))
 
     assert (order.is_overdue, WorkOrder.objects.filter_overdue().exists()) == (expected, expected)
+
+
+def test_reopened_order_can_be_completed_without_its_deleted_object(
+    api_client, order, supervisor, culverts
+):
+    run_steps(api_client, build_completion(order, comment="Frozen"))
+    delete_object(actor=supervisor, object_id=culverts[0].pk)
+    reopen_completed_order(actor=supervisor, order_id=order.pk)
+
+    run_steps(api_client, build_done_entry(order, culverts[1]), build_completion(order))
+
+    assert WorkOrder.objects.get().status == "completed"

@@ -1,13 +1,8 @@
 """A week of registrations along the demo drive, from registrations.csv."""
 
-import csv
-from datetime import datetime, time, timedelta
-from pathlib import Path
-
-from django.utils import timezone
-
 from demo.drive import build_demo_drive
 from demo.field_records import create_demo_registration
+from demo.schedules import get_past_time, read_schedule
 from demo.seeds.accounts import get_demo_user
 from projects.models import Project
 
@@ -16,13 +11,12 @@ def create_demo_data() -> None:
     drive = build_demo_drive()
     # The CSV file identifies a project by the first word of its name.
     project_ids = {project.name.split()[0]: project.pk for project in Project.objects.all()}
-    for row in csv.DictReader(Path(__file__).with_suffix(".csv").read_text("utf-8").splitlines()):
-        date = timezone.localdate() - timedelta(days=int(row["days_ago"]))
+    for row in read_schedule("registrations.csv"):
         create_demo_registration(
             get_demo_user(row["author"]),
             drive[int(float(row["drive_fraction"]) * len(drive))],
             row["category"],
-            timezone.make_aware(datetime.combine(date, time.fromisoformat(row["time"]))),
+            get_past_time(int(row["days_ago"]), row["time"]),
             int(row["photo_count"]),
             comment=row["comment"],
             project_id=project_ids.get(row["project"]),

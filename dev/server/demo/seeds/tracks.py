@@ -1,12 +1,11 @@
 """A week of tracks along the demo drive, from tracks.csv, and one vehicle that is recording."""
 
-import csv
-from datetime import datetime, time, timedelta
-from pathlib import Path
+from datetime import timedelta
 
 from django.utils import timezone
 
 from demo.drive import build_demo_drive
+from demo.schedules import get_past_time, read_schedule
 from demo.seeds.accounts import get_demo_user
 from demo.seeds.projects import CONTRACT_PROJECT_NAME
 from demo.track_simulator import TrackSimulator
@@ -20,9 +19,8 @@ def create_demo_data() -> None:
     stretch = drive[0].stretch
     road = f"{ROAD_PREFIXES.get(stretch.road_category, 'Road ')}{stretch.road_number}"
     project_id = Project.objects.get(name=CONTRACT_PROJECT_NAME).pk
-    for row in csv.DictReader(Path(__file__).with_suffix(".csv").read_text("utf-8").splitlines()):
-        date = timezone.localdate() - timedelta(days=int(row["days_ago"]))
-        started_at = timezone.make_aware(datetime.combine(date, time.fromisoformat(row["time"])))
+    for row in read_schedule("tracks.csv"):
+        started_at = get_past_time(int(row["days_ago"]), row["time"])
         simulator = TrackSimulator(started_at).follow_plan(
             drive, row["plan"], int(row["speed_kmh"])
         )

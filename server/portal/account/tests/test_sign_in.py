@@ -51,13 +51,20 @@ def test_sign_out_ends_the_session(client, sign_in):
     assert get_user(client).is_anonymous
 
 
-def test_password_change_keeps_this_session_and_signs_out_phones(client, sign_in):
+def test_password_change_keeps_this_session(client, sign_in):
+    sign_in()
+
+    client.post("/portal/account/password", {"old_password": PASSWORD, **NEW_PASSWORD_FIELDS})
+
+    assert get_user(client).check_password(NEW_PASSWORD)
+
+
+def test_password_change_signs_out_phones(client, sign_in):
     user = sign_in()
     AccessToken.objects.issue_key(user)
 
     client.post("/portal/account/password", {"old_password": PASSWORD, **NEW_PASSWORD_FIELDS})
 
-    assert get_user(client).check_password(NEW_PASSWORD)
     assert not user.tokens.exists()
 
 

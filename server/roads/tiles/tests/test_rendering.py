@@ -1,5 +1,6 @@
 from itertools import groupby
 
+import numpy as np
 import pytest
 
 from roads.tests.factories import build_record
@@ -104,6 +105,7 @@ def test_static_map_projects_a_coordinate_onto_its_road(north_m):
 
     static_map = render_static_map(bounds=bounds, width_px=900, height_px=600)
 
-    pixel = static_map.image.getpixel(static_map.project(*get_lon_lat(0, 100)))
+    [position] = static_map.convert_to_pixels(np.array([get_lon_lat(0, 100)])).tolist()
+    pixel = static_map.image.getpixel(position)
     assert static_map.image.size == (900, 600)
     assert get_color_names(pixel) == {"mainRoad"}

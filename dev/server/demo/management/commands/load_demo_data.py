@@ -1,5 +1,4 @@
 from importlib import import_module
-from importlib.util import find_spec
 from typing import Any
 
 from django.core.management.base import BaseCommand, CommandParser
@@ -27,7 +26,7 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         for name in SEED_NAMES:
-            if name in options["only"] and find_spec(f"demo.seeds.{name}"):
+            if name in options["only"]:
                 self.load_seed(name)
 
     @transaction.atomic

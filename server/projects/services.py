@@ -1,11 +1,11 @@
+"""A phone's writes to a project. Call them in a transaction."""
+
 from typing import Any
 from uuid import UUID
 
 from accounts.models import User
 from accounts.ownership import build_own_record, find_own_record, find_record_to_delete
 from projects.models import Project
-from projects.serializers import ProjectPayloadSerializer
-from sync.handlers.base import Handler
 
 EDITABLE_FIELDS = ("name", "center_lat", "center_lon", "radius_m")
 
@@ -24,6 +24,3 @@ def save_project(user: User, project_id: UUID, payload: dict[str, Any]) -> None:
 def delete_project(user: User, project_id: UUID) -> None:
     if project := find_record_to_delete(Project, user, project_id):
         project.soft_delete()
-
-
-PROJECT_HANDLER = Handler(Project, ProjectPayloadSerializer, save_project, delete_project)
