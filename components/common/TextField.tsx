@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {TextInput} from 'react-native-paper';
 import SecondaryText from './SecondaryText';
 import {radius, spacing, useAppTheme} from './theme';
+import {useErrorAnnouncement} from './useErrorAnnouncement';
 
 export type TextFieldProps = Omit<
   ComponentProps<typeof TextInput>,
@@ -21,6 +22,7 @@ const TextField = ({
   ...inputProps
 }: TextFieldProps) => {
   const {colors} = useAppTheme();
+  useErrorAnnouncement(errorMessage);
 
   return (
     <View>
@@ -28,6 +30,7 @@ const TextField = ({
         mode="outlined"
         label={label}
         accessibilityLabel={label}
+        accessibilityHint={errorMessage}
         error={!!errorMessage}
         outlineStyle={styles.outline}
         style={[{backgroundColor: colors.card}, style]}

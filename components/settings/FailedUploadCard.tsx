@@ -45,6 +45,7 @@ const FailedUploadCard = ({upload, onRetry}: FailedUploadCardProps) => {
       <View style={styles.reason}>
         <InlineAlert
           tone="error"
+          isAnnounced={false}
           message={t(`sync.reasons.${getFailureReason(upload)}`)}
         />
       </View>

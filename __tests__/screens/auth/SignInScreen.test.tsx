@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {TEST_PASSWORD} from '../../../dev/fakeServer/FakeAccounts';
 import {renderApp} from '../../support/renderApp';
 import {
@@ -68,3 +69,20 @@ test("the keyboard's Go key does not start a second sign-in", async () => {
 
   expect(server.getRequests('/auth/login')).toHaveLength(1);
 });
+
+test.each([
+  ['', 'Enter your password'],
+  ['wrong', 'Wrong e-mail or password'],
+])(
+  'the password "%s" makes a screen reader say "%s"',
+  async (password, expected) => {
+    const app = await renderApp();
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await submitSignIn(app.user.email, password);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expected,
+    );
+  },
+);
