@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from 'react-native-paper';
 import {radius, spacing, type Tone, useToneColors} from './theme';
 
-export interface StatusChipProps {
+interface StatusChipProps {
   icon: string;
   label: string;
   tone: Tone;

@@ -1,7 +1,7 @@
 import {AppState} from 'react-native';
 import type {AppStateStatus} from 'react-native';
+import {ObservableValue} from '../../utils/ObservableValue';
 import type {AppLifecycle} from '../AppLifecycle';
-import {ObservableFlag} from './ObservableFlag';
 
 /** iOS reports `inactive` while a system dialog covers a visible app. */
 function isVisible(state: AppStateStatus): boolean {
@@ -9,12 +9,12 @@ function isVisible(state: AppStateStatus): boolean {
 }
 
 export function createNativeLifecycle(): AppLifecycle {
-  const foregroundFlag = new ObservableFlag(isVisible(AppState.currentState));
+  const isForeground = new ObservableValue(isVisible(AppState.currentState));
   AppState.addEventListener('change', state =>
-    foregroundFlag.setValue(isVisible(state)),
+    isForeground.set(isVisible(state)),
   );
   return {
-    isForeground: foregroundFlag.getValue,
-    subscribe: foregroundFlag.subscribe,
+    isForeground: isForeground.get,
+    subscribe: isForeground.subscribe,
   };
 }

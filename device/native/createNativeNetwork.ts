@@ -1,13 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
+import {ObservableValue} from '../../utils/ObservableValue';
 import type {Network} from '../Network';
-import {ObservableFlag} from './ObservableFlag';
 
 export function createNativeNetwork(): Network {
-  const onlineFlag = new ObservableFlag(true);
+  const isOnline = new ObservableValue(true);
   // The default reachability check polls a Google server on iOS.
   NetInfo.configure({reachabilityShouldRun: () => false});
   NetInfo.addEventListener(({isConnected}) =>
-    onlineFlag.setValue(isConnected ?? true),
+    isOnline.set(isConnected ?? true),
   );
-  return {isOnline: onlineFlag.getValue, subscribe: onlineFlag.subscribe};
+  return {isOnline: isOnline.get, subscribe: isOnline.subscribe};
 }

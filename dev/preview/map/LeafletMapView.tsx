@@ -58,7 +58,7 @@ function addPressListeners(
 const LeafletMapView = ({ref, ...props}: LeafletMapViewProps) => {
   const {size, padding, isInteractive} = props;
   const containerRef = useRef<HTMLDivElement>(null);
-  const mapRef = useRef<Map>(null);
+  const mapViewRef = useRef<Map>(null);
   const [map, setMap] = useState<Map>();
 
   const getInitialCamera = useEffectEvent(() =>
@@ -94,7 +94,7 @@ const LeafletMapView = ({ref, ...props}: LeafletMapViewProps) => {
     addPressListeners(newMap, (position, isLong) =>
       reportPress(position, isLong),
     );
-    mapRef.current = newMap;
+    mapViewRef.current = newMap;
     setMap(newMap);
     reportRegion(newMap);
     return () => {
@@ -103,18 +103,18 @@ const LeafletMapView = ({ref, ...props}: LeafletMapViewProps) => {
   }, []);
 
   useEffect(() => {
-    mapRef.current?.invalidateSize();
+    mapViewRef.current?.invalidateSize();
   }, [size]);
 
   useImperativeHandle(ref, () => ({
     moveTo: target => {
-      const currentZoom = mapRef.current?.getZoom();
+      const currentZoom = mapViewRef.current?.getZoom();
       const {center, zoom} = resolveCamera(
         target,
         {size, padding},
         currentZoom,
       );
-      mapRef.current?.setView(toLeaflet(center), zoom);
+      mapViewRef.current?.setView(toLeaflet(center), zoom);
     },
   }));
 

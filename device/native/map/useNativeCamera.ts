@@ -6,7 +6,7 @@ import {
   type RefObject,
 } from 'react';
 import {Platform} from 'react-native';
-import type MapView from 'react-native-maps';
+import MapView from 'react-native-maps';
 import type {MapViewProps as LibraryProps} from 'react-native-maps';
 import {
   getRegion,
@@ -34,7 +34,7 @@ export function useNativeCamera(
   {ref, initialTarget, size, padding, onRegionChange}: MapViewProps,
   isMounted: boolean,
 ): LibraryProps & {ref: RefObject<MapView | null>} {
-  const mapRef = useRef<MapView>(null);
+  const mapViewRef = useRef<MapView>(null);
   const [initialCamera, setInitialCamera] = useState(() =>
     resolveCamera(initialTarget, {size, padding}),
   );
@@ -50,9 +50,12 @@ export function useNativeCamera(
 
   const animateCamera = (camera: MapCamera, duration: number): void => {
     if (Platform.OS === 'android') {
-      mapRef.current?.animateCamera(toGoogleCamera(camera), {duration});
+      mapViewRef.current?.animateCamera(toGoogleCamera(camera), {duration});
     } else {
-      mapRef.current?.animateToRegion(toNativeRegion(camera, size), duration);
+      mapViewRef.current?.animateToRegion(
+        toNativeRegion(camera, size),
+        duration,
+      );
     }
   };
 
@@ -77,7 +80,7 @@ export function useNativeCamera(
           initialRegion: toNativeRegion(initialCamera, size),
           cameraZoomRange: IOS_CAMERA_RANGE_M,
         }),
-    ref: mapRef,
+    ref: mapViewRef,
     onMapReady: () => {
       isReadyRef.current = true;
       // The native map ignores a command that arrives before this event.
