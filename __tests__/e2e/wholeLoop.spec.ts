@@ -74,7 +74,11 @@ async function assignOrder(portal: Page, position: Coordinate): Promise<void> {
 
 async function openOrder(page: Page): Promise<void> {
   await page.getByRole('tab', {name: 'Work Orders'}).click();
-  await pressButton(page, new RegExp(ORDER_TITLE));
+  // A socket that was refused for lack of a licence reconnects within a minute.
+  await page
+    .getByRole('button', {name: ORDER_TITLE})
+    .last()
+    .click({timeout: 80_000});
 }
 
 async function recordTrack(app: PreviewDriver): Promise<void> {

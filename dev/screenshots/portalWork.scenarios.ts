@@ -62,7 +62,7 @@ for (const language of ['en', 'nb'] as const) {
       await portal.goto('/portal/work-orders/new');
       await portal.locator('.picker-list input').nth(1).check();
       await portal.locator('.picker-list input').nth(2).check();
-      await capturePortal(`${language}-order-new`, {fullPage: true});
+      await capturePortal(`${language}-order-new`);
     });
 
     test('objects', async ({portal, capturePortal}) => {

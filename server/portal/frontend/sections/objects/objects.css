@@ -59,7 +59,7 @@
 
 .import-form {
   .choices > div {
-    grid-template-columns: repeat(auto-fill, minmax(11rem, 1fr));
+    grid-template-columns: repeat(auto-fill, minmax(12.5rem, 1fr));
   }
 
   [type='file'] {

@@ -84,7 +84,7 @@ html:has(.order-actions) {
     height: 100%;
     margin: 0;
     background: var(--marker-brand);
-    box-shadow: 0 0 0 2px var(--color-brand-text);
+    box-shadow: none;
     font-size: var(--font-small);
   }
 }
@@ -102,14 +102,18 @@ html:has(.order-actions) {
     inset: 0;
     width: 100%;
     height: 100%;
-    border-radius: inherit;
-    appearance: none;
+    opacity: 0;
+  }
+
+  &:has(:focus-visible) {
+    outline: 2px solid var(--color-brand-text);
+    outline-offset: 2px;
   }
 
   &:has(:checked) {
     background: var(--color-card);
     color: var(--color-text);
-    box-shadow: var(--shadow-card);
+    box-shadow: 0 0 0 1px var(--color-brand-text);
   }
 }
 
@@ -123,7 +127,7 @@ html:has(.order-actions) {
   display: flex;
   flex-direction: column;
   gap: var(--space-xs);
-  height: max(26rem, 100dvh - 23.5rem);
+  height: 30rem;
 }
 
 .picker-toolbar {
@@ -165,6 +169,16 @@ html:has(.order-actions) {
   text-align: center;
 }
 
+@media (width < 1100px) {
+  .table .order-progress {
+    width: 5.5rem;
+  }
+
+  .order-title .badge {
+    display: none;
+  }
+}
+
 @media (width >= 1100px) {
   .order-detail {
     grid-template: auto 1fr / minmax(0, 2fr) minmax(0, 3fr);
@@ -182,5 +196,9 @@ html:has(.order-actions) {
 
   .order-actions {
     width: 23rem;
+  }
+
+  .picker-pane {
+    height: max(26rem, 100dvh - 23.5rem);
   }
 }

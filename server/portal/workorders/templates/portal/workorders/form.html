@@ -22,8 +22,7 @@
       {# Rendered from the findings that still exist, so that a deleted one blocks only one attempt. #}
       <input type="hidden" name="findings" value="{{ finding_ids|join:',' }}">
       {{ form.title.as_field_group }}
-      {{ form.assignee.as_field_group }}
-      {{ form.due_date.as_field_group }}
+      <div class="form-row">{{ form.assignee.as_field_group }}{{ form.due_date.as_field_group }}</div>
       {{ form.project.as_field_group }}
       {{ form.description.as_field_group }}
     </form>

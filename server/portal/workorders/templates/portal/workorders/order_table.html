@@ -20,7 +20,7 @@
     {% for order in page.rows %}
       <tr>
         <th scope="row">
-          <div class="media">
+          <div class="media order-title">
             {% order_badge order %}
             <div class="media-body">
               <a class="row-link" href="{% url 'portal:workorders:detail' order.pk %}">{{ order.title }}</a>
