@@ -8,15 +8,19 @@ from typing import Any
 from django.db.models import Prefetch
 from reportlab.lib.units import mm
 from reportlab.lib.utils import ImageReader
-from reportlab.platypus import Flowable, KeepInFrame, Spacer, Table
+from reportlab.platypus import Flowable, KeepInFrame, KeepTogether, Spacer, Table
 
 from accounts.models import User
 from portal.coverage.presentation import format_full_time
 from portal.coverage.reports import pdf_style as style
 from portal.coverage.reports.pdf_document import build_heading, build_limit_note
 from portal.coverage.reports.pdf_style import COLORS, CONTENT_WIDTH, build_text
-from portal.registrations.presentation import APPEARANCE_BY_TYPE, get_registration_title
-from registrations.models import Category, Photo, Registration, RegistrationQuerySet
+from portal.registrations.presentation import (
+    APPEARANCE_BY_TYPE,
+    get_registration_title,
+    load_category_names,
+)
+from registrations.models import Photo, Registration, RegistrationQuerySet
 from registry.models import RegistryObject
 
 # With thumbnails of about 40 kB, these limits keep a section at about 20 MB.
@@ -44,7 +48,7 @@ class Thumbnail(Flowable):
 def build_registration_section(
     title: str, user: User, registrations: RegistrationQuerySet
 ) -> list[Flowable]:
-    category_names = Category.objects.visible_to(user).get_names_by_key()
+    category_names = load_category_names(user)
     photos = Prefetch("photos", Photo.objects.exclude_deleted().order_by("created_at"))
     visible_object = Prefetch("registry_object", RegistryObject.objects.visible_to(user))
     rows = registrations.select_related("created_by").prefetch_related(photos, visible_object)
@@ -55,7 +59,7 @@ def build_registration_section(
         if len(entries) == MAX_REGISTRATION_COUNT or photo_count > MAX_PHOTO_COUNT:
             entries.append(build_limit_note(len(entries)))
             break
-        entries.append(_build_entry(registration, category_names))
+        entries.append(KeepTogether([_build_entry(registration, category_names)]))
     return [*build_heading(title, PHOTO_SIZE + 5 * mm), *entries] if entries else []
 
 
