@@ -1,11 +1,17 @@
 import {simplify} from '@turf/simplify';
-import {fromLonLat, METRES_PER_DEGREE, toLonLat} from './geometry';
+import {
+  fromLonLat,
+  getDistanceM,
+  METRES_PER_DEGREE,
+  toLonLat,
+} from './geometry';
 import type {MapLine} from './mapOverlay';
 import {decodePath, encodePath, getPathLengthM, type Path} from './path';
 import type {Coordinate} from './position';
 import {isGap, type TrackPoint} from './track';
 
 const MAX_LEG_POINT_COUNT = 120;
+const ROUND_TRIP_RADIUS_M = 100;
 const TOLERANCE_M = 3;
 
 /** A run of consecutive points, simplified for display, or the two points around a gap. */
@@ -89,4 +95,14 @@ export function getTrackEnds(legs: readonly TrackLeg[]): {
     start: decodePath(legs[0].path)[0],
     end: lastPath[lastPath.length - 1],
   };
+}
+
+/** True if the track leaves the surroundings of its start and ends in them. */
+export function isRoundTrip(coordinates: readonly Coordinate[]): boolean {
+  const isNearStart = (coordinate: Coordinate): boolean =>
+    getDistanceM(coordinates[0], coordinate) <= ROUND_TRIP_RADIUS_M;
+  return (
+    !coordinates.every(isNearStart) &&
+    isNearStart(coordinates[coordinates.length - 1])
+  );
 }

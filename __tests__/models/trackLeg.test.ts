@@ -5,6 +5,7 @@ import {
   addToShape,
   buildLegLines,
   closeLeg,
+  isRoundTrip,
   type TrackLeg,
 } from '../../models/trackLeg';
 import {SECOND_MS} from '../../utils/time';
@@ -83,4 +84,16 @@ test('the legs add up to the distance, also with repeated positions', () => {
     }),
     {seed: 1, numRuns: 300},
   );
+});
+
+test.each([
+  ['returns to its start', [0, 5, 0.5], true],
+  ['ends elsewhere', [0, 5, 2], false],
+  ['never leaves its start', [0, 0.5, 0], false],
+])('isRoundTrip of a track that %s', (_name, northIndexes, expected) => {
+  const points = northIndexes.map((northIndex, seq) =>
+    buildPoint(seq, seq, northIndex),
+  );
+
+  expect(isRoundTrip(points)).toBe(expected);
 });

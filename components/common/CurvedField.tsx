@@ -4,7 +4,7 @@ import Svg, {Path} from 'react-native-svg';
 import {useDependencies} from './DependenciesContext';
 import {useAppTheme} from './theme';
 
-const CURVE_HEIGHT = 40;
+export const CURVE_HEIGHT = 40;
 
 interface CurvedFieldProps {
   children: ReactNode;

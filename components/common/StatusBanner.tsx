@@ -34,6 +34,7 @@ const StatusBanner = ({
   return (
     <TouchableRipple
       borderless
+      testID="status-banner"
       role="button"
       aria-label={label}
       hitSlop={(touchSize.minimum - HEIGHT) / 2}

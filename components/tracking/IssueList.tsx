@@ -1,7 +1,10 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
-import {radius, spacing, touchSize, useAppTheme} from '../common/theme';
+import Sheet from '../common/Sheet';
+import {radius, spacing} from '../common/theme';
+import IssueRow from './IssueRow';
+import {useIsCompactHeight} from './useIsCompactHeight';
 
 const ICON_BY_ISSUE = {
   storageFailure: 'content-save-alert-outline',
@@ -24,41 +27,54 @@ interface IssueListProps {
   issues: RecordingIssue[];
 }
 
+/** On a low screen several issues share one row, so that the map stays in view. */
 const IssueList = ({issues}: IssueListProps) => {
   const {t} = useTranslation();
-  const {colors} = useAppTheme();
+  const isCollapsed = useIsCompactHeight() && issues.length > 1;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
+  if (issues.length === 0) {
+    return null;
+  }
+  const list = (
+    <View aria-live="polite" style={styles.list}>
+      {issues.map(({name, fixLabel, onFix}) => (
+        <IssueRow
+          key={name}
+          icon={ICON_BY_ISSUE[name]}
+          title={t(`tracking.issues.${name}.title`)}
+          description={t(`tracking.issues.${name}.description`)}
+          actionLabel={fixLabel}
+          onPress={() => {
+            setIsSheetOpen(false);
+            onFix();
+          }}
+        />
+      ))}
+    </View>
+  );
+  const summary = (
+    <View aria-live="polite" style={styles.list}>
+      <IssueRow
+        icon={ICON_BY_ISSUE[issues[0].name]}
+        title={t(`tracking.issues.${issues[0].name}.title`)}
+        description={t('tracking.issues.more', {count: issues.length - 1})}
+        actionLabel={t('tracking.issues.show')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+    </View>
+  );
   return (
-    issues.length > 0 && (
-      <View
-        aria-live="polite"
-        style={[styles.list, {backgroundColor: colors.warningContainer}]}>
-        {issues.map(({name, fixLabel, onFix}) => (
-          <TouchableRipple key={name} role="button" onPress={() => onFix()}>
-            <View style={styles.row}>
-              <Icon
-                source={ICON_BY_ISSUE[name]}
-                size={24}
-                color={colors.warning}
-              />
-              <View style={styles.texts}>
-                <Text variant="titleSmall">
-                  {t(`tracking.issues.${name}.title`)}
-                </Text>
-                <Text variant="bodyMedium">
-                  {t(`tracking.issues.${name}.description`)}
-                </Text>
-              </View>
-              <Text
-                variant="titleSmall"
-                style={[styles.fix, {color: colors.brandText}]}>
-                {fixLabel}
-              </Text>
-            </View>
-          </TouchableRipple>
-        ))}
-      </View>
-    )
+    <>
+      {isCollapsed ? summary : list}
+      {isSheetOpen && (
+        <Sheet
+          title={t('tracking.issues.title')}
+          onClose={() => setIsSheetOpen(false)}>
+          {list}
+        </Sheet>
+      )}
+    </>
   );
 };
 
@@ -68,16 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  row: {
-    minHeight: touchSize.minimum,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-  texts: {flex: 1},
-  fix: {maxWidth: '34%', textAlign: 'right'},
 });
 
 export default IssueList;

@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import CurvedField from '../common/CurvedField';
+import CurvedField, {CURVE_HEIGHT} from '../common/CurvedField';
 import {useDependencies} from '../common/DependenciesContext';
 import ScreenHeader, {type ScreenHeaderProps} from '../common/ScreenHeader';
 import SecondaryText from '../common/SecondaryText';
@@ -14,7 +14,8 @@ import {radius, shadow, spacing, touchSize, useAppTheme} from '../common/theme';
 import {useIsLandscape} from '../common/useIsLandscape';
 import {useIsCompactHeight} from './useIsCompactHeight';
 
-const MIN_MAP_HEIGHT = 88;
+/** The map's button, its credit and its frame. */
+const MIN_MAP_HEIGHT = 92;
 
 interface TrackingLayoutProps {
   header: ScreenHeaderProps;
@@ -41,7 +42,7 @@ const TrackingLayout = ({
   const {colors} = useAppTheme();
   const isLandscape = useIsLandscape();
   const {left, right} = useSafeAreaInsets();
-  const footerSpacing = useIsCompactHeight() ? spacing.xs : spacing.md;
+  const isCompact = useIsCompactHeight();
   const [isMapFitting, setIsMapFitting] = useState(true);
   const mapCard = (
     <View style={[styles.mapFrame, {backgroundColor: colors.card}]}>
@@ -90,11 +91,7 @@ const TrackingLayout = ({
           {summary}
         </ScrollView>
       </CurvedField>
-      <View
-        style={[
-          styles.footer,
-          {gap: footerSpacing, paddingVertical: footerSpacing},
-        ]}>
+      <View style={[styles.footer, isCompact && styles.compactFooter]}>
         {button}
         <SecondaryText style={styles.caption}>{caption}</SecondaryText>
       </View>
@@ -126,8 +123,16 @@ const styles = StyleSheet.create({
   },
   footer: {
     alignItems: 'center',
-    marginVertical: spacing.xs,
+    gap: spacing.md,
+    marginTop: spacing.lg,
+    marginBottom: spacing.lg,
     paddingHorizontal: spacing.sm,
+  },
+  // The button lies on the curve, which leaves the map room beside a warning.
+  compactFooter: {
+    gap: spacing.xs,
+    marginTop: -CURVE_HEIGHT,
+    marginBottom: spacing.xs,
   },
   caption: {textAlign: 'center'},
   columns: {

@@ -5,6 +5,7 @@ import type {Coordinate} from '../../models/position';
 const APPEARANCE_BY_KIND = {
   start: {icon: 'play', tone: 'success'},
   end: {icon: 'flag-checkered', tone: 'info'},
+  roundTrip: {icon: 'replay', tone: 'success'},
   latest: {icon: 'truck', tone: 'error'},
 } as const;
 

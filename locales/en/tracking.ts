@@ -52,6 +52,10 @@ export default {
   limitReached:
     'The last track stopped at the limit of {{limit}} points. Press Start to continue in a new track.',
   issues: {
+    title: 'Warnings',
+    more_one: 'And {{count}} more warning',
+    more_other: 'And {{count}} more warnings',
+    show: 'Show',
     change: 'Change',
     download: 'Download',
     location: {
@@ -115,6 +119,7 @@ export default {
     title: 'Track',
     startMarker: 'Start of track',
     endMarker: 'End of track',
+    roundTripMarker: 'Start and end of track',
     latestMarker: 'Latest position',
     distance: 'Distance',
     duration: 'Duration',
@@ -138,10 +143,10 @@ export default {
       'This track was never stopped. It ends at its last uploaded point.',
     offlineTitle: 'The map needs a connection',
     offlineMessage: 'The points of this track are stored on the server.',
-    missingTitle: 'This track is gone',
+    missingTitle: 'The track is no longer here',
     missingMessage: 'It was deleted, or you no longer have access to it.',
     delete: 'Delete track',
-    deleteTitle: 'Delete this track?',
+    deleteTitle: 'Delete the track?',
     deleteMessage:
       'It also disappears from the portal and no longer documents your work. This cannot be undone.',
   },

@@ -21,7 +21,7 @@ export default {
     readOnlyMessage: 'Prosjekter du har tilgang til, vises her.',
   },
   noMatch: {
-    title: 'Ingen prosjekter passer',
+    title: 'Ingen treff',
     message: 'Prøv en annen del av navnet.',
   },
   missing: {

@@ -29,7 +29,7 @@ export default {
     emptyReadOnlyMessage:
       'Registreringer fra felt vises her når de er synkronisert.',
     createFirst: 'Opprett den første',
-    noMatchTitle: 'Ingen registreringer passer',
+    noMatchTitle: 'Ingen treff',
     noMatchMessage:
       'Prøv et annet prosjekt, en annen type eller en annen dato.',
     clearFilters: 'Nullstill filtrene',
@@ -49,7 +49,7 @@ export default {
     editTitle: 'Rediger registrering',
     type: 'Type',
     category: 'Kategori',
-    noCategory: 'Ingen kategori',
+    noCategory: 'Uten kategori',
     comment: 'Kommentar',
     commentLength: '{{length}} av {{max}} tegn',
     commentError:

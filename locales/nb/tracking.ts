@@ -54,6 +54,10 @@ export default {
   limitReached:
     'Forrige spor stoppet ved grensen på {{limit}} punkter. Trykk på Start for å fortsette i et nytt spor.',
   issues: {
+    title: 'Varsler',
+    more_one: 'Og {{count}} varsel til',
+    more_other: 'Og {{count}} varsler til',
+    show: 'Vis',
     change: 'Endre',
     download: 'Last ned',
     location: {
@@ -97,7 +101,7 @@ export default {
     vehicle: 'Kjøretøy',
     vehicleError: 'Bruk høyst {{max}} tegn.',
     workOrder: 'Arbeidsordre',
-    noWorkOrder: 'Ingen arbeidsordre',
+    noWorkOrder: 'Uten arbeidsordre',
     start: 'Start sporing',
   },
   history: {
@@ -117,6 +121,7 @@ export default {
     title: 'Spor',
     startMarker: 'Starten på sporet',
     endMarker: 'Slutten på sporet',
+    roundTripMarker: 'Starten og slutten på sporet',
     latestMarker: 'Siste posisjon',
     distance: 'Lengde',
     duration: 'Varighet',
@@ -140,10 +145,10 @@ export default {
       'Denne sporingen ble aldri stoppet. Sporet slutter ved det siste opplastede punktet.',
     offlineTitle: 'Kartet trenger nettforbindelse',
     offlineMessage: 'Punktene i dette sporet er lagret på serveren.',
-    missingTitle: 'Sporet er borte',
+    missingTitle: 'Sporet finnes ikke lenger',
     missingMessage: 'Det er slettet, eller du har ikke lenger tilgang til det.',
     delete: 'Slett sporet',
-    deleteTitle: 'Slette dette sporet?',
+    deleteTitle: 'Slette sporet?',
     deleteMessage:
       'Det forsvinner også fra portalen og dokumenterer ikke lenger arbeidet ditt. Dette kan ikke angres.',
   },

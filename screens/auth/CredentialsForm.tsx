@@ -7,7 +7,7 @@ import {TextInput} from 'react-native-paper';
 import ActionButton from '../../components/common/ActionButton';
 import InlineAlert from '../../components/common/InlineAlert';
 import TextField from '../../components/common/TextField';
-import {spacing} from '../../components/common/theme';
+import {spacing, touchSize} from '../../components/common/theme';
 import {type Credentials, credentialsSchema} from '../../models/credentials';
 import {
   openPasswordReset,
@@ -76,6 +76,7 @@ const CredentialsForm = ({fixedEmail}: CredentialsFormProps) => {
               isPasswordVisible ? 'auth.hidePassword' : 'auth.showPassword',
             )}
             onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+            style={styles.visibilityButton}
           />
         }
       />
@@ -98,6 +99,11 @@ const CredentialsForm = ({fixedEmail}: CredentialsFormProps) => {
 };
 
 const styles = StyleSheet.create({
+  visibilityButton: {
+    width: touchSize.minimum,
+    height: touchSize.minimum,
+    margin: 0,
+  },
   submit: {marginTop: spacing.sm},
 });
 

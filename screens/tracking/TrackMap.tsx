@@ -7,6 +7,7 @@ import type {Registration} from '../../models/registration';
 import {
   buildLegLines,
   getTrackEnds,
+  isRoundTrip,
   type TrackLeg,
 } from '../../models/trackLeg';
 import RoadMap from '../map/RoadMap';
@@ -35,12 +36,15 @@ const TrackMap = ({
   );
   const markers = useMemo(() => {
     const {start, end} = getTrackEnds(legs);
+    if (!isRecording && isRoundTrip(coordinates)) {
+      return [...registrationMarkers, buildTrackMarker(t, 'roundTrip', start)];
+    }
     return [
       ...registrationMarkers,
       buildTrackMarker(t, 'start', start),
       buildTrackMarker(t, isRecording ? 'latest' : 'end', end),
     ];
-  }, [isRecording, legs, registrationMarkers, t]);
+  }, [coordinates, isRecording, legs, registrationMarkers, t]);
 
   return (
     <RoadMap

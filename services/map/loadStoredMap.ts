@@ -34,8 +34,8 @@ interface StoredMapSources {
   network: Pick<RoadNetwork, 'findSegmentsInBounds'>;
 }
 
-/** Below this zoom, the county's overview tiles are sharp enough. */
-export const MIN_STORED_MAP_ZOOM = 12;
+/** Below this zoom, the county's overview tiles are enlarged less than twofold. */
+export const MIN_STORED_MAP_ZOOM = 11;
 export const MAX_ROAD_POLYLINE_COUNT = 400;
 const MAX_SEGMENT_COUNT = 3000;
 const MIN_STREET_NAME_ZOOM = 14;

@@ -86,6 +86,12 @@ describe('base map', () => {
     ).toBeTruthy();
   });
 
+  test('enlarges no overview tile more than twofold', async () => {
+    await renderMap({target: {center, zoom: 11.5}}, {isOnline: false});
+
+    expect(getMapProps().tiles.minZoom).toBe(11);
+  });
+
   test('draws no stored road when the tiles arrive', async () => {
     const {phone, clock} = await renderMap();
     await phone.fileSystem.writeBase64(CENTER_TILE_PATH, 'AAAA');

@@ -47,7 +47,8 @@ export class PreviewControls {
 
   /** Emits one fix per second from now on. */
   async startGps(): Promise<void> {
-    await this.services.start();
+    // The app shows a failed start itself.
+    await this.services.start().catch(() => {});
     const {position} = this.state.get();
     if (position) {
       await this.moveTo(position);
