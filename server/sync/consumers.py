@@ -59,6 +59,13 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             for task in filter(None, [self.flush_task, self.renewal_task, self.timeout_task]):
                 task.cancel()
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # Channels switches to the database thread before each handler, and this one has no query.
+        if message["type"] == "forward.change":
+            await self.forward_change(message)
+        else:
+            await super().dispatch(message)
+
     async def load_user(self) -> User | None:
         raise NotImplementedError
 

@@ -134,8 +134,9 @@ CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
     "socket_connect_timeout": 2,
-    # Longer than a mirror run, which Redis would otherwise deliver a second time.
-    "visibility_timeout": 12 * 60 * 60,
+    # With it, Celery 5.7.0 exits if Redis fails while a message is unacknowledged. The scheduled
+    # tasks below queue lost jobs again.
+    "ack_emulation": False,
 }
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = "Europe/Oslo"
@@ -219,7 +220,7 @@ if bucket_name := env.str("S3_BUCKET", ""):
     }
 # Limits a request body, not counting uploaded files.
 DATA_UPLOAD_MAX_MEMORY_SIZE = JSON_REQUEST_MAX_BYTES
-# A work order form posts up to 5,000 object ids.
+# A list posts one field for each selected row.
 DATA_UPLOAD_MAX_NUMBER_FIELDS = 6000
 
 # Mail
