@@ -1,7 +1,7 @@
 """Validation and normalisation of uploaded photos."""
 
-import threading
-from contextlib import nullcontext
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -18,8 +18,9 @@ THUMBNAIL_SIZE = (480, 480)
 # More than the app sends.
 LARGE_IMAGE_PIXELS = 12 * 10**6
 
-# A small file can decode to 256 MB, so a process converts one large image at a time.
-_large_image_lock = threading.Lock()
+# A small file can decode to 256 MB, so a process converts one large image at a time. With a lock
+# instead, the allocator would retain freed memory for each request's thread.
+_large_image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
 
 
 @dataclass(frozen=True)
@@ -46,8 +47,9 @@ def process_image(file: "File[bytes]") -> ProcessedImage:
         pixel_count = image.width * image.height
         if pixel_count > PHOTO_MAX_PIXELS:
             raise PhotoTooLargeError
-        with _large_image_lock if pixel_count > LARGE_IMAGE_PIXELS else nullcontext():
-            return _convert_image(image)
+        if pixel_count > LARGE_IMAGE_PIXELS:
+            return _large_image_executor.submit(_convert_image, image).result()
+        return _convert_image(image)
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError from error
     except (EOFError, OSError, SyntaxError, ValueError) as error:
@@ -69,7 +71,9 @@ def _convert_image(image: Image.Image) -> ProcessedImage:
 
 
 def _flatten_image(image: Image.Image) -> Image.Image:
-    foreground = image if image.mode == "RGBA" else image.convert("RGBA")
+    """Closes `image` early, so that at most two copies of its pixels exist."""
+    with closing(image):
+        foreground = image.convert("RGBA")
     background = Image.new("RGB", image.size, "white")
     background.paste(foreground, mask=foreground)
     return background
