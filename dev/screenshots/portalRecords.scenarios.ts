@@ -49,6 +49,39 @@ for (const language of ['en', 'nb'] as const) {
       await capturePortal(`map-empty-offline-${language}`);
     });
 
+    test('unattached photos', async ({portal, capturePortal, stack}) => {
+      const userId = await signInToNewOrganisation(portal, stack);
+      await portal.goto('/portal/photos');
+      await capturePortal(`photos-empty-${language}`);
+
+      const {id} = await createRegistration(stack, userId, {photoCount: 3});
+      await callFixture(stack, 'registrations.detach_photos', {
+        registrationId: id,
+      });
+      await portal.reload();
+      await capturePortal(`photos-${language}`);
+    });
+
+    test('moved track', async ({portal, capturePortal, stack}) => {
+      const userId = await signInToNewOrganisation(portal, stack);
+      const project = await callFixture<{id: string}>(
+        stack,
+        'route_coverage.create_project',
+        {userId},
+      );
+      const track = await callFixture<{id: string}>(
+        stack,
+        'tracks.create_track',
+        {userId, projectId: project.id},
+      );
+      await portal.goto(`/portal/tracks/${track.id}`);
+      await portal.locator('[data-open-dialog]').click();
+      await portal.locator('dialog select').selectOption('');
+      await portal.locator('dialog .button-primary').click();
+      await expect(portal.locator('.timeline')).toBeVisible();
+      await capturePortal(`track-history-${language}`, FULL_PAGE);
+    });
+
     test('registration pages', async ({portal, capturePortal}) => {
       await signInToPortal(portal);
       await portal.goto('/portal/registrations');

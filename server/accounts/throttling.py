@@ -13,7 +13,7 @@ from django.views.decorators.debug import sensitive_variables
 from accounts.models import SignInAttempt, User, hash_secret, normalise_email
 
 THROTTLE_WINDOW = timedelta(minutes=15)
-# The lowest limit includes the address, so that one stranger cannot lock an account.
+# The lowest limit is per IP address, so that a single address cannot lock an account.
 MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10
 MAX_FAILURES_PER_EMAIL = 50
 MAX_FAILURES_PER_ADDRESS = 100

@@ -4,9 +4,6 @@ from dataclasses import replace
 from typing import Any
 
 from django.db.models import QuerySet
-from django.utils.decorators import method_decorator
-from django.views.decorators.gzip import gzip_page
-from rest_framework.generics import ListAPIView
 from rest_framework.pagination import BasePagination
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -18,11 +15,9 @@ from common.cursor import Cursor, take_snapshot
 class PullPagination(BasePagination):
     """Pages through the changes of the user's organisation in the order of their transactions."""
 
-    def paginate_queryset(
-        self, queryset: Any, request: Request, view: APIView | None = None
-    ) -> list[Any]:
+    def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
         user: Any = request.user
-        page_size = getattr(view, "page_size", PullView.page_size)
+        page_size: int = view.page_size
         # The snapshot precedes the query, so a change between them is repeated rather than lost.
         cluster_id, snapshot = take_snapshot()
         scope = f"{cluster_id}:{user.pk}:{user.role}:{user.access_version}"
@@ -82,11 +77,3 @@ class PullPagination(BasePagination):
                 "schema": {"type": "string"},
             }
         ]
-
-
-@method_decorator(gzip_page, name="dispatch")
-class PullView(ListAPIView[Any]):
-    # A subclass's get_queryset() returns the ChangeTrackedModel rows that the user may see,
-    # including deleted ones.
-    pagination_class = PullPagination
-    page_size = 500

@@ -7,8 +7,11 @@ from django.http import HttpRequest
 from django_htmx.middleware import HtmxDetails
 
 from accounts.models import Role, User
+from registrations.models import PhotoQuerySet, RegistrationQuerySet
+from tracks.models import TrackQuerySet
 
 View = TypeVar("View", bound=Callable[..., Any])
+Records = TypeVar("Records", PhotoQuerySet, RegistrationQuerySet, TrackQuerySet)
 
 READER_ROLES = (Role.SUPERVISOR, Role.CLIENT)
 ACCOUNT_MANAGER_ROLES = (Role.SUPERVISOR, Role.LICENCE_ADMIN)
@@ -29,3 +32,9 @@ def allow_roles(*roles: Role) -> Callable[[View], View]:
         return view
 
     return mark_view
+
+
+def filter_viewable(records: Records, user: User) -> Records:
+    """Only a supervisor can open evidence that its author has deleted."""
+    visible_records = records.visible_to(user)
+    return visible_records if user.role == Role.SUPERVISOR else visible_records.exclude_deleted()

@@ -43,9 +43,24 @@ def get_page(
     requested_number = _parse_page_number(request.GET.get("page"))
     count_limit = (requested_number * page_size // COUNT_LOOKAHEAD + 1) * COUNT_LOOKAHEAD
     row_count = queryset.order_by()[: count_limit + 1].count()
+    return _slice_page(queryset, requested_number, page_size, row_count, count_limit)
+
+
+def get_list_page(request: HttpRequest, rows: list[Row], page_size: int) -> Page[Row]:
+    requested_number = _parse_page_number(request.GET.get("page"))
+    return _slice_page(rows, requested_number, page_size, len(rows), len(rows))
+
+
+def _slice_page(
+    all_rows: QuerySet[Any, Row] | list[Row],
+    requested_number: int,
+    page_size: int,
+    row_count: int,
+    count_limit: int,
+) -> Page[Row]:
     number = min(requested_number, max(row_count - 1, 0) // page_size + 1)
     offset = (number - 1) * page_size
-    rows = list(queryset[offset : offset + page_size])
+    rows = list(all_rows[offset : offset + page_size])
     return Page(rows, number, offset, min(row_count, count_limit), row_count > count_limit)
 
 

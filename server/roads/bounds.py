@@ -9,7 +9,7 @@ from roads.geometry import Coordinate, get_bounds_around
 
 
 def _build_box(*edges: F | Value) -> Func:
-    """Return a box from west, south, east and north."""
+    """Returns a box from west, south, east and north."""
     corners = [
         Func(*corner, function="point", output_field=models.Field())
         for corner in (edges[:2], edges[2:])
@@ -34,12 +34,14 @@ ModelT = TypeVar("ModelT", bound=BoundedModel)
 
 
 class BoundedQuerySet(models.QuerySet[ModelT]):
-    def intersecting(self, min_lon: float, min_lat: float, max_lon: float, max_lat: float) -> Self:
+    def filter_intersecting(
+        self, min_lon: float, min_lat: float, max_lon: float, max_lat: float
+    ) -> Self:
         box = _build_box(*(Value(float(edge)) for edge in (min_lon, min_lat, max_lon, max_lat)))
         overlap = Func(
             BOUNDING_BOX, box, function="", arg_joiner=" && ", output_field=models.BooleanField()
         )
         return self.filter(overlap)
 
-    def around(self, center: Coordinate, radius_m: float) -> Self:
-        return self.intersecting(*get_bounds_around(center, radius_m))
+    def filter_around(self, center: Coordinate, radius_m: float) -> Self:
+        return self.filter_intersecting(*get_bounds_around(center, radius_m))

@@ -29,12 +29,12 @@ def get_distance_m(first: Coordinate, second: Coordinate) -> float:
 
 
 def get_metre_scale(lat: float) -> NDArray[np.float64]:
-    """Return the metres per degree of longitude and of latitude at `lat`."""
+    """Returns the metres per degree of longitude and of latitude at `lat`."""
     return np.array([METRES_PER_DEGREE * math.cos(math.radians(lat)), METRES_PER_DEGREE])
 
 
 def get_bounds_around(center: Coordinate, radius_m: float) -> tuple[float, float, float, float]:
-    """Return the west, south, east and north edges of the box that contains the circle."""
+    """Returns the west, south, east and north edges of the box that contains the circle."""
     lon_radius, lat_radius = (radius_m / get_metre_scale(center.lat)).tolist()
     lat, lon = center
     return lon - lon_radius, lat - lat_radius, lon + lon_radius, lat + lat_radius
@@ -85,13 +85,13 @@ class MeasuredLine:
         )
 
     def project_coordinate(self, coordinate: Coordinate) -> float:
-        """Return the fraction that is nearest to `coordinate`."""
+        """Returns the fraction that is nearest to `coordinate`."""
         line = shapely.LineString(self.vertices * self._scale)
         point = shapely.Point(self._scale * (coordinate.lon, coordinate.lat))
         return min(line.project(point) / self.length_m, 1.0) if self.length_m else 0.0
 
     def slice_vertices(self, start_fraction: float, end_fraction: float) -> Vertices:
-        """Return the part between two fractions, reversed when `end_fraction` is the lower."""
+        """Returns the part between two fractions, reversed when `end_fraction` is the lower."""
         if end_fraction < start_fraction:
             return self.slice_vertices(end_fraction, start_fraction)[::-1]
         start = self.interpolate_coordinate(start_fraction)

@@ -83,7 +83,7 @@ class Municipality(models.Model):
 
 
 class RoadDataVersionQuerySet(models.QuerySet["RoadDataVersion"]):
-    def active(self) -> Self:
+    def filter_active(self) -> Self:
         return self.filter(is_active=True)
 
 
@@ -154,14 +154,18 @@ class RoadName(models.Model):
 
 
 class SegmentQuerySet(BoundedQuerySet["Segment"]):
-    def published(self) -> Self:
+    def filter_published(self) -> Self:
         return self.filter(version__is_active=True)
 
-    def matchable(self) -> Self:
+    def filter_matchable(self) -> Self:
         return self.filter(is_matchable=True)
 
-    def on_road(self, road_category: str, road_number: int, municipality: int | None) -> Self:
-        segments = self.matchable().filter(road_category=road_category, road_number=road_number)
+    def filter_by_road(
+        self, road_category: str, road_number: int, municipality: int | None
+    ) -> Self:
+        segments = self.filter_matchable().filter(
+            road_category=road_category, road_number=road_number
+        )
         return segments if municipality is None else segments.filter(municipality=municipality)
 
 

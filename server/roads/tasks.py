@@ -12,7 +12,7 @@ RETRY_DELAY_S = 15 * 60
 
 @shared_task
 def schedule_mirrors() -> None:
-    """Queue a run for each county that an operator has mirrored before."""
+    """Queues a run for each county that an operator has mirrored before."""
     for county_code in RoadArea.objects.values_list("code", flat=True):
         run_mirror.delay(county_code)
 

@@ -29,7 +29,9 @@ class RoadAreaListView(APIView):
 
     @extend_schema(operation_id="listRoadAreas", responses=RoadAreaSerializer(many=True))
     def get(self, request: Request) -> Response:
-        versions = RoadDataVersion.objects.active().select_related("area").order_by("area__name")
+        versions = (
+            RoadDataVersion.objects.filter_active().select_related("area").order_by("area__name")
+        )
         return Response(RoadAreaSerializer(versions, many=True).data)
 
 
@@ -67,7 +69,7 @@ class RouteView(APIView):
 def serve_page(
     request: Request, code: int, get_pages: Callable[[RoadDataVersion], QuerySet[Any]]
 ) -> HttpResponse:
-    """Respond with the `gzipped_body` of the page that the `version` and `page` parameters name."""
+    """Serves the `gzipped_body` of the page that the `version` and `page` parameters name."""
     parameters = validate_parameters(SegmentPageParametersSerializer, request.query_params)
     version = _get_version(get_object_or_404(RoadArea, code=code), parameters.get("version"))
     page = get_object_or_404(get_pages(version), number=parameters["page"])

@@ -91,7 +91,7 @@ def _list_requirement_times(route: MaintenanceRoute, period: Period) -> list[Int
     if not route.is_weather_dependent:
         return [(get_day_start(route.starts_on).timestamp(), math.inf)]
     # An earlier event that adjoins one in the period has already started the interval.
-    history = Period(period.start - route.max_interval, period.end)
+    history = Period(period.start.astimezone(UTC) - route.max_interval, period.end)
     return [
         (event.started_at.timestamp(), event.ended_at.timestamp() if event.ended_at else math.inf)
         for event in WeatherEvent.objects.filter_by_route(route).filter_overlapping(history)

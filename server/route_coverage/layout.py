@@ -70,7 +70,7 @@ def check_route_limits(range_count: int, length_m: float = 0) -> None:
 def _split_ranges(
     ranges: Iterable[ReferenceRange], locator: ReferenceLocator
 ) -> Iterator[tuple[ReferenceRange, bool]]:
-    """Yield each new part of `ranges`, and whether it is one-way."""
+    """Yields each new part of `ranges`, and whether it is one-way."""
     used: defaultdict[Stretch, list[Interval]] = defaultdict(list)
     for whole in ranges:
         stretch = whole.stretch

@@ -96,13 +96,17 @@ class WeatherEventQuerySet(models.QuerySet["WeatherEvent"]):
     def visible_to(self, user: User) -> Self:
         return self.filter(build_visibility_filter(user, "project"))
 
+    def exclude_deleted(self) -> Self:
+        return self.filter(deleted=False)
+
     def filter_overlapping(self, period: Period) -> Self:
         return self.filter(started_at__lt=period.end).exclude(ended_at__lte=period.start)
 
     def filter_by_route(self, route: MaintenanceRoute) -> Self:
         if not route.is_weather_dependent:
             return self.none()
-        return self.filter(project=route.project_id, activity__in=["", route.activity])
+        events = self.exclude_deleted()
+        return events.filter(project=route.project_id, activity__in=["", route.activity])
 
 
 class WeatherEvent(OrganisationOwnedModel):
@@ -113,6 +117,8 @@ class WeatherEvent(OrganisationOwnedModel):
     started_at = models.DateTimeField()
     # Null while the end is unknown.
     ended_at = models.DateTimeField(null=True, blank=True)
+    # A deleted event stays in the list, because its deletion also removes its overruns.
+    deleted = models.BooleanField(default=False)
     updated_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     updated_at = models.DateTimeField(auto_now=True)
 
@@ -179,7 +185,7 @@ class Passage(models.Model):
 
     @property
     def direction(self) -> int:
-        """Return 1 along the metres and -1 against them."""
+        """Returns 1 along the metres and -1 against them."""
         return 1 if self.to_metre >= self.from_metre else -1
 
 

@@ -32,7 +32,7 @@ class PointPassage(NamedTuple):
 
 
 def filter_passages_at(user: User, location: Location, period: Period) -> PassageQuerySet:
-    """Return the passages at `location` that `user` may see, newest first.
+    """Returns the passages at `location` that `user` may see, newest first.
 
     Those of a visible track count anywhere. On a visible route, so does the work of the whole
     organisation. A supervisor also gets those of the tracks that their drivers have deleted.
@@ -62,7 +62,7 @@ def filter_passages_at(user: User, location: Location, period: Period) -> Passag
 def measure_passages(
     passages: Iterable[Passage], location: Location, period: Period
 ) -> list[PointPassage]:
-    """Return each pass of `location` within `period` once, newest first."""
+    """Returns each pass of `location` within `period` once, newest first."""
     measured = [_measure_passage(passage, location) for passage in passages]
     distinct: list[PointPassage] = []
     for item in sorted(measured, key=lambda item: item.passed_at, reverse=True):

@@ -11,7 +11,7 @@ from django.utils.translation import gettext as _
 from roads.geometry import Coordinate
 from roads.references.labels import MUNICIPAL_CATEGORIES, ReferenceRange, Stretch, round_metre
 from roads.references.locator import ReferenceLocator
-from roads.references.parsing import parse_label, parse_query, parse_range
+from roads.references.parsing import parse_query, parse_range, parse_stretch
 from roads.references.positions import Interval
 from roads.routing.planner import RouteError, find_route
 from route_coverage.calculation.intervals import sort_ends, subtract_intervals
@@ -26,7 +26,7 @@ MAX_QUOTED_LENGTH = 60
 
 
 def parse_ranges(text: str, locator: ReferenceLocator) -> list[ReferenceRange]:
-    """Read one range per line. A line without metres means the whole subsection."""
+    """Reads one range per line. A line without metres means the whole subsection."""
     lines = [line.strip() for line in re.split(r"[\r\n;]", text) if line.strip()]
     check_route_limits(len(lines))
     ranges, errors = [], []
@@ -60,11 +60,11 @@ def find_ranges_between(origin: Coordinate, destination: Coordinate) -> list[Ref
 
 
 def list_track_ranges(track: Track, locator: ReferenceLocator) -> list[ReferenceRange]:
-    """Return each road of `track` once, as it was first driven."""
+    """Returns each road of `track` once, as it was first driven."""
     driven = [
-        ReferenceRange(reference.stretch, passage.from_metre, passage.to_metre)
+        ReferenceRange(stretch, passage.from_metre, passage.to_metre)
         for passage in build_track_passages(track, locator)
-        if (reference := parse_label(f"{passage.stretch_label} m0"))
+        if (stretch := parse_stretch(passage.stretch_label))
     ]
     return _trim_ends(_drop_repeats(_join_ranges(driven)))
 
@@ -76,7 +76,7 @@ def check_municipality(text: str) -> None:
 
 
 def get_valid_metres(stretch: Stretch, metre: float, locator: ReferenceLocator) -> Interval:
-    """Return the metres that `stretch` has, after checking that they reach `metre`."""
+    """Returns the metres that `stretch` has, after checking that they reach `metre`."""
     metre_range = locator.get_metre_range(stretch)
     if metre_range is None:
         raise ValidationError(_("This section is not in the road data."))
@@ -90,17 +90,13 @@ def get_valid_metres(stretch: Stretch, metre: float, locator: ReferenceLocator) 
 def _parse_line(line: str, locator: ReferenceLocator) -> ReferenceRange:
     check_municipality(line)
     query, ascending = parse_query(line), parse_range(line)
-    if query and ascending and _get_length_m(ascending) > 0:
+    if query and ascending and ascending.length_m > 0:
         get_valid_metres(ascending.stretch, ascending.to_metre, locator)
         descending = ReferenceRange(ascending.stretch, ascending.to_metre, ascending.from_metre)
         return ascending if query.metre == ascending.from_metre else descending
-    if start := parse_label(f"{line} m0"):
-        return ReferenceRange(start.stretch, *get_valid_metres(start.stretch, 0, locator))
+    if stretch := parse_stretch(line):
+        return ReferenceRange(stretch, *get_valid_metres(stretch, 0, locator))
     raise ValidationError(_("Write a range such as EV6 S12D1 m0–2500."))
-
-
-def _get_length_m(part: ReferenceRange) -> float:
-    return abs(part.to_metre - part.from_metre)
 
 
 def _join_ranges(ranges: list[ReferenceRange]) -> list[ReferenceRange]:
@@ -111,7 +107,7 @@ def _join_ranges(ranges: list[ReferenceRange]) -> list[ReferenceRange]:
         is_continuation = (
             part.stretch == last.stretch
             and abs(part.from_metre - last.to_metre) <= MIN_VISIT_M
-            and _get_length_m(extended) >= max(_get_length_m(last), _get_length_m(part))
+            and extended.length_m >= max(last.length_m, part.length_m)
         )
         joined[-1:] = [extended] if is_continuation else [last, part]
     return joined
@@ -140,10 +136,10 @@ def _drop_repeats(ranges: list[ReferenceRange]) -> list[ReferenceRange]:
 
 
 def _trim_ends(ranges: list[ReferenceRange]) -> list[ReferenceRange]:
-    """Drop what is too short to give a passage at either end, where no link can cover it."""
+    """Drops what is too short to give a passage at either end, where no link can cover it."""
     indexes = [
         index
         for index, part in enumerate(ranges)
-        if _get_length_m(part) >= MIN_VISIT_M + 2 * END_MARGIN_M
+        if part.length_m >= MIN_VISIT_M + 2 * END_MARGIN_M
     ]
     return ranges[indexes[0] : indexes[-1] + 1] if indexes else []

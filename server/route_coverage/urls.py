@@ -1,7 +1,11 @@
 from django.urls import path
 
-from route_coverage.views import MaintenanceRouteListView
+from route_coverage.views import MaintenanceRouteViewSet
 
 urlpatterns = [
-    path("maintenance-routes", MaintenanceRouteListView.as_view(), name="maintenance-routes")
+    path(
+        "maintenance-routes",
+        MaintenanceRouteViewSet.as_view({"get": "list"}),
+        name="maintenance-routes",
+    )
 ]

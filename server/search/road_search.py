@@ -20,11 +20,11 @@ ROAD_START_ORDER = ("section", "subsection", "from_metre")
 
 
 def search_references(text: str, origin: Coordinate | None) -> list[SearchResult]:
-    """Return one result, or one per municipality where the road number repeats."""
+    """Returns one result, or one per municipality where the road number repeats."""
     query = parse_query(text)
     if query is None:
         return []
-    segments = Segment.objects.published().on_road(
+    segments = Segment.objects.filter_published().filter_by_road(
         query.road_category, query.road_number, query.municipality
     )
     if query.section is None:
@@ -35,7 +35,7 @@ def search_references(text: str, origin: Coordinate | None) -> list[SearchResult
 def search_road_names(
     text: str, origin: Coordinate | None, municipality_names: Mapping[int, str]
 ) -> list[SearchResult]:
-    """Match each word in the name. Later words may name the municipality: "storgata bodø"."""
+    """Matches each word in the name. Later words may name the municipality: "storgata bodø"."""
     names = RoadName.objects.filter(version__is_active=True)
     for index, word in enumerate(fold_name(text).split()):
         numbers = _find_municipalities(word, municipality_names) if index else []
@@ -72,7 +72,7 @@ def _split_municipality_name(name: str) -> tuple[str, ...]:
 def _find_roads(
     query: ReferenceQuery, segments: SegmentQuerySet, origin: Coordinate | None
 ) -> list[SearchResult]:
-    """Return each road at the segment that is nearest to `origin`, or else at its start."""
+    """Returns each road at the segment that is nearest to `origin`, or else at its start."""
     road_fields = ["road_number"]
     if query.road_category in MUNICIPAL_CATEGORIES:
         road_fields.append("municipality")

@@ -11,7 +11,7 @@ from search.road_search import search_references, search_road_names
 
 
 def search_all(*, text: str, user: User, origin: tuple[float, float] | None) -> list[SearchResult]:
-    """Return what `user` may see for `text`: references first, then nearest to `origin` first."""
+    """Returns what `user` may see for `text`: references first, then nearest to `origin` first."""
     if not fold_name(text):
         return []
     position = Coordinate(*origin) if origin else None

@@ -20,7 +20,7 @@ MAX_OVERVIEW_VERTEX_COUNT = 400
 
 
 def split_into_legs(points: Sequence[Point]) -> Iterator[list[Point]]:
-    """Yield runs that share their end points. A gap is a run of the two points around it."""
+    """Yields runs that share their end points. A gap is a run of the two points around it."""
     leg = [points[0]]
     for previous, point in pairwise(points):
         if is_gap(previous, point) and len(leg) > 1:
@@ -39,7 +39,7 @@ def get_vertices(points: Iterable[Point]) -> Vertices:
 
 
 def build_overview_paths(legs: Iterable[tuple[bool, str]]) -> list[str]:
-    """Join `legs`, given as (is_gap, path), into one coarse polyline per run between gaps."""
+    """Joins `legs`, given as (is_gap, path), into one coarse polyline per run between gaps."""
     lines = [
         np.vstack([decode_polyline(path) for _, path in run])
         for is_gap_run, run in groupby(legs, key=lambda leg: leg[0])

@@ -37,7 +37,7 @@ class DrivenRange:
 
     @property
     def direction(self) -> int:
-        """Return 1 along the metres, -1 against them, and 0 for a single position."""
+        """Returns 1 along the metres, -1 against them, and 0 for a single position."""
         return (self.to_metre > self.from_metre) - (self.to_metre < self.from_metre)
 
     @property
@@ -48,7 +48,7 @@ class DrivenRange:
 def build_ranges(
     points: Iterable[Point], last_range: DrivenRange | None = None, previous: Point | None = None
 ) -> list[DrivenRange]:
-    """Reduce consecutive `points`.
+    """Reduces consecutive `points`.
 
     To continue an earlier result, pass its `last_range` and the `previous` point. The first range
     returned then replaces `last_range`.
@@ -83,7 +83,7 @@ def _start_range(stretch: Stretch, metre: int, point: Point, *, is_connected: bo
 def _continue_range(
     current: DrivenRange, metre: int, previous: Point, point: Point
 ) -> list[DrivenRange]:
-    """Return `current` with `point` added, followed by a new range if `point` starts one."""
+    """Returns `current` with `point` added, followed by a new range if `point` starts one."""
     reversed_m = (current.to_metre - metre) * current.direction
     is_u_turn = min(reversed_m, current.length_m) > U_TURN_DISTANCE_M
     if not is_u_turn and abs(metre - current.from_metre) <= current.length_m:

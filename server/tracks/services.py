@@ -21,7 +21,7 @@ from common.live import Topic, publish_change
 from projects.models import Project
 from tracks.models import Track, TrackPoint, TrackQuerySet, TrackState
 from tracks.points import Point
-from tracks.signals import points_added, track_deleted
+from tracks.signals import points_added
 from tracks.summary import extend_summary
 from workorders.models import WorkOrder
 
@@ -44,7 +44,7 @@ class TrackBatch:
 
 @transaction.atomic
 def store_batch(user: User, batch: TrackBatch) -> Track:
-    """Store what is new in `batch`. The description, the Stop and each point are written once."""
+    """Stores what is new in `batch`. The description, the Stop and each point are written once."""
     lock_user(user)
     track = find_own_record(Track, user, batch.id) or _create_track(user, batch)
     if track.deleted:
@@ -53,10 +53,10 @@ def store_batch(user: User, batch: TrackBatch) -> Track:
 
     if track.stopped_at is None:
         track.stopped_at, track.final_point_count = batch.stopped_at, batch.final_point_count
-    first_seq = track.point_count
+    previous_count = track.point_count
     _insert_points(track, batch.points)
     extend_summary(track)
-    has_new_points = track.point_count > first_seq
+    has_new_points = track.point_count > previous_count
     # The phone's list only grows, so the longest is the latest.
     track.road_data_versions = max(track.road_data_versions, [*batch.road_data_versions], key=len)
     track.ended_at = max(
@@ -65,13 +65,13 @@ def store_batch(user: User, batch: TrackBatch) -> Track:
     track.state = _derive_state(track, has_new_points=has_new_points)
     track.save()
     if has_new_points:
-        points_added.send(Track, track=track, first_seq=first_seq)
+        points_added.send(Track, track=track)
     return track
 
 
 @transaction.atomic
 def change_track_project(*, actor: User, track_id: UUID, project_id: UUID | None) -> Track:
-    """Move a track to another project. Its driver and the supervisors may do so."""
+    """Moves a track to another project. Its driver and the supervisors may do so."""
     if actor.role not in (Role.FIELD_WORKER, Role.SUPERVISOR):
         raise PermissionDenied
     tracks = Track.objects.visible_to(actor).select_for_update(no_key=True)
@@ -92,11 +92,10 @@ def save_track(user: User, track_id: UUID, payload: dict[str, Any]) -> None:
 def delete_track(user: User, track_id: UUID) -> None:
     if track := find_record_to_delete(Track, user, track_id):
         track.soft_delete()
-        track_deleted.send(Track, track=track)
 
 
 def interrupt_tracks(tracks: TrackQuerySet) -> None:
-    """Mark those of `tracks` that are recording as interrupted. A later point or Stop undoes it."""
+    """Marks the recording ones among `tracks` as interrupted. A later point or Stop undoes it."""
     # `updated_at` of a deleted track is the time of its deletion.
     recording_tracks = tracks.exclude_deleted().filter(state=TrackState.RECORDING)
     organisation_ids = set(recording_tracks.values_list("organisation_id", flat=True))

@@ -1,8 +1,4 @@
-"""Signals for the apps that depend on this one. Each is sent with `track`, whose row is locked."""
-
 from django.dispatch import Signal
 
-# The summary, legs and ranges now include the points from the argument `first_seq` onwards.
+# Sent with `track`, whose row is locked, after its summary, legs and ranges have been extended.
 points_added = Signal()
-# The track was soft-deleted.
-track_deleted = Signal()

@@ -12,7 +12,7 @@ MIN_INTERVAL = timedelta(seconds=5)
 
 
 def build_speed_profile(track: Track) -> list[float | None]:
-    """Return the mean speed in m/s per equal interval of the duration, or None without points."""
+    """Returns the mean speed in m/s per equal interval of the duration, or None without points."""
     interval_count = min(MAX_INTERVAL_COUNT, track.duration // MIN_INTERVAL)
     if interval_count == 0:
         return []

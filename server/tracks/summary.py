@@ -13,7 +13,7 @@ from tracks.ranges import build_ranges
 
 
 def extend_summary(track: Track) -> None:
-    """Add the stored points that directly follow the summarised ones. The caller saves `track`.
+    """Adds the stored points that directly follow the summarised ones. The caller saves `track`.
 
     Points behind a missing `seq` wait for it, so the order of the batches does not matter.
     """

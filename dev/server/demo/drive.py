@@ -29,22 +29,22 @@ class DrivePoint(NamedTuple):
 
 
 def build_demo_drive(spacing_m: float = 10, radius_m: float = 5500) -> list[DrivePoint]:
-    """Return a point every `spacing_m` along the town's main road, out to about `radius_m`."""
+    """Returns a point every `spacing_m` along the town's main road, out to about `radius_m`."""
     center = find_town_center()
     main_road = min(
-        _get_drivable_segments().around(center, TOWN_RADIUS_M),
+        _get_drivable_segments().filter_around(center, TOWN_RADIUS_M),
         key=lambda row: (RoadCategory.values.index(row.road_category), row.road_number),
     )
-    segments = _get_drivable_segments().on_road(
+    segments = _get_drivable_segments().filter_by_road(
         main_road.road_category, main_road.road_number, main_road.stretch.municipality
     )
-    open_segments = segments.around(center, radius_m).filter(part_type="", is_tunnel=False)
+    open_segments = segments.filter_around(center, radius_m).filter(part_type="", is_tunnel=False)
     positions = sorted(segment.line.interpolate_coordinate(0.5) for segment in open_segments)
     return list(iterate_drive_points(_find_longest_route(center, positions), spacing_m))
 
 
 def find_town_center() -> Coordinate:
-    """Return the middle of the grid cell that has the most municipal streets."""
+    """Returns the middle of the grid cell that has the most municipal streets."""
     cell_width, cell_height = TOWN_CELL_SIZE
     cells = (
         _get_drivable_segments()
@@ -74,7 +74,7 @@ def iterate_drive_points(route: Route, spacing_m: float) -> Iterator[DrivePoint]
 
 
 def _get_drivable_segments() -> SegmentQuerySet:
-    return Segment.objects.published().matchable().filter(is_routable=True)
+    return Segment.objects.filter_published().filter_matchable().filter(is_routable=True)
 
 
 def _find_longest_route(center: Coordinate, positions: list[Coordinate]) -> Route:

@@ -57,7 +57,9 @@ def create_demo_registration(
 
 
 def _build_road_reference(location: DrivePoint | Location) -> dict[str, Any]:
-    segments = Segment.objects.published().around(Coordinate(location.lat, location.lon), 50)
+    segments = Segment.objects.filter_published().filter_around(
+        Coordinate(location.lat, location.lon), 50
+    )
     return {
         **asdict(location.stretch),
         "label": location.label,

@@ -32,7 +32,7 @@ class TrackSimulator:
         self._position: DrivePoint | None = None
 
     def drive(self, positions: Iterable[DrivePoint], speed_kmh: float = 38) -> Self:
-        """Pull away and pass `positions`, which should be 10 to 25 m apart. A tunnel has no GPS."""
+        """Drives past `positions`, which should be 10 to 25 m apart. A tunnel has no GPS."""
         speed_mps = 0.0
         for position in positions:
             if self._position:
@@ -47,19 +47,19 @@ class TrackSimulator:
             self._record_point(speed_mps)
         return self
 
-    def wait(self, minutes: float) -> Self:
+    def park_vehicle(self, minutes: float) -> Self:
         for _ in range(round(minutes * 60 / PARKED_INTERVAL_S)):
             self.time += timedelta(seconds=PARKED_INTERVAL_S)
             self._record_point(0)
         return self
 
     def follow_plan(self, drive: Sequence[DrivePoint], plan: str, speed_kmh: float = 38) -> Self:
-        """Follow `plan`, a list of fractions of `drive` and stops such as "0 0.5 10min 0"."""
+        """Follows `plan`, a list of fractions of `drive` and stops such as "0 0.5 10min 0"."""
         first_step, *steps = plan.split()
         index = round(float(first_step) * (len(drive) - 1))
         for step in steps:
             if step.endswith("min"):
-                self.wait(float(step.removesuffix("min")))
+                self.park_vehicle(float(step.removesuffix("min")))
                 continue
             target = round(float(step) * (len(drive) - 1))
             positions = drive[min(index, target) : max(index, target) + 1]
@@ -68,7 +68,7 @@ class TrackSimulator:
         return self
 
     def create_track(self, user: User, *, is_recording: bool = False, **fields: Any) -> Track:
-        """Store the points. `fields` are those of TrackBatch, of which `name` is required."""
+        """Stores the points. `fields` are those of TrackBatch, of which `name` is required."""
         values = {
             "id": uuid4(),
             "activity": "ploughing",

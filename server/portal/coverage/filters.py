@@ -8,8 +8,7 @@ from django.utils.translation import gettext_lazy as _
 
 from accounts.models import User
 from common import limits
-from portal.forms import DateInput
-from portal.map.filters import DATE_VALIDATORS
+from portal.forms import DATE_VALIDATORS, DateInput, ProjectField
 from projects.models import Project
 from roads.references.locator import ReferenceLocator
 from roads.references.parsing import parse_label
@@ -19,11 +18,6 @@ from route_coverage.range_sources import check_municipality, get_valid_metres
 
 DEFAULT_DAY_COUNT = 7
 MAX_DAY_COUNT = 366
-
-
-def build_project_field(user: User, **options: Any) -> "forms.ModelChoiceField[Project]":
-    projects = Project.objects.visible_to(user).exclude_deleted()
-    return forms.ModelChoiceField(projects, label=_("Project"), **options)
 
 
 def get_default_period() -> Period:
@@ -68,9 +62,7 @@ class PeriodForm(forms.Form):
 class RouteFilterForm(PeriodForm):
     def __init__(self, query: QueryDict, user: User) -> None:
         super().__init__(query)
-        self.fields["project"] = build_project_field(
-            user, required=False, empty_label=_("All projects")
-        )
+        self.fields["project"] = ProjectField(user, required=False, empty_label=_("All projects"))
         self.order_fields(["project"])
 
 
@@ -82,7 +74,7 @@ class ReportFilterForm(PeriodForm):
         )
         super().__init__(query, project=default_project)
         self.has_projects = default_project is not None
-        self.fields["project"] = build_project_field(user, empty_label=None)
+        self.fields["project"] = ProjectField(user, empty_label=None)
         self.order_fields(["project"])
 
 

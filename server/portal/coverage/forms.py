@@ -1,5 +1,5 @@
 from contextlib import suppress
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -8,9 +8,9 @@ from django.db.models import Q
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import User
-from portal.coverage.filters import MAX_DAY_COUNT, build_project_field
-from portal.forms import DateInput, DateTimeInput
-from portal.map.filters import DATE_VALIDATORS
+from portal.conflicts import ConflictCheckMixin
+from portal.coverage.filters import MAX_DAY_COUNT
+from portal.forms import DateInput, ProjectField
 from portal.templatetags.portal_formats import format_distance, format_timestamp
 from roads.references.locator import ReferenceLocator
 from route_coverage.layout import build_layout
@@ -18,7 +18,6 @@ from route_coverage.models import (
     WORK_ACTIVITY_CHOICES,
     DirectionRule,
     MaintenanceRoute,
-    WeatherEvent,
     get_default_direction_rule,
 )
 from route_coverage.range_sources import parse_ranges
@@ -60,7 +59,7 @@ class RangesForm(forms.ModelForm[MaintenanceRoute]):
         self.instance.set_layout(layout)
 
 
-class RouteForm(RangesForm):
+class RouteForm(ConflictCheckMixin, RangesForm):
     interval = forms.FloatField(
         label=_("Longest time between passages"), min_value=0, max_value=10_000
     )
@@ -90,7 +89,7 @@ class RouteForm(RangesForm):
 
     def __init__(self, data: Any, user: User, **options: Any) -> None:
         super().__init__(data, **options)
-        self.fields["project"] = build_project_field(user, empty_label=_("Choose a project"))
+        self.fields["project"] = ProjectField(user, empty_label=_("Choose a project"))
         route = self.instance
         unit = "hours" if route.max_interval.seconds else "days"
         self.initial["interval"] = f"{route.max_interval / UNIT_DURATIONS[unit]:g}"
@@ -141,43 +140,3 @@ class TrackSourceForm(forms.Form):
             empty_label=_("Choose a track"),
             required=False,
         )
-
-
-class WeatherEventForm(forms.ModelForm[WeatherEvent]):
-    activity = forms.ChoiceField(
-        label=_("Applies to"),
-        choices=[("", _("All activities")), *WORK_ACTIVITY_CHOICES],
-        required=False,
-    )
-
-    class Meta:
-        model = WeatherEvent
-        fields = ["name", "project", "activity", "started_at", "ended_at"]
-        labels = {"name": _("Name"), "started_at": _("From"), "ended_at": _("To")}
-        help_texts = {"ended_at": _("Leave it empty while the weather lasts.")}
-        widgets = {
-            "name": forms.TextInput({"placeholder": _("Snowfall")}),
-            "started_at": DateTimeInput,
-            "ended_at": DateTimeInput,
-        }
-
-    def __init__(self, data: Any, user: User, **options: Any) -> None:
-        super().__init__(data, **options)
-        self.fields["project"] = build_project_field(user, empty_label=_("Choose a project"))
-        for name in ("started_at", "ended_at"):
-            self.fields[name].validators.append(_validate_year)
-        self.instance.updated_by = user
-
-    def clean(self) -> None:
-        super().clean()
-        started_at, ended_at = (
-            self.cleaned_data.get("started_at"),
-            self.cleaned_data.get("ended_at"),
-        )
-        if started_at and ended_at and ended_at <= started_at:
-            self.add_error("ended_at", _("The event must end after it starts."))
-
-
-def _validate_year(time: datetime) -> None:
-    for validate_day in DATE_VALIDATORS:
-        validate_day(time.date())

@@ -4,14 +4,17 @@ from collections.abc import Iterable, Iterator
 from datetime import timedelta
 from typing import NamedTuple
 
-import numpy as np
-import polyline
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
 from portal.map.features import Feature, Line, Marker
 from portal.templatetags.portal_formats import format_distance
-from roads.geometry import POLYLINE_PRECISION, MeasuredLine, Vertices, encode_polyline
+from roads.geometry import (
+    MeasuredLine,
+    Vertices,
+    decode_polyline,
+    encode_polyline,
+)
 from roads.references.positions import Interval, merge_intervals
 from route_coverage.calculation.intervals import subtract_intervals
 from route_coverage.calculation.missed import find_missed_stretches
@@ -35,14 +38,10 @@ AGE_CLASSES = [
 ]
 
 
-def decode_path(path: str) -> Vertices:
-    return np.array(polyline.decode(path, POLYLINE_PRECISION, geojson=True))
-
-
 class RouteGeometry:
     def __init__(self, route: MaintenanceRoute) -> None:
         self._ranges = route.route_ranges
-        self._lines = [MeasuredLine(decode_path(stored["path"])) for stored in route.ranges]
+        self._lines = [MeasuredLine(decode_polyline(stored["path"])) for stored in route.ranges]
 
     def slice_lines(self, intervals: list[Interval]) -> Iterator[tuple[RouteRange, Vertices]]:
         for whole, line in zip(self._ranges, self._lines, strict=True):

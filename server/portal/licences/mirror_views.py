@@ -28,7 +28,7 @@ ERROR_MESSAGES: dict[str, StrOrPromise] = {
 @allow_roles(Role.LICENCE_ADMIN)
 def list_counties(request: PortalRequest) -> HttpResponse:
     areas = list(list_mirror_states())
-    versions = {version.area_id: version for version in RoadDataVersion.objects.active()}
+    versions = {version.area_id: version for version in RoadDataVersion.objects.filter_active()}
     context = {
         "rows": [
             (area, versions.get(area.pk), ERROR_MESSAGES.get(area.mirror_error_code))

@@ -5,13 +5,11 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
-import polyline
 from django.http import JsonResponse
 from django_stubs_ext import StrOrPromise
 
 from common.camel_case import to_camel_case
 from portal.map.viewport import Bounds
-from roads.geometry import POLYLINE_PRECISION
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -58,11 +56,6 @@ class Circle(Feature):
     lat: float
     lon: float
     radius_m: float
-
-
-def encode_path(coordinates: Iterable[tuple[float, float]]) -> str:
-    """Each of `coordinates` is a latitude and a longitude."""
-    return str(polyline.encode(list(coordinates), POLYLINE_PRECISION))
 
 
 def serialise_features(features: Iterable[Feature]) -> list[dict[str, Any]]:

@@ -1,10 +1,9 @@
 """The filters that the map and the lists of registrations and tracks share."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from typing import Any, cast
 
 from django import forms
-from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models import Q, QuerySet
 from django.http import QueryDict
@@ -12,20 +11,20 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import User
-from portal.forms import DateInput
+from portal.forms import DATE_VALIDATORS, DateInput
 from portal.map.visible_records import VisibleRecords
 from projects.models import Project
 from registrations.models import Registration, RegistrationQuerySet, RegistrationType
+from route_coverage.period import get_day_start
 from tracks.models import Activity, Track, TrackQuerySet, TrackState
 
-DATE_VALIDATORS = [MinValueValidator(date(2000, 1, 1)), MaxValueValidator(date(2999, 12, 31))]
 TYPE_CHOICES = [("", _("All types")), *RegistrationType.choices]
 ACTIVITY_CHOICES = [("", _("All activities")), *Activity.choices]
 TRACKS_TYPE = "tracks"
 DELETED_STATUS = "deleted"
 
 
-class Period(models.TextChoices):
+class PeriodChoice(models.TextChoices):
     ALL = "all", _("All dates")
     TODAY = "today", _("Today")
     YESTERDAY = "yesterday", _("Yesterday")
@@ -36,17 +35,17 @@ class Period(models.TextChoices):
 
 # The first and the last day.
 DAYS_AGO_BY_PERIOD = {
-    Period.TODAY: (0, 0),
-    Period.YESTERDAY: (1, 1),
-    Period.WEEK: (6, 0),
-    Period.MONTH: (29, 0),
+    PeriodChoice.TODAY: (0, 0),
+    PeriodChoice.YESTERDAY: (1, 1),
+    PeriodChoice.WEEK: (6, 0),
+    PeriodChoice.MONTH: (29, 0),
 }
 
 
 class RecordFilterForm(forms.Form):
     """Filters what `user` may see. Invalid input matches nothing."""
 
-    period = forms.ChoiceField(label=_("Period"), choices=Period.choices, required=False)
+    period = forms.ChoiceField(label=_("Period"), choices=PeriodChoice.choices, required=False)
     start = forms.DateField(
         label=_("From"), required=False, widget=DateInput(), validators=DATE_VALIDATORS
     )
@@ -64,16 +63,16 @@ class RecordFilterForm(forms.Form):
         self.user = user
         self.records = VisibleRecords.load(user)
         values = {**data.dict(), "period": data.get("period") or self.choose_period(data)}
-        if values["period"] != Period.CUSTOM:
+        if values["period"] != PeriodChoice.CUSTOM:
             # The page hides the date fields, but still submits them.
             values |= {"start": "", "end": ""}
         super().__init__(values)
         self._set_choices("project", Project.objects.visible_to(user).exclude_deleted())
         self._set_choices("person", self.records.list_authors())
 
-    def choose_period(self, data: QueryDict) -> Period:
+    def choose_period(self, data: QueryDict) -> PeriodChoice:
         """Returns the period for a URL that names none."""
-        return Period.CUSTOM if data.get("start") or data.get("end") else Period.ALL
+        return PeriodChoice.CUSTOM if data.get("start") or data.get("end") else PeriodChoice.ALL
 
     def clean(self) -> dict[str, Any]:
         """Resolves the period to `start` and `end`, which are inclusive and may be None."""
@@ -91,11 +90,11 @@ class RecordFilterForm(forms.Form):
     def get_time_range(self) -> tuple[datetime, datetime]:
         first_day = self.cleaned_data["start"] or date(1900, 1, 1)
         last_day = self.cleaned_data["end"] or date(9000, 1, 1)
-        return _get_midnight(first_day), _get_midnight(last_day + timedelta(days=1))
+        return get_day_start(first_day), get_day_start(last_day + timedelta(days=1))
 
     @property
     def is_filtered(self) -> bool:
-        return any(field.data not in (None, "", Period.ALL) for field in self)
+        return any(field.data not in (None, "", PeriodChoice.ALL) for field in self)
 
     @property
     def shows_deleted(self) -> bool:
@@ -145,12 +144,12 @@ class MapFilterForm(RecordFilterForm):
 
     field_order = ["period", "project", "type", "activity", "person", "start", "end"]
 
-    def choose_period(self, data: QueryDict) -> Period:
+    def choose_period(self, data: QueryDict) -> PeriodChoice:
         # A link from a project's page asks for all of its records.
         if any(data.get(name) for name in self.base_fields):
             return super().choose_period(data)
-        today = (_get_midnight(timezone.localdate()), timezone.now())
-        return Period.TODAY if self.records.has_finished_work(today) else Period.WEEK
+        today = (get_day_start(timezone.localdate()), timezone.now())
+        return PeriodChoice.TODAY if self.records.has_finished_work(today) else PeriodChoice.WEEK
 
     def filter_registrations(self) -> RegistrationQuerySet:
         record_type, activity = self["type"].data, self["activity"].data
@@ -172,7 +171,3 @@ class MapFilterForm(RecordFilterForm):
     def _filter_tracks_until_end(self) -> TrackQuerySet:
         is_hidden = self["type"].data in RegistrationType.values and not self["activity"].data
         return Track.objects.none() if is_hidden else super()._filter_tracks_until_end()
-
-
-def _get_midnight(day: date) -> datetime:
-    return timezone.make_aware(datetime.combine(day, time.min))

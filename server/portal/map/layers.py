@@ -88,7 +88,7 @@ def _load_registrations(form: MapFilterForm, viewport: Viewport) -> Layer:
 def _load_tracks(form: MapFilterForm, viewport: Viewport) -> Layer:
     is_detailed = viewport.zoom >= TRACK_DETAIL_ZOOM
     fields = ["name", "activity", "started_at", *([] if is_detailed else ["overview_paths"])]
-    matches = form.filter_overlapping_tracks().intersecting(*viewport.bounds).only(*fields)
+    matches = form.filter_overlapping_tracks().filter_intersecting(*viewport.bounds).only(*fields)
     tracks = list(matches[: MAX_TRACK_COUNT + 1])
     notice = ""
     if len(tracks) > MAX_TRACK_COUNT:
@@ -107,7 +107,9 @@ def _load_tracks(form: MapFilterForm, viewport: Viewport) -> Layer:
 def _load_legs(tracks: list[Track], viewport: Viewport) -> dict[Track, list[tuple[str, bool]]]:
     tracks_by_id = {track.pk: track for track in tracks}
     legs_by_track: dict[Track, list[tuple[str, bool]]] = {track: [] for track in tracks}
-    legs = TrackLeg.objects.filter(track__in=list(tracks_by_id)).intersecting(*viewport.bounds)
+    legs = TrackLeg.objects.filter(track__in=list(tracks_by_id)).filter_intersecting(
+        *viewport.bounds
+    )
     for track_id, path, is_gap in legs.values_list("track", "path", "is_gap").order_by():
         legs_by_track[tracks_by_id[track_id]].append((path, is_gap))
     return legs_by_track

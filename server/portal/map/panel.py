@@ -10,7 +10,7 @@ from django.utils import timezone
 from django.utils.formats import date_format
 from django.utils.text import capfirst
 
-from portal.map.filters import TRACKS_TYPE, MapFilterForm, Period
+from portal.map.filters import TRACKS_TYPE, MapFilterForm, PeriodChoice
 from portal.map.layers import MAX_REGISTRATION_COUNT, MAX_TRACK_COUNT, REGISTRATION_FIELDS
 from portal.map.viewport import Bounds, find_bounds, find_box_bounds, merge_bounds
 from portal.registrations.presentation import (
@@ -83,12 +83,12 @@ def _get_single_day(form: MapFilterForm) -> date | None:
 
 def _format_heading(form: MapFilterForm) -> str:
     if not form.is_valid():
-        return str(Period.CUSTOM.label)
+        return str(PeriodChoice.CUSTOM.label)
     if day := _get_single_day(form):
         return _format_day(day)
     period, start, end = (form.cleaned_data[name] for name in ("period", "start", "end"))
-    if period != Period.CUSTOM or not (start or end):
-        return str(Period(period).label)
+    if period != PeriodChoice.CUSTOM or not (start or end):
+        return str(PeriodChoice(period).label)
     if start and end and start.year == end.year:
         return f"{date_format(start, 'SHORT_DATE_FORMAT')} – {date_format(end)}"
     return " – ".join(date_format(day) if day else "…" for day in (start, end))

@@ -6,9 +6,8 @@ from typing import Any, NamedTuple
 from django.db.models import Max, Min, Q, QuerySet
 from django.http import HttpRequest
 
-from portal.map.parameters import ViewportForm, clean_parameters
-
-TILE_SIZE_PX = 256
+from portal.parameters import ViewportForm, clean_parameters
+from roads.tiles.mercator import TILE_SIZE_DP
 
 
 class Bounds(NamedTuple):
@@ -29,7 +28,7 @@ class Viewport:
 
     @property
     def lon_degrees_per_px(self) -> float:
-        return 360 / (TILE_SIZE_PX << self.zoom)
+        return 360 / (TILE_SIZE_DP << self.zoom)
 
     @property
     def lat_degrees_per_px(self) -> float:

@@ -4,12 +4,13 @@ from django.shortcuts import render
 from django.template.loader import render_to_string
 
 from portal.access import READER_ROLES, PortalRequest, allow_roles
+from portal.forms import SEARCH_MAX_LENGTH
 from portal.map.features import build_features_response
 from portal.map.filters import MapFilterForm
 from portal.map.layers import load_layers
 from portal.map.panel import build_panel_context, find_record_bounds
-from portal.map.parameters import CoordinateForm, clean_parameters
 from portal.map.viewport import parse_viewport
+from portal.parameters import CoordinateForm, clean_parameters
 from roads.geometry import Coordinate
 from roads.mirror.pages import serialise_segment
 from roads.models import Segment
@@ -19,7 +20,7 @@ MAX_SEARCH_RESULT_COUNT = 8
 
 
 class SearchForm(CoordinateForm):
-    text = forms.CharField(max_length=200)
+    text = forms.CharField(max_length=SEARCH_MAX_LENGTH)
 
 
 class SegmentSearchForm(CoordinateForm):
@@ -60,5 +61,9 @@ def list_nearby_segments(request: PortalRequest) -> JsonResponse:
     """Serves the candidates for the road matcher, which runs in the browser."""
     values = clean_parameters(SegmentSearchForm(request.GET))
     center = Coordinate(values["lat"], values["lon"])
-    segments = Segment.objects.published().matchable().around(center, values["radius"])
+    segments = (
+        Segment.objects.filter_published()
+        .filter_matchable()
+        .filter_around(center, values["radius"])
+    )
     return JsonResponse({"segments": [serialise_segment(segment) for segment in segments]})

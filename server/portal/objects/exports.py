@@ -8,16 +8,19 @@ from common.exports.tables import Column
 from portal.access import READER_ROLES, PortalRequest, allow_roles
 from portal.exports import ExportField, export_records
 from portal.objects.filters import ObjectFilterForm
+from portal.parameters import clean_parameters
 from registry.models import RegistryObject
 
 
 @allow_roles(*READER_ROLES)
 def export_objects(request: PortalRequest, file_format: str) -> StreamingHttpResponse:
+    form = ObjectFilterForm(request.GET, request.user)
+    clean_parameters(form)
     return export_records(
         file_format,
         _("Objects"),
         _list_fields(),
-        ObjectFilterForm(request.GET, request.user).filter_objects(),
+        form.filter_objects(),
         lambda record: build_point(record.lat, record.lon),
     )
 

@@ -9,9 +9,9 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import Role, User
+from portal.forms import SearchField
 from registry.kinds import KINDS_BY_KEY, get_kind_name
 from registry.models import (
-    NAME_MAX_LENGTH,
     RegistryObject,
     RegistryObjectQuerySet,
     list_used_kinds,
@@ -19,12 +19,7 @@ from registry.models import (
 
 
 class ObjectFilterForm(forms.Form):
-    search = forms.CharField(
-        label=_("Search"),
-        required=False,
-        max_length=NAME_MAX_LENGTH,
-        widget=forms.SearchInput({"placeholder": _("Name, reference or id")}),
-    )
+    search = SearchField(_("Name, reference or id"))
     kind = forms.ChoiceField(label=_("Object type"), required=False)
     last_work = forms.ChoiceField(
         label=_("Last work"),

@@ -6,6 +6,7 @@ from django.http import QueryDict
 from django.utils.translation import gettext_lazy as _
 
 from common import limits
+from portal.conflicts import ConflictCheckMixin
 from portal.objects.attributes import AttributesField
 from registry.models import KIND_MAX_LENGTH, NAME_MAX_LENGTH, RegistryObject
 from registry.positions import normalise_reference
@@ -15,7 +16,7 @@ from registry.services import ObjectFields
 KIND_INPUT = forms.TextInput({"list": "kind-suggestions", "autocomplete": "off"})
 
 
-class ObjectForm(forms.Form):
+class ObjectForm(ConflictCheckMixin, forms.Form):
     name = forms.CharField(label=_("Name"), max_length=NAME_MAX_LENGTH)
     kind = forms.CharField(
         label=_("Object type"),

@@ -4,7 +4,9 @@ from django.db.models import Prefetch
 
 from portal.access import PortalRequest
 from portal.pagination import get_page
-from registrations.models import Category, Photo, RegistrationQuerySet
+from portal.registrations.presentation import load_category_names
+from registrations.models import Photo, RegistrationQuerySet
+from registry.models import RegistryObject
 
 TIMELINE_PAGE_SIZE = 20
 
@@ -16,10 +18,13 @@ def build_timeline_context(
     photos = Photo.objects.exclude_deleted().order_by("created_at")
     entries = (
         registrations.select_related("created_by")
-        .prefetch_related("registry_object", Prefetch("photos", photos, to_attr="current_photos"))
+        .prefetch_related(
+            Prefetch("registry_object", RegistryObject.objects.visible_to(request.user)),
+            Prefetch("photos", photos, to_attr="current_photos"),
+        )
         .order_by("-created_at", "-pk")
     )
     return {
         "page": get_page(request, entries, TIMELINE_PAGE_SIZE),
-        "category_names": Category.objects.visible_to(request.user).get_names_by_key(),
+        "category_names": load_category_names(request.user),
     }

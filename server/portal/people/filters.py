@@ -8,6 +8,7 @@ from django.utils.translation import gettext_lazy as _
 from django.utils.translation import pgettext_lazy
 
 from accounts.models import Organisation, Role, User
+from portal.forms import SearchField
 from portal.people.roles import list_assignable_roles
 
 IS_INVITED = Q(password__startswith=UNUSABLE_PASSWORD_PREFIX)
@@ -21,12 +22,7 @@ CONDITIONS_BY_STATUS = {
 class AccountFilterForm(forms.Form):
     """Filters the accounts that `manager` manages."""
 
-    search = forms.CharField(
-        label=_("Search"),
-        required=False,
-        max_length=200,
-        widget=forms.SearchInput({"placeholder": _("Name or e-mail")}),
-    )
+    search = SearchField(_("Name or e-mail"))
     organisation = forms.ModelChoiceField(
         Organisation.objects.all(),
         label=_("Organisation"),

@@ -8,6 +8,7 @@ from django.utils.translation import gettext
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import Organisation, Role, User
+from portal.conflicts import ConflictCheckMixin
 from portal.people.roles import ROLE_DESCRIPTIONS, list_assignable_roles
 from projects.models import Project
 
@@ -21,7 +22,7 @@ class ProjectsField(forms.ModelMultipleChoiceField[Project]):
         return gettext("%(name)s (deleted)") % {"name": obj.name} if obj.deleted else obj.name
 
 
-class PersonForm(forms.ModelForm[User]):
+class PersonForm(ConflictCheckMixin, forms.ModelForm[User]):
     """Edits an account within the rights of `manager`."""
 
     projects = ProjectsField(

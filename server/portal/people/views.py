@@ -18,7 +18,7 @@ from portal.pagination import get_page
 from portal.people.filters import PeopleFilterForm
 from portal.people.forms import InvitationForm, PersonForm
 from portal.redirects import get_return_url
-from workorders.models import WorkOrder, WorkOrderStatus
+from workorders.models import IS_OPEN, WorkOrder
 
 
 @allow_roles(*ACCOUNT_MANAGER_ROLES)
@@ -54,7 +54,7 @@ def edit_person(request: PortalRequest, pk: UUID) -> HttpResponse:
         "form": form,
         "person": person,
         "latest_mail": PasswordMail.objects.filter(recipient=person).last(),
-        "open_order_count": orders.exclude(status=WorkOrderStatus.COMPLETED).count(),
+        "open_order_count": orders.filter(IS_OPEN).count(),
     }
     return render(request, "portal/people/detail.html", context)
 

@@ -4,6 +4,8 @@ from django.utils.translation import gettext_lazy as _
 
 from accounts.models import Role, User
 from common import limits
+from portal.conflicts import ConflictCheckMixin
+from portal.forms import SearchField
 from projects.models import Project
 from registry.positions import COORDINATE_DECIMALS
 
@@ -11,15 +13,10 @@ DEFAULT_RADIUS_M = 500
 
 
 class ProjectSearchForm(forms.Form):
-    search = forms.CharField(
-        label=_("Search"),
-        required=False,
-        max_length=limits.PROJECT_NAME_MAX_LENGTH,
-        widget=forms.SearchInput({"placeholder": _("Name")}),
-    )
+    search = SearchField(_("Name"))
 
 
-class ProjectForm(forms.ModelForm[Project]):
+class ProjectForm(ConflictCheckMixin, forms.ModelForm[Project]):
     radius_m = forms.IntegerField(
         label=_("Radius in metres"),
         min_value=limits.PROJECT_RADIUS_MIN_M,

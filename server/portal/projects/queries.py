@@ -4,11 +4,10 @@ from django.db.models import Count, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 
 from accounts.models import User
-from portal.workorders.filters import IS_OPEN
 from projects.models import Project, ProjectQuerySet
 from registrations.models import Registration
 from tracks.models import Track
-from workorders.models import WorkOrder
+from workorders.models import IS_OPEN, WorkOrder
 
 
 def list_projects_with_activity(user: User) -> ProjectQuerySet:

@@ -15,9 +15,10 @@ from portal.map.record_features import build_project_circle, build_registration_
 from portal.pagination import get_page
 from portal.projects.forms import DEFAULT_RADIUS_M, ProjectForm, ProjectSearchForm
 from portal.projects.queries import list_projects_with_activity
+from portal.registrations.presentation import load_category_names
 from portal.workorders.queries import list_orders_by_urgency
 from projects.models import Project
-from registrations.models import Category, Photo, Registration
+from registrations.models import Photo, Registration
 
 MAPPED_REGISTRATION_COUNT = 100
 LISTED_RECORD_COUNT = 5
@@ -47,7 +48,7 @@ def show_project(request: PortalRequest, pk: UUID) -> HttpResponse:
     project = get_object_or_404(list_projects_with_activity(user), pk=pk)
     registrations = Registration.objects.visible_to(user).exclude_deleted().filter(project=pk)
     newest = list(registrations.order_by("-created_at", "-pk")[:MAPPED_REGISTRATION_COUNT])
-    category_names = Category.objects.visible_to(user).get_names_by_key()
+    category_names = load_category_names(user)
     markers = [build_registration_marker(registration, category_names) for registration in newest]
     photos = Photo.objects.visible_to(user).exclude_deleted().filter(project=pk, registration=None)
     context = {

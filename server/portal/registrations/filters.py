@@ -7,11 +7,18 @@ from django.http import QueryDict
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import Role, User
+from portal.forms import SearchField
 from portal.map.filters import DELETED_STATUS, TYPE_CHOICES, RecordFilterForm
 from portal.registrations.presentation import load_category_names
 from portal.registrations.search import search_registrations
 from registrations.findings import filter_findings
-from registrations.models import IS_REVISION, RegistrationEvent, RegistrationQuerySet
+from registrations.models import (
+    IS_REVISION,
+    Photo,
+    PhotoQuerySet,
+    RegistrationEvent,
+    RegistrationQuerySet,
+)
 from workorders.models import WorkOrder
 
 
@@ -28,12 +35,7 @@ CLIENT_STATUSES = [Status.ORDERED, Status.RESOLVED, Status.EDITED]
 
 
 class RegistrationFilterForm(RecordFilterForm):
-    search = forms.CharField(
-        label=_("Search"),
-        required=False,
-        max_length=200,
-        widget=forms.SearchInput({"placeholder": _("Reference or text")}),
-    )
+    search = SearchField(_("Reference or text"))
     type = forms.ChoiceField(label=_("Type"), required=False, choices=TYPE_CHOICES)
     status = forms.ChoiceField(label=_("Status"), required=False)
 
@@ -74,3 +76,26 @@ class RegistrationFilterForm(RecordFilterForm):
                 return registrations.order_by("-updated_at", "-id")
             case _:
                 return registrations
+
+
+class PhotoFilterForm(RecordFilterForm):
+    """Filters the photos that belong to no registration."""
+
+    status = forms.ChoiceField(
+        label=_("Status"),
+        required=False,
+        choices=[("", _("Any status")), (DELETED_STATUS, _("Deleted"))],
+    )
+
+    def __init__(self, data: QueryDict, user: User) -> None:
+        super().__init__(data, user)
+        if user.role != Role.SUPERVISOR:
+            del self.fields["status"]
+
+    def filter_photos(self) -> PhotoQuerySet:
+        photos = Photo.objects.visible_to(self.user).filter(registration=None)
+        if not self.is_valid():
+            return photos.none()
+        start, end = self.get_time_range()
+        matches = photos.filter(self._build_condition(), created_at__gte=start, created_at__lt=end)
+        return matches.order_by("-created_at", "-id")

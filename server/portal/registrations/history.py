@@ -8,8 +8,8 @@ from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
 from accounts.models import User
+from portal.access import filter_viewable
 from portal.registrations.presentation import Appearance
-from portal.registrations.queries import filter_viewable_photos
 from portal.templatetags.portal_formats import format_distance
 from projects.models import Project
 from registrations.models import (
@@ -69,7 +69,7 @@ def build_history(
     """Returns the newest entry first."""
     events = list(registration.events.select_related("actor").reverse())
     photo_ids = [event.photo_id for event in events if event.photo_id]
-    photos = list(filter_viewable_photos(user).filter(pk__in=photo_ids))
+    photos = list(filter_viewable(Photo.objects.filter(pk__in=photo_ids), user))
     names_by_field: dict[str, Mapping[str, StrOrPromise]] = {
         "type": dict(RegistrationType.choices),
         "category": category_names,

@@ -1,11 +1,10 @@
 from django.db.models import Count, OuterRef, Subquery
 
-from accounts.models import Role, User
+from accounts.models import User
 from projects.models import Project
 from registrations.models import (
     IS_REVISION,
     Photo,
-    PhotoQuerySet,
     Registration,
     RegistrationEvent,
     RegistrationQuerySet,
@@ -43,9 +42,3 @@ def annotate_details(registrations: RegistrationQuerySet, user: User) -> Registr
 
 def list_photos(registration: Registration) -> list[Photo]:
     return list(registration.photos.filter(deleted=registration.deleted).order_by("created_at"))
-
-
-def filter_viewable_photos(user: User) -> PhotoQuerySet:
-    """A supervisor can also open a deleted photo, from the history."""
-    photos = Photo.objects.visible_to(user)
-    return photos if user.role == Role.SUPERVISOR else photos.exclude_deleted()

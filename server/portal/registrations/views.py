@@ -6,18 +6,17 @@ from django.utils.translation import gettext as _
 
 from accounts.models import Role
 from common.exports.geojson import build_point
-from portal.access import READER_ROLES, PortalRequest, allow_roles
+from portal.access import READER_ROLES, PortalRequest, allow_roles, filter_viewable
 from portal.exports import export_records
-from portal.map.parameters import clean_parameters
 from portal.map.record_features import build_registration_marker
 from portal.pagination import get_page
+from portal.parameters import clean_parameters
 from portal.registrations.export_fields import list_export_fields
 from portal.registrations.filters import RegistrationFilterForm
 from portal.registrations.history import build_history
 from portal.registrations.presentation import load_category_names
-from portal.registrations.queries import annotate_details, filter_viewable_photos, list_photos
+from portal.registrations.queries import annotate_details, list_photos
 from registrations.models import Registration
-from registrations.views import build_image_response
 
 
 @allow_roles(*READER_ROLES)
@@ -47,9 +46,7 @@ def export_registrations(request: PortalRequest, file_format: str) -> StreamingH
 
 @allow_roles(*READER_ROLES)
 def show_registration(request: PortalRequest, pk: UUID) -> HttpResponse:
-    registrations = Registration.objects.visible_to(request.user)
-    if request.user.role != Role.SUPERVISOR:
-        registrations = registrations.exclude_deleted()
+    registrations = filter_viewable(Registration.objects.all(), request.user)
     registration = get_object_or_404(annotate_details(registrations, request.user), pk=pk)
     category_names = load_category_names(request.user)
     marker = build_registration_marker(registration, category_names)
@@ -61,15 +58,3 @@ def show_registration(request: PortalRequest, pk: UUID) -> HttpResponse:
         "history": build_history(registration, request.user, category_names),
     }
     return render(request, "portal/registrations/detail.html", context)
-
-
-@allow_roles(*READER_ROLES)
-def show_photo(request: PortalRequest, pk: UUID) -> HttpResponse:
-    photo = get_object_or_404(filter_viewable_photos(request.user), pk=pk)
-    return build_image_response(photo.image)
-
-
-@allow_roles(*READER_ROLES)
-def show_thumbnail(request: PortalRequest, pk: UUID) -> HttpResponse:
-    photo = get_object_or_404(filter_viewable_photos(request.user), pk=pk)
-    return build_image_response(photo.thumbnail)

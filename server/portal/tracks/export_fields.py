@@ -3,7 +3,6 @@ from itertools import groupby
 from operator import attrgetter, itemgetter
 from typing import Any
 
-import polyline
 from django.conf import settings
 from django.urls import reverse
 from django.utils.translation import gettext as _
@@ -12,8 +11,8 @@ from common.exports.geojson import Geometry
 from common.exports.gpx import GpxPoint, GpxTrack
 from common.exports.tables import Column
 from portal.exports import ExportField
-from portal.tracks.presentation import KMH_PER_MPS, describe_track, get_average_speed_kmh
-from roads.geometry import POLYLINE_PRECISION
+from portal.tracks.presentation import describe_track, get_average_speed_kmh
+from roads.geometry import KMH_PER_MPS, decode_polyline
 from tracks.models import Track
 from tracks.points import MAX_POINT_INTERVAL
 
@@ -49,7 +48,7 @@ def build_geometry(track: Track) -> Geometry:
     """Returns one line for each run between gaps."""
     lines = []
     for is_gap, legs in groupby(track.legs.values_list("is_gap", "path"), itemgetter(0)):
-        paths = (polyline.decode(leg[1], POLYLINE_PRECISION, geojson=True) for leg in legs)
+        paths = (decode_polyline(path).tolist() for _is_gap, path in legs)
         # A leg starts at the vertex where the previous one ends.
         line = [vertex for vertex, _repeats in groupby(vertex for path in paths for vertex in path)]
         if not is_gap and len(line) > 1:

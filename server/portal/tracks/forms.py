@@ -5,8 +5,8 @@ from django.http import QueryDict
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import Role, User
+from portal.forms import ProjectField
 from portal.map.filters import ACTIVITY_CHOICES, DELETED_STATUS, RecordFilterForm
-from projects.models import Project
 from tracks.models import TrackQuerySet, TrackState
 
 MAX_ELAPSED_S = 10 * 365 * 24 * 60 * 60
@@ -34,18 +34,14 @@ class TrackFilterForm(RecordFilterForm):
 
 
 class TrackProjectForm(forms.Form):
-    project = forms.ModelChoiceField(
-        Project.objects.none(),
-        label=_("Project"),
-        required=False,
-        empty_label=_("No project"),
-        help_text=_("The clients of a project can see its tracks."),
-    )
-
     def __init__(self, user: User, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
-        field = cast("forms.ModelChoiceField[Project]", self.fields["project"])
-        field.queryset = Project.objects.visible_to(user).exclude_deleted()
+        self.fields["project"] = ProjectField(
+            user,
+            required=False,
+            empty_label=_("No project"),
+            help_text=_("The clients of a project can see its tracks."),
+        )
 
 
 class PointForm(forms.Form):

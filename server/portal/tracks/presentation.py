@@ -1,9 +1,8 @@
 """How a track is named and drawn, as in the app."""
 
 from portal.registrations.presentation import Appearance
+from roads.geometry import KMH_PER_MPS
 from tracks.models import Activity, Track, TrackState
-
-KMH_PER_MPS = 3.6
 
 ICONS_BY_ACTIVITY: dict[str, str] = {
     Activity.PLOUGHING: "mdiSnowflake",

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from itertools import groupby
 
-from portal.tracks.presentation import KMH_PER_MPS
+from roads.geometry import KMH_PER_MPS
 from tracks.models import Track
 from tracks.speeds import build_speed_profile
 

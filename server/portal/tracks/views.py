@@ -13,20 +13,20 @@ from django.views.decorators.http import require_POST
 from accounts.models import Role, User
 from common.exports.gpx import stream_gpx
 from common.exports.responses import build_download
-from portal.access import READER_ROLES, PortalRequest, allow_roles
+from portal.access import READER_ROLES, PortalRequest, allow_roles, filter_viewable
 from portal.exports import FETCH_SIZE, build_file_name, export_records
-from portal.map.parameters import CoordinateForm, clean_parameters
 from portal.pagination import get_page
+from portal.parameters import CoordinateForm, clean_parameters
 from portal.registrations.queries import select_visible_name
 from portal.tracks.export_fields import build_geometry, build_gpx_track, list_export_fields
 from portal.tracks.features import build_track_features
 from portal.tracks.forms import PointForm, TimeForm, TrackFilterForm, TrackProjectForm
 from portal.tracks.positions import find_seq_at_time, list_passages
-from portal.tracks.presentation import KMH_PER_MPS, get_average_speed_kmh
+from portal.tracks.presentation import get_average_speed_kmh
 from portal.tracks.speed_chart import build_speed_chart
-from portal.tracks.totals import add_totals, sum_by_activity
+from portal.tracks.totals import sum_by_activity
 from projects.models import Project
-from roads.geometry import Coordinate
+from roads.geometry import KMH_PER_MPS, Coordinate
 from tracks.models import Track, TrackQuerySet
 from tracks.services import change_track_project
 from workorders.models import WorkOrder
@@ -43,7 +43,9 @@ def list_tracks(request: PortalRequest) -> HttpResponse:
         "form": form,
         "page": get_page(request, _annotate_names(tracks, request.user)),
         "activity_totals": activity_totals,
-        "totals": add_totals(activity_totals),
+        "track_count": sum(totals.track_count for totals in activity_totals),
+        "total_distance_m": sum(totals.distance_m for totals in activity_totals),
+        "total_duration": sum((totals.duration for totals in activity_totals), timedelta()),
     }
     return render(request, "portal/tracks/index.html", context)
 
@@ -76,6 +78,7 @@ def show_track(request: PortalRequest, pk: UUID) -> HttpResponse:
         "elapsed_s": _get_elapsed_s(track, marked_time),
         "gaps": sorted(longest_gaps, key=lambda gap: gap.first_seq),
         "page": get_page(request, track.ranges.filter_listed()),
+        "project_changes": track.project_changes.select_related("actor", "previous_project"),
         "project_form": TrackProjectForm(request.user, initial={"project": track.project_id}),
     }
     return render(request, "portal/tracks/detail.html", context)
@@ -130,10 +133,7 @@ def _annotate_names(tracks: TrackQuerySet, user: User) -> TrackQuerySet:
 
 
 def _get_track(user: User, pk: UUID) -> Track:
-    """A supervisor can also open a deleted track."""
-    tracks = Track.objects.visible_to(user)
-    if user.role != Role.SUPERVISOR:
-        tracks = tracks.exclude_deleted()
+    tracks = filter_viewable(Track.objects.all(), user)
     return get_object_or_404(_annotate_names(tracks, user), pk=pk)
 
 

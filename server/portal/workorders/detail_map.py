@@ -15,9 +15,9 @@ from portal.map.record_features import (
     build_track_lines,
 )
 from portal.map.viewport import find_bounds, find_box_bounds, merge_bounds, parse_viewport
+from portal.registrations.presentation import load_category_names
 from portal.workorders.detail_tabs import OrderRecords
 from portal.workorders.queries import get_order
-from registrations.models import Category
 from registry.models import RegistryObject
 from workorders.models import WorkOrder
 
@@ -29,7 +29,7 @@ MAPPED_TRACK_COUNT = 50
 def build_map_context(order: WorkOrder, records: OrderRecords, user: User) -> dict[str, Any]:
     """Embeds tracks and findings. The objects come from `list_object_features`."""
     tracks = records.tracks.filter(point_count__gt=0)
-    category_names = Category.objects.visible_to(user).get_names_by_key()
+    category_names = load_category_names(user)
     lines = [line for track in tracks[:MAPPED_TRACK_COUNT] for line in build_track_lines(track)]
     markers = [
         build_registration_marker(finding, category_names)

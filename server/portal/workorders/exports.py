@@ -7,6 +7,7 @@ from common.exports.geojson import Geometry
 from common.exports.tables import Column
 from portal.access import READER_ROLES, PortalRequest, allow_roles
 from portal.exports import ExportField, export_records
+from portal.parameters import clean_parameters
 from portal.workorders.filters import OrderFilterForm
 from portal.workorders.presentation import get_status_label
 from workorders.models import WorkOrder
@@ -14,7 +15,9 @@ from workorders.models import WorkOrder
 
 @allow_roles(*READER_ROLES)
 def export_orders(request: PortalRequest, file_format: str) -> StreamingHttpResponse:
-    orders = OrderFilterForm(request.GET, request.user).filter_orders().annotate_progress()
+    form = OrderFilterForm(request.GET, request.user)
+    clean_parameters(form)
+    orders = form.filter_orders().annotate_progress()
     return export_records(file_format, _("Work orders"), _list_fields(), orders, _build_geometry)
 
 

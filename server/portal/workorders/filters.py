@@ -1,25 +1,22 @@
 from django import forms
 from django.db.models import Count, Q
 from django.http import QueryDict
-from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 from django.utils.translation import pgettext_lazy
 
 from accounts.models import User
+from portal.forms import ProjectField, SearchField
 from portal.workorders.queries import list_orders_by_urgency
-from projects.models import Project
-from workorders.models import TITLE_MAX_LENGTH, WorkOrderQuerySet, WorkOrderStatus
-
-IS_OPEN = ~Q(status=WorkOrderStatus.COMPLETED)
+from workorders.models import (
+    IS_OPEN,
+    WorkOrderQuerySet,
+    WorkOrderStatus,
+    build_overdue_filter,
+)
 
 
 class OrderFilterForm(forms.Form):
-    search = forms.CharField(
-        label=_("Search"),
-        required=False,
-        max_length=TITLE_MAX_LENGTH,
-        widget=forms.SearchInput({"placeholder": _("Title or description")}),
-    )
+    search = SearchField(_("Title or description"))
     status = forms.ChoiceField(
         label=_("Status"),
         required=False,
@@ -34,12 +31,7 @@ class OrderFilterForm(forms.Form):
     def __init__(self, data: QueryDict, user: User) -> None:
         super().__init__(data)
         self.visible_orders = list_orders_by_urgency(user)
-        self.fields["project"] = forms.ModelChoiceField(
-            Project.objects.visible_to(user).exclude_deleted(),
-            label=_("Project"),
-            required=False,
-            empty_label=_("All projects"),
-        )
+        self.fields["project"] = ProjectField(user, required=False, empty_label=_("All projects"))
         self.fields["assignee"] = forms.ModelChoiceField(
             User.objects.filter(pk__in=self.visible_orders.values("assignee")),
             label=_("Assigned to"),
@@ -73,5 +65,5 @@ class OrderFilterForm(forms.Form):
 def _build_status_conditions() -> dict[str, Q]:
     return {status: Q(status=status) for status in WorkOrderStatus.values} | {
         "open": IS_OPEN,
-        "overdue": IS_OPEN & Q(due_date__lt=timezone.localdate()),
+        "overdue": build_overdue_filter(),
     }

@@ -10,11 +10,11 @@ from django.views.decorators.http import require_POST
 from accounts.models import Role
 from portal.access import PortalRequest, allow_roles
 from portal.map.record_features import build_registration_marker
+from portal.registrations.presentation import load_category_names
 from portal.workorders.forms import OrderForm, ReassignmentForm, parse_ids
 from portal.workorders.picker_views import build_picker_context
 from portal.workorders.prefill import get_stored_values, list_findings, suggest_values
 from portal.workorders.queries import get_order
-from registrations.models import Category
 from workorders import services
 
 
@@ -74,7 +74,7 @@ def _handle_form(request: PortalRequest, form: OrderForm) -> HttpResponse:
             messages.success(request, _("The order is saved."))
             return redirect("portal:workorders:detail", order.pk)
     findings = list_findings(request.user, parse_ids(form["findings"].value()))
-    category_names = Category.objects.visible_to(request.user).get_names_by_key()
+    category_names = load_category_names(request.user)
     context = {
         "form": form,
         "order": form.order,

@@ -8,6 +8,7 @@ from django.http import QueryDict
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import LicenceStatus, Role, User
+from portal.conflicts import ConflictCheckMixin
 from portal.forms import DateInput
 from projects.models import Project
 from registrations.findings import create_order_from_findings
@@ -49,7 +50,7 @@ class AssigneeField(forms.ModelChoiceField[User]):
         return _("%(name)s (no valid licence)") % {"name": obj.display_name}
 
 
-class OrderForm(forms.Form):
+class OrderForm(ConflictCheckMixin, forms.Form):
     title = forms.CharField(label=_("Title"), max_length=TITLE_MAX_LENGTH)
     description = forms.CharField(
         label=_("Description"),

@@ -8,10 +8,10 @@ from django.utils.text import Truncator
 from django.utils.translation import gettext as _
 
 from accounts.models import User
-from portal.registrations.presentation import get_registration_title
+from portal.registrations.presentation import get_registration_title, load_category_names
 from portal.workorders.forms import parse_ids
 from registrations.findings import filter_findings
-from registrations.models import Category, Registration
+from registrations.models import Registration
 from workorders.models import TITLE_MAX_LENGTH, WorkOrder
 from workorders.services import get_order_fields
 
@@ -43,6 +43,6 @@ def suggest_values(supervisor: User, parameters: QueryDict) -> dict[str, Any]:
 def _suggest_title(supervisor: User, findings: list[Registration]) -> str:
     if len(findings) > 1:
         return _("Follow up %(count)d findings") % {"count": len(findings)}
-    category_names = Category.objects.visible_to(supervisor).get_names_by_key()
+    category_names = load_category_names(supervisor)
     parts = [get_registration_title(findings[0], category_names), findings[0].road_ref_label]
     return Truncator(", ".join(filter(None, parts))).chars(TITLE_MAX_LENGTH)

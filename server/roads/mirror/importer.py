@@ -29,7 +29,7 @@ def import_snapshot(area: RoadArea, snapshot: Snapshot) -> RoadDataVersion:
     version.segment_count = snapshot.matchable_count
     _copy_segments(version, snapshot)
     store_pages(version)
-    segments = Segment.objects.filter(version=version).matchable()
+    segments = Segment.objects.filter(version=version).filter_matchable()
     _store_road_names(version, segments)
     _set_extent(version, segments)
     version.save()
@@ -46,7 +46,7 @@ def _copy_segments(version: RoadDataVersion, snapshot: Snapshot) -> None:
 
 
 def _store_road_names(version: RoadDataVersion, segments: SegmentQuerySet) -> None:
-    """Store each name at the middle of its longest segment, preferring roads to cycle paths."""
+    """Stores each name at the middle of its longest segment, preferring roads to cycle paths."""
     longest_segments = (
         segments.exclude(road_name="")
         .order_by("municipality", "road_name", "-is_routable", "-length_m", "source_id")
@@ -76,7 +76,7 @@ def _set_extent(version: RoadDataVersion, segments: SegmentQuerySet) -> None:
 
 
 def _build_coverage(segments: SegmentQuerySet) -> list[str]:
-    """Return rings around the grid cells that hold a road.
+    """Returns rings around the grid cells that hold a road.
 
     A county's bounding box is no substitute: it contains towns of the neighbouring counties.
     """

@@ -24,8 +24,8 @@ PAGE_ORDER = [
 
 
 def store_pages(version: RoadDataVersion) -> None:
-    """Store the pages, and set `page_count` and `page_size_bytes` on `version`."""
-    segments = Segment.objects.filter(version=version).matchable().order_by(*PAGE_ORDER)
+    """Stores the pages, and sets `page_count` and `page_size_bytes` on `version`."""
+    segments = Segment.objects.filter(version=version).filter_matchable().order_by(*PAGE_ORDER)
     payloads = map(serialise_segment, segments.iterator(PAGE_SIZE))
     version.page_count = math.ceil(version.segment_count / PAGE_SIZE)
     version.page_size_bytes = 0

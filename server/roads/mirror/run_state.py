@@ -53,7 +53,7 @@ def record_run(area: RoadArea) -> Iterator[None]:
 
 
 def list_mirror_states() -> QuerySet[RoadArea]:
-    """Return the counties, after marking as failed each run whose process has died."""
+    """Returns the counties, after marking as failed each run whose process has died."""
     RoadArea.objects.filter(mirror_status=MirrorStatus.RUNNING).exclude(
         code__in=RawSQL(_LOCKED_CODES_SQL, [LOCK_NAMESPACE])  # noqa: S611 (constant SQL)
     ).update(mirror_status=MirrorStatus.FAILED, mirror_error_code=MirrorErrorCode.INTERRUPTED)

@@ -27,7 +27,7 @@ ProgressCallback = Callable[[int], None]
 def mirror_county(
     county_code: int, *, allow_shrink: bool = False, on_progress: ProgressCallback | None = None
 ) -> RoadDataVersion:
-    """Return the active version after the run. `on_progress` receives the record count."""
+    """Returns the active version after the run. `on_progress` receives the record count."""
     client = NvdbClient()
     county_names = client.fetch_county_names()
     if county_code not in county_names:
@@ -46,7 +46,7 @@ def mirror_county(
 def publish_network(
     area: RoadArea, records: Iterable[Record], *, allow_shrink: bool = False
 ) -> RoadDataVersion:
-    """Make `records` the active version of `area`, unless it has the same content already."""
+    """Makes `records` the active version of `area`, unless it has the same content already."""
     _prune_versions(area)
     active_version = area.versions.filter(is_active=True).first()
     with tempfile.TemporaryFile() as spool_file:
@@ -101,7 +101,7 @@ def _activate_version(version: RoadDataVersion) -> None:
 
 
 def _prune_versions(area: RoadArea) -> None:
-    """Delete what interrupted runs left, and all but the downloads of replaced versions."""
+    """Deletes what interrupted runs left, and all but the downloads of replaced versions."""
     inactive_versions = area.versions.filter(is_active=False)
     Segment.objects.filter(version__in=inactive_versions).delete()
     RoadName.objects.filter(version__in=inactive_versions).delete()

@@ -43,7 +43,7 @@ class NvdbClient:
         return self.iterate_records(SEGMENTS_PATH, {"fylke": county_code, **SEGMENT_PARAMETERS})
 
     def iterate_records(self, path: str, parameters: Parameters) -> Iterator[Record]:
-        """Yield the records of every page. A short page may have a successor."""
+        """Yields the records of every page. A short page may have a successor."""
         page_parameters = dict(parameters)
         while True:
             records, cursor = self._fetch_page(path, page_parameters)

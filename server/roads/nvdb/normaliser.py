@@ -36,7 +36,7 @@ SegmentValues = dict[str, Any]
 
 
 def normalise_record(record: Record) -> SegmentValues | None:
-    """Return None for a carriageway, a lane or a road that is not in service."""
+    """Returns None for a carriageway, a lane or a road that is not in service."""
     try:
         return _build_values(record) if _is_in_network(record) else None
     except (KeyError, TypeError, ValueError, shapely.errors.ShapelyError) as error:
@@ -73,7 +73,7 @@ def _build_values(record: Record) -> SegmentValues:
 
 
 def _read_reference(reference: Record) -> tuple[Record, SegmentValues]:
-    """Return the part of `reference` that carries the metres, and the reference columns."""
+    """Returns the part of `reference` that carries the metres, and the reference columns."""
     road = reference.get("vegsystem", {})
     section = reference.get("strekning", {})
     metre_part, part_type, part_number = next(
@@ -100,7 +100,7 @@ def _read_reference(reference: Record) -> tuple[Record, SegmentValues]:
 
 
 def _read_geometry(record: Record, *, is_reversed: bool) -> SegmentValues:
-    """Return the geometry, nodes and travel direction, all oriented by increasing metre."""
+    """Returns the geometry, nodes and travel direction, all oriented by increasing metre."""
     step = -1 if is_reversed else 1
     vertices = _parse_vertices(record["geometri"])[::step]
     start_node, end_node = (record["startnode"], record["sluttnode"])[::step]

@@ -46,7 +46,7 @@ class ReferenceRange:
 
 
 def round_metre(metre: float) -> int:
-    """Round half up, as NVDB does; the built-in `round` rounds half to even."""
+    """Rounds half up, as NVDB does; the built-in `round` rounds half to even."""
     return math.floor(metre + 0.5)
 
 

@@ -34,7 +34,7 @@ class ReferenceLocator:
         return (geometry.from_metre, geometry.to_metre) if geometry else None
 
     def get_intervals(self, stretch: Stretch) -> list[Interval]:
-        """Return the metres that exist; a ferry or a county that is not mirrored leaves a gap."""
+        """Returns the metres that exist; a ferry or a county that is not mirrored leaves a gap."""
         return _merge_metres(self._list_segments(stretch))
 
     def get_tunnel_intervals(self, stretch: Stretch) -> list[Interval]:
@@ -45,7 +45,7 @@ class ReferenceLocator:
     def get_drivable_intervals(
         self, stretch: Stretch, direction: TravelDirection
     ) -> list[Interval]:
-        """Return the metres that have a carriageway in `direction`."""
+        """Returns the metres that have a carriageway in `direction`."""
         return _merge_metres(
             segment
             for segment in self._list_segments(stretch)
@@ -79,5 +79,7 @@ def _merge_metres(segments: Iterable[Segment]) -> list[Interval]:
 def _load_section(
     road_category: str, road_number: int, municipality: int | None, section: int
 ) -> dict[Stretch, StretchGeometry]:
-    road_segments = Segment.objects.published().on_road(road_category, road_number, municipality)
+    road_segments = Segment.objects.filter_published().filter_by_road(
+        road_category, road_number, municipality
+    )
     return group_by_stretch(road_segments.filter(section=section))

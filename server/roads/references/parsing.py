@@ -76,7 +76,7 @@ def parse_query(text: str) -> ReferenceQuery | None:
 
 
 def parse_label(text: str) -> Reference | None:
-    """Return the reference if `text` identifies exactly one point."""
+    """Returns the reference if `text` identifies exactly one point."""
     query = parse_query(text)
     if query is None or query.metre is None or query.to_metre is not None:
         return None
@@ -91,7 +91,7 @@ def parse_stretch(text: str) -> Stretch | None:
 
 
 def parse_range(text: str) -> ReferenceRange | None:
-    """Return the range, lowest metre first, if `text` identifies exactly one."""
+    """Returns the range, lowest metre first, if `text` identifies exactly one."""
     query = parse_query(text)
     if query is None or query.metre is None or query.to_metre is None:
         return None

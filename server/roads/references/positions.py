@@ -80,7 +80,7 @@ class StretchGeometry:
         )
 
     def build_lines(self, from_metre: float, to_metre: float) -> list[list[Coordinate]]:
-        """Return one line per unbroken run of metres between `from_metre` and `to_metre`."""
+        """Returns one line per unbroken run of metres between `from_metre` and `to_metre`."""
         lines: list[list[Coordinate]] = []
         reached_metre = from_metre
         for segment in self.segments:
@@ -118,7 +118,7 @@ def group_by_stretch(segments: Iterable[Segment]) -> dict[Stretch, StretchGeomet
 def select_stretch(
     stretches: Iterable[Stretch], subsection: int | None, part: Part | None
 ) -> Stretch | None:
-    """Choose among the stretches of one section: the nearest anchor, then the lowest subsection."""
+    """Chooses among one section's stretches: the nearest anchor, then the lowest subsection."""
     candidates = [
         stretch
         for stretch in stretches
@@ -133,7 +133,7 @@ def select_stretch(
 
 
 def resolve_query(query: ReferenceQuery, section_segments: Iterable[Segment]) -> Location | None:
-    """Return the position of `query` within one section of one road."""
+    """Returns the position of `query` within one section of one road."""
     geometries = group_by_stretch(section_segments)
     stretch = select_stretch(geometries, query.subsection, query.part)
     if stretch is None:

@@ -25,7 +25,7 @@ class Gap(NamedTuple):
 
 
 def iterate_gaps(segments: SegmentQuerySet) -> Iterator[Gap]:
-    """Yield a gap from each dead end of a main road to each main-road node beside it."""
+    """Yields a gap from each dead end of a main road to each main-road node beside it."""
     rows = segments.filter(road_category__in=MAIN_ROAD_CATEGORIES).values_list(
         "start_node", "end_node", "is_tunnel", "is_bridge", "geometry", named=True
     )

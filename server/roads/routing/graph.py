@@ -84,7 +84,7 @@ class RoadGraph:
     def find_path(
         self, start_costs_s: dict[str, float], end_costs_s: dict[str, float], max_cost_s: float
     ) -> Path | None:
-        """Return the cheapest path from a start node to an end node, their costs included."""
+        """Returns the cheapest path from a start node to an end node, their costs included."""
         source = self._node_count - 1
         [costs_s], [predecessors] = dijkstra(
             vstack([self._matrix, self._build_source_row(start_costs_s)], format="csr"),
@@ -157,7 +157,7 @@ class RoadGraph:
 
 def get_road_graph() -> RoadGraph:
     # A version that is published a second time has new segment ids, so the time is in the key.
-    versions = frozenset(RoadDataVersion.objects.active().values_list("id", "published_at"))
+    versions = frozenset(RoadDataVersion.objects.filter_active().values_list("id", "published_at"))
     with _build_lock:
         return _build_road_graph(versions)
 

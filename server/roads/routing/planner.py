@@ -50,7 +50,7 @@ class Option(NamedTuple):
 
 
 def find_route(origin: tuple[float, float], destination: tuple[float, float]) -> Route:
-    """Return the route between two (lat, lon) positions, or raise RouteError."""
+    """Returns the route between two (lat, lon) positions, or raise RouteError."""
     origin, destination = Coordinate(*origin), Coordinate(*destination)
     graph = get_road_graph()
     origin_snaps = _snap_position(graph, origin, "origin")
@@ -78,7 +78,7 @@ def find_route(origin: tuple[float, float], destination: tuple[float, float]) ->
 def _snap_position(graph: RoadGraph, position: Coordinate, position_name: str) -> list[Snap]:
     for radius_m in SNAP_RADII_M:
         distances_m = _measure_distances_m(
-            graph.get_segments().around(position, radius_m + SNAP_MARGIN_M), position
+            graph.get_segments().filter_around(position, radius_m + SNAP_MARGIN_M), position
         )
         nearest_m = min(distances_m.values(), default=math.inf)
         if nearest_m <= radius_m:
@@ -99,7 +99,7 @@ def _snap_position(graph: RoadGraph, position: Coordinate, position_name: str) -
 
 
 def _measure_distances_m(segments: SegmentQuerySet, position: Coordinate) -> dict[int, float]:
-    """Return the distance to each segment by its id, computed in bulk."""
+    """Returns the distance to each segment by its id, computed in bulk."""
     geometries = {pk: bytes(geometry) for pk, geometry in segments.values_list("pk", "geometry")}
     lines = shapely.from_wkb(list(geometries.values()))
     scale = get_metre_scale(position.lat)
@@ -134,7 +134,7 @@ def _select_cheapest_per_node(options: Iterable[tuple[str, Option]]) -> dict[str
 
 
 def _find_direct_option(origin_snaps: list[Snap], destination_snaps: list[Snap]) -> Option | None:
-    """Return the cheapest route that stays within one segment, and so passes no node."""
+    """Returns the cheapest route that stays within one segment, and so passes no node."""
     ends = {snap.segment: snap for snap in destination_snaps}
     options = (
         Option(Leg(start.segment, start.fraction, end.fraction), start.penalty_s + end.penalty_s)

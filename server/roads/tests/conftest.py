@@ -13,7 +13,7 @@ class FakeNvdb:
         mock.get(base_url + COUNTIES_PATH, json=counties)
 
     def add_response(self, **options):
-        """Queue a segment response; the last one in the queue repeats."""
+        """Queues a segment response; the last one in the queue repeats."""
         self._mock.get(self._segments_url, **options)
 
     def add_page(self, records, next_cursor=None):

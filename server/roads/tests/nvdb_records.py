@@ -31,7 +31,7 @@ def build_record(
     medium: str | None = None,
     **overrides: Any,
 ) -> dict[str, Any]:
-    """Return a segment record for the range `label`.
+    """Returns a segment record for the range `label`.
 
     `points_m` are (east, north) offsets from ORIGIN; by default metre N lies N metres north of it.
     Records that share an end point share a node. `overrides` replace top-level NVDB fields.

@@ -74,7 +74,9 @@ def test_schedule_refreshes_only_counties_mirrored_before(nvdb):
 
     schedule_mirrors()
 
-    assert list(RoadDataVersion.objects.active().values_list("area", "segment_count")) == [(18, 2)]
+    assert list(RoadDataVersion.objects.filter_active().values_list("area", "segment_count")) == [
+        (18, 2)
+    ]
 
 
 def test_command_prints_progress(nvdb, capsys, monkeypatch):
@@ -92,7 +94,7 @@ def test_command_continues_after_a_failed_county(nvdb):
     with pytest.raises(CommandError, match="99"):
         call_command("mirror_road_data", "99", "18")
 
-    assert RoadDataVersion.objects.active().get().area_id == 18
+    assert RoadDataVersion.objects.filter_active().get().area_id == 18
 
 
 def test_command_lists_the_valid_codes_for_an_unknown_county(nvdb, capsys):

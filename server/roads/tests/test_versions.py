@@ -52,7 +52,7 @@ def test_return_to_earlier_content_restores_its_version(records):
     restored = publish_records(records)
 
     assert restored == first
-    assert Segment.objects.published().count() == 20
+    assert Segment.objects.filter_published().count() == 20
 
 
 def test_segment_on_two_pages_is_stored_once(records):
@@ -71,7 +71,7 @@ def test_over_10_percent_fewer_segments_are_not_published(records):
     with pytest.raises(SnapshotRejectedError, match="from 20 to 17"):
         publish_records(records[:17])
 
-    assert RoadDataVersion.objects.active().get() == previous
+    assert RoadDataVersion.objects.filter_active().get() == previous
 
 
 def test_allow_shrink_publishes_fewer_segments(records):
@@ -94,7 +94,7 @@ def test_county_over_the_segment_limit_is_refused(records, monkeypatch):
 
 @pytest.mark.usefixtures("interrupted_run")
 def test_interrupted_run_leaves_the_previous_version_published():
-    assert Segment.objects.published().count() == 19
+    assert Segment.objects.filter_published().count() == 19
 
 
 @pytest.mark.usefixtures("interrupted_run")

@@ -26,14 +26,14 @@ class BasemapError(Exception):
     pass
 
 
-def parse_municipality(properties: dict[str, Any]) -> Municipality | None:
+def _parse_municipality(properties: dict[str, Any]) -> Municipality | None:
     number, name = properties.get("kommunenummer"), properties.get("kommunenavn")
     if not (number and name):
         return None
     return Municipality(number=int(number), name=name.split(NAME_SEPARATOR)[0])
 
 
-def parse_feature(feature: dict[str, Any]) -> LandArea:
+def _parse_feature(feature: dict[str, Any]) -> LandArea:
     geometry = shapely.force_2d(shape(feature["geometry"]))
     if geometry.geom_type not in ("Polygon", "MultiPolygon"):
         raise ValueError(f"a feature is a {geometry.geom_type}")
@@ -41,16 +41,16 @@ def parse_feature(feature: dict[str, Any]) -> LandArea:
         raise ValueError("the coordinates are not longitude and latitude (EPSG:4326)")
     world_geometry = shapely.transform(geometry, project_points)
     return LandArea(
-        municipality=parse_municipality(feature.get("properties") or {}),
+        municipality=_parse_municipality(feature.get("properties") or {}),
         geometry=shapely.make_valid(world_geometry, method="structure", keep_collapsed=False).wkb,
     )
 
 
-def read_land_areas(path: Path) -> list[LandArea]:
+def _read_land_areas(path: Path) -> list[LandArea]:
     try:
         if path.stat().st_size > MAX_FILE_SIZE_BYTES:
             raise BasemapError(f"{path} is larger than {MAX_FILE_SIZE_BYTES // 10**6} MB.")
-        areas = [parse_feature(feature) for feature in json.loads(path.read_bytes())["features"]]
+        areas = [_parse_feature(feature) for feature in json.loads(path.read_bytes())["features"]]
     except OSError as error:
         raise BasemapError(f"{path} cannot be read: {error.strerror}.") from error
     except KeyError as error:
@@ -63,7 +63,7 @@ def read_land_areas(path: Path) -> list[LandArea]:
 
 
 @transaction.atomic
-def replace_land_areas(areas: list[LandArea], content_hash: str) -> None:
+def _replace_land_areas(areas: list[LandArea], content_hash: str) -> None:
     municipalities = {area.municipality for area in areas if area.municipality}
     Municipality.objects.bulk_create(
         municipalities, update_conflicts=True, update_fields=["name"], unique_fields=["number"]
@@ -76,10 +76,10 @@ def replace_land_areas(areas: list[LandArea], content_hash: str) -> None:
 
 
 def load_basemap(paths: Sequence[Path]) -> int:
-    """Replace the basemap, redraw the counties' overview tiles and return the feature count."""
-    areas = [area for path in paths for area in read_land_areas(path)]
+    """Replaces the basemap and the counties' overview tiles. Returns the feature count."""
+    areas = [area for path in paths for area in _read_land_areas(path)]
     content_hash = hashlib.sha256(b"".join(path.read_bytes() for path in paths)).hexdigest()
-    replace_land_areas(areas, content_hash)
-    for version in RoadDataVersion.objects.active():
+    _replace_land_areas(areas, content_hash)
+    for version in RoadDataVersion.objects.filter_active():
         build_overview(version)
     return len(areas)

@@ -10,13 +10,13 @@ from roads.tiles.source import MapSource
 
 
 @cache
-def open_cache(directory: Path, max_size_bytes: int) -> diskcache.FanoutCache:
+def _open_cache(directory: Path, max_size_bytes: int) -> diskcache.FanoutCache:
     """Past `max_size_bytes` the oldest tiles are evicted, which are those of old data versions."""
     return diskcache.FanoutCache(directory, shards=1, timeout=1, size_limit=max_size_bytes)
 
 
 def get_tile_png(source: MapSource, tile: Tile, theme: str) -> bytes:
-    tile_cache = open_cache(settings.TILE_CACHE_DIRECTORY, settings.TILE_CACHE_MAX_BYTES)
+    tile_cache = _open_cache(settings.TILE_CACHE_DIRECTORY, settings.TILE_CACHE_MAX_BYTES)
     key = f"{source.content_hash}/{theme}/{tile.zoom}/{tile.x}/{tile.y}"
     png: bytes | None = tile_cache.get(key)
     if png is None:

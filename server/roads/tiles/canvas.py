@@ -21,20 +21,20 @@ MIN_ROUNDED_WIDTH_DP = 1.3
 DASH_FRACTION = 0.6
 
 
-def scale_points(points: Points) -> list[list[int]]:
+def _scale_points(points: Points) -> list[list[int]]:
     scaled: list[list[int]] = np.rint(points * SCALE).astype(int).tolist()
     return scaled
 
 
-def list_canvas_points(lines: NDArray[np.object_]) -> list[list[list[int]]]:
-    """Return the canvas points of each of `lines`, converted in bulk."""
-    points = scale_points(shapely.get_coordinates(lines))
+def _list_canvas_points(lines: NDArray[np.object_]) -> list[list[list[int]]]:
+    """Returns the canvas points of each of `lines`, converted in bulk."""
+    points = _scale_points(shapely.get_coordinates(lines))
     ends = np.cumsum(shapely.get_num_coordinates(lines)).tolist()
     return [points[start:end] for start, end in zip([0, *ends], ends, strict=False)]
 
 
-def build_dashes(lines: Sequence[LineString], period_dp: float) -> Points:
-    """Return one row for each visible dash: the x and y of its start, and of its end."""
+def _build_dashes(lines: Sequence[LineString], period_dp: float) -> Points:
+    """Returns one row for each visible dash: the x and y of its start, and of its end."""
     pieces, indexes = shapely.get_parts(
         shapely.clip_by_rect(lines, *CLIP_BOUNDS), return_index=True
     )
@@ -67,13 +67,13 @@ class Canvas:
         order = np.argsort(bounds[:, 0] - bounds[:, 2], kind="stable")
         rings, indexes = shapely.get_rings(np.array(polygons, object)[order], return_index=True)
         hole_flags = np.diff(indexes, prepend=-1) == 0
-        for points, is_hole in zip(list_canvas_points(rings), hole_flags, strict=True):
+        for points, is_hole in zip(_list_canvas_points(rings), hole_flags, strict=True):
             self._draw.polygon(points, self._indexes[hole_color if is_hole else color])
 
     def draw_lines(self, lines: Sequence[LineString], color: str, width_dp: float) -> None:
         fill = self._indexes[color]
         radius = round(width_dp * SCALE) // 2
-        pieces = list_canvas_points(shapely.get_parts(shapely.clip_by_rect(lines, *CLIP_BOUNDS)))
+        pieces = _list_canvas_points(shapely.get_parts(shapely.clip_by_rect(lines, *CLIP_BOUNDS)))
         for points in pieces:
             self._draw.line(points, fill, 2 * radius + 1)
         if width_dp >= MIN_ROUNDED_WIDTH_DP:
@@ -81,7 +81,7 @@ class Canvas:
                 self._draw.circle(point, radius, fill)
 
     def draw_dashes(self, lines: Sequence[LineString], color: str, width_dp: float) -> None:
-        for dash in scale_points(build_dashes(lines, period_dp=3 + 3 * width_dp)):
+        for dash in _scale_points(_build_dashes(lines, period_dp=3 + 3 * width_dp)):
             self._draw.line(dash, self._indexes[color], math.ceil(width_dp * SCALE))
 
     def get_image(self) -> Image.Image:

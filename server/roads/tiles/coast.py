@@ -20,7 +20,7 @@ CORRECTION_RANGE_M = VERGE_WIDTH_M + 2 * (MIN_BAY_RADIUS_M + MIN_HEADLAND_RADIUS
 
 
 def get_margin_dp(tile: Tile) -> float:
-    """Return the distance around `tile` within which roads and land affect its image."""
+    """Returns the distance around `tile` within which roads and land affect its image."""
     return MARGIN_DP + CORRECTION_RANGE_M * tile.dp_per_metre
 
 
@@ -29,7 +29,7 @@ def extract_polygons(geometries: BaseGeometry | Sequence[BaseGeometry]) -> list[
     return [part for part in parts if isinstance(part, Polygon) and not part.is_empty]
 
 
-def build_water(tile: Tile, land: Sequence[Polygon], roads: Sequence[LineString]) -> list[Polygon]:
+def _build_water(tile: Tile, land: Sequence[Polygon], roads: Sequence[LineString]) -> list[Polygon]:
     margin_dp = get_margin_dp(tile)
     bounds = (-margin_dp, -margin_dp, TILE_SIZE_DP + margin_dp, TILE_SIZE_DP + margin_dp)
     bay_dp = MIN_BAY_RADIUS_M * tile.dp_per_metre
@@ -47,7 +47,7 @@ def build_water(tile: Tile, land: Sequence[Polygon], roads: Sequence[LineString]
     return extract_polygons(dilated.buffer(-headland_dp))
 
 
-def draw_shore(canvas: Canvas, polygons: Sequence[Polygon]) -> None:
+def _draw_shore(canvas: Canvas, polygons: Sequence[Polygon]) -> None:
     """Call this before the fill, which then covers the borders between `polygons`."""
     canvas.draw_lines(shapely.boundary(polygons).tolist(), "shore", SHORE_WIDTH_DP)
 
@@ -57,14 +57,14 @@ def draw_background(
 ) -> Canvas:
     if tile.zoom >= MIN_CORRECTION_ZOOM:
         canvas = Canvas(theme, "land")
-        water = build_water(tile, land, ground_roads)
-        draw_shore(canvas, water)
+        water = _build_water(tile, land, ground_roads)
+        _draw_shore(canvas, water)
         canvas.fill_polygons(water, "water", hole_color="land")
         return canvas
 
     canvas = Canvas(theme, "water")
     if tile.zoom >= MIN_SHORE_ZOOM:
-        draw_shore(canvas, land)
+        _draw_shore(canvas, land)
     canvas.fill_polygons(land, "land", hole_color="water")
     if tile.zoom >= MIN_VERGE_ZOOM:
         canvas.draw_lines(ground_roads, "land", 3 * VERGE_WIDTH_M * tile.dp_per_metre)

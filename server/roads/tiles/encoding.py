@@ -23,7 +23,7 @@ MIN_CHANNEL_DISTANCE = 6
 
 
 @cache
-def build_palette(theme: str) -> bytes:
+def _build_palette(theme: str) -> bytes:
     colors = {name: np.array(color) for name, color in get_colors(theme).items()}
     palette = list(colors.values())
     for name, adjacent_names in ADJACENT_COLORS.items():
@@ -35,9 +35,9 @@ def build_palette(theme: str) -> bytes:
 
 
 def encode_png(image: Image.Image, theme: str) -> bytes:
-    """Use one palette per theme: an adaptive palette would tint each tile differently."""
+    """Uses one palette per theme: an adaptive palette would tint each tile differently."""
     palette = Image.new("P", (1, 1))
-    palette.putpalette(build_palette(theme))
+    palette.putpalette(_build_palette(theme))
     output = BytesIO()
     image.quantize(palette=palette, dither=Image.Dither.NONE).save(output, "PNG")
     return output.getvalue()

@@ -45,7 +45,7 @@ def get_road_class(segment: Segment) -> RoadClass:
     return RoadClass.RAMP if road_class == RoadClass.MAIN and segment.part_type else road_class
 
 
-def get_level(segment: Segment) -> Level:
+def _get_level(segment: Segment) -> Level:
     if segment.is_ferry:
         return Level.SEA
     if segment.is_tunnel:
@@ -53,21 +53,21 @@ def get_level(segment: Segment) -> Level:
     return Level.BRIDGE if segment.is_bridge else Level.GROUND
 
 
-def get_appearance(segment: Segment) -> Appearance:
+def _get_appearance(segment: Segment) -> Appearance:
     road_class = get_road_class(segment)
     has_labels = not segment.part_type and road_class not in (RoadClass.PATH, RoadClass.FERRY)
     has_shield = has_labels and road_class in (RoadClass.MAIN, RoadClass.COUNTY)
     prefix = "E" if segment.road_category == RoadCategory.EUROPEAN else ""
     return Appearance(
         road_class=road_class,
-        level=get_level(segment),
+        level=_get_level(segment),
         name=segment.road_name if has_labels else "",
         shield=f"{prefix}{segment.road_number}" if has_shield else "",
     )
 
 
-def join_pieces(pieces: Iterable[Vertices]) -> list[Vertices]:
-    """Append each piece to the line that ends at its start. Unlike line_merge, pass forks."""
+def _join_pieces(pieces: Iterable[Vertices]) -> list[Vertices]:
+    """Appends each piece to the line that ends at its start. Unlike line_merge, pass forks."""
     chains: list[list[Vertices]] = []
     chains_by_end: dict[bytes, list[Vertices]] = {}
     for vertices in pieces:
@@ -80,22 +80,22 @@ def join_pieces(pieces: Iterable[Vertices]) -> list[Vertices]:
     return [np.concatenate(chain) for chain in chains]
 
 
-def join_segments(segments: list[Segment]) -> list[tuple[Appearance, Vertices]]:
+def _join_segments(segments: list[Segment]) -> list[tuple[Appearance, Vertices]]:
     geometries = shapely.from_wkb([bytes(segment.geometry) for segment in segments])
     ends = shapely.get_num_coordinates(geometries).cumsum()
     pieces = np.split(shapely.get_coordinates(geometries), ends[:-1])
     pieces_by_appearance: dict[Appearance, list[Vertices]] = defaultdict(list)
     for segment, vertices in zip(segments, pieces, strict=True):
-        pieces_by_appearance[get_appearance(segment)].append(vertices)
+        pieces_by_appearance[_get_appearance(segment)].append(vertices)
     return [
         (appearance, vertices)
         for appearance, group in pieces_by_appearance.items()
-        for vertices in join_pieces(group)
+        for vertices in _join_pieces(group)
     ]
 
 
-def store_lines(version: RoadDataVersion, segments: list[Segment]) -> None:
-    appearances, vertex_arrays = zip(*join_segments(segments), strict=True)
+def _store_lines(version: RoadDataVersion, segments: list[Segment]) -> None:
+    appearances, vertex_arrays = zip(*_join_segments(segments), strict=True)
     lines = [shapely.LineString(vertices) for vertices in vertex_arrays]
     world_lines = shapely.transform(lines, project_points)
     overview_lines = shapely.simplify(world_lines, OVERVIEW_TOLERANCE, preserve_topology=False)
@@ -111,7 +111,7 @@ def store_lines(version: RoadDataVersion, segments: list[Segment]) -> None:
     copy_rows(MapLine, columns, zip(*columns.values(), strict=True))
 
 
-def build_center(version: RoadDataVersion, segments: list[Segment]) -> MunicipalityCenter:
+def _build_center(version: RoadDataVersion, segments: list[Segment]) -> MunicipalityCenter:
     points = project_points(np.array([(item.min_lon, item.min_lat) for item in segments]))
     cells = (points * CENTER_GRID_SIZE).astype(int)
     [(densest_cell, segment_count)] = Counter(map(tuple, cells.tolist())).most_common(1)
@@ -141,6 +141,6 @@ def generalise_version(version: RoadDataVersion) -> None:
     )
     for _, group in groupby(ordered_segments.iterator(), attrgetter("municipality")):
         segments = list(group)
-        store_lines(version, segments)
-        build_center(version, segments).save()
+        _store_lines(version, segments)
+        _build_center(version, segments).save()
     analyse_table(MapLine)

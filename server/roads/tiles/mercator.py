@@ -26,17 +26,17 @@ def project_bounds(lon_lat_bounds: Bounds) -> Bounds:
     return west, north, east, south
 
 
-def get_latitude(world_y: float) -> float:
+def _get_latitude(world_y: float) -> float:
     return math.degrees(math.atan(math.sinh((0.5 - world_y) * math.tau)))
 
 
 def unproject_bounds(world_bounds: Bounds) -> Bounds:
     west, north, east, south = world_bounds
-    return (west - 0.5) * 360, get_latitude(south), (east - 0.5) * 360, get_latitude(north)
+    return (west - 0.5) * 360, _get_latitude(south), (east - 0.5) * 360, _get_latitude(north)
 
 
-def get_world_size_m(world_y: float) -> float:
-    return EQUATOR_LENGTH_M * math.cos(math.radians(get_latitude(world_y)))
+def _get_world_size_m(world_y: float) -> float:
+    return EQUATOR_LENGTH_M * math.cos(math.radians(_get_latitude(world_y)))
 
 
 @dataclass(frozen=True, order=True)
@@ -55,7 +55,7 @@ class Tile:
 
     @property
     def dp_per_metre(self) -> float:
-        return self.world_size_dp / get_world_size_m((self.y + 0.5) / (1 << self.zoom))
+        return self.world_size_dp / _get_world_size_m((self.y + 0.5) / (1 << self.zoom))
 
     def get_world_bounds(self, margin_dp: float = 0, size_dp: float = TILE_SIZE_DP) -> Bounds:
         west, north = ((self.origin_dp - margin_dp) / self.world_size_dp).tolist()
@@ -63,7 +63,7 @@ class Tile:
         return west, north, east, south
 
     def convert_to_dp(self, world_points: Points) -> Points:
-        """Return the points relative to the north-west corner of the tile."""
+        """Returns the points relative to the north-west corner of the tile."""
         return world_points * self.world_size_dp - self.origin_dp
 
 

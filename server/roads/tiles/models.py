@@ -54,7 +54,7 @@ class MunicipalityCenter(models.Model):
 
 
 class MapLineQuerySet(BoundedQuerySet["MapLine"]):
-    def visible_at(self, zoom: int) -> Self:
+    def filter_by_zoom(self, zoom: int) -> Self:
         return self.filter(min_zoom__lte=zoom)
 
 

@@ -24,8 +24,8 @@ Entry = dict[str, str | int]
 get_entry_key = itemgetter("theme", "zoom", "x", "y")
 
 
-def list_overview_tiles(version: RoadDataVersion) -> list[Tile]:
-    lines = MapLine.objects.filter(version=version).visible_at(MAX_OVERVIEW_ZOOM)
+def _list_overview_tiles(version: RoadDataVersion) -> list[Tile]:
+    lines = MapLine.objects.filter(version=version).filter_by_zoom(MAX_OVERVIEW_ZOOM)
     road_tiles = {
         tile
         for bounds in lines.values_list(*BOUNDS_FIELDS)
@@ -45,13 +45,13 @@ def list_overview_tiles(version: RoadDataVersion) -> list[Tile]:
     return sorted(tiles | neighbours)
 
 
-def build_entry(source: MapSource, tile: Tile, theme: str) -> Entry:
+def _build_entry(source: MapSource, tile: Tile, theme: str) -> Entry:
     png = base64.b64encode(render_tile_png(source, tile, theme)).decode()
     return {"theme": theme, "zoom": tile.zoom, "x": tile.x, "y": tile.y, "png": png}
 
 
 @transaction.atomic
-def store_entries(version: RoadDataVersion, entries: list[Entry]) -> None:
+def _store_entries(version: RoadDataVersion, entries: list[Entry]) -> None:
     paginator = Paginator(entries, ENTRIES_PER_PAGE)
     OverviewPage.objects.filter(version=version).delete()
     version.tile_size_bytes = 0
@@ -64,7 +64,7 @@ def store_entries(version: RoadDataVersion, entries: list[Entry]) -> None:
 
 
 @transaction.atomic
-def replace_shared_entries(version_id: int, new_entries: list[Entry]) -> None:
+def _replace_shared_entries(version_id: int, new_entries: list[Entry]) -> None:
     # The lock orders concurrent mirror runs that share a neighbour.
     for version in RoadDataVersion.objects.select_for_update(no_key=True).filter(pk=version_id):
         pages = OverviewPage.objects.filter(version=version).order_by("number")
@@ -73,16 +73,16 @@ def replace_shared_entries(version_id: int, new_entries: list[Entry]) -> None:
         entries_by_key = {get_entry_key(entry): entry for entry in new_entries}
         entries = [entries_by_key.get(get_entry_key(entry), entry) for entry in old_entries]
         if entries != old_entries:
-            store_entries(version, entries)
+            _store_entries(version, entries)
 
 
 def build_overview(version: RoadDataVersion) -> None:
-    """Replace the overview pages of `version` and set its `tile_size_bytes`."""
-    other_versions = RoadDataVersion.objects.active().exclude(area=version.area)
+    """Replaces the overview pages of `version` and sets its `tile_size_bytes`."""
+    other_versions = RoadDataVersion.objects.filter_active().exclude(area=version.area)
     source = build_source([version, *other_versions])
-    tiles = list_overview_tiles(version)
-    entries = [build_entry(source, tile, theme) for tile in tiles for theme in THEMES]
-    store_entries(version, entries)
+    tiles = _list_overview_tiles(version)
+    entries = [_build_entry(source, tile, theme) for tile in tiles for theme in THEMES]
+    _store_entries(version, entries)
     # A phone keeps one copy of a tile, so a neighbour's copy must show these roads too.
     for other_version in other_versions:
-        replace_shared_entries(other_version.pk, entries)
+        _replace_shared_entries(other_version.pk, entries)

@@ -14,6 +14,6 @@ class MeasuredPath:
         self.start: list[float] = points[0].tolist()
 
     def interpolate_points(self, distances: Points) -> Points:
-        """Add a last axis of (x, y) to `distances`, which are clamped to the path."""
+        """Adds a last axis of (x, y) to `distances`, which are clamped to the path."""
         axes = [np.interp(distances, self._distances, axis) for axis in self._points.T]
         return np.stack(axes, axis=-1)

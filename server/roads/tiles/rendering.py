@@ -14,19 +14,19 @@ from roads.tiles.source import MapSource, Road, find_roads, load_basemap_index
 from roads.tiles.style import RoadClass, RoadStyle, get_colors, get_road_style
 
 
-def group_by_style(roads: Sequence[Road]) -> Iterator[tuple[RoadStyle, list[LineString]]]:
+def _group_by_style(roads: Sequence[Road]) -> Iterator[tuple[RoadStyle, list[LineString]]]:
     for road_class in RoadClass.values:
         if lines := [road.line for road in roads if road.road_class == road_class]:
             yield get_road_style(road_class), lines
 
 
-def get_casing_width_dp(zoom: int, level: int) -> float:
+def _get_casing_width_dp(zoom: int, level: int) -> float:
     if zoom < 15:
         return 0.5 if zoom < 10 else 0.67
     return 1.7 if level == Level.BRIDGE else 0.85
 
 
-def draw_fills(
+def _draw_fills(
     canvas: Canvas, lines: list[LineString], style: RoadStyle, level: int, zoom: int
 ) -> None:
     width_dp = style.get_width_dp(zoom)
@@ -40,19 +40,19 @@ def draw_fills(
         canvas.draw_lines(lines, color, width_dp)
 
 
-def draw_level(canvas: Canvas, roads: Sequence[Road], level: int, zoom: int) -> None:
-    """Draw all casings before the fills, so that roads on one level join at junctions."""
-    groups = list(group_by_style([road for road in roads if road.level == level]))
+def _draw_level(canvas: Canvas, roads: Sequence[Road], level: int, zoom: int) -> None:
+    """Draws all casings before the fills, so that roads on one level join at junctions."""
+    groups = list(_group_by_style([road for road in roads if road.level == level]))
     for style, lines in groups:
         if style.casing_color and zoom >= style.min_casing_zoom and level != Level.TUNNEL:
-            width_dp = style.get_width_dp(zoom) + 2 * get_casing_width_dp(zoom, level)
+            width_dp = style.get_width_dp(zoom) + 2 * _get_casing_width_dp(zoom, level)
             canvas.draw_lines(lines, style.casing_color, width_dp)
     for style, lines in groups:
-        draw_fills(canvas, lines, style, level, zoom)
+        _draw_fills(canvas, lines, style, level, zoom)
 
 
 @cache
-def render_blank_png(theme: str, color: str) -> bytes:
+def _render_blank_png(theme: str, color: str) -> bytes:
     return encode_png(Canvas(theme, color).get_image(), theme)
 
 
@@ -64,7 +64,7 @@ def render_tile_png(source: MapSource, tile: Tile, theme: str) -> bytes:
     origin = tile.origin_dp - corner.origin_dp
     labels = [label for label in place_labels(source, corner) if label.is_on_tile(origin)]
     if not (roads or land or labels):
-        return render_blank_png(theme, "water" if source.has_basemap else "land")
+        return _render_blank_png(theme, "water" if source.has_basemap else "land")
 
     if source.has_basemap:
         ground_roads = [road.line for road in roads if road.level == Level.GROUND]
@@ -72,7 +72,7 @@ def render_tile_png(source: MapSource, tile: Tile, theme: str) -> bytes:
     else:
         canvas = Canvas(theme, "land")
     for level in Level.values:
-        draw_level(canvas, roads, level, tile.zoom)
+        _draw_level(canvas, roads, level, tile.zoom)
     image = canvas.get_image()
     for label in labels:
         draw_label(image, label, origin, get_colors(theme))

@@ -60,7 +60,7 @@ def build_source(versions: Iterable[RoadDataVersion]) -> MapSource:
 
 
 def build_published_source() -> MapSource:
-    return build_source(RoadDataVersion.objects.active().only("content_hash"))
+    return build_source(RoadDataVersion.objects.filter_active().only("content_hash"))
 
 
 @lru_cache(maxsize=2)
@@ -91,12 +91,12 @@ def filter_lines(
     source: MapSource, tile: Tile, margin_dp: float, size_dp: int
 ) -> QuerySet[MapLine]:
     bounds = unproject_bounds(tile.get_world_bounds(margin_dp, size_dp))
-    lines = MapLine.objects.filter(version__in=source.version_ids).visible_at(tile.zoom)
-    return lines.intersecting(*bounds)
+    lines = MapLine.objects.filter(version__in=source.version_ids).filter_by_zoom(tile.zoom)
+    return lines.filter_intersecting(*bounds)
 
 
 def load_roads(lines: QuerySet[MapLine], tile: Tile) -> list[Road]:
-    """Return `lines` in dp from the corner of `tile`."""
+    """Returns `lines` in dp from the corner of `tile`."""
     column = "overview_geometry" if tile.zoom <= MAX_OVERVIEW_ZOOM else "geometry"
     rows = list(lines.order_by("pk").values_list(column, "road_class", "level", "name", "shield"))
     world_lines = shapely.from_wkb([row[0] for row in rows])

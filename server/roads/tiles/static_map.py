@@ -34,7 +34,7 @@ class StaticMap:
         return (project_points(lon_lat) - self.world_bounds[:2]) * self.world_size_px
 
 
-def join_tiles(world_bounds: Bounds, zoom: int, size: tuple[int, int], theme: str) -> Image.Image:
+def _join_tiles(world_bounds: Bounds, zoom: int, size: tuple[int, int], theme: str) -> Image.Image:
     source = build_published_source()
     tiles = list(iterate_tiles(world_bounds, zoom))
     world_size_px = TILE_SIZE_PX << zoom
@@ -51,7 +51,7 @@ def join_tiles(world_bounds: Bounds, zoom: int, size: tuple[int, int], theme: st
 def render_static_map(
     *, bounds: Bounds, width_px: int, height_px: int, theme: str = "light"
 ) -> StaticMap:
-    """Return a map that contains `bounds` (min_lon, min_lat, max_lon, max_lat) with a margin."""
+    """Returns a map that contains `bounds` (min_lon, min_lat, max_lon, max_lat) with a margin."""
     west, north, east, south = project_bounds(bounds)
     pixel_size = max(
         max((east - west) / width_px, (south - north) / height_px) / (1 - 2 * MARGIN_FRACTION),
@@ -61,4 +61,4 @@ def render_static_map(
     half_width, half_height = pixel_size * width_px / 2, pixel_size * height_px / 2
     world_bounds = (x - half_width, y - half_height, x + half_width, y + half_height)
     zoom = max(round(-math.log2(pixel_size * TILE_SIZE_PX)), 0)
-    return StaticMap(join_tiles(world_bounds, zoom, (width_px, height_px), theme), world_bounds)
+    return StaticMap(_join_tiles(world_bounds, zoom, (width_px, height_px), theme), world_bounds)

@@ -37,7 +37,7 @@ def find_missed_stretches(
 def get_covered_share(
     route: Sequence[RouteRange], missed: Sequence[MissedStretch], *, is_each_direction: bool
 ) -> float:
-    """Return a share from 0 to 1, in which each required direction counts separately."""
+    """Returns a share from 0 to 1, in which each required direction counts separately."""
 
     def count_lane_metres(part: RouteRange, direction: int = 0) -> int:
         has_two_lanes = is_each_direction and part.is_two_way and not direction

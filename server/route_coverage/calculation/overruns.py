@@ -68,7 +68,7 @@ class Overrun:
 
     @cached_property
     def track_ids(self) -> list[UUID]:
-        """Return the tracks of the passages before it, then those of the passages after it."""
+        """Returns the tracks of the passages before it, then those of the passages after it."""
         ids = (patch.track_ids[side] for side in (0, 1) for patch in self.patches)
         return list(dict.fromkeys(filter(None, ids)))
 
@@ -76,7 +76,7 @@ class Overrun:
 def build_windows(
     requirements: Iterable[Interval], period: Interval, max_interval_s: float
 ) -> list[Interval]:
-    """Limit the times when a requirement applies to what decides the overruns within `period`.
+    """Limits the times when a requirement applies to what decides the overruns within `period`.
 
     A window may start one interval before `period`, so that consecutive periods add up.
     """
@@ -168,7 +168,7 @@ class _LaneGrid:
 def _list_passing_times(
     rows: NDArray[np.float64], centres_m: NDArray[np.float64], window: Interval
 ) -> tuple[NDArray[np.intp], NDArray[np.float64], NDArray[np.intp]]:
-    """Return the cell, time and row index of each pass of a cell, ordered by cell and time."""
+    """Returns the cell, time and row index of each pass of a cell, ordered by cell and time."""
     entry_m, exit_m, entry_time, exit_time = rows.T
     first_cells = np.searchsorted(centres_m, np.minimum(entry_m, exit_m))
     cell_counts = np.searchsorted(centres_m, np.maximum(entry_m, exit_m)) - first_cells
@@ -184,7 +184,7 @@ def _list_passing_times(
 
 
 def _split_into_runs(values: NDArray[np.intp], keys: NDArray[np.intp]) -> list[NDArray[np.intp]]:
-    """Return the groups of `values` whose `keys` are consecutive integers."""
+    """Returns the groups of `values` whose `keys` are consecutive integers."""
     order = keys.argsort()
     boundaries = np.flatnonzero(np.diff(keys[order]) != 1) + 1
     return np.split(values[order], boundaries) if len(values) else []

@@ -5,6 +5,7 @@ from dataclasses import replace
 from datetime import datetime
 from typing import NamedTuple, Protocol
 
+from roads.geometry import KMH_PER_MPS
 from roads.references.labels import ReferenceRange, Stretch, format_stretch, round_metre
 from roads.references.positions import Interval
 from route_coverage.calculation.intervals import sort_ends, subtract_intervals, sum_lengths
@@ -12,8 +13,8 @@ from tracks.ranges import DrivenRange
 
 # A shorter visit to a stretch is a crossing, or a few fixes matched to a parallel road.
 MIN_VISIT_M = 30
-MIN_TUNNEL_SPEED_MPS = 10 / 3.6
-MAX_SPEED_MPS = 130 / 3.6
+MIN_TUNNEL_SPEED_MPS = 10 / KMH_PER_MPS
+MAX_SPEED_MPS = 130 / KMH_PER_MPS
 # A receiver needs some seconds to regain its position after a tunnel.
 MAX_OPEN_AIR_M = 300
 MIN_TUNNEL_SHARE = 0.5
@@ -94,7 +95,7 @@ def _drop_crossings(ranges: Sequence[DrivenRange]) -> Iterator[DrivenRange]:
 def _list_skipped_ranges(
     before: DrivenRange, after: DrivenRange, network: RoadNetwork
 ) -> list[ReferenceRange]:
-    """Return the road from `before` to `after` in driving order, if it is one and the same road."""
+    """Returns the road from `before` to `after` in driving order, if it is a single road."""
     first, last = before.stretch, after.stretch
     is_same_road = first.part is None and replace(first, section=last.section) == last
     if not is_same_road or abs(last.section - first.section) > MAX_SECTION_DIFFERENCE:
@@ -155,7 +156,7 @@ def _interpolate_passages(
     passages = []
     started_at = before.ended_at
     for part in skipped:
-        ended_at = started_at + elapsed * (_get_length_m([part]) / _get_length_m(skipped))
+        ended_at = started_at + elapsed * (part.length_m / _get_length_m(skipped))
         metres = round_metre(part.from_metre), round_metre(part.to_metre)
         seqs = before.last_seq, after.first_seq
         label = format_stretch(part.stretch)
@@ -167,7 +168,7 @@ def _interpolate_passages(
 
 
 def _get_length_m(ranges: list[ReferenceRange]) -> float:
-    return sum(abs(part.to_metre - part.from_metre) for part in ranges)
+    return sum(part.length_m for part in ranges)
 
 
 def _get_elapsed_s(before: DrivenRange, after: DrivenRange) -> float:

@@ -52,7 +52,7 @@ class RouteRange:
 
 
 def slice_route(route: Sequence[RouteRange], intervals: Iterable[Interval]) -> list[RouteRange]:
-    """Return the parts of `route` that lie within the position `intervals`."""
+    """Returns the parts of `route` that lie within the position `intervals`."""
     parts = []
     for start_m, end_m in intervals:
         for whole in route:

@@ -55,7 +55,7 @@ class Lane(NamedTuple):
 def project_passages(
     route: Sequence[RouteRange], passages_by_track: Mapping[UUID, Sequence[DrivenPassage]]
 ) -> list[Span]:
-    """Return the parts of the passages that lie on `route`, ordered by time."""
+    """Returns the parts of the passages that lie on `route`, ordered by time."""
     ranges_by_label = defaultdict(list)
     for route_range in route:
         ranges_by_label[route_range.stretch_label].append(route_range)
@@ -120,7 +120,7 @@ def _project_passage(
 
 
 def _link_spans(spans: list[Span], junctions: list[Interval]) -> list[Span]:
-    """Return spans across the junctions and short connecting roads between `spans`.
+    """Returns spans across the junctions and short connecting roads between `spans`.
 
     The return trip takes the other side of a roundabout, and a short road may get no point at all.
     """

@@ -103,7 +103,7 @@ def test_route_passes_through_the_longest_tunnel(county_code):
 
 @pytest.mark.parametrize("county_code", [46, 55])
 def test_each_tunnel_segment_lies_in_a_tunnel_interval(county_code):
-    tunnels = Segment.objects.matchable().filter(version__area=county_code, is_tunnel=True)
+    tunnels = Segment.objects.filter_matchable().filter(version__area=county_code, is_tunnel=True)
     locator = ReferenceLocator()
 
     assert {

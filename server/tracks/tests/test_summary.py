@@ -80,7 +80,7 @@ def test_summary_has_the_latest_point():
 def test_bounds_cover_all_batches(north_m, is_found):
     store_batches([TUNNEL_POINTS[:700], TUNNEL_POINTS[700:]])
 
-    assert Track.objects.around(get_coordinate(0, north_m), 10).exists() == is_found
+    assert Track.objects.filter_around(get_coordinate(0, north_m), 10).exists() == is_found
 
 
 @pytest.mark.parametrize("seed", range(3))
@@ -156,14 +156,14 @@ def test_nearest_point_is_found():
 
 
 def test_signal_is_sent_only_when_the_summary_grows():
-    first_seqs = []
+    point_counts = []
 
-    def record_signal(first_seq, **kwargs):
-        first_seqs.append(first_seq)
+    def record_signal(track, **kwargs):
+        point_counts.append(track.point_count)
 
     points_added.connect(record_signal)
 
     store_batches([TUNNEL_POINTS[:2], TUNNEL_POINTS[4:6], TUNNEL_POINTS[:2], TUNNEL_POINTS[2:4]])
 
     points_added.disconnect(record_signal)
-    assert first_seqs == [0, 2]
+    assert point_counts == [2, 6]

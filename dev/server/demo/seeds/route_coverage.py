@@ -1,12 +1,13 @@
 """Routes and weather for the week in tracks.csv. It has one overrun and one missed stretch."""
 
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 
 from django.db.models import F
 from django.utils import timezone
 
 from demo.drive import DrivePoint, build_demo_drive
 from demo.routes import create_demo_route
+from demo.schedules import get_past_time
 from demo.seeds.accounts import get_demo_user
 from demo.seeds.projects import CONTRACT_PROJECT_NAME
 from projects.models import Project
@@ -41,8 +42,8 @@ def create_demo_data() -> None:
             project=project,
             name=name,
             activity=activity,
-            started_at=_get_time(days_ago, start),
-            ended_at=_get_time(days_ago, end),
+            started_at=get_past_time(days_ago, start),
+            ended_at=get_past_time(days_ago, end),
             updated_by=get_demo_user("supervisor"),
         )
     project.weather_events.update(updated_at=F("ended_at"))
@@ -60,8 +61,3 @@ def _create_routes(project: Project, drive: list[DrivePoint]) -> None:
             schedule=schedule,
             starts_on=timezone.localdate() - timedelta(days=10),
         )
-
-
-def _get_time(days_ago: int, clock_time: str) -> datetime:
-    day = timezone.localdate() - timedelta(days=days_ago)
-    return timezone.make_aware(datetime.combine(day, time.fromisoformat(clock_time)))

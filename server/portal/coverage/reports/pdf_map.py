@@ -10,9 +10,7 @@ from reportlab.platypus import Flowable, Image
 
 from portal.coverage.reports.pdf_chart import build_legend
 from portal.coverage.reports.pdf_style import CONTENT_WIDTH, HEX_COLORS
-from portal.coverage.route_map import decode_path
-from roads.geometry import Vertices
-from roads.tiles.mercator import project_points
+from roads.geometry import Vertices, decode_polyline
 from roads.tiles.static_map import render_static_map
 from tracks.models import TrackQuerySet
 
@@ -34,7 +32,9 @@ class MapLayer(NamedTuple):
 
 def build_track_layer(label: str, tracks: TrackQuerySet) -> MapLayer:
     overviews = tracks.values_list("overview_paths", flat=True)[:MAX_TRACK_COUNT]
-    return MapLayer(label, "brand", [decode_path(path) for paths in overviews for path in paths], 5)
+    return MapLayer(
+        label, "brand", [decode_polyline(path) for paths in overviews for path in paths], 5
+    )
 
 
 def build_point_layer(label: str, color: str, points: Iterable[tuple[float, float]]) -> MapLayer:
@@ -56,10 +56,7 @@ def build_map_figure(layers: Iterable[MapLayer]) -> list[Flowable]:
     drawing = ImageDraw.Draw(static_map.image)
     for layer in filled_layers:
         for shape in layer.shapes:
-            pixels = (
-                project_points(shape) - static_map.world_bounds[:2]
-            ) * static_map.world_size_px
-            _draw_shape(drawing, pixels, layer)
+            _draw_shape(drawing, static_map.convert_to_pixels(shape), layer)
     output = BytesIO()
     static_map.image.save(output, "JPEG", quality=JPEG_QUALITY, subsampling=0)
     return [

@@ -6,7 +6,7 @@ from datetime import timedelta
 from functools import cached_property
 from typing import NamedTuple
 
-from django.db.models import Count, F, Q, Sum
+from django.db.models import Q
 from django.template.defaultfilters import floatformat
 from django.urls import reverse
 from django.utils import timezone
@@ -16,6 +16,7 @@ from accounts.models import User
 from portal.coverage.chart import Chart, build_chart
 from portal.coverage.presentation import format_period_query, get_declaration
 from portal.coverage.trips import Trip, build_trips
+from portal.tracks.totals import sum_by_activity
 from projects.models import Project
 from registrations.models import Registration
 from route_coverage.coverage import Coverage, calculate_coverage
@@ -81,7 +82,10 @@ class ProjectReport:
             .order_by("created_at")
         )
         self.events = (
-            WeatherEvent.objects.filter_overlapping(period).filter(project=project).reverse()
+            WeatherEvent.objects.exclude_deleted()
+            .filter_overlapping(period)
+            .filter(project=project)
+            .reverse()
         )
 
     @cached_property
@@ -167,20 +171,14 @@ class ProjectReport:
 
     @cached_property
     def _activity_totals(self) -> list[ActivityTotal]:
-        rows = self.tracks.values("activity").annotate(
-            track_count=Count("pk"),
-            total_m=Sum("distance_m"),
-            gap_m=Sum("gap_distance_m"),
-            elapsed=Sum(F("ended_at") - F("started_at")),
-        )
         return [
             ActivityTotal(
-                activity=row["activity"],
-                label=str(Activity(row["activity"]).label),
-                track_count=row["track_count"],
-                kilometres=round(row["total_m"] / 1000, 1),
-                gap_kilometres=round(row["gap_m"] / 1000, 1),
-                hours=round(row["elapsed"] / timedelta(hours=1), 2),
+                activity=totals.activity,
+                label=totals.label,
+                track_count=totals.track_count,
+                kilometres=round(totals.distance_m / 1000, 1),
+                gap_kilometres=round(totals.gap_distance_m / 1000, 1),
+                hours=round(totals.duration / timedelta(hours=1), 2),
             )
-            for row in rows.order_by("-total_m")
+            for totals in sum_by_activity(self.tracks)
         ]

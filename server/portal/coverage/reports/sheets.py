@@ -17,8 +17,9 @@ from portal.coverage.presentation import (
 )
 from portal.coverage.reports.project_report import ProjectReport, RouteReport
 from portal.exports import FETCH_SIZE
-from portal.registrations.presentation import get_registration_title
-from registrations.models import Category, Photo
+from portal.registrations.presentation import get_registration_title, load_category_names
+from portal.tracks.presentation import get_vehicle_name
+from registrations.models import Photo
 from tracks.models import TrackQuerySet
 
 
@@ -154,7 +155,7 @@ def build_track_sheet(tracks: TrackQuerySet) -> Sheet:
             track.started_at,
             track.name,
             track.get_activity_display(),
-            track.vehicle_name or track.created_by.display_name,
+            get_vehicle_name(track),
             track.distance_m / 1000,
             track.duration.total_seconds() / 3600,
         )
@@ -221,7 +222,7 @@ def _build_trip_sheet(routes: Iterable[RouteReport]) -> Sheet:
 
 
 def _build_registration_sheet(report: ProjectReport) -> Sheet:
-    category_names = Category.objects.visible_to(report.user).get_names_by_key()
+    category_names = load_category_names(report.user)
     columns = [
         Column(_("Time"), 18),
         Column(_("Type")),

@@ -3,12 +3,21 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from accounts.models import Role
 from portal.coverage.tests.pages import get_url, read_text
 from projects.tests.factories import ProjectFactory
 from roads.models import RoadDataVersion
 from roads.tests.factories import get_coordinate
+from route_coverage.coverage import calculate_coverage
 from route_coverage.models import MaintenanceRoute, WeatherEvent
-from route_coverage.tests.factories import DAY, build_drive, create_event, get_time, record_track
+from route_coverage.tests.factories import (
+    DAY,
+    WHOLE_DAY,
+    build_drive,
+    create_event,
+    get_time,
+    record_track,
+)
 from tracks.tests.factories import create_track
 
 pytestmark = pytest.mark.usefixtures("supervisor")
@@ -121,14 +130,14 @@ def test_preview_ignores_a_track_of_another_organisation(client):
 
 
 def test_event_is_declared_in_local_time_without_an_end(client, event_data):
-    client.post(get_url("create_event"), event_data)
+    client.post(get_url("create-event"), event_data)
 
     event = WeatherEvent.objects.get()
     assert (event.started_at, event.ended_at) == (get_time("01:00"), None)
 
 
 def test_event_must_end_after_it_starts(client, event_data):
-    response = client.post(get_url("create_event"), event_data | {"ended_at": f"{DAY}T00:30"})
+    response = client.post(get_url("create-event"), event_data | {"ended_at": f"{DAY}T00:30"})
 
     assert response.context["form"].errors == {"ended_at": ["The event must end after it starts."]}
 
@@ -137,7 +146,7 @@ def test_ending_an_event_sets_its_end_to_now(client, route):
     event = create_event(route.project, "01:00", None)
     before = timezone.now()
 
-    client.post(get_url("end_event", event.pk))
+    client.post(get_url("end-event", event.pk))
 
     assert before <= WeatherEvent.objects.get().ended_at <= timezone.now()
 
@@ -145,6 +154,24 @@ def test_ending_an_event_sets_its_end_to_now(client, route):
 def test_ending_an_event_again_keeps_its_end(client, route):
     event = create_event(route.project, "01:00", "02:00")
 
-    client.post(get_url("end_event", event.pk))
+    client.post(get_url("end-event", event.pk))
 
     assert WeatherEvent.objects.get().ended_at == get_time("02:00")
+
+
+def test_deleted_event_causes_no_overrun(client, route):
+    event = create_event(route.project, "01:00", "06:00")
+
+    client.post(get_url("delete-event", event.pk))
+
+    assert calculate_coverage(route, WHOLE_DAY).overruns == []
+
+
+def test_client_sees_who_deleted_an_event(client, route, supervisor, sign_in):
+    event = create_event(route.project, "01:00", "06:00")
+    client.post(get_url("delete-event", event.pk))
+    route.project.clients.add(sign_in(Role.CLIENT, organisation=route.organisation))
+
+    [row] = client.get(get_url("events")).context["page"].rows
+
+    assert (row.deleted, row.updated_by) == (True, supervisor)

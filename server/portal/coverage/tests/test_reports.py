@@ -58,8 +58,8 @@ def test_totals_agree_between_the_page_the_pdf_and_the_spreadsheet(client, super
     }
 
     page_text = read_text(open_page(client, "report", project=route.project_id))
-    pdf_text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
-    sheets = read_sheets(open_page(client, "project_xlsx", route.project_id))
+    pdf_text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
+    sheets = read_sheets(open_page(client, "project-xlsx", route.project_id))
 
     assert expected_figures.items() <= dict(sheets["Summary"]).items()
     assert sheets["Work per activity"] == [
@@ -89,7 +89,7 @@ def test_track_over_midnight_counts_only_on_the_day_it_starts(client, supervisor
 
 
 def test_route_without_a_weather_event_reports_nothing_as_missed(client, supervisor, route):
-    sheets = read_sheets(open_page(client, "project_xlsx", route.project_id))
+    sheets = read_sheets(open_page(client, "project-xlsx", route.project_id))
 
     assert sheets["Missed stretches"] == []
     assert sheets["Coverage"][0][2] == "No weather event"
@@ -98,9 +98,9 @@ def test_route_without_a_weather_event_reports_nothing_as_missed(client, supervi
 def test_reports_say_that_the_driver_declares_the_activity(client, supervisor, route):
     order = WorkOrderFactory(organisation=route.organisation)
 
-    project_text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
-    order_text = read_pdf_text(open_page(client, "order_pdf", order.pk))
-    summary = read_sheets(open_page(client, "project_xlsx", route.project_id))["Summary"]
+    project_text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
+    order_text = read_pdf_text(open_page(client, "order-pdf", order.pk))
+    summary = read_sheets(open_page(client, "project-xlsx", route.project_id))["Summary"]
 
     assert all(DECLARATION in text for text in (project_text, order_text, str(summary)))
     assert ROAD_DATA_CREDIT in project_text
@@ -110,8 +110,8 @@ def test_reports_are_in_the_users_language(client, sign_in, route):
     sign_in(organisation=route.organisation, language="nb")
     record_track(route, build_drive(0, 3000))
 
-    text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
-    sheets = read_sheets(open_page(client, "project_xlsx", route.project_id))
+    text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
+    sheets = read_sheets(open_page(client, "project-xlsx", route.project_id))
 
     assert "Brøyting 1 3,0" in text
     assert sheets["Spor"][0][2] == "Brøyting"
@@ -123,7 +123,7 @@ def test_reports_are_in_the_users_language(client, sign_in, route):
 def test_pdf_prints_a_comment_as_it_is(client, supervisor, route, comment):
     create_registration(route.project, comment=comment)
 
-    text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
+    text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
 
     assert comment.replace(" ", "") in text.replace(" ", "")
 
@@ -134,7 +134,7 @@ def test_pdf_stops_at_the_photo_limit_and_says_so(client, supervisor, route, mon
         registration = create_registration(route.project, comment="Bent rail")
         PhotoFactory(created_by=registration.created_by, registration=registration)
 
-    text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
+    text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
 
     assert text.count("Bent rail") == 2
     assert "The list is cut after 2 entries." in text
@@ -146,7 +146,7 @@ def test_order_pdf_has_its_objects_and_the_photos_of_its_entries(client, supervi
     entry = create_registration(route.project, work_order=order, comment="Cleared of ice")
     PhotoFactory(created_by=entry.created_by, registration=entry)
 
-    [page] = read_pdf(open_page(client, "order_pdf", order.pk)).pages
+    [page] = read_pdf(open_page(client, "order-pdf", order.pk)).pages
 
     assert "Culvert 7" in page.extract_text()
     assert "Cleared of ice" in page.extract_text()
@@ -158,8 +158,8 @@ def test_clients_report_names_no_track_or_object_outside_the_project(client, gra
     private_object = RegistryObjectFactory(organisation=route.organisation, name="Private culvert")
     create_registration(route.project, registry_object=private_object)
 
-    text = read_pdf_text(open_page(client, "project_pdf", route.project_id))
-    sheets = read_sheets(open_page(client, "project_xlsx", route.project_id))
+    text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
+    sheets = read_sheets(open_page(client, "project-xlsx", route.project_id))
 
     assert "Private" not in f"{text}{sheets}"
     assert [row[3:5] for row in sheets["Passages"]] == [("Truck 12", 3)]

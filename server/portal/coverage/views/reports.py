@@ -14,7 +14,7 @@ from portal.coverage.reports.project_pdf import render_project_pdf
 from portal.coverage.reports.project_report import ProjectReport
 from portal.coverage.reports.sheets import list_sheets
 from portal.exports import build_file_name
-from portal.map.parameters import clean_parameters
+from portal.parameters import clean_parameters
 from projects.models import Project
 from workorders.models import WorkOrder
 

@@ -14,7 +14,7 @@ from portal.coverage.forms import RangesForm, RouteForm, TrackSourceForm
 from portal.coverage.route_map import RouteGeometry, build_route_lines
 from portal.coverage.views.routes import filter_routes
 from portal.map.features import Feature, serialise_features
-from portal.map.parameters import CoordinateForm
+from portal.parameters import CoordinateForm
 from roads.geometry import Coordinate
 from roads.references.labels import ReferenceRange, format_range
 from roads.references.locator import ReferenceLocator

@@ -1,7 +1,6 @@
 from typing import Any
 from uuid import UUID
 
-from django.core.paginator import Paginator
 from django.http import HttpResponse
 from django.shortcuts import get_object_or_404, render
 
@@ -9,8 +8,8 @@ from portal.access import READER_ROLES, PortalRequest, allow_roles
 from portal.coverage.chart import build_chart
 from portal.coverage.filters import PeriodForm, RouteFilterForm
 from portal.coverage.route_map import AGE_CLASSES, build_coverage_features
-from portal.coverage.trips import Trip, build_trips, link_overruns
-from portal.pagination import Page, get_page
+from portal.coverage.trips import build_trips, link_overruns
+from portal.pagination import get_list_page, get_page
 from route_coverage.coverage import calculate_coverage
 from route_coverage.models import MaintenanceRoute, MaintenanceRouteQuerySet, WeatherEvent
 from route_coverage.period import Period
@@ -68,14 +67,9 @@ def _build_results(
     overruns = coverage.overruns[-MAX_LISTED_OVERRUN_COUNT:]
     return {
         "coverage": coverage,
-        "page": _get_trip_page(request, [*reversed(trips.values())]),
+        "page": get_list_page(request, [*reversed(trips.values())], TRIPS_PER_PAGE),
         "overruns": link_overruns(request.user, overruns, trips),
         "chart": build_chart(coverage, trips),
         "features": build_coverage_features(coverage),
         "age_classes": AGE_CLASSES,
     }
-
-
-def _get_trip_page(request: PortalRequest, trips: list[Trip]) -> Page[Trip]:
-    page = Paginator(trips, TRIPS_PER_PAGE).get_page(request.GET.get("page"))
-    return Page(list(page), page.number, page.start_index() - 1, len(trips), is_count_capped=False)

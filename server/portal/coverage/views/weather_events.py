@@ -10,7 +10,7 @@ from django.views.decorators.http import require_POST
 
 from accounts.models import Role
 from portal.access import READER_ROLES, PortalRequest, allow_roles
-from portal.coverage.forms import WeatherEventForm
+from portal.coverage.event_forms import WeatherEventForm
 from portal.pagination import get_page
 from route_coverage.models import WeatherEvent
 
@@ -48,13 +48,15 @@ def end_event(request: PortalRequest, pk: UUID) -> HttpResponse:
 @allow_roles(Role.SUPERVISOR)
 @require_POST
 def delete_event(request: PortalRequest, pk: UUID) -> HttpResponse:
-    _get_event(request, pk).delete()
+    event = _get_event(request, pk)
+    event.deleted, event.updated_by = True, request.user
+    event.save()
     messages.success(request, _("The weather event is deleted."))
     return redirect("portal:coverage:events")
 
 
 def _get_event(request: PortalRequest, pk: UUID) -> WeatherEvent:
-    return get_object_or_404(WeatherEvent.objects.visible_to(request.user), pk=pk)
+    return get_object_or_404(WeatherEvent.objects.visible_to(request.user).exclude_deleted(), pk=pk)
 
 
 def _handle_form(

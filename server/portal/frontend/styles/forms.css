@@ -228,14 +228,6 @@ textarea {
   }
 }
 
-.filter.filter-checkbox {
-  display: flex;
-  flex-direction: row-reverse;
-  align-items: center;
-  min-height: 2.5rem;
-  padding-inline: var(--space-sm);
-}
-
 .filter-errors {
   display: grid;
   flex-basis: 100%;

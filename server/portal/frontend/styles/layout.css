@@ -73,12 +73,6 @@
   gap: var(--space-lg);
 }
 
-.card-grid {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(18rem, 100%), 1fr));
-  gap: var(--space-lg);
-}
-
 .card {
   --card-padding: 1.25rem;
   display: flex;

@@ -70,4 +70,6 @@ def _find_home_bounds(user: User) -> Bounds | None:
         Bounds(*get_bounds_around(Coordinate(lat, lon), radius_m))
         for lat, lon, radius_m in projects.values_list("center_lat", "center_lon", "radius_m")
     ]
-    return merge_bounds(boxes) if boxes else find_box_bounds(RoadDataVersion.objects.active())
+    return (
+        merge_bounds(boxes) if boxes else find_box_bounds(RoadDataVersion.objects.filter_active())
+    )

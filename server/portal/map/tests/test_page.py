@@ -102,7 +102,7 @@ def test_night_track_is_shown_on_both_days_and_counted_on_the_first(
 
     assert len(context["items"]) == 1
     assert round(context["distance_km"]) == expected_count
-    assert client.get(context["urls"]["tracks"]).context["totals"].track_count == expected_count
+    assert client.get(context["urls"]["tracks"]).context["track_count"] == expected_count
 
 
 def test_totals_leave_out_deleted_records(client, worker):

@@ -37,15 +37,22 @@ def test_invitation_is_in_the_language_of_the_recipient(sign_in, post_profile, m
     assert "Du er invitert til Vegmeter som byggherre" in mailoutbox[0].body
 
 
-def test_markup_and_line_breaks_stay_text_in_mail(sign_in, post_profile, mailoutbox):
+def test_line_break_in_a_name_adds_no_mail_header(sign_in, post_profile, mailoutbox):
     sign_in(organisation__name="Veg & Bru\nBcc: copy@example.com")
+
+    post_profile()
+
+    assert mailoutbox[0].subject == "Veg & Bru Bcc: copy@example.com has invited you to Vegmeter"
+    assert mailoutbox[0].recipients() == [EMAIL]
+
+
+def test_markup_stays_text_in_mail(sign_in, post_profile, mailoutbox):
+    sign_in()
 
     post_profile(display_name="<b>Truck</b>")
 
-    mail = mailoutbox[0]
-    assert mail.subject == "Veg & Bru Bcc: copy@example.com has invited you to Vegmeter"
-    assert "Hello, <b>Truck</b>!" in mail.body
-    assert (mail.recipients(), mail.message().get_content_type()) == ([EMAIL], "text/plain")
+    assert "Hello, <b>Truck</b>!" in mailoutbox[0].body
+    assert mailoutbox[0].message().get_content_type() == "text/plain"
 
 
 def test_address_in_use_is_refused_in_any_case(sign_in, post_profile):

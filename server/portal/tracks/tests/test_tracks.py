@@ -3,11 +3,13 @@ from datetime import timedelta
 
 import pytest
 from defusedxml import ElementTree
+from pytest_django.asserts import assertContains
 
 from accounts.models import Role
 from accounts.tests.factories import UserFactory
 from projects.tests.factories import ProjectFactory
 from roads.tests.nvdb_records import get_coordinate
+from tracks.services import change_track_project
 from tracks.tests.factories import START_TIME, build_points, create_track
 from workorders.tests.factories import WorkOrderFactory
 
@@ -35,17 +37,19 @@ def test_totals_add_up_per_activity(client, worker):
 
     distances = [(item.label, round(item.distance_m)) for item in context["activity_totals"]]
     assert distances == [("Ploughing", 200), ("Salting", 100)]
-    assert (context["totals"].track_count, context["totals"].duration) == (3, timedelta(seconds=30))
+    assert (context["track_count"], context["total_duration"]) == (3, timedelta(seconds=30))
 
 
-def test_detail_lists_the_stretches_and_the_gap(client, track_with_gap):
-    context = client.get(f"/portal/tracks/{track_with_gap.pk}").context
+def test_detail_lists_the_stretches(client, track_with_gap):
+    rows = client.get(f"/portal/tracks/{track_with_gap.pk}").context["page"].rows
 
-    assert [str(row) for row in context["page"].rows] == [
-        "EV6 S141D1 m0–100",
-        "EV6 S141D1 m900–1000",
-    ]
-    assert [round(gap.distance_m) for gap in context["gaps"]] == [800]
+    assert [str(row) for row in rows] == ["EV6 S141D1 m0–100", "EV6 S141D1 m900–1000"]
+
+
+def test_detail_lists_the_gap(client, track_with_gap):
+    gaps = client.get(f"/portal/tracks/{track_with_gap.pk}").context["gaps"]
+
+    assert [round(gap.distance_m) for gap in gaps] == [800]
 
 
 def test_speed_chart_has_no_curve_in_a_gap(client, track_with_gap):
@@ -138,3 +142,16 @@ def test_client_does_not_see_the_title_of_an_order_outside_their_projects(client
 
     assert response.status_code == 200
     assert "Order title" not in response.text
+
+
+@pytest.mark.parametrize(("role", "is_shown"), [(Role.SUPERVISOR, True), (Role.CLIENT, False)])
+def test_only_a_supervisor_sees_the_project_that_a_track_left(client, sign_in, role, is_shown):
+    user = sign_in(role)
+    previous_project = ProjectFactory(organisation=user.organisation, name="Old contract")
+    project = ProjectFactory(organisation=user.organisation, clients=[user])
+    track = create_track(project.created_by, project_id=previous_project.pk)
+
+    change_track_project(actor=track.created_by, track_id=track.pk, project_id=project.pk)
+
+    response = client.get(f"/portal/tracks/{track.pk}")
+    assertContains(response, "Moved out of Old contract", count=int(is_shown))

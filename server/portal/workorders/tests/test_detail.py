@@ -1,4 +1,5 @@
 import pytest
+from pytest_django.asserts import assertNotContains
 
 from accounts.models import Role
 from accounts.services import revoke_licence
@@ -118,3 +119,14 @@ def test_query_count_is_constant(client, api_client, order, tab):
     edit_order(order, title="Edited")
 
     assert count_page_queries(client, url) == expected
+
+
+def test_client_gets_no_name_of_an_object_that_left_the_order(client, api_client, order, sign_in):
+    add_records(api_client, order)
+    order.registry_objects.update(name="Depot gate")
+    reader = sign_in(Role.CLIENT, organisation=order.organisation)
+    project = ProjectFactory(organisation=order.organisation, clients=[reader])
+
+    edit_order(order, project=project, object_ids=[])
+
+    assertNotContains(client.get(get_url(order)), "Depot gate")

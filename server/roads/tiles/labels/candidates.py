@@ -19,13 +19,13 @@ MAX_GLYPH_TURN_RAD = 0.26
 MAX_TOTAL_TURN_RAD = 1.0
 
 
-def get_horizontal_points(text: str, font: Font, center: Points) -> Points:
+def _get_horizontal_points(text: str, font: Font, center: Points) -> Points:
     _, offsets = measure_text(text, font)
     return center + np.outer(offsets, [1, 0])
 
 
-def get_candidate_distances(path: MeasuredPath, label_width: float) -> Points:
-    """Return the distances at which the label fits, from the middle outwards."""
+def _get_candidate_distances(path: MeasuredPath, label_width: float) -> Points:
+    """Returns the distances at which the label fits, from the middle outwards."""
     step_count = (path.length - label_width) / 2 // CANDIDATE_STEP_DP
     steps = np.arange(-step_count, step_count + 1)
     return path.length / 2 + steps[np.argsort(np.abs(steps), kind="stable")] * CANDIDATE_STEP_DP
@@ -34,28 +34,28 @@ def get_candidate_distances(path: MeasuredPath, label_width: float) -> Points:
 def iterate_municipality_labels(name: str, center: Points, zoom: int) -> Iterator[Label]:
     font = Font("Bold", min(9 + zoom / 2, 15), 0.2)
     for offset in MUNICIPALITY_OFFSETS_DP:
-        points = get_horizontal_points(name, font, center + offset)
+        points = _get_horizontal_points(name, font, center + offset)
         yield Label(name, font, points, np.zeros(len(name)), "municipalityLabel")
 
 
 def iterate_shields(text: str, road_class: str, path: MeasuredPath) -> Iterator[Label]:
     color = "mainShield" if road_class == RoadClass.MAIN else "countyShield"
     angles = np.zeros(len(text))
-    for center in path.interpolate_points(get_candidate_distances(path, 0)):
-        points = get_horizontal_points(text, SHIELD_FONT, center)
+    for center in path.interpolate_points(_get_candidate_distances(path, 0)):
+        points = _get_horizontal_points(text, SHIELD_FONT, center)
         yield Label(text, SHIELD_FONT, points, angles, f"{color}Text", color, is_shield=True)
 
 
-def get_street_font(zoom: int) -> Font:
+def _get_street_font(zoom: int) -> Font:
     return Font("SemiBold", min(3 + zoom / 2, 13), 0.15)
 
 
 def iterate_street_labels(
     name: str, road_class: str, path: MeasuredPath, zoom: int
 ) -> Iterator[Label]:
-    font = get_street_font(zoom)
+    font = _get_street_font(zoom)
     width, offsets = measure_text(name, font)
-    middles = get_candidate_distances(path, width)[:, None]
+    middles = _get_candidate_distances(path, width)[:, None]
     if len(middles) == 0:
         return
     ends = path.interpolate_points(middles + offsets[[0, -1]])

@@ -36,7 +36,7 @@ class Label:
         return bool(((points > -margin) & (points < TILE_SIZE_DP + margin)).all(axis=1).any())
 
 
-def fill_plate(
+def _fill_plate(
     image: Image.Image, center: Points, width_dp: float, inset_dp: int, color: Color
 ) -> None:
     width = (round(width_dp) - 2 * inset_dp) * PIXELS_PER_DP
@@ -49,7 +49,7 @@ def fill_plate(
 
 
 def draw_label(image: Image.Image, label: Label, origin: Points, colors: dict[str, Color]) -> None:
-    """Draw the part of `label` on the tile `image`, whose corner is at `origin`."""
+    """Draws the part of `label` on the tile `image`, whose corner is at `origin`."""
     points = label.points - origin
     glyphs = [
         Glyph(character, x, y, angle)
@@ -59,8 +59,8 @@ def draw_label(image: Image.Image, label: Label, origin: Points, colors: dict[st
         text_width, offsets = measure_text(label.text, label.font)
         center = points[0] - (offsets[0], 0)
         width_dp = text_width + 2 * SHIELD_PADDING_DP
-        fill_plate(image, center, width_dp, 0, colors[label.color])
-        fill_plate(image, center, width_dp, 1, colors[label.background_color])
+        _fill_plate(image, center, width_dp, 0, colors[label.color])
+        _fill_plate(image, center, width_dp, 1, colors[label.background_color])
     else:
         for glyph in glyphs:
             draw_glyph(image, glyph, label.font, colors[label.background_color], HALO_DP)

@@ -11,7 +11,7 @@ SHIELD_CLEARANCE_DP = 14
 Cell = tuple[int, int]
 
 
-def get_cell_range(center: float, radius: float) -> range:
+def _get_cell_range(center: float, radius: float) -> range:
     return range(int((center - radius) // CELL_SIZE_DP), int((center + radius) // CELL_SIZE_DP) + 1)
 
 
@@ -25,7 +25,7 @@ class LabelLayout:
         self._centers_by_text: dict[str, list[list[float]]] = defaultdict(list)
 
     def add_candidates(self, candidates: Iterable[Label], repeat_distance_dp: float) -> None:
-        """Add each candidate that fits and is `repeat_distance_dp` from labels of equal text."""
+        """Adds each candidate that fits and is `repeat_distance_dp` from labels of equal text."""
         for label in candidates:
             center = label.center.tolist()
             is_repeat = self._has_text_near(label.text, center, repeat_distance_dp)
@@ -34,7 +34,7 @@ class LabelLayout:
                 self.labels.append(label)
 
     def is_path_labelled(self, path: MeasuredPath, text: str, repeat_distance_dp: float) -> bool:
-        """Return True only if `text` would be a repeat at every point of `path`."""
+        """Returns True only if `text` would be a repeat at every point of `path`."""
         return self._has_text_near(text, path.start, repeat_distance_dp - path.length)
 
     def _has_text_near(self, text: str, point: list[float], distance_dp: float) -> bool:
@@ -46,8 +46,8 @@ class LabelLayout:
         for x, y in label.points.tolist():
             if min(x, y) < 1.5 * radius or max(x, y) > self._size_dp - 1.5 * radius:
                 return False
-            rows = get_cell_range(y, radius)
-            glyph_cells = [(column, row) for column in get_cell_range(x, radius) for row in rows]
+            rows = _get_cell_range(y, radius)
+            glyph_cells = [(column, row) for column in _get_cell_range(x, radius) for row in rows]
             if not self._occupied_cells.isdisjoint(glyph_cells):
                 return False
             cells.update(glyph_cells)

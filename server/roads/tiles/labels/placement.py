@@ -34,7 +34,7 @@ def get_block_corner(tile: Tile) -> Tile:
     return Tile(tile.zoom, tile.x - tile.x % BLOCK_TILE_COUNT, tile.y - tile.y % BLOCK_TILE_COUNT)
 
 
-def add_municipality_names(layout: LabelLayout, source: MapSource, corner: Tile) -> None:
+def _add_municipality_names(layout: LabelLayout, source: MapSource, corner: Tile) -> None:
     centers: list[list[float]] = []
     basemap = load_basemap_index(source)
     for name, center in zip(basemap.names, corner.convert_to_dp(basemap.name_points), strict=True):
@@ -45,17 +45,17 @@ def add_municipality_names(layout: LabelLayout, source: MapSource, corner: Tile)
             layout.add_candidates(iterate_municipality_labels(name, center, corner.zoom), math.inf)
 
 
-def build_label_condition(corner: Tile) -> Q:
+def _build_label_condition(corner: Tile) -> Q:
     shield_classes = [name for name, zoom in MIN_SHIELD_ZOOMS.items() if zoom <= corner.zoom]
     has_number = ~Q(shield="") & Q(road_class__in=shield_classes)
     has_name = ~Q(name="") & Q(length__gte=MIN_STREET_LENGTH_DP / corner.world_size_dp)
     return has_number | has_name if corner.zoom >= MIN_STREET_NAME_ZOOM else has_number
 
 
-def find_paths(source: MapSource, corner: Tile) -> list[tuple[Road, MeasuredPath]]:
-    """Return the pieces of road in the block, the most important and longest first."""
+def _find_paths(source: MapSource, corner: Tile) -> list[tuple[Road, MeasuredPath]]:
+    """Returns the pieces of road in the block, the most important and longest first."""
     block_lines = filter_lines(source, corner, 0, BLOCK_SIZE_DP)
-    roads = load_roads(block_lines.filter(build_label_condition(corner)), corner)
+    roads = load_roads(block_lines.filter(_build_label_condition(corner)), corner)
     lines = shapely.clip_by_rect([road.line for road in roads], 0, 0, BLOCK_SIZE_DP, BLOCK_SIZE_DP)
     paths = [
         (roads[index], MeasuredPath(shapely.get_coordinates(piece)))
@@ -74,12 +74,12 @@ def has_shield(road: Road, zoom: int) -> bool:
 
 @lru_cache(maxsize=256)
 def place_labels(source: MapSource, corner: Tile) -> list[Label]:
-    """Return the labels of the block whose north-west tile is `corner`, in dp from it."""
+    """Returns the labels of the block whose north-west tile is `corner`, in dp from it."""
     zoom = corner.zoom
     layout = LabelLayout(BLOCK_SIZE_DP)
     if zoom in MUNICIPALITY_ZOOMS:
-        add_municipality_names(layout, source, corner)
-    paths = find_paths(source, corner)
+        _add_municipality_names(layout, source, corner)
+    paths = _find_paths(source, corner)
     shield_distance_dp = 28 * zoom
     for road, path in paths:
         # At a low zoom, most of a road's many short pieces need no candidates.

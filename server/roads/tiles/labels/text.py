@@ -31,34 +31,34 @@ class Glyph:
 
 
 @cache
-def load_font(font: Font) -> ImageFont.FreeTypeFont:
+def _load_font(font: Font) -> ImageFont.FreeTypeFont:
     path = settings.ASSETS_DIRECTORY / "fonts" / f"Figtree-{font.weight}.ttf"
     size = font.size_dp * GLYPH_SCALE
     return ImageFont.truetype(path, size, layout_engine=ImageFont.Layout.BASIC)
 
 
 @lru_cache(maxsize=4096)
-def measure_advance(character: str, font: Font) -> float:
-    return load_font(font).getlength(character) / GLYPH_SCALE + font.letter_spacing_dp
+def _measure_advance(character: str, font: Font) -> float:
+    return _load_font(font).getlength(character) / GLYPH_SCALE + font.letter_spacing_dp
 
 
 @lru_cache(maxsize=16_384)
 def measure_text(text: str, font: Font) -> tuple[float, Points]:
-    """Return the width of `text` and each glyph centre's offset from its middle, in dp."""
-    advances = np.array([measure_advance(character, font) for character in text])
+    """Returns the width of `text` and each glyph centre's offset from its middle, in dp."""
+    advances = np.array([_measure_advance(character, font) for character in text])
     width = float(advances.sum())
     return width, advances.cumsum() - advances / 2 - width / 2
 
 
 @lru_cache(maxsize=4096)
-def render_glyph_mask(character: str, font: Font, halo_dp: float) -> Image.Image:
+def _render_glyph_mask(character: str, font: Font, halo_dp: float) -> Image.Image:
     half_size = math.ceil((font.size_dp * 0.7 + halo_dp) * GLYPH_SCALE)
     mask = Image.new("L", (2 * half_size, 2 * half_size))
     ImageDraw.Draw(mask).text(
         (half_size, half_size),
         character,
         fill=255,
-        font=load_font(font),
+        font=_load_font(font),
         anchor="mm",
         stroke_width=halo_dp * GLYPH_SCALE,
     )
@@ -68,7 +68,7 @@ def render_glyph_mask(character: str, font: Font, halo_dp: float) -> Image.Image
 def draw_glyph(
     image: Image.Image, glyph: Glyph, font: Font, color: Color, halo_dp: float = 0
 ) -> None:
-    mask = render_glyph_mask(glyph.character, font, halo_dp)
+    mask = _render_glyph_mask(glyph.character, font, halo_dp)
     size = mask.width // GLYPH_SUPERSAMPLING
     x, y = glyph.x_dp * PIXELS_PER_DP, glyph.y_dp * PIXELS_PER_DP
     left, top = math.floor(x - size / 2), math.floor(y - size / 2)

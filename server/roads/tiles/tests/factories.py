@@ -16,9 +16,9 @@ from roads.tiles.style import get_colors
 
 
 def publish_map(records, code=18):
-    """Publish `records` without drawing the overview tiles."""
+    """Publishes `records` without drawing the overview tiles."""
     publish_records(records, code=code, allow_shrink=True)
-    generalise_version(RoadDataVersion.objects.active().get(area=code))
+    generalise_version(RoadDataVersion.objects.filter_active().get(area=code))
 
 
 def get_lon_lat(east_m, north_m):

@@ -23,6 +23,10 @@
   }
 }
 
+.photo-list .photo-gallery {
+  grid-template-columns: repeat(auto-fill, minmax(14rem, 1fr));
+}
+
 .photo-viewer {
   --focus-color: var(--color-on-brand);
   width: 100vw;

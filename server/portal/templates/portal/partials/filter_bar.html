@@ -13,7 +13,7 @@
   {% endfor %}
   {% for field in form.hidden_fields %}{{ field }}{% endfor %}
   <div id="filter-errors" class="filter-errors">
-    {% for error in form.non_field_errors %}{% alert "error" %}{{ error }}{% endalert %}{% endfor %}
+    {% include "portal/partials/form_errors.html" %}
     {% for field in form %}
       {% if field.errors %}{% alert "error" %}<span id="{{ field.auto_id }}_error">{{ field.label }}: {{ field.errors|join:" " }}</span>{% endalert %}{% endif %}
     {% endfor %}

@@ -24,7 +24,7 @@
               <td>{% include "portal/licences/mirror_status.html" %}</td>
               <td class="nowrap">{{ version.published_at|timestamp }}</td>
               <td class="numeric wide-only">{% if version %}{{ version.segment_count|intcomma }}{% else %}–{% endif %}</td>
-              <td class="numeric wide-only">{% if version %}{{ version.page_size_bytes|add:version.tile_size_bytes|filesizeformat }}{% else %}–{% endif %}</td>
+              <td class="numeric wide-only">{% if version %}{{ version.size_bytes|filesizeformat }}{% else %}–{% endif %}</td>
               <td class="numeric">
                 <form method="post" action="{% url 'portal:licences:update-county' area.code %}">
                   {% csrf_token %}

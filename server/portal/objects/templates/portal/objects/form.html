@@ -13,7 +13,8 @@
   <div class="map-form">
     <form class="card form" method="post" autocomplete="off">
       {% csrf_token %}
-      {% for error in form.non_field_errors %}{% alert "error" %}{{ error }}{% endalert %}{% endfor %}
+      {% if registry_object %}{% include "portal/partials/conflict_check.html" %}{% endif %}
+      {% include "portal/partials/form_errors.html" %}
       {{ form.name.as_field_group }}
       {{ form.kind.as_field_group }}
       {% include "portal/objects/kind_suggestions.html" %}

@@ -15,7 +15,7 @@
     <div class="stack">
       <form class="card form import-form" method="post" enctype="multipart/form-data">
         {% csrf_token %}
-        {% for error in form.non_field_errors %}{% alert "error" %}{{ error }}{% endalert %}{% endfor %}
+        {% include "portal/partials/form_errors.html" %}
         {% block fields %}{% endblock %}
         <div class="actions"><button class="button button-primary">{% translate "Show preview" %}</button></div>
       </form>

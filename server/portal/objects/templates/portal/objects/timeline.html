@@ -6,7 +6,7 @@
       {% registration_badge entry %}
       <div class="media-body">
         <a class="title-link" href="{% url 'portal:registrations:detail' entry.pk %}">
-          {% if shows_objects %}{{ entry.registry_object.name }}{% else %}{{ entry|registration_title:category_names }}{% endif %}
+          {% if shows_objects and entry.registry_object %}{{ entry.registry_object.name }}{% else %}{{ entry|registration_title:category_names }}{% endif %}
         </a>
         <span class="secondary">
           {{ entry.created_at|timestamp }} · {{ entry.created_by.display_name }}{% if entry.road_ref_label %} · {{ entry.road_ref_label }}{% endif %}

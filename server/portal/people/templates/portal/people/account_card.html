@@ -3,7 +3,7 @@
   <div class="card-header"><h2>{% translate "Account" %}</h2>{% include "portal/people/account_chip.html" %}</div>
   <dl class="rows">
     {% row _("Account created") %}{{ person.created_at|date }}{% endrow %}
-    {% row _("Last portal sign-in") %}{{ person.last_login|timestamp }}{% endrow %}
+    {% row _("Last sign-in") %}{{ person.last_login|timestamp }}{% endrow %}
     {% if latest_mail %}
       {% row _("Latest password link") %}
         {% if latest_mail.status == "sent" %}{{ latest_mail.created_at|timestamp }}

@@ -8,6 +8,8 @@
   <div class="columns">
     <form class="card form person-form" method="post" autocomplete="off">
       <h2>{% translate "Profile and role" %}</h2>
+      {% include "portal/partials/conflict_check.html" %}
+      {% include "portal/partials/form_errors.html" %}
       {% include "portal/people/person_fields.html" %}
       <div class="actions"><button class="button button-primary">{% translate "Save" %}</button></div>
     </form>

@@ -13,6 +13,8 @@
   <div class="map-form">
     <form class="card form" method="post" autocomplete="off">
       {% csrf_token %}
+      {% if form.initial.name %}{% include "portal/partials/conflict_check.html" %}{% endif %}
+      {% include "portal/partials/form_errors.html" %}
       {{ form.name.as_field_group }}
       <div class="form-row">{{ form.center_lat.as_field_group }}{{ form.center_lon.as_field_group }}</div>
       {{ form.radius_m.as_field_group }}

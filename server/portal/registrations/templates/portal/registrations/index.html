@@ -4,7 +4,9 @@
 {% block title %}{% translate "Registrations" %}{% endblock %}
 
 {% block content %}
-{% page_header _("Registrations") subtitle=_("Findings and work performed, with position, time and photos") %}{% endpage_header %}
+{% page_header _("Registrations") subtitle=_("Findings and work performed, with position, time and photos") %}
+  <a class="button" href="{% url 'portal:registrations:photos' %}">{% icon "mdiCamera" %}{% translate "Photos without a registration" %}</a>
+{% endpage_header %}
 {% include "portal/partials/filter_bar.html" %}
 
 <div id="results" class="stack" data-selection>

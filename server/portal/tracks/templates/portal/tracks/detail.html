@@ -59,6 +59,7 @@
         {% include "portal/registrations/link_rows.html" with record=track %}
       </dl>
     {% endcard %}
+    {% if user.role == "supervisor" and project_changes %}{% include "portal/tracks/project_changes.html" %}{% endif %}
     {% if gaps %}{% include "portal/tracks/gaps.html" %}{% endif %}
   </div>
 </div>

@@ -1,4 +1,4 @@
-{% load i18n portal_map portal_ui %}
+{% load i18n portal_map %}
 <section class="card track-explorer">
   {% map _("Track") features=features css_class="map-bleed" %}
   <div class="track-point" role="status"></div>

@@ -13,21 +13,21 @@
   {% endif %}
   {% if page.rows %}
     <div class="track-totals">
-      {% stat totals.distance_m|distance _("Total distance") %}
-      {% stat totals.duration|elapsed _("Total time") %}
+      {% stat total_distance_m|distance _("Total distance") %}
+      {% stat total_duration|elapsed _("Total time") %}
       <dl class="card activity-totals">
         {% for activity in activity_totals %}
           <div>
             <dt class="secondary small">{{ activity.label }}</dt>
             <dd><strong>{{ activity.distance_m|distance }}</strong></dd>
-            <dd><progress aria-hidden="true" value="{{ activity.distance_m|unlocalize }}" max="{{ totals.distance_m|unlocalize }}"></progress></dd>
+            <dd><progress aria-hidden="true" value="{{ activity.distance_m|unlocalize }}" max="{{ total_distance_m|unlocalize }}"></progress></dd>
           </div>
         {% endfor %}
       </dl>
     </div>
     {% card %}
       <div class="card-header">
-        <h2>{% blocktranslate count counter=totals.track_count with total=totals.track_count|intcomma %}{{ total }} track{% plural %}{{ total }} tracks{% endblocktranslate %}</h2>
+        <h2>{% blocktranslate count counter=track_count with total=track_count|intcomma %}{{ total }} track{% plural %}{{ total }} tracks{% endblocktranslate %}</h2>
         {% include "portal/partials/export_menu.html" with url_name="portal:tracks:export" has_gpx=True %}
       </div>
       {% include "portal/tracks/table.html" %}

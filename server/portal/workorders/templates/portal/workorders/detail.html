@@ -8,7 +8,7 @@
     {% if user.role == "supervisor" %}
       <button class="button button-danger-text" type="button" data-open-dialog="delete">{% icon "mdiDeleteOutline" %}{% translate "Delete" %}</button>
     {% endif %}
-    <a class="button" href="{% url 'portal:coverage:order_pdf' order.pk %}" download>{% icon "mdiDownload" %}PDF</a>
+    <a class="button" href="{% url 'portal:coverage:order-pdf' order.pk %}" download>{% icon "mdiDownload" %}PDF</a>
     {% if user.role == "supervisor" %}
       {% if order.completed_at %}
         <button class="button" type="button" data-open-dialog="reopen">{% icon "mdiRestore" %}{% translate "Reopen" %}</button>

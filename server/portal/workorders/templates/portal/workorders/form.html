@@ -10,7 +10,7 @@
     {% url "portal:workorders:index" as back_url %}
     {% page_header _("New work order") back_url=back_url back_label=_("Work orders") %}{% endpage_header %}
   {% endif %}
-  {% for error in form.non_field_errors %}{% alert "error" %}{{ error }}{% endalert %}{% endfor %}
+  {% include "portal/partials/form_errors.html" %}
   {% if order.completed_at %}{% alert %}{% translate "This order is completed. Adding an object opens it again." %}{% endalert %}{% endif %}
   {% if not form.fields.assignee.queryset.exists %}
     {% alert "warning" %}{% translate "An order needs a field worker." %} <a href="{% url 'portal:people:invite' %}">{% translate "Invite person" %}</a>{% endalert %}
@@ -18,6 +18,7 @@
   <div class="order-editor">
     <form class="card form" id="order-form" method="post" autocomplete="off">
       {% csrf_token %}
+      {% if order %}{% include "portal/partials/conflict_check.html" %}{% endif %}
       {{ form.registry_objects }}
       {# Rendered from the findings that still exist, so that a deleted one blocks only one attempt. #}
       <input type="hidden" name="findings" value="{{ finding_ids|join:',' }}">

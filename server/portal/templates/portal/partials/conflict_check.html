@@ -1,0 +1,1 @@
+<input type="hidden" name="initial_hash" value="{{ form.initial_hash }}">
