@@ -76,6 +76,12 @@ export async function createUserServices(
   );
   const liveConnection = new LiveConnection(context, sync, licence);
 
+  const resumeSync = (): void => {
+    sync.resume();
+    liveConnection.reconnect();
+  };
+  const unsubscribeFromLicence = licence.unblocked.subscribe(resumeSync);
+
   await registrations.start();
   await tracking.start();
   licence.start();
@@ -91,10 +97,10 @@ export async function createUserServices(
     workOrders,
     resume() {
       licence.checkInBackground();
-      sync.resume();
-      liveConnection.reconnect();
+      resumeSync();
     },
     async stop() {
+      unsubscribeFromLicence();
       liveConnection.stop();
       licence.stop();
       await sync.stop();

@@ -4,7 +4,7 @@ import {
   type LicenceAccess,
   type LicenceCheck,
 } from '../../models/licence';
-import type {Unsubscribe} from '../../utils/EventEmitter';
+import {EventEmitter, type Unsubscribe} from '../../utils/EventEmitter';
 import {ObservableValue} from '../../utils/ObservableValue';
 import {MINUTE_MS} from '../../utils/time';
 import type {AppContext} from '../contexts';
@@ -21,6 +21,8 @@ export interface LicenceState {
 /** Keeps one user's licence state current as time passes and checks succeed. */
 export class LicenceMonitor {
   readonly state: ObservableValue<LicenceState>;
+  /** The licence no longer blocks the app. */
+  readonly unblocked = new EventEmitter();
   private readonly timer: Timer;
   private subscriptions: Unsubscribe[] = [];
   private activeCheck: Promise<void> | null = null;
@@ -66,14 +68,14 @@ export class LicenceMonitor {
 
   private async refreshCheck(): Promise<void> {
     const check = await fetchLicenceCheck(this.context);
-    this.state.set(this.buildState(check));
+    this.updateState(check);
     await saveLicenceCheck(this.context, this.userId, check);
   }
 
   private evaluateAccess(): void {
     const {api, device} = this.context;
     const {check} = this.state.get();
-    this.state.set(this.buildState(check));
+    this.updateState(check);
     this.timer.start(EVALUATION_INTERVAL_MS);
     const canCheck = api.token !== null && device.network.isOnline();
     if (canCheck && isLicenceCheckDue(check, device.clock.now())) {
@@ -84,6 +86,14 @@ export class LicenceMonitor {
   checkInBackground(): void {
     // A failed check changes nothing, and the next evaluation tries again.
     this.checkLicence().catch(() => {});
+  }
+
+  private updateState(check: LicenceCheck | null): void {
+    const wasBlocked = this.isBlocked();
+    this.state.set(this.buildState(check));
+    if (wasBlocked && !this.isBlocked()) {
+      this.unblocked.emit();
+    }
   }
 
   private buildState(check: LicenceCheck | null): LicenceState {

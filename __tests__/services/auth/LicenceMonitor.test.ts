@@ -1,6 +1,12 @@
 import {flushPromises} from '../../../dev/standIns/FakeClock';
+import {countWorkOrders} from '../../../services/database/repositories/workOrderRepository';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../utils/time';
-import {launchSignedInApp, type SignedInApp} from '../../support/testApp';
+import {
+  createEnvironment,
+  launchSignedInApp,
+  type SignedInApp,
+} from '../../support/testApp';
+import {assignOrder} from '../../support/workOrders';
 
 function getAccess(app: SignedInApp) {
   return app.userServices.licence.state.get().access;
@@ -73,4 +79,35 @@ test('a licence message on the socket starts a check', async () => {
   await flushPromises();
 
   expect(getAccess(app)).toEqual({state: 'blocked', cause: 'revoked'});
+});
+
+describe('when a blocked licence is renewed', () => {
+  let app: SignedInApp;
+
+  const countOrders = async () =>
+    (await countWorkOrders(app.userServices.database)).totalCount;
+
+  beforeEach(async () => {
+    app = await launchSignedInApp(
+      createEnvironment({licenceStatus: 'revoked'}),
+    );
+    app.server.live.closeSockets();
+    app.server.accounts.setLicence(app.user.id, {status: 'active'});
+    assignOrder(app, []);
+    await app.userServices.licence.checkLicence();
+    await flushPromises();
+  });
+
+  test('the app pulls at once', async () => {
+    expect(await countOrders()).toBe(1);
+  });
+
+  test('the socket reconnects at once', async () => {
+    assignOrder(app, []);
+
+    app.server.live.publishChange(app.user.orgId, 'workOrders');
+    await flushPromises();
+
+    expect(await countOrders()).toBe(2);
+  });
 });
