@@ -1,11 +1,12 @@
 """Applies the calculation to the stored passages."""
 
 import math
-from collections import defaultdict
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
+from django.contrib.postgres.aggregates import ArrayAgg
+from django.db.models import FloatField, Func, Value
 from django.utils import timezone
 
 from roads.references.positions import Interval
@@ -15,8 +16,7 @@ from route_coverage.calculation.missed import (
     get_covered_share,
 )
 from route_coverage.calculation.overruns import Overrun, build_windows, find_overruns
-from route_coverage.calculation.passages import DrivenPassage
-from route_coverage.calculation.spans import Span, clip_spans, project_passages
+from route_coverage.calculation.spans import Span, TimedPassage, clip_spans, project_passages
 from route_coverage.models import MaintenanceRoute, Passage, WeatherEvent
 from route_coverage.period import Period, get_day_start
 from route_coverage.services import update_pending_passages
@@ -98,14 +98,28 @@ def _list_requirement_times(route: MaintenanceRoute, period: Period) -> list[Int
     ]
 
 
-def _load_passages(route: MaintenanceRoute, period: Period) -> dict[UUID, list[DrivenPassage]]:
+def _load_passages(route: MaintenanceRoute, period: Period) -> dict[UUID, list[TimedPassage]]:
     passages = Passage.objects.filter_overlapping(period).filter(
         organisation=route.organisation_id,
         activity=route.activity,
         track__deleted=False,
         stretch_label__in={route_range.stretch_label for route_range in route.route_ranges},
     )
-    passages_by_track = defaultdict(list)
-    for track_id, *values in passages.values_list("track", *DrivenPassage._fields):
-        passages_by_track[track_id].append(DrivenPassage(*values))
-    return passages_by_track
+    # One row of arrays for each track is cheaper to read than one row for each passage.
+    rows = passages.values_list("track").annotate(
+        labels=ArrayAgg("stretch_label"),
+        from_metres=ArrayAgg("from_metre"),
+        to_metres=ArrayAgg("to_metre"),
+        start_times=ArrayAgg(_select_posix_time("started_at")),
+        end_times=ArrayAgg(_select_posix_time("ended_at")),
+        inferred_flags=ArrayAgg("is_inferred"),
+    )
+    return {
+        track_id: list(map(TimedPassage, *arrays))
+        for track_id, *arrays in rows.order_by("track_id")
+    }
+
+
+def _select_posix_time(field_name: str) -> Func:
+    """Django parses a timestamp in Python, which takes longer than projecting the passage."""
+    return Func(Value("epoch"), field_name, function="date_part", output_field=FloatField())

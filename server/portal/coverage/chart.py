@@ -62,7 +62,7 @@ class Scale:
         self._length_m = coverage.route.length_m
 
     def get_x(self, time: float) -> float:
-        return max(100 * (time - self._start_time) / self._duration_s, 0)
+        return 100 * (time - self._start_time) / self._duration_s if time > self._start_time else 0
 
     def get_y(self, position_m: float) -> float:
         return 100 - 100 * position_m / self._length_m
@@ -119,15 +119,14 @@ def _build_polylines(spans: list[Span], scale: Scale) -> list[list[Point]]:
 
 def _build_area(patch: Patch, scale: Scale) -> list[Point]:
     first, last = patch.first, patch.last
+    first_y, last_y = scale.get_y(first.position_m), scale.get_y(last.position_m)
     corners = [
-        (first.due_time, first.position_m),
-        (first.end_time, first.position_m),
-        (last.end_time, last.position_m),
-        (last.due_time, last.position_m),
+        (scale.get_x(first.due_time), first_y),
+        (scale.get_x(first.end_time), first_y),
+        (scale.get_x(last.end_time), last_y),
+        (scale.get_x(last.due_time), last_y),
     ]
-    return [
-        (scale.get_x(time), scale.get_y(position_m)) for time, position_m in [*corners, corners[0]]
-    ]
+    return [*corners, corners[0]]
 
 
 def _list_time_ticks(coverage: Coverage, scale: Scale) -> list[Tick]:

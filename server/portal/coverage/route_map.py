@@ -104,6 +104,8 @@ def _classify_by_age(coverage: Coverage) -> Iterator[tuple[AgeClass, list[Interv
         older = merge_intervals(stretch.range.interval for stretch in missed)
         yield age, subtract_intervals(remaining, older)
         remaining = older
+        if not remaining:
+            return
     yield (
         oldest_class,
         subtract_intervals(remaining, (item.range.interval for item in coverage.missed)),

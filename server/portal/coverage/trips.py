@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
+from django.db.models import Exists, OuterRef
 from django.urls import reverse
 from django.utils.translation import gettext as _
 
@@ -39,17 +40,19 @@ class Trip:
 
 def load_track_links(user: User, track_ids: Iterable[UUID]) -> dict[UUID, TrackLink]:
     tracks = Track.objects.filter(organisation=user.organisation_id, pk__in=list(track_ids))
-    links = {
-        pk: TrackLink(vehicle_name or _("Unnamed vehicle"))
-        for pk, vehicle_name in tracks.values_list("pk", "vehicle_name")
-    }
-    visible_rows = tracks.visible_to(user).values_list(
-        "pk", "vehicle_name", "created_by__display_name", "name", "started_at"
+    is_visible = Exists(Track.objects.visible_to(user).filter(pk=OuterRef("pk")))
+    rows = tracks.values_list(
+        "pk", "vehicle_name", "created_by__display_name", "name", "started_at", is_visible
     )
-    for pk, vehicle_name, driver_name, name, started_at in visible_rows:
-        url = reverse("portal:tracks:detail", args=[pk])
-        links[pk] = TrackLink(vehicle_name or driver_name, name, url, started_at)
-    return links
+    list_url = reverse("portal:tracks:index")
+    return {
+        pk: (
+            TrackLink(vehicle_name or driver_name, name, f"{list_url}/{pk}", started_at)
+            if is_shared
+            else TrackLink(vehicle_name or _("Unnamed vehicle"))
+        )
+        for pk, vehicle_name, driver_name, name, started_at, is_shared in rows
+    }
 
 
 def group_by_track(spans: Iterable[Span]) -> dict[UUID, list[Span]]:

@@ -12,7 +12,7 @@ from portal.tracks.presentation import get_vehicle_name
 from projects.models import Project
 from registrations.models import Registration
 from registry.models import RegistryObject
-from tracks.models import Track, TrackState
+from tracks.models import Activity, Track, TrackState
 
 
 def build_registration_marker(
@@ -60,7 +60,8 @@ def build_project_circle(project: Project) -> Circle:
 def build_track_lines(track: Track, legs: Iterable[tuple[str, bool]] | None = None) -> list[Line]:
     """`legs` holds the `path` and `is_gap` of the track's legs. The default is its overview."""
     parts = [(path, False) for path in track.overview_paths] if legs is None else legs
-    detail = f"{track.get_activity_display()} · {format_timestamp(track.started_at)}"
+    # get_activity_display() translates every choice on each call.
+    detail = f"{Activity(track.activity).label} · {format_timestamp(track.started_at)}"
     href = reverse("portal:tracks:detail", args=[track.pk])
     return [
         Line(

@@ -42,6 +42,11 @@ class ObjectFilterForm(forms.Form):
     def has_objects(self) -> bool:
         return self.visible_objects.exists()
 
+    @property
+    def needs_sorting(self) -> bool:
+        """Whether no index gives the order of `filter_objects`."""
+        return self.is_valid() and any(self.cleaned_data[name] for name in ("search", "last_work"))
+
     def filter_objects(self) -> RegistryObjectQuerySet:
         if not self.is_valid():
             return self.visible_objects.none()
@@ -49,7 +54,7 @@ class ObjectFilterForm(forms.Form):
         objects = self.visible_objects.search(search_text).filter(_build_work_filter(last_work))
         if kind := self.cleaned_data["kind"]:
             objects = objects.filter(kind=kind)
-        if search_text or last_work:
+        if self.needs_sorting:
             # In index order, PostgreSQL would read every kind that precedes the first match.
             return objects.order_by("name", "pk")
         return objects.order_by("kind", "name", "pk")

@@ -23,12 +23,21 @@ from registry.services import ObjectFields, create_object, update_object
 from workorders import services as order_services
 
 LISTED_ORDER_COUNT = 10
+# Sorting reads every match, while a scan in the order of the random ids soon fills a page.
+MAX_SORTED_COUNT = 5000
 
 
 @allow_roles(*READER_ROLES)
 def list_objects(request: PortalRequest) -> HttpResponse:
     filter_form = ObjectFilterForm(request.GET, request.user)
-    context = {"filter_form": filter_form, "page": get_page(request, filter_form.filter_objects())}
+    objects = filter_form.filter_objects()
+    is_unsorted = filter_form.needs_sorting and objects.order_by()[MAX_SORTED_COUNT:].exists()
+    context = {
+        "filter_form": filter_form,
+        "page": get_page(request, objects.order_by("pk") if is_unsorted else objects),
+        "is_unsorted": is_unsorted,
+        "max_sorted_count": MAX_SORTED_COUNT,
+    }
     return render(request, "portal/objects/index.html", context)
 
 

@@ -1,11 +1,13 @@
 """Filters that format times and quantities in the active language and time zone."""
 
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
+from functools import lru_cache
 
 from django import template
 from django.template.defaultfilters import floatformat
 from django.utils import timezone
 from django.utils.formats import date_format
+from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 
 register = template.Library()
@@ -20,10 +22,16 @@ def format_timestamp(value: datetime | None) -> str:
     if not value:
         return MISSING_VALUE
     local_time = timezone.localtime(value)
-    is_current_year = local_time.year == timezone.localdate().year
-    return date_format(
-        local_time, "SHORT_DATETIME_FORMAT" if is_current_year else "DATETIME_FORMAT"
-    )
+    is_current_year = local_time.year == timezone.localdate(timezone=local_time.tzinfo).year
+    format_name = "SHORT_DATE_FORMAT" if is_current_year else "DATE_FORMAT"
+    day = _format_day(local_time.date(), format_name, get_language())
+    return f"{day}, {local_time.time().isoformat('minutes')}"
+
+
+@lru_cache(maxsize=1024)
+def _format_day(day: date, format_name: str, active_language: str) -> str:
+    """The rows of a list share a few days. `active_language` is only a part of the cache key."""
+    return date_format(day, format_name)
 
 
 @register.filter("distance")

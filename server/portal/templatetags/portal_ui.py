@@ -1,5 +1,6 @@
 """The portal's components. Their markup is in templates/portal/components."""
 
+from functools import cache
 from typing import Any
 
 from django import template
@@ -18,6 +19,7 @@ def _render_component(name: str, **context: Any) -> str:
 
 
 @register.simple_tag(name="icon")
+@cache
 def render_icon(name: str) -> str:
     """`name` is an export of @mdi/js. The build adds each name in the source to the sprite."""
     markup = '<svg class="icon" aria-hidden="true"><use href="{}#{}"/></svg>'

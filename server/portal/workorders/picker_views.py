@@ -4,8 +4,10 @@ from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
+from django.contrib.humanize.templatetags.humanize import intcomma
 from django.http import HttpResponse, JsonResponse
 from django.shortcuts import render
+from django.utils.translation import gettext as _
 from django.views.decorators.http import require_POST
 
 from accounts.models import Role
@@ -19,6 +21,9 @@ from portal.objects.filters import ObjectFilterForm
 from portal.pagination import get_page
 from portal.workorders.forms import parse_ids
 from registry.models import RegistryObject, RegistryObjectQuerySet
+
+# Keeps the cost of a request independent of the size of the registry.
+MAX_MAPPED_OBJECT_COUNT = 5000
 
 
 def build_picker_context(request: PortalRequest, object_ids: list[UUID]) -> dict[str, Any]:
@@ -50,8 +55,17 @@ def list_rows(request: PortalRequest) -> HttpResponse:
 @allow_roles(Role.SUPERVISOR)
 def list_features(request: PortalRequest) -> JsonResponse:
     objects = ObjectFilterForm(request.GET, request.user).filter_objects()
-    features = cluster_records(objects, parse_viewport(request), _build_marker, tone="neutral")
-    return build_features_response(features)
+    viewport = parse_viewport(request)
+    # Ids are random, so the lowest ones are an even sample of the viewport.
+    ids = objects.filter(viewport.bounds.build_filter()).order_by("pk").values_list("pk", flat=True)
+    notice = ""
+    if excess_id := ids[MAX_MAPPED_OBJECT_COUNT:].first():
+        objects = objects.filter(pk__lt=excess_id)
+        notice = _("Showing %(count)s of the objects in view. Zoom in to see the rest.") % {
+            "count": intcomma(MAX_MAPPED_OBJECT_COUNT)
+        }
+    features = cluster_records(objects, viewport, _build_marker, tone="neutral")
+    return build_features_response(features, notice)
 
 
 @allow_roles(Role.SUPERVISOR)

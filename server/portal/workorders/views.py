@@ -18,7 +18,7 @@ def list_orders(request: PortalRequest) -> HttpResponse:
     filter_form = OrderFilterForm(request.GET, request.user)
     orders = filter_form.filter_orders()
     # A second query adds the progress, which PostgreSQL would also compute for skipped rows.
-    page = get_page(request, orders)
+    page = get_page(request, orders.select_related(None).only("pk"))
     rows = orders.filter(pk__in=[order.pk for order in page.rows]).annotate_progress()
     context = {
         "filter_form": filter_form,

@@ -14,7 +14,7 @@ def sum_lengths(intervals: Iterable[Interval]) -> float:
 def subtract_intervals(
     intervals: Iterable[Interval], removed: Iterable[Interval]
 ) -> list[Interval]:
-    holes = merge_intervals(removed)
+    holes = merge_intervals(set(removed))
     remainder = []
     for start, end in intervals:
         position = start

@@ -10,7 +10,8 @@ from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from functools import cached_property
-from typing import NamedTuple
+from itertools import pairwise
+from typing import Any, NamedTuple
 from uuid import UUID
 
 import numpy as np
@@ -27,6 +28,8 @@ CELLS_PER_BLOCK = 1000
 # most these shares of the interval. A greater shift means that a passage skipped a stretch.
 MAX_STOP_SHARE = 0.5
 MAX_CHANGE_SHARE = 0.1
+
+Indexes = NDArray[np.integer[Any]]
 
 
 class Delay(NamedTuple):
@@ -137,11 +140,13 @@ class _LaneGrid:
             centres_m = self._centres_m[offset : offset + CELLS_PER_BLOCK]
             cells, times, row_indexes = _list_passing_times(rows, centres_m, window)
             late = np.flatnonzero(np.diff(times) > max_interval_s)
-            pairs = row_indexes[late] * len(rows) + row_indexes[late + 1]
-            for run in _split_into_runs(late, pairs * (CELLS_PER_BLOCK + 1) + cells[late]):
-                tracks = track_ids[row_indexes[run[0]]], track_ids[row_indexes[run[0] + 1]]
-                due_times = times[run] + max_interval_s
-                yield self._build_patch(offset + cells[run[0]], due_times, times[run + 1], tracks)
+            late = late[row_indexes[late].argsort(kind="stable")]
+            cells, before, after = cells[late], row_indexes[late], row_indexes[late + 1]
+            due_times, end_times = times[late] + max_interval_s, times[late + 1]
+            for run in _split_into_runs(cells, before, after):
+                first_cell = offset + cells.item(run.start)
+                tracks = track_ids[before.item(run.start)], track_ids[after.item(run.start)]
+                yield self._build_patch(first_cell, due_times[run], end_times[run], tracks)
 
     def _build_patch(
         self,
@@ -150,44 +155,46 @@ class _LaneGrid:
         end_times: NDArray[np.float64],
         track_ids: tuple[UUID | None, UUID | None],
     ) -> Patch:
-        def get_delay(positions_m: NDArray[np.float64], index: int) -> Delay:
-            position_m = positions_m.item(first_cell + index)
-            return Delay(position_m, due_times.item(index), end_times.item(index))
-
-        last_index = len(due_times) - 1
-        return Patch(
-            first_cell=int(first_cell),
-            last_cell=int(first_cell) + last_index,
-            first=get_delay(self._starts_m, 0),
-            last=get_delay(self._ends_m, last_index),
-            longest=get_delay(self._centres_m, int((end_times - due_times).argmax())),
-            track_ids=track_ids,
-        )
+        last_cell = first_cell + len(due_times) - 1
+        index = int((end_times - due_times).argmax())
+        longest_m = self._centres_m.item(first_cell + index)
+        first = Delay(self._starts_m.item(first_cell), due_times.item(0), end_times.item(0))
+        last = Delay(self._ends_m.item(last_cell), due_times.item(-1), end_times.item(-1))
+        longest = Delay(longest_m, due_times.item(index), end_times.item(index))
+        return Patch(first_cell, last_cell, first, last, longest, track_ids)
 
 
 def _list_passing_times(
     rows: NDArray[np.float64], centres_m: NDArray[np.float64], window: Interval
-) -> tuple[NDArray[np.intp], NDArray[np.float64], NDArray[np.intp]]:
+) -> tuple[Indexes, NDArray[np.float64], Indexes]:
     """Returns the cell, time and row index of each pass of a cell, ordered by cell and time."""
     entry_m, exit_m, entry_time, exit_time = rows.T
     first_cells = np.searchsorted(centres_m, np.minimum(entry_m, exit_m))
     cell_counts = np.searchsorted(centres_m, np.maximum(entry_m, exit_m)) - first_cells
-    indexes = np.repeat(np.arange(len(rows)), cell_counts)
-    row_offsets = cell_counts.cumsum() - cell_counts
-    cells = np.arange(len(indexes)) + (first_cells - row_offsets)[indexes]
+    # A stable sort takes linear time on integers of up to 16 bits, and on nearly sorted values.
+    indexes = np.arange(len(rows), dtype=np.min_scalar_type(len(rows))).repeat(cell_counts)
+    cell_offsets = first_cells + cell_counts - cell_counts.cumsum()
+    cells = (np.arange(len(indexes)) + cell_offsets.repeat(cell_counts)).astype(np.int16)
     seconds_per_metre = (exit_time - entry_time) / (exit_m - entry_m)
-    travelled_m = centres_m[cells] - entry_m[indexes]
-    times = (entry_time[indexes] + travelled_m * seconds_per_metre[indexes]).clip(*window)
-    # NumPy sorts 16-bit integers in linear time.
-    order = np.lexsort((times, cells.astype(np.int16)))
-    return cells[order], times[order], indexes[order]
+    times = centres_m.take(cells) - entry_m.repeat(cell_counts)
+    times *= seconds_per_metre.repeat(cell_counts)
+    times += entry_time.repeat(cell_counts)
+    times.clip(*window, out=times)
+
+    order = cells.argsort(kind="stable")
+    cells, times, indexes = cells[order], times[order], indexes[order]
+    # `rows` are ordered by time, so only vehicles that meet or overtake are out of order.
+    if ((times[1:] < times[:-1]) & (cells[1:] == cells[:-1])).any():
+        order = (cells * (window[1] - window[0] + 1.0) + times).argsort(kind="stable")
+        return cells, times[order], indexes[order]
+    return cells, times, indexes
 
 
-def _split_into_runs(values: NDArray[np.intp], keys: NDArray[np.intp]) -> list[NDArray[np.intp]]:
-    """Returns the groups of `values` whose `keys` are consecutive integers."""
-    order = keys.argsort()
-    boundaries = np.flatnonzero(np.diff(keys[order]) != 1) + 1
-    return np.split(values[order], boundaries) if len(values) else []
+def _split_into_runs(cells: Indexes, before: Indexes, after: Indexes) -> list[slice]:
+    """Returns the slices in which `cells` are consecutive and `before` and `after` are constant."""
+    is_continued = (np.diff(cells) == 1) & (np.diff(before) == 0) & (np.diff(after) == 0)
+    edges = [0, *(np.flatnonzero(~is_continued) + 1).tolist(), len(cells)]
+    return [slice(start, stop) for start, stop in pairwise(edges) if start < stop]
 
 
 def _group_patches(patches: Iterable[Patch], max_interval_s: float) -> list[list[Patch]]:

@@ -57,7 +57,9 @@ def slice_route(route: Sequence[RouteRange], intervals: Iterable[Interval]) -> l
     for start_m, end_m in intervals:
         for whole in route:
             low, high = round(max(start_m, whole.start_m)), round(min(end_m, whole.interval[1]))
-            if low < high:
+            if low < high and (low, high) == whole.interval:
+                parts.append(whole)
+            elif low < high:
                 from_metre, to_metre = whole.get_metre(low), whole.get_metre(high)
                 parts.append(replace(whole, from_metre=from_metre, to_metre=to_metre, start_m=low))
     return parts

@@ -9,7 +9,6 @@ from uuid import UUID
 
 from roads.references.positions import Interval
 from route_coverage.calculation.intervals import sort_ends
-from route_coverage.calculation.passages import DrivenPassage
 from route_coverage.calculation.route import RouteRange
 
 # A vehicle enters and leaves a road between two of its points.
@@ -19,6 +18,17 @@ RANGE_END_TOLERANCE_M = 25
 # A track that returns to the route within these limits has not left it. Junctions add no length.
 MAX_LINK_M = 75
 MAX_LINK_S = 180
+
+
+class TimedPassage(NamedTuple):
+    """The fields of a passage that coverage depends on. Times are POSIX seconds."""
+
+    stretch_label: str
+    from_metre: int
+    to_metre: int
+    start_time: float
+    end_time: float
+    is_inferred: bool
 
 
 class Span(NamedTuple):
@@ -53,7 +63,7 @@ class Lane(NamedTuple):
 
 
 def project_passages(
-    route: Sequence[RouteRange], passages_by_track: Mapping[UUID, Sequence[DrivenPassage]]
+    route: Sequence[RouteRange], passages_by_track: Mapping[UUID, Sequence[TimedPassage]]
 ) -> list[Span]:
     """Returns the parts of the passages that lie on `route`, ordered by time."""
     ranges_by_label = defaultdict(list)
@@ -99,9 +109,7 @@ def split_into_lanes(
     ]
 
 
-def _project_passage(
-    route_range: RouteRange, passage: DrivenPassage, track_id: UUID
-) -> Span | None:
+def _project_passage(route_range: RouteRange, passage: TimedPassage, track_id: UUID) -> Span | None:
     start_m, end_m = route_range.interval
     first_m = route_range.get_position(passage.from_metre)
     last_m = route_range.get_position(passage.to_metre)
@@ -112,7 +120,7 @@ def _project_passage(
     high = end_m if end_m - high <= RANGE_END_TOLERANCE_M else high + END_MARGIN_M
     entry_m, exit_m = (low, high) if last_m >= first_m else (high, low)
 
-    started, ended = passage.started_at.timestamp(), passage.ended_at.timestamp()
+    started, ended = passage.start_time, passage.end_time
     seconds_per_metre = (ended - started) / (last_m - first_m or 1)
     entry_time = max(started + (entry_m - first_m) * seconds_per_metre, started)
     exit_time = min(started + (exit_m - first_m) * seconds_per_metre, ended)

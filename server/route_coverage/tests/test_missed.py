@@ -1,5 +1,4 @@
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 from hypothesis import given
@@ -9,8 +8,13 @@ from roads.tests.cases import read_cases
 from route_coverage.calculation.intervals import subtract_intervals
 from route_coverage.calculation.missed import find_missed_stretches, get_covered_share
 from route_coverage.calculation.passages import build_passages
-from route_coverage.calculation.spans import project_passages
-from route_coverage.tests.values import FakeNetwork, build_route, build_span, split_label
+from route_coverage.tests.values import (
+    FakeNetwork,
+    build_route,
+    build_span,
+    project_track,
+    split_label,
+)
 from tracks.ranges import DrivenRange
 from tracks.tests.factories import START_TIME
 
@@ -45,7 +49,7 @@ def test_shared_case(case):
     network = FakeNetwork(case["route"], case["tunnels"])
 
     passages = build_passages(build_driven_ranges(case["driven"]), network)
-    route_spans = project_passages(route, {uuid4(): passages})
+    route_spans = project_track(route, passages)
     missed = find_missed_stretches(
         route, route_spans, is_each_direction=case["direction_rule"] == "each"
     )

@@ -2,7 +2,6 @@
 
 import csv
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 
@@ -10,8 +9,7 @@ from roads.references.labels import MUNICIPAL_CATEGORIES
 from roads.tests.reference_data import NVDB_DIRECTORY, REFERENCE_DATA_MARKS
 from route_coverage.calculation.missed import find_missed_stretches, get_covered_share
 from route_coverage.calculation.passages import build_passages
-from route_coverage.calculation.spans import project_passages
-from route_coverage.tests.values import FakeNetwork, build_route
+from route_coverage.tests.values import FakeNetwork, build_route, project_track
 from tracks.points import Point
 from tracks.ranges import build_ranges
 from tracks.tests.factories import START_TIME
@@ -39,7 +37,7 @@ def test_drive_covers_99_percent_of_the_route_of_its_labels(path):
     route = build_route(*labels)
 
     passages = build_passages(driven_ranges, FakeNetwork(labels))
-    spans = project_passages(route, {uuid4(): passages})
+    spans = project_track(route, passages)
     missed = find_missed_stretches(route, spans, is_each_direction=False)
 
     assert get_covered_share(route, missed, is_each_direction=False) >= 0.99, missed

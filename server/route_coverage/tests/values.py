@@ -7,7 +7,7 @@ from roads.references.labels import format_stretch
 from roads.references.parsing import parse_query, parse_range
 from route_coverage.calculation.passages import is_junction_part
 from route_coverage.calculation.route import RouteRange
-from route_coverage.calculation.spans import Span
+from route_coverage.calculation.spans import Span, TimedPassage, project_passages
 
 HOUR_S = 3600
 SPEED_MPS = 10
@@ -49,3 +49,18 @@ def build_route(*labels):
 def build_span(entry_m, exit_m, entry_time, track_number=0):
     exit_time = entry_time + abs(exit_m - entry_m) / SPEED_MPS
     return Span(entry_m, exit_m, entry_time, exit_time, UUID(int=track_number))
+
+
+def project_track(route, passages):
+    timed_passages = [
+        TimedPassage(
+            passage.stretch_label,
+            passage.from_metre,
+            passage.to_metre,
+            passage.started_at.timestamp(),
+            passage.ended_at.timestamp(),
+            passage.is_inferred,
+        )
+        for passage in passages
+    ]
+    return project_passages(route, {UUID(int=0): timed_passages})

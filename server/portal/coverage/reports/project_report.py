@@ -57,8 +57,11 @@ class RouteReport(NamedTuple):
 
 
 class ProjectReport:
-    def __init__(self, user: User, project: Project, period: Period) -> None:
+    def __init__(
+        self, user: User, project: Project, period: Period, *, includes_trips: bool = True
+    ) -> None:
         self.user, self.project, self.period = user, project, period
+        self._includes_trips = includes_trips
         self.created_at = timezone.now()
         self.tracks_url = self._build_list_url("portal:tracks:index")
         # A track belongs to the period in which it starts, so that no invoice repeats it.
@@ -163,6 +166,8 @@ class ProjectReport:
         routes = MaintenanceRoute.objects.visible_to(self.user).exclude_deleted()
         for route in routes.filter(project=self.project):
             coverage = calculate_coverage(route, self.period)
+            if not self._includes_trips:
+                coverage = replace(coverage, spans=[])
             trips = build_trips(self.user, coverage.spans)
             chart = build_chart(coverage, trips)
             # Nothing is missed while nothing is required. Dropping the spans bounds the memory.

@@ -26,6 +26,19 @@ def test_overrun_links_to_the_tracks_before_and_after_it(client, supervisor, rou
     assert [link.url for link in links] == [f"/portal/tracks/{track.pk}" for track in tracks]
 
 
+def test_second_page_of_overruns_has_the_earlier_ones(client, supervisor, route, monkeypatch):
+    monkeypatch.setattr("portal.coverage.views.routes.OVERRUNS_PER_PAGE", 1)
+    create_event(route.project, "01:00", "07:00")
+    for start in ("01:00", "03:30", "06:30"):
+        record_track(route, build_drive(0, 3000, start))
+
+    response = open_page(client, "detail", route.pk, page=2)
+
+    [(overrun, _)] = response.context["overruns"]
+    assert overrun.duration == timedelta(minutes=30)
+    assert "2–2 of 2" in read_text(response)
+
+
 def test_map_is_coloured_by_the_time_since_the_last_passage(client, supervisor, route):
     record_track(route, build_drive(0, 1990, "08:00"))
     record_track(route, build_drive(0, 990, "23:00"))

@@ -25,7 +25,7 @@ def show_report(request: PortalRequest) -> HttpResponse:
     context: dict[str, Any] = {"filter_form": form}
     if form.is_valid():
         context["report"] = ProjectReport(
-            request.user, form.cleaned_data["project"], form.get_period()
+            request.user, form.cleaned_data["project"], form.get_period(), includes_trips=False
         )
     return render(request, "portal/coverage/report.html", context)
 

@@ -16,8 +16,7 @@ from route_coverage.period import Period
 
 ROUTES_PER_PAGE = 12
 TRIPS_PER_PAGE = 20
-# The spreadsheet lists every overrun.
-MAX_LISTED_OVERRUN_COUNT = 100
+OVERRUNS_PER_PAGE = 10
 
 
 def filter_routes(request: PortalRequest) -> MaintenanceRouteQuerySet:
@@ -64,11 +63,13 @@ def _build_results(
 ) -> dict[str, Any]:
     coverage = calculate_coverage(route, period)
     trips = build_trips(request.user, coverage.spans)
-    overruns = coverage.overruns[-MAX_LISTED_OVERRUN_COUNT:]
+    # Both lists read `?page=`, since a page link replaces only its own list.
+    overrun_page = get_list_page(request, coverage.overruns[::-1], OVERRUNS_PER_PAGE)
     return {
         "coverage": coverage,
         "page": get_list_page(request, [*reversed(trips.values())], TRIPS_PER_PAGE),
-        "overruns": link_overruns(request.user, overruns, trips),
+        "overrun_page": overrun_page,
+        "overruns": link_overruns(request.user, overrun_page.rows, trips),
         "chart": build_chart(coverage, trips),
         "features": build_coverage_features(coverage),
         "age_classes": AGE_CLASSES,

@@ -1,4 +1,3 @@
 DATE_FORMAT = "j. b Y"
 DATETIME_FORMAT = "j. b Y, H:i"
 SHORT_DATE_FORMAT = "j. b"
-SHORT_DATETIME_FORMAT = "j. b, H:i"

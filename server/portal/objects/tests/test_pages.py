@@ -74,6 +74,18 @@ def test_objects_are_filtered(client, registry, parameters, expected):
     assert [row.name for row in page.rows] == expected
 
 
+@pytest.mark.parametrize(("limit", "is_unsorted"), [(1, True), (2, False)])
+def test_search_over_the_sorting_limit_lists_every_match_with_a_notice(
+    client, registry, monkeypatch, limit, is_unsorted
+):
+    monkeypatch.setattr("portal.objects.views.MAX_SORTED_COUNT", limit)
+
+    response = client.get(URL, {"search": "culvert"})
+
+    assert {row.name for row in response.context["page"].rows} == {"Bjørkedal", "Sjøgata"}
+    assert ("Narrow the search to sort them" in response.text) == is_unsorted
+
+
 def test_kind_filter_offers_the_kinds_in_use_in_the_organisation(client, registry):
     RegistryObjectFactory(kind="tunnel")
 

@@ -54,6 +54,15 @@ def test_markers_follow_the_filters_and_the_viewport(client, culvert):
     assert [feature["id"] for feature in body["features"]] == [str(culvert.pk)]
 
 
+@pytest.mark.parametrize(("limit", "has_notice"), [(1, True), (2, False)])
+def test_map_says_when_it_leaves_objects_out(client, culvert, monkeypatch, limit, has_notice):
+    monkeypatch.setattr("portal.workorders.picker_views.MAX_MAPPED_OBJECT_COUNT", limit)
+
+    body = client.get(f"{URL}/features", VIEWPORT).json()
+
+    assert (len(body["features"]), bool(body["notice"])) == (limit, has_notice)
+
+
 def test_markup_stays_text(client, organisation):
     RegistryObjectFactory(organisation=organisation, name=MARKUP, kind=MARKUP, road_ref=MARKUP)
 

@@ -1,6 +1,6 @@
 {% load humanize i18n portal_ui %}
 {% if page.number > 1 or page.has_next %}
-  <nav class="pagination" aria-label="{% translate 'Pages' %}">
+  <nav class="pagination" aria-label="{{ pagination_label|default:_('Pages') }}">
     <p class="secondary">
       {% blocktranslate trimmed with start=page.start_index|intcomma end=page.end_index|intcomma total=page.row_count|intcomma %}
         {{ start }}–{{ end }} of {{ total }}

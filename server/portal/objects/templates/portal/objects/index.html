@@ -1,5 +1,5 @@
 {% extends "portal/base.html" %}
-{% load i18n portal_formats portal_ui %}
+{% load humanize i18n portal_formats portal_ui %}
 
 {% block title %}{% translate "Objects" %}{% endblock %}
 {% block content %}
@@ -21,6 +21,9 @@
           {% include "portal/partials/export_menu.html" with url_name="portal:objects:export" %}
         </div>
       </div>
+      {% if is_unsorted %}
+        <p class="secondary small">{% blocktranslate with count=max_sorted_count|intcomma %}More than {{ count }} objects match. Narrow the search to sort them by name.{% endblocktranslate %}</p>
+      {% endif %}
       {% table _("Objects") %}
         <thead>
           <tr>
