@@ -36,12 +36,12 @@ const ScreenHeader = ({
           <Text
             variant="titleLarge"
             role="heading"
-            numberOfLines={1}
+            numberOfLines={2}
             style={textStyle}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="bodyMedium" numberOfLines={1} style={textStyle}>
+            <Text variant="bodyMedium" numberOfLines={2} style={textStyle}>
               {subtitle}
             </Text>
           )}

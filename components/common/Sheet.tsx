@@ -40,6 +40,7 @@ const SheetModal = ({title, onClose, children}: SheetProps) => {
         keyboardShouldPersistTaps: 'handled',
         alwaysBounceVertical: false,
       }}
+      overlayStyle={styles.overlay}
       handleStyle={{backgroundColor: colors.divider}}
       modalStyle={[styles.modal, {backgroundColor: colors.card}]}>
       <View
@@ -76,6 +77,8 @@ const Sheet = (props: SheetProps) => (
 );
 
 const styles = StyleSheet.create({
+  // Lighter than the default, so that a pin on the map behind stays readable.
+  overlay: {backgroundColor: 'rgba(3, 10, 24, 0.45)'},
   modal: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

@@ -4,6 +4,7 @@ import {Text} from 'react-native-paper';
 import IconBadge from './IconBadge';
 import SecondaryText from './SecondaryText';
 import {spacing, type Tone} from './theme';
+import {useIsCompactHeight} from './useIsCompactHeight';
 
 interface StateMessageProps {
   icon: string;
@@ -21,25 +22,29 @@ const StateMessage = ({
   title,
   message,
   children,
-}: StateMessageProps) => (
-  <ScrollView
-    // Inside an empty list on iOS, a bounce would take the pull-to-refresh gesture.
-    alwaysBounceVertical={false}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.container}>
-    <IconBadge icon={icon} tone={tone} size={96} />
-    <Text
-      variant="titleLarge"
-      role="heading"
-      style={[styles.text, styles.title]}>
-      {title}
-    </Text>
-    <SecondaryText variant="bodyLarge" style={styles.text}>
-      {message}
-    </SecondaryText>
-    {!!children && <View style={styles.actions}>{children}</View>}
-  </ScrollView>
-);
+}: StateMessageProps) => {
+  const isCompact = useIsCompactHeight();
+
+  return (
+    <ScrollView
+      // Inside an empty list on iOS, a bounce would take the pull-to-refresh gesture.
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, isCompact && styles.compact]}>
+      <IconBadge icon={icon} tone={tone} size={isCompact ? 64 : 96} />
+      <Text
+        variant="titleLarge"
+        role="heading"
+        style={[styles.text, styles.title]}>
+        {title}
+      </Text>
+      <SecondaryText variant="bodyLarge" style={styles.text}>
+        {message}
+      </SecondaryText>
+      {!!children && <View style={styles.actions}>{children}</View>}
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   container: {
@@ -49,11 +54,12 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     gap: spacing.sm,
   },
+  compact: {padding: spacing.lg},
   title: {marginTop: spacing.md},
   text: {textAlign: 'center', maxWidth: 340},
   actions: {
     width: '100%',
-    maxWidth: 320,
+    maxWidth: 296,
     marginTop: spacing.lg,
     gap: spacing.sm,
   },

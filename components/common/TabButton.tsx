@@ -39,6 +39,7 @@ const TabButton = ({
         collapsable={false}
         style={[
           styles.indicator,
+          isHorizontal && styles.narrowIndicator,
           isSelected && {backgroundColor: colors.brandContainer},
         ]}>
         <Icon source={icon} size={24} color={color} />
@@ -73,7 +74,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  horizontalTab: {flexDirection: 'row', gap: spacing.sm},
+  horizontalTab: {flexDirection: 'row'},
   pressed: {opacity: 0.6},
   indicator: {
     width: 56,
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  narrowIndicator: {width: 44},
   badge: {
     position: 'absolute',
     top: -spacing.xs,

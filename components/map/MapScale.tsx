@@ -11,7 +11,7 @@ interface MapScaleProps {
 
 const MapScale = ({camera}: MapScaleProps) => {
   const {t} = useTranslation();
-  const {colors} = useAppTheme();
+  const {colors, mapColors} = useAppTheme();
   const {lengthM, widthDp} = getScaleBar(camera);
   const distance = lengthM < 1000 ? `${lengthM} m` : `${lengthM / 1000} km`;
 
@@ -21,7 +21,11 @@ const MapScale = ({camera}: MapScaleProps) => {
       accessibilityRole="image"
       accessibilityLabel={t('map.scale', {distance})}
       style={styles.scale}>
-      <Text variant="labelSmall">{distance}</Text>
+      <Text
+        variant="labelSmall"
+        style={[styles.label, {backgroundColor: mapColors.land}]}>
+        {distance}
+      </Text>
       <View style={[styles.bar, {width: widthDp, borderColor: colors.text}]} />
     </View>
   );
@@ -29,6 +33,11 @@ const MapScale = ({camera}: MapScaleProps) => {
 
 const styles = StyleSheet.create({
   scale: {margin: spacing.xs},
+  label: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: 2,
+    borderRadius: spacing.xs,
+  },
   bar: {height: 6, borderWidth: 1.5, borderTopWidth: 0},
 });
 

@@ -26,6 +26,7 @@ const SearchButton = ({onPress}: SearchButtonProps) => {
           <SecondaryText
             variant="bodyLarge"
             numberOfLines={1}
+            adjustsFontSizeToFit
             style={styles.label}>
             {t('navigator.search.placeholder')}
           </SecondaryText>

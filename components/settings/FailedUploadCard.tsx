@@ -34,19 +34,17 @@ const FailedUploadCard = ({upload, onRetry}: FailedUploadCardProps) => {
         tone="error"
         title={upload.title || entityName}
         description={`${entityName} · ${formatter.formatDateTime(upload.queuedAt)}`}
-        trailing={
-          <ActionButton
-            variant="tonal"
-            label={t('common.retry')}
-            onPress={onRetry}
-          />
-        }
       />
-      <View style={styles.reason}>
+      <View style={styles.body}>
         <InlineAlert
           tone="error"
           isAnnounced={false}
           message={t(`sync.reasons.${getFailureReason(upload)}`)}
+        />
+        <ActionButton
+          variant="tonal"
+          label={t('common.retry')}
+          onPress={onRetry}
         />
       </View>
     </ContentCard>
@@ -54,7 +52,11 @@ const FailedUploadCard = ({upload, onRetry}: FailedUploadCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  reason: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  body: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
 });
 
 export default FailedUploadCard;

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Sheet from '../common/Sheet';
 import {radius, spacing} from '../common/theme';
+import {useIsCompactHeight} from '../common/useIsCompactHeight';
 import IssueRow from './IssueRow';
-import {useIsCompactHeight} from './useIsCompactHeight';
 
 const ICON_BY_ISSUE = {
   storageFailure: 'content-save-alert-outline',

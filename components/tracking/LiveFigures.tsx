@@ -7,7 +7,7 @@ import {SECOND_MS} from '../../utils/time';
 import {tabularDigits, useAppTheme} from '../common/theme';
 import {useCurrentTime} from '../common/useCurrentTime';
 import {useFormatter} from '../common/useFormatter';
-import {useIsCompactHeight} from './useIsCompactHeight';
+import {useIsCompactHeight} from '../common/useIsCompactHeight';
 
 interface LiveFiguresProps {
   track: Recording['track'];

@@ -7,7 +7,7 @@ import {
   TouchableRipple,
 } from 'react-native-paper';
 import {radius, spacing, useAppTheme} from '../common/theme';
-import {useIsCompactHeight} from './useIsCompactHeight';
+import {useIsCompactHeight} from '../common/useIsCompactHeight';
 
 interface RecordButtonProps {
   action: 'start' | 'stop';

@@ -12,7 +12,7 @@ import ScreenHeader, {type ScreenHeaderProps} from '../common/ScreenHeader';
 import SecondaryText from '../common/SecondaryText';
 import {radius, shadow, spacing, touchSize, useAppTheme} from '../common/theme';
 import {useIsLandscape} from '../common/useIsLandscape';
-import {useIsCompactHeight} from './useIsCompactHeight';
+import {useIsCompactHeight} from '../common/useIsCompactHeight';
 
 /** The map's button, its credit and its frame. */
 const MIN_MAP_HEIGHT = 92;
@@ -65,8 +65,8 @@ const TrackingLayout = ({
         <View style={[styles.columns, {marginLeft: left, marginRight: right}]}>
           {mapCard}
           <ScrollView
-            style={styles.fill}
-            contentContainerStyle={styles.middleColumn}>
+            style={styles.middleColumn}
+            contentContainerStyle={styles.middleContent}>
             {notices}
             {summary}
             <SecondaryText style={[styles.caption, {color: colors.onBrand}]}>
@@ -142,7 +142,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  middleColumn: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
+  middleColumn: {flex: 1.25},
+  middleContent: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
   buttonColumn: {justifyContent: 'center'},
 });
 

@@ -52,12 +52,12 @@ export default {
     intro: {
       title: 'Where to?',
       message:
-        'Type a reference as you hear it, such as E6 141 4200, or a road, a street, an object or a project.',
+        'Type a reference as you hear it, such as E6\u00a0141\u00a04200, or a road, a street, an object or a project.',
     },
     empty: {
       title: 'Nothing found',
       message:
-        'Check the spelling, or try a reference such as E6 S141 D1 m4200.',
+        'Check the spelling, or try a reference such as E6\u00a0S141\u00a0D1\u00a0m4200.',
       storedOnlyMessage:
         'Without coverage, only the counties stored on this phone are searched. Check the spelling, or try again with coverage.',
     },

@@ -14,7 +14,7 @@ export default {
   },
   photoQuality: {
     title: 'Photo quality',
-    low: 'Small',
+    low: 'Low',
     lowDescription: 'Uploads fastest on weak coverage',
     standard: 'Standard',
     standardDescription: 'Right for most documentation',

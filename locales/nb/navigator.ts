@@ -54,12 +54,12 @@ export default {
     intro: {
       title: 'Hvor skal du?',
       message:
-        'Skriv vegreferansen slik du hører den, for eksempel E6 141 4200, eller søk etter en veg, en gate, et objekt eller et prosjekt.',
+        'Skriv vegreferansen slik du hører den, for eksempel E6\u00a0141\u00a04200, eller søk etter en veg, en gate, et objekt eller et prosjekt.',
     },
     empty: {
       title: 'Ingen treff',
       message:
-        'Kontroller skrivemåten, eller prøv en vegreferanse som E6 S141 D1 m4200.',
+        'Kontroller skrivemåten, eller prøv en vegreferanse som E6\u00a0S141\u00a0D1\u00a0m4200.',
       storedOnlyMessage:
         'Uten dekning søker du bare i fylkene som er lagret på telefonen. Kontroller skrivemåten, eller prøv igjen når du har dekning.',
     },

@@ -2,7 +2,7 @@ import type en from '../en/permissions';
 
 export default {
   title: 'Tillatelser',
-  subtitle: 'Hva Vegmeter får bruke på telefonen',
+  subtitle: 'Hva Vegmeter får bruke',
   allowed: 'Tillatt',
   allow: 'Tillat',
   openSettings: 'Åpne innstillinger',

@@ -7,7 +7,7 @@ export default {
   account: 'Konto',
   gpsInterval: {
     title: 'GPS-intervall',
-    value: 'Hvert {{seconds}}. sekund eller 10 m',
+    value: 'Hvert {{seconds}}. sekund eller 10\u00a0m',
     description:
       'Sporet får et punkt etter denne tiden eller etter 10 meter, det som kommer først.',
     seconds: '{{seconds}} s',

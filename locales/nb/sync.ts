@@ -25,7 +25,7 @@ export default {
   },
   failedUploads: {
     title: 'Mislykkede opplastinger',
-    subtitle: 'De ligger på telefonen til de er sendt',
+    subtitle: 'De blir liggende på telefonen',
     linkTitle: 'Opplastingen mislyktes',
     linkMessage: 'Ingenting er tapt. Se årsaken og prøv igjen.',
     retryAll: 'Prøv alle igjen',

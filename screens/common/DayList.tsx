@@ -43,7 +43,11 @@ const DayList = <Item extends {id: string}>({
   const refreshProps = useSyncRefresh();
 
   if (!items) {
-    return <LoadingState query={query} />;
+    return (
+      <View style={[styles.fill, {paddingBottom: bottomInset}]}>
+        <LoadingState query={query} />
+      </View>
+    );
   }
 
   const startsDay = (index: number) =>
@@ -75,6 +79,7 @@ const DayList = <Item extends {id: string}>({
 };
 
 const styles = StyleSheet.create({
+  fill: {flex: 1},
   list: {flexGrow: 1, paddingHorizontal: spacing.lg},
   row: {marginTop: spacing.md, gap: spacing.sm},
 });

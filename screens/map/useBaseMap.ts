@@ -38,7 +38,8 @@ function getPreloadRange(
     width: width + 2 * PRELOAD_MARGIN_DP,
     height: height + 2 * PRELOAD_MARGIN_DP,
   });
-  return getTileRange(bounds, Math.floor(camera.zoom));
+  const zoom = Math.max(Math.floor(camera.zoom), MIN_STORED_MAP_ZOOM);
+  return getTileRange(bounds, zoom);
 }
 
 function useStoredMap(
@@ -86,7 +87,7 @@ export function useBaseMap(camera: MapCamera | null, size: MapSize): BaseMap {
   const theme = useAppTheme().dark ? 'dark' : 'light';
   const isOffline = !useAppSelector(selectIsOnline);
   const streetCamera =
-    camera && camera.zoom >= MIN_STORED_MAP_ZOOM ? camera : null;
+    camera && Math.round(camera.zoom) >= MIN_STORED_MAP_ZOOM ? camera : null;
   const isTileMissing = useIsTileMissing(
     theme,
     isOffline ? null : streetCamera,

@@ -36,7 +36,6 @@ const SearchResults = ({
   return (
     <StateMessage
       icon="map-search-outline"
-      tone="neutral"
       title={t('navigator.search.empty.title')}
       message={t(
         isStoredOnly

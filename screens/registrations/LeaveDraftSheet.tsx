@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import SecondaryText from '../../components/common/SecondaryText';
 import Sheet from '../../components/common/Sheet';
+import {spacing} from '../../components/common/theme';
 import type {RegistrationDraft} from '../../models/registrationDraft';
 import {discardDraft, keepDraft} from '../../redux/actions/registrationActions';
 import {useAppDispatch} from '../../redux/hooks';
@@ -35,6 +37,7 @@ const LeaveDraftSheet = ({draft, guard}: LeaveDraftSheetProps) => {
       <ActionButton
         label={t('registrations.draft.keep')}
         onPress={keepAndLeave}
+        style={styles.keepButton}
       />
       <ActionButton
         variant="dangerText"
@@ -44,5 +47,7 @@ const LeaveDraftSheet = ({draft, guard}: LeaveDraftSheetProps) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({keepButton: {marginTop: spacing.sm}});
 
 export default LeaveDraftSheet;

@@ -17,10 +17,13 @@ const SyncStatusRow = () => {
   const {isRunning, hasFailed, lastSyncedAt} = useAppSelector(selectSyncStatus);
   const {pendingCount} = useOutboxCounts();
   const hasPending = pendingCount > 0;
+  const lastSyncText = lastSyncedAt
+    ? t('sync.lastSynced', {time: formatter.formatDateTime(lastSyncedAt)})
+    : undefined;
 
   const getDescription = () => {
     if (!isOnline) {
-      return t('sync.waitingForCoverage');
+      return hasPending ? t('sync.waitingForCoverage') : lastSyncText;
     }
     if (needsSignIn) {
       return t('auth.signInAgain.banner');
@@ -31,9 +34,7 @@ const SyncStatusRow = () => {
     if (hasFailed) {
       return t('sync.unreachable');
     }
-    return lastSyncedAt
-      ? t('sync.lastSynced', {time: formatter.formatDateTime(lastSyncedAt)})
-      : undefined;
+    return lastSyncText;
   };
 
   return (

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import StatusChip from '../../components/common/StatusChip';
 import {useFormatter} from '../../components/common/useFormatter';
-import {useIsCompactHeight} from '../../components/tracking/useIsCompactHeight';
+import {useIsCompactHeight} from '../../components/common/useIsCompactHeight';
 import {useRouteProgress} from './useRouteProgress';
 
 const RouteProgressChip = () => {

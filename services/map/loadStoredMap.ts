@@ -34,7 +34,7 @@ interface StoredMapSources {
   network: Pick<RoadNetwork, 'findSegmentsInBounds'>;
 }
 
-/** Below this zoom, the county's overview tiles are enlarged less than twofold. */
+/** The lowest zoom that the county's overview tiles lack. */
 export const MIN_STORED_MAP_ZOOM = 11;
 export const MAX_ROAD_POLYLINE_COUNT = 400;
 const MAX_SEGMENT_COUNT = 3000;
