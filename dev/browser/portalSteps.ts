@@ -26,7 +26,9 @@ export function listPolicyViolations(portal: Page): Promise<string[]> {
   });
 }
 
-async function listAxeViolations(builder: AxeBuilder): Promise<string[]> {
+export async function listAxeViolations(
+  builder: AxeBuilder,
+): Promise<string[]> {
   // The default mode opens a second page for each run, to support frames.
   const {violations} = await builder.setLegacyMode().analyze();
   return violations.flatMap(({id, nodes}) =>

@@ -1,18 +1,27 @@
 import type {Page} from '@playwright/test';
 
 const QUIET_PERIOD_MS = 200;
-// A spinner never stops changing the page.
+// A looping animation never stops changing the page.
 const STABILITY_TIMEOUT_MS = 1500;
 const TILE_TIMEOUT_MS = 4000;
 
 /** Waits for fonts, map tiles and animations. */
-export async function waitForStablePage(page: Page): Promise<void> {
+export async function waitForStablePage(
+  page: Page,
+  minQuietMs = QUIET_PERIOD_MS,
+): Promise<void> {
   await page.evaluate(
     async ([quietPeriodMs, stabilityTimeoutMs, tileTimeoutMs]) => {
       const startTime = performance.now();
       let lastChangeTime = startTime;
-      const observer = new MutationObserver(() => {
-        lastChangeTime = performance.now();
+      const observer = new MutationObserver(records => {
+        if (
+          records.some(
+            ({target}) => !target.parentElement?.closest('[role=progressbar]'),
+          )
+        ) {
+          lastChangeTime = performance.now();
+        }
       });
       observer.observe(document.body, {
         attributes: true,
@@ -21,7 +30,9 @@ export async function waitForStablePage(page: Page): Promise<void> {
       });
       let isWaiting = true;
       while (isWaiting) {
-        await new Promise(resolve => setTimeout(resolve, 50));
+        await new Promise(requestAnimationFrame);
+        // `onLayout` handlers run in a timer after the frame.
+        await new Promise(resolve => setTimeout(resolve, 10));
         await new Promise(requestAnimationFrame);
         const now = performance.now();
         const isLoadingTiles = document.querySelector(
@@ -35,7 +46,7 @@ export async function waitForStablePage(page: Page): Promise<void> {
       observer.disconnect();
       await document.fonts.ready;
     },
-    [QUIET_PERIOD_MS, STABILITY_TIMEOUT_MS, TILE_TIMEOUT_MS],
+    [minQuietMs, STABILITY_TIMEOUT_MS, TILE_TIMEOUT_MS],
   );
 }
 
@@ -47,7 +58,7 @@ export async function scaleText(page: Page, textScale: number): Promise<void> {
       return;
     }
     const sheet = new CSSStyleSheet();
-    const selector = '[class*="css-text"], input, textarea';
+    const selector = '[dir=auto], [dir=auto] span, input, textarea';
     document.querySelectorAll<HTMLElement>(selector).forEach((text, index) => {
       const {fontFamily, fontSize, lineHeight} = getComputedStyle(text);
       text.dataset.textIndex = String(index);

@@ -6,5 +6,4 @@ export default defineConfig(BASE_CONFIG, {
   globalTeardown: './buildContactSheets.ts',
   outputDir: '../../test-results/screenshots',
   timeout: 600_000,
-  use: {deviceScaleFactor: 2},
 });

@@ -174,10 +174,16 @@ test('projects', async ({app, page, stack, captureApp}) => {
   await page.getByLabel('Name').fill('Solvik centre');
   await page.getByLabel('Radius in metres').fill('800');
   await captureApp('project-form');
+  await pressButton(page, 'Close');
+  await captureApp('project-discard');
+  await pressButton(page, 'Cancel');
   await saveForm(page, 'project');
 
   await pressButton(page, /Solvik centre/);
   await captureApp('project-detail-empty');
+  await pressButton(page, 'Delete');
+  await captureApp('project-delete');
+  await pressButton(page, 'Cancel');
   await pressButton(page, /Photo list/);
   await captureApp('project-photos-empty');
   await pressButton(page, 'Take stamped photo');

@@ -1,23 +1,24 @@
 import type {Page} from '@playwright/test';
 import path from 'node:path';
-import {test as browserTest} from '../browser/browserTest';
-import {PreviewDriver} from '../browser/PreviewDriver';
+import {test as browserTest, expect} from '../browser/browserTest';
 import {SCREENSHOT_DIRECTORY} from '../stack/paths';
-import {scaleText, waitForStablePage} from './pageScripts';
+import {AppDisplay} from './AppDisplay';
+import {auditApp} from './auditApp';
+import {waitForStablePage} from './pageScripts';
 import {
+  DEFAULT_APP_VARIANT,
   getVariantName,
   isVariantSelected,
-  LANDSCAPE_VARIANTS,
+  listAppVariants,
   PORTAL_PHONE_VARIANT,
   PORTAL_VARIANTS,
-  PORTRAIT_VARIANTS,
   type Variant,
 } from './variants';
 
 export {expect, signInToPortal} from '../browser/browserTest';
 
 interface ScreenshotFixtures {
-  /** Saves the app's current state in every size, theme and language. */
+  /** Saves and audits the app's current state in every size, theme and language. */
   captureApp(name: string, options?: {landscape?: boolean}): Promise<void>;
   capturePortal(
     name: string,
@@ -25,68 +26,68 @@ interface ScreenshotFixtures {
   ): Promise<void>;
 }
 
-async function applyVariant(page: Page, variant: Variant): Promise<void> {
-  const {viewport, colorScheme, languageCode, textScale} = variant;
-  await page.setViewportSize(viewport);
-  if (languageCode) {
-    await new PreviewDriver(page).setState({languageCode});
-    // The app's own setting, because it misses some emulated media changes.
-    await page.evaluate(
-      isDark =>
-        window.preview.services.settings.updateSettings({
-          colorScheme: isDark ? 'dark' : 'system',
-        }),
-      colorScheme === 'dark',
-    );
-  } else {
-    await page.emulateMedia({colorScheme});
-  }
-  await waitForStablePage(page);
-  if (textScale) {
-    await scaleText(page, textScale);
-    await waitForStablePage(page);
-  }
+/** Returns `screenshots/<scenarios file>/<variant>/<name>.png`. */
+function getScreenshotPath(name: string, variant: Variant): string {
+  return path.join(
+    SCREENSHOT_DIRECTORY,
+    path.basename(test.info().file, '.scenarios.ts'),
+    getVariantName(variant),
+    `${name}.png`,
+  );
 }
 
-/** Writes `screenshots/<scenarios file>/<variant>/<name>.png`. */
-async function captureVariants(
-  page: Page,
+async function captureAppVariants(
+  display: AppDisplay,
   name: string,
   variants: Variant[],
-  options?: {fullPage?: boolean},
 ): Promise<void> {
-  const feature = path.basename(test.info().file, '.scenarios.ts');
-  const directory = path.join(SCREENSHOT_DIRECTORY, feature);
+  const {page} = display;
+  const problems = new Set<string>();
   // A pointer that rests on a control would show its hover style.
   await page.mouse.move(0, 0);
+  await waitForStablePage(page);
   for (const variant of variants.filter(isVariantSelected)) {
-    await applyVariant(page, variant);
-    await page.screenshot({
-      ...options,
-      path: path.join(directory, getVariantName(variant), `${name}.png`),
-    });
-    if (variant.textScale) {
-      await scaleText(page, 1);
-    }
+    await display.applyVariant(variant);
+    await display.saveScreenshot(getScreenshotPath(name, variant));
+    (await auditApp(page, variant)).forEach(problem => problems.add(problem));
   }
-  await applyVariant(page, variants[0]);
+  await display.applyVariant(DEFAULT_APP_VARIANT);
+  expect.soft([...problems], name).toEqual([]);
+}
+
+async function capturePortalVariants(
+  portal: Page,
+  name: string,
+  variants: Variant[],
+  fullPage?: boolean,
+): Promise<void> {
+  const applyVariant = async ({viewport, colorScheme}: Variant) => {
+    await portal.setViewportSize(viewport);
+    await portal.emulateMedia({colorScheme});
+    await waitForStablePage(portal);
+  };
+  await portal.mouse.move(0, 0);
+  for (const variant of variants.filter(isVariantSelected)) {
+    await applyVariant(variant);
+    await portal.screenshot({fullPage, path: getScreenshotPath(name, variant)});
+  }
+  await applyVariant(variants[0]);
 }
 
 export const test = browserTest.extend<ScreenshotFixtures>({
-  captureApp: ({page}, provide) =>
-    provide((name, options) =>
-      captureVariants(page, name, [
-        ...PORTRAIT_VARIANTS,
-        ...(options?.landscape ? LANDSCAPE_VARIANTS : []),
-      ]),
-    ),
+  captureApp: async ({page, context}, provide) => {
+    const display = new AppDisplay(page, await context.newCDPSession(page));
+    await provide((name, options) =>
+      captureAppVariants(display, name, listAppVariants(options?.landscape)),
+    );
+  },
   capturePortal: ({portal}, provide) =>
     provide((name, options) =>
-      captureVariants(
+      capturePortalVariants(
         portal,
         name,
         [...PORTAL_VARIANTS, ...(options?.phone ? [PORTAL_PHONE_VARIANT] : [])],
-        {fullPage: options?.fullPage},
+        options?.fullPage,
       ),
     ),
 });

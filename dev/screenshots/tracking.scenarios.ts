@@ -1,14 +1,9 @@
 import type {Page} from '@playwright/test';
+import {pressButton} from '../browser/registrationSteps';
+import {LARGE_PHONE, SMALL_PHONE} from '../preview/phoneSizes';
 import {callFixture, createAccount} from '../stack/fixtures';
+import {openTab, waitForText} from './appSteps';
 import {expect, test} from './screenshotTest';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', {name}).click();
-}
 
 async function startTrack(page: Page): Promise<void> {
   await openTab(page, 'Tracking');
@@ -53,6 +48,12 @@ test('issues', async ({app, page, captureApp, stack}) => {
   await openTab(page, 'Tracking');
   await expect(page.getByText('Battery use is restricted')).toBeVisible();
   await captureApp('issues', {landscape: true});
+
+  await page.setViewportSize(SMALL_PHONE);
+  await pressButton(page, /And 2 more warnings/);
+  await page.setViewportSize(LARGE_PHONE);
+  await captureApp('issues-sheet');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'History');
   await expect(page.getByText('No tracks yet')).toBeVisible();
@@ -170,4 +171,18 @@ test('broken phone', async ({app, page, captureApp, stack}) => {
   await page.getByRole('button', {name: /Recording/}).click();
   await expect(page.getByText('Speed, km/h')).toBeVisible();
   await captureApp('detail-other-phone');
+});
+
+test('failed upload', async ({app, page, captureApp, stack}) => {
+  await app.openSignedIn(await createAccount(stack));
+  await page.route('**/api/tracks', route =>
+    route.fulfill({status: 400, json: {code: 'validation_error'}}),
+  );
+  await startTrack(page);
+  await app.fastForwardDrive(30);
+  await pressButton(page, 'Stop');
+  await pressButton(page, 'Stop tracking');
+  await waitForText(page, 'The upload failed');
+  await expect(page.getByText('Track saved')).toBeHidden();
+  await captureApp('detail-upload-failed');
 });

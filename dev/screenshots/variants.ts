@@ -11,30 +11,39 @@ export interface Variant {
 
 const TABLET = {width: 820, height: 1180};
 
-function buildVariants(viewport: ViewportSize): Variant[] {
-  return (['light', 'dark'] as const).flatMap(colorScheme =>
-    (['en', 'nb'] as const).map(languageCode => ({
-      viewport,
-      colorScheme,
-      languageCode,
-    })),
-  );
+/** The variant in which a scenario of the app runs. */
+export const DEFAULT_APP_VARIANT: Variant = {
+  viewport: LARGE_PHONE,
+  colorScheme: 'light',
+  languageCode: 'en',
+};
+
+/** The order keeps the changes between variants few, above all of the theme. */
+export function listAppVariants(hasLandscape = false): Variant[] {
+  const layouts: Omit<Variant, 'colorScheme'>[] = [
+    {viewport: LARGE_PHONE, languageCode: 'en'},
+    {viewport: LARGE_PHONE, languageCode: 'nb'},
+    {viewport: SMALL_PHONE, languageCode: 'nb'},
+    {viewport: SMALL_PHONE, languageCode: 'nb', textScale: 1.3},
+    {viewport: SMALL_PHONE, languageCode: 'en'},
+  ];
+  if (hasLandscape) {
+    const viewport = rotateSize(LARGE_PHONE);
+    layouts.push(
+      {viewport, languageCode: 'en'},
+      {viewport, languageCode: 'nb'},
+    );
+  }
+  return [
+    ...layouts.map(layout => ({...layout, colorScheme: 'light' as const})),
+    ...layouts
+      .filter(layout => !layout.textScale)
+      .reverse()
+      .map(layout => ({...layout, colorScheme: 'dark' as const})),
+  ];
 }
 
-/** The first variant of each list is the one in which a scenario runs. */
-export const PORTRAIT_VARIANTS: Variant[] = [
-  ...buildVariants(LARGE_PHONE),
-  ...buildVariants(SMALL_PHONE),
-  {
-    viewport: SMALL_PHONE,
-    colorScheme: 'light',
-    languageCode: 'nb',
-    textScale: 1.3,
-  },
-];
-
-export const LANDSCAPE_VARIANTS = buildVariants(rotateSize(LARGE_PHONE));
-
+/** A scenario of the portal runs in the first variant. */
 export const PORTAL_VARIANTS: Variant[] = [
   {viewport: PORTAL_VIEWPORT, colorScheme: 'light'},
   {viewport: PORTAL_VIEWPORT, colorScheme: 'dark'},

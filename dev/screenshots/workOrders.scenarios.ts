@@ -2,15 +2,8 @@ import type {Page} from '@playwright/test';
 import {offsetCoordinate} from '../../models/geometry';
 import {pressButton, takePhoto} from '../browser/registrationSteps';
 import {callFixture, createAccount} from '../stack/fixtures';
+import {openTab, waitForText} from './appSteps';
 import {expect, test} from './screenshotTest';
-
-function openOrders(page: Page): Promise<void> {
-  return page.getByRole('tab', {name: 'Work Orders'}).click();
-}
-
-async function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-}
 
 async function scrollToEnd(page: Page, testId: string): Promise<void> {
   await page
@@ -21,7 +14,7 @@ async function scrollToEnd(page: Page, testId: string): Promise<void> {
 
 test('orders', async ({app, page, captureApp}) => {
   await app.openSignedIn();
-  await openOrders(page);
+  await openTab(page, 'Work Orders');
   await waitForText(page, '14 of 40');
   await captureApp('list');
 
@@ -40,7 +33,7 @@ test('orders', async ({app, page, captureApp}) => {
 
 test('order types', async ({app, page, captureApp}) => {
   await app.openSignedIn();
-  await openOrders(page);
+  await openTab(page, 'Work Orders');
   for (const [title, name] of [
     [/Wash signs/, 'overdue'],
     [/Plough the main road/, 'no-objects'],
@@ -65,7 +58,7 @@ test('carrying out', async ({app, page, captureApp, stack}) => {
   const account = await createAccount(stack);
   const {id: assigneeId, orgId} = account.user;
   await app.openSignedIn(account);
-  await openOrders(page);
+  await openTab(page, 'Work Orders');
   await waitForText(page, 'No work orders');
   await captureApp('empty');
 
@@ -127,7 +120,7 @@ test('carrying out', async ({app, page, captureApp, stack}) => {
 
 test('read-only', async ({app, page, captureApp}) => {
   await app.openSignedIn('supervisor');
-  await openOrders(page);
+  await openTab(page, 'Work Orders');
   await waitForText(page, '14 of 40');
   await captureApp('supervisor');
 
@@ -140,7 +133,7 @@ test('read-only', async ({app, page, captureApp}) => {
 test('registry', async ({app, page, captureApp}) => {
   const searchField = page.getByPlaceholder('Name, kind or reference');
   await app.openSignedIn();
-  await openOrders(page);
+  await openTab(page, 'Work Orders');
   await pressButton(page, 'Object Registry');
   await expect(page.getByTestId('object-list')).toBeVisible();
   await captureApp('registry', {landscape: true});
@@ -188,7 +181,7 @@ test('largest order', async ({app, page, captureApp, stack}) => {
     title: 'Annual inspection',
     objectIds: objects.map(object => object.id),
   });
-  await openOrders(page);
+  await openTab(page, 'Work Orders');
   await pressButton(page, /Annual inspection/);
   await page
     .getByRole('button', {name: /^Mark done: /})
@@ -221,7 +214,7 @@ test('shared position', async ({app, page, captureApp, stack}) => {
     });
   }
   await app.openSignedIn(account);
-  await openOrders(page);
+  await openTab(page, 'Work Orders');
   await pressButton(page, 'Object Registry');
   await pressButton(page, 'Show on the map');
   await expect(async () => {
