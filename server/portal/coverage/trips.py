@@ -4,6 +4,8 @@ from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from itertools import groupby
+from operator import attrgetter
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef
@@ -56,9 +58,9 @@ def load_track_links(user: User, track_ids: Iterable[UUID]) -> dict[UUID, TrackL
 
 
 def group_by_track(spans: Iterable[Span]) -> dict[UUID, list[Span]]:
-    groups = defaultdict(list)
-    for span in spans:
-        groups[span.track_id].append(span)
+    groups: defaultdict[UUID, list[Span]] = defaultdict(list)
+    for track_id, run in groupby(spans, attrgetter("track_id")):
+        groups[track_id].extend(run)
     return dict(groups)
 
 

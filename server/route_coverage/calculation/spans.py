@@ -104,8 +104,8 @@ def split_into_lanes(
     two_way = [route_range for route_range in route if route_range.is_two_way]
     return [
         Lane(0, [route_range for route_range in route if not route_range.is_two_way], spans),
-        Lane(1, two_way, [span for span in spans if span.direction == 1]),
-        Lane(-1, two_way, [span for span in spans if span.direction == -1]),
+        Lane(1, two_way, [span for span in spans if span.exit_m >= span.entry_m]),
+        Lane(-1, two_way, [span for span in spans if span.exit_m < span.entry_m]),
     ]
 
 
@@ -134,7 +134,8 @@ def _link_spans(spans: list[Span], junctions: list[Interval]) -> list[Span]:
     """
     links = []
     for before, after in pairwise(sorted(spans, key=attrgetter("entry_time"))):
-        is_ahead = (after.entry_m - before.exit_m) * before.direction > 0
+        gap_m = after.entry_m - before.exit_m
+        is_ahead = gap_m != 0 and gap_m * before.direction > 0
         if not is_ahead or after.entry_time - before.exit_time > MAX_LINK_S:
             continue
         low, high = sort_ends(before.exit_m, after.entry_m)

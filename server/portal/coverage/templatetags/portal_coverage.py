@@ -1,7 +1,9 @@
 from django import template
+from django.utils.html import format_html
 
 from portal.coverage import presentation
-from portal.coverage.chart import format_svg_path
+from portal.coverage.chart import TripLine, format_svg_path
+from portal.templatetags.portal_formats import format_timestamp
 from route_coverage.coverage import Coverage
 
 register = template.Library()
@@ -18,3 +20,17 @@ register.filter("period_query", presentation.format_period_query)
 register.filter("requirement", presentation.format_requirement)
 register.filter("svg_path", format_svg_path)
 register.simple_tag(presentation.get_declaration, name="declaration")
+
+
+@register.filter("trip_line")
+def render_trip_line(line: TripLine) -> str:
+    """A chart has hundreds of these, which a template would render more slowly."""
+    link = line.trip.link
+    inferred_path = format_svg_path(line.inferred)
+    return format_html(
+        '<a class="chart-trip"{}><title>{}</title><path d="{}"/>{}</a>',
+        link.url and format_html(' href="{}" tabindex="-1"', link.url),
+        f"{link.vehicle_name}, {format_timestamp(line.trip.entered_at)}",
+        format_svg_path(line.measured),
+        inferred_path and format_html('<path class="chart-inferred" d="{}"/>', inferred_path),
+    )

@@ -52,6 +52,14 @@ def test_map_is_coloured_by_the_time_since_the_last_passage(client, supervisor, 
     ]
 
 
+def test_chart_line_links_to_its_track_and_keeps_markup_as_text(client, supervisor, route):
+    track = record_track(route, build_drive(0, 3000), vehicle_name="<b>12</b>")
+
+    content = open_page(client, "detail", route.pk).text
+
+    assert f'href="/portal/tracks/{track.pk}" tabindex="-1"><title>&lt;b&gt;12&lt;' in content
+
+
 def test_chart_of_an_event_plots_distance_against_its_time(client, supervisor, route):
     event = create_event(route.project, "01:00", "01:10")
     record_track(route, build_drive(0, 3000))
