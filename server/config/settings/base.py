@@ -121,7 +121,7 @@ REDIS_URL: str = env.str("REDIS_URL", "redis://127.0.0.1:6379/0")
 REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", "vegmeter")
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "BACKEND": "common.channel_layer.CancellableChannelLayer",
         # socket_timeout must exceed the layer's blocking read of 5 s.
         "CONFIG": {
             "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2, "socket_timeout": 15}],
