@@ -11,7 +11,7 @@ from django.utils import timezone
 from roads.mirror.errors import SnapshotRejectedError, UnknownCountyError
 from roads.mirror.importer import import_snapshot
 from roads.mirror.run_state import lock_county, record_run
-from roads.mirror.snapshot import Snapshot
+from roads.mirror.snapshot import Snapshot, check_segment_limit
 from roads.models import MirrorErrorCode, RoadArea, RoadDataVersion, RoadName, Segment
 from roads.nvdb.client import NvdbClient, Record
 from roads.nvdb.normaliser import normalise_record
@@ -39,6 +39,7 @@ def mirror_county(
             code=county_code, defaults={"name": county_names[county_code]}
         )
         with record_run(area):
+            check_segment_limit(client.fetch_segment_count(county_code))
             records = _report_progress(area, client.iterate_segments(county_code), on_progress)
             return publish_network(area, records, allow_shrink=allow_shrink)
 

@@ -11,6 +11,14 @@ MAX_SEGMENT_COUNT = 1_000_000
 HASH_SIZE_BYTES = 8
 
 
+def check_segment_limit(segment_count: int) -> None:
+    if segment_count > MAX_SEGMENT_COUNT:
+        raise SnapshotRejectedError(
+            MirrorErrorCode.TOO_MANY_SEGMENTS,
+            f"The county exceeds the limit of {MAX_SEGMENT_COUNT:,} segments",
+        )
+
+
 class Snapshot:
     """A county's normalised segments, kept in a temporary file until they prove worth storing."""
 
@@ -28,11 +36,7 @@ class Snapshot:
         # NVDB is edited while it is paged, so a segment can appear on two pages.
         if values["source_id"] in self._source_ids:
             return
-        if len(self._source_ids) == MAX_SEGMENT_COUNT:
-            raise SnapshotRejectedError(
-                MirrorErrorCode.TOO_MANY_SEGMENTS,
-                f"The county exceeds the limit of {MAX_SEGMENT_COUNT:,} segments",
-            )
+        check_segment_limit(len(self._source_ids) + 1)
         self._source_ids.add(values["source_id"])
         self.matchable_count += values["is_matchable"]
         # XOR makes the hash independent of the order in which NVDB returns the segments.

@@ -39,6 +39,20 @@ class NvdbClient:
         except (KeyError, TypeError) as error:
             raise NvdbError(f"GET {COUNTIES_PATH} did not return a list of counties") from error
 
+    def fetch_segment_count(self, county_code: int) -> int:
+        """Returns 0 if NVDB leaves the total out, as its specification allows."""
+        parameters = {
+            **SEGMENT_PARAMETERS,
+            "fylke": county_code,
+            "antall": 1,
+            "inkluderAntall": "true",
+        }
+        page = self._fetch_json(SEGMENTS_PATH, parameters)
+        try:
+            return int(page["metadata"].get("antall") or 0)
+        except (AttributeError, KeyError, TypeError, ValueError) as error:
+            raise NvdbError(f"GET {SEGMENTS_PATH} did not return a total: {error!r}") from error
+
     def iterate_segments(self, county_code: int) -> Iterator[Record]:
         return self.iterate_records(SEGMENTS_PATH, {"fylke": county_code, **SEGMENT_PARAMETERS})
 

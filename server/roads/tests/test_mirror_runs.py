@@ -4,7 +4,7 @@ import pytest
 from django.core.management import CommandError, call_command
 from django.db import connections
 
-from roads.mirror.errors import MirrorAlreadyRunningError
+from roads.mirror.errors import MirrorAlreadyRunningError, SnapshotRejectedError
 from roads.mirror.run_state import LOCK_NAMESPACE, list_mirror_states, lock_county
 from roads.mirror.services import mirror_county
 from roads.models import MirrorErrorCode, MirrorStatus, RoadArea, RoadDataVersion
@@ -43,6 +43,13 @@ def test_failed_run_is_recorded_with_its_cause(nvdb):
 
     area = list_mirror_states().get(mirror_status=MirrorStatus.FAILED)
     assert area.mirror_error_code == MirrorErrorCode.SOURCE_FAILED
+
+
+def test_oversized_county_is_refused_before_any_page_is_read(nvdb):
+    nvdb.segment_count = 1_000_001
+
+    with pytest.raises(SnapshotRejectedError, match="limit of 1,000,000 segments"):
+        mirror_county(18)
 
 
 def test_county_that_another_process_mirrors_is_refused(nvdb):
