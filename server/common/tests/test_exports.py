@@ -97,12 +97,19 @@ def test_geojson_has_the_longitude_first(feature_count):
     assert positions == [[15.4, 67.25]] * feature_count
 
 
-def test_gpx_keeps_markup_as_text_and_writes_utc():
-    track = GpxTrack("<b>A & B</b>\x0b", "", "", [[(67.25, 15.4, SUMMER_TIME)]])
+def test_gpx_keeps_markup_as_text():
+    track = GpxTrack("<b>A & B</b>\x0b", "", "", [])
 
     root = ElementTree.fromstring(b"".join(stream_gpx([track])))
 
     assert root.findtext("{*}trk/{*}name") == "<b>A & B</b> "
+
+
+def test_gpx_writes_times_in_utc():
+    track = GpxTrack("", "", "", [[(67.25, 15.4, SUMMER_TIME)]])
+
+    root = ElementTree.fromstring(b"".join(stream_gpx([track])))
+
     assert root.findtext(".//{*}trkpt/{*}time") == "2026-07-01T10:30:00Z"
 
 

@@ -11,7 +11,7 @@ urlpatterns = [
     path("coverage/routes/<uuid:pk>/edit", route_editing.edit_route, name="edit"),
     path("coverage/routes/<uuid:pk>/delete", route_editing.delete_route, name="delete"),
     path(
-        "coverage/routes/<uuid:pk>/events/<uuid:event_id>", routes.show_route, name="event_detail"
+        "coverage/routes/<uuid:pk>/events/<uuid:event_id>", routes.show_route, name="event-detail"
     ),
     path("coverage/passages", passages.list_passages, name="passages"),
     path("coverage/events", weather_events.list_events, name="events"),

@@ -7,7 +7,10 @@ MARKUP = "<img src=x onerror=alert(1)>"
 
 def count_page_queries(client, url):
     with CaptureQueriesContext(connection) as queries:
-        assert client.get(url).status_code == 200
+        response = client.get(url)
+        # An export runs its queries while it is streamed.
+        response.getvalue()
+    assert response.status_code == 200
     return len(queries)
 
 

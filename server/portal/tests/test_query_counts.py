@@ -1,12 +1,11 @@
 """A list page makes the same number of queries however many rows it shows."""
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from accounts.models import Role
 from accounts.tests.factories import UserFactory
 from portal.navigation import NAVIGATION_ITEMS
+from portal.tests.pages import count_page_queries
 from projects.tests.factories import ProjectFactory
 from registrations.tests.factories import PhotoFactory, RegistrationFactory
 from registry.tests.factories import RegistryObjectFactory
@@ -17,6 +16,7 @@ RECORD_PATHS = [
     "/portal/map?period=all",
     "/portal/map/features?period=all&bbox=0,50,40,80&zoom=5",
     "/portal/map/features?period=all&bbox=0,50,40,80&zoom=16",
+    "/portal/photos",
     "/portal/registrations/export.csv",
     "/portal/tracks/export.csv",
 ]
@@ -36,24 +36,17 @@ def add_one_of_each(user):
         created_by=worker, project=project, registry_object=registry_object, follow_up_order=order
     )
     PhotoFactory(created_by=worker, registration=registration)
+    PhotoFactory(created_by=worker, project=project)
     for is_recording in (False, True):
         create_track(worker, project_id=project.pk, vehicle_name="", is_recording=is_recording)
-
-
-def count_queries(client, path):
-    with CaptureQueriesContext(connection) as queries:
-        response = client.get(path)
-        response.getvalue()
-    assert response.status_code == 200
-    return len(queries)
 
 
 @pytest.mark.parametrize(("role", "path"), CASES)
 def test_query_count_does_not_grow_with_the_rows(client, sign_in, role, path):
     user = sign_in(role)
     add_one_of_each(user)
-    expected_count = count_queries(client, path)
+    expected_count = count_page_queries(client, path)
 
     add_one_of_each(user)
 
-    assert count_queries(client, path) == expected_count
+    assert count_page_queries(client, path) == expected_count

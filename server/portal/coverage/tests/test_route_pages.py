@@ -64,7 +64,7 @@ def test_chart_of_an_event_plots_distance_against_its_time(client, supervisor, r
     event = create_event(route.project, "01:00", "01:10")
     record_track(route, build_drive(0, 3000))
 
-    chart = client.get(get_url("event_detail", route.pk, event.pk)).context["chart"]
+    chart = client.get(get_url("event-detail", route.pk, event.pk)).context["chart"]
 
     assert [line.measured for line in chart.lines] == [[[(0, 100), (50, 0)]]]
 
@@ -121,7 +121,7 @@ def test_second_page_of_tracks_keeps_the_event_as_its_period(
     for start in ("01:00", "02:00", "09:00"):
         record_track(route, build_drive(0, 100, start))
 
-    page = client.get(get_url("event_detail", route.pk, event.pk), {"page": 2}).context["page"]
+    page = client.get(get_url("event-detail", route.pk, event.pk), {"page": 2}).context["page"]
 
     assert [trip.entered_at for trip in page.rows] == [get_time("01:00")]
 
