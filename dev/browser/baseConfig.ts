@@ -3,7 +3,13 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {LARGE_PHONE} from '../preview/phoneSizes';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell has no browser UI to render, so it uses less CPU.
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Without a result, Playwright uses the browser from `playwright install`. */
 function findChromium(): string | undefined {
