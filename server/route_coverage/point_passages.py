@@ -1,13 +1,14 @@
 """Answers which vehicles passed a point, and when."""
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import NamedTuple
 
-from django.db.models import Q
+from django.db.models import OuterRef, Q, Subquery
 from django.db.models.functions import Greatest, Least
 
 from accounts.models import Role, User
+from roads.distances import build_squared_distance
 from roads.geometry import Coordinate, get_distance_m
 from roads.references.labels import format_stretch
 from roads.references.positions import Location
@@ -16,7 +17,7 @@ from route_coverage.calculation.spans import RANGE_END_TOLERANCE_M
 from route_coverage.models import MaintenanceRoute, Passage, PassageQuerySet
 from route_coverage.period import Period
 from route_coverage.services import update_pending_passages
-from tracks.models import Activity, Track
+from tracks.models import Activity, Track, TrackPoint
 
 # Further from the nearest point, as in a tunnel, the time is interpolated.
 MAX_POINT_DISTANCE_M = 50
@@ -60,10 +61,11 @@ def filter_passages_at(user: User, location: Location, period: Period) -> Passag
 
 
 def measure_passages(
-    passages: Iterable[Passage], location: Location, period: Period
+    passages: Sequence[Passage], location: Location, period: Period
 ) -> list[PointPassage]:
     """Returns each pass of `location` within `period` once, newest first."""
-    measured = [_measure_passage(passage, location) for passage in passages]
+    points = _load_nearest_points(passages, location)
+    measured = [_measure_passage(passage, points.get(passage.pk), location) for passage in passages]
     distinct: list[PointPassage] = []
     for item in sorted(measured, key=lambda item: item.passed_at, reverse=True):
         is_repeat = any(_is_same_pass(item, later) for later in distinct)
@@ -84,10 +86,24 @@ def _is_on_visible_route(user: User, location: Location) -> bool:
     return any(low <= location.metre <= high for low, high in metre_ranges)
 
 
-def _measure_passage(passage: Passage, location: Location) -> PointPassage:
+def _load_nearest_points(passages: Sequence[Passage], location: Location) -> dict[int, TrackPoint]:
+    """Returns the point nearest to `location` of each passage that has points, by passage id."""
+    own_points = TrackPoint.objects.filter(
+        track=OuterRef("track"), seq__gte=OuterRef("first_seq"), seq__lte=OuterRef("last_seq")
+    )
+    distance = build_squared_distance(Coordinate(location.lat, location.lon))
+    rows = Passage.objects.filter(pk__in=[passage.pk for passage in passages]).values_list(
+        "pk", "track", Subquery(own_points.order_by(distance, "seq").values("seq")[:1])
+    )
+    keys = {pk: (track_id, seq) for pk, track_id, seq in rows if seq is not None}
+    points = TrackPoint.objects.in_bulk(list(keys.values()))
+    return {pk: points[key] for pk, key in keys.items()}
+
+
+def _measure_passage(
+    passage: Passage, point: TrackPoint | None, location: Location
+) -> PointPassage:
     target = Coordinate(location.lat, location.lon)
-    points = passage.track.points.filter(seq__range=(passage.first_seq, passage.last_seq))
-    point = points.find_nearest(target)
     if point and get_distance_m(Coordinate(point.lat, point.lon), target) <= MAX_POINT_DISTANCE_M:
         return PointPassage(passage, point.recorded_at, point.speed_mps, is_inferred=False)
     fraction = (location.metre - passage.from_metre) / (passage.to_metre - passage.from_metre or 1)

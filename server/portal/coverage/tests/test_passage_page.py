@@ -1,7 +1,8 @@
 import pytest
 
-from portal.coverage.tests.pages import open_page, read_text
-from route_coverage.tests.factories import build_drive, get_time, record_track
+from portal.coverage.tests.pages import get_url, open_page, read_text
+from portal.tests.pages import count_page_queries
+from route_coverage.tests.factories import DAY, build_drive, get_time, record_track
 
 
 def list_passes(client, metre):
@@ -17,6 +18,18 @@ def test_page_lists_every_passage_with_time_vehicle_and_activity(client, supervi
 
     assert "07:01 Van 3 E6 north Transport Against the metres 36 km/h" in text
     assert "01:01 Truck 12 E6 north Ploughing With the metres 36 km/h" in text
+
+
+def test_query_count_does_not_grow_with_the_passages(client, supervisor, route):
+    url = f"{get_url('passages')}?reference=EV6+S141D1+m50&start={DAY}&end={DAY}"
+    record_track(route, build_drive(0, 100))
+    client.get(url)
+    expected_count = count_page_queries(client, url)
+    for start in ("02:00", "03:00"):
+        record_track(route, build_drive(0, 100, start))
+
+    assert len(client.get(url).context["rows"]) == 3
+    assert count_page_queries(client, url) == expected_count
 
 
 def test_time_is_that_of_the_nearest_point_when_the_speed_varies(client, supervisor, route):
