@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     marginRight: -spacing.md,
     marginBottom: -spacing.xs,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: spacing.sm},
 });
 
 export default Sheet;

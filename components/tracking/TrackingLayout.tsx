@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  middleColumn: {flex: 1.25},
+  middleColumn: {flexGrow: 1.3, flexBasis: 0},
   middleContent: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
   buttonColumn: {justifyContent: 'center'},
 });

@@ -12,13 +12,15 @@ import {useOrderTexts} from './useOrderTexts';
 
 const HEADER_MARGINS_DP = 80;
 const HEADER_CHARACTER_WIDTH_DP = 10.5;
+/** The header has two lines, but wrapping leaves part of them empty. */
+const HEADER_LINE_COUNT = 1.6;
 
-/** Estimates whether the screen's one-line header truncates `title`. */
+/** Estimates whether the screen's header truncates `title`. */
 function useIsTitleTruncated(title: string): boolean {
   const {width, fontScale} = useWindowDimensions();
   return (
     title.length * HEADER_CHARACTER_WIDTH_DP * fontScale >
-    width - HEADER_MARGINS_DP
+    (width - HEADER_MARGINS_DP) * HEADER_LINE_COUNT
   );
 }
 
@@ -76,7 +78,7 @@ const OrderSummary = ({order, now}: OrderSummaryProps) => {
 };
 
 const styles = StyleSheet.create({
-  summary: {gap: spacing.sm},
+  summary: {gap: spacing.sm, marginBottom: spacing.xs},
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

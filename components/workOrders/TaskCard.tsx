@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     minHeight: touchSize.minimum,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.control,
   },
   texts: {

@@ -20,6 +20,9 @@ import SyncStatusRow from '../settings/SyncStatusRow';
 import StopRecordingCard from '../tracking/StopRecordingCard';
 import SignOutButton from './SignOutButton';
 
+/** The server's untranslated text when the administrator gave no reason. */
+const DEFAULT_REVOCATION_REASON = 'licence revoked';
+
 const LicenceBlockedScreen = ({navigation}: ScreenProps<'LicenceBlocked'>) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
@@ -60,7 +63,7 @@ const LicenceBlockedScreen = ({navigation}: ScreenProps<'LicenceBlocked'>) => {
           </Text>
         </>
       }>
-      {!!reason && (
+      {!!reason && reason !== DEFAULT_REVOCATION_REASON && (
         <InlineAlert
           tone="warning"
           icon="message-text-outline"

@@ -37,7 +37,7 @@ const TrackFacts = ({track}: TrackFactsProps) => {
           />
         )}
         <ListRow
-          icon="folder-outline"
+          icon="folder-marker-outline"
           title={project?.name ?? t('projects.none')}
           description={t('projects.project')}
           onPress={canChange ? () => setIsChoosingProject(true) : undefined}

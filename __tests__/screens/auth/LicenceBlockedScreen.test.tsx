@@ -3,11 +3,11 @@ import {launchOutboxApp, queueChange} from '../../support/outboxItems';
 import {actAsync, renderApp} from '../../support/renderApp';
 import {pressButton} from '../../support/userActions';
 
-async function renderRevokedApp() {
+async function renderRevokedApp(reason = 'The contract has ended') {
   const app = await launchOutboxApp();
   app.server.accounts.setLicence(app.user.id, {
     status: 'revoked',
-    reason: 'The contract has ended',
+    reason,
   });
   await app.userServices.licence.checkLicence();
   return renderApp(app);
@@ -17,6 +17,12 @@ test('shows the reason for a revocation', async () => {
   await renderRevokedApp();
 
   expect(screen.getByText('Reason: The contract has ended')).toBeOnTheScreen();
+});
+
+test('shows no reason when the administrator gave none', async () => {
+  await renderRevokedApp('licence revoked');
+
+  expect(screen.queryByText(/^Reason/)).toBeNull();
 });
 
 test('shows how many records are left to upload', async () => {
