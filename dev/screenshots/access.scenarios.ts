@@ -45,5 +45,6 @@ test('client', async ({app, page, captureApp}) => {
 test('licence administrator', async ({app, page, captureApp}) => {
   await app.open();
   await app.signIn('licenceAdmin');
+  await waitForText(page, 'This account has no licence');
   await captureApp('licence-administrator');
 });
