@@ -60,7 +60,7 @@ export function isSameStretch(first: Stretch, second: Stretch): boolean {
   );
 }
 
-/** `EV6` or `1804 KV18100`. */
+/** `EV6` or `1804 KV12345`. */
 export function formatRoad(road: Road): string {
   const name = `${road.roadCategory}V${road.roadNumber}`;
   return isNumberedPerMunicipality(road.roadCategory) && road.municipality

@@ -15,7 +15,7 @@ test('shrinks a long reference to fit inside the photo', async () => {
 
   const {contents} = renderPhoto(skia, source, ENCODING_BY_QUALITY.standard, {
     stamp: {
-      reference: '1804 KV18100 S100D100 m10403 SD100 m1067',
+      reference: '1804 KV12345 S100D100 m10403 SD100 m1067',
       time: '',
       coordinates: '',
     },

@@ -41,14 +41,14 @@ def test_kind_name_follows_the_language(language, expected):
         ("", 1),
         ("sørli & !(", 1),
         ("ev6 s141", 1),
-        ("7892", 1),
+        ("1234", 1),
         ("bru", 0),
         ("%", 0),
         ("_", 0),
     ],
 )
 def test_search_matches_kind_name_reference_and_id(db, text, expected_count):
-    RegistryObjectFactory(name="Sørlibekken", external_id="78923105")
+    RegistryObjectFactory(name="Sørlibekken", external_id="12345678")
 
     assert RegistryObject.objects.search(text).count() == expected_count
 
