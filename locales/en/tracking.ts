@@ -148,6 +148,6 @@ export default {
     delete: 'Delete track',
     deleteTitle: 'Delete the track?',
     deleteMessage:
-      'It also disappears from the portal and no longer documents your work. This cannot be undone.',
+      'It no longer documents your work, but supervisors can still open it. This cannot be undone.',
   },
 };

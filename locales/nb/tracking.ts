@@ -150,6 +150,6 @@ export default {
     delete: 'Slett sporet',
     deleteTitle: 'Slette sporet?',
     deleteMessage:
-      'Det forsvinner også fra portalen og dokumenterer ikke lenger arbeidet ditt. Dette kan ikke angres.',
+      'Det dokumenterer ikke lenger arbeidet ditt, men driftsledere kan fortsatt åpne det. Dette kan ikke angres.',
   },
 } satisfies typeof en;
