@@ -139,6 +139,12 @@ test.each([
   },
 );
 
+test('an unreadable cursor restarts the pull', async () => {
+  const id = await createRecord('project');
+
+  expect(await pullItems('/projects?since=unreadable')).toMatchObject([{id}]);
+});
+
 test('a registration can refer to a deleted project', async () => {
   const projectId = await createRecord('project');
   await sendDelete('project', projectId);

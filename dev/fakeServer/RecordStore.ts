@@ -1,4 +1,4 @@
-import {createNotFoundError, HttpError} from './HttpError';
+import {createNotFoundError} from './HttpError';
 
 interface Entry<Item> {
   orgId: string;
@@ -71,10 +71,8 @@ export class RecordStore<Item extends {id: string}> {
     since: string | undefined,
     isVisible: (item: Item) => boolean = () => true,
   ): PullPage<Item> {
-    const sinceIndex = Number(since ?? 0);
-    if (!Number.isInteger(sinceIndex)) {
-      throw new HttpError(400, 'invalid_cursor', `since is invalid: ${since}`);
-    }
+    // As on Django, an unreadable cursor restarts the pull.
+    const sinceIndex = Number(since) || 0;
     const changes = [...this.entries.values()]
       .filter(entry => entry.orgId === orgId)
       .filter(entry => entry.changeIndex > sinceIndex)
