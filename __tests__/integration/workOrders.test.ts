@@ -1,10 +1,12 @@
+import {waitUntil} from '../../dev/stack/waitUntil';
+import type {NodeApp} from '../../dev/standIns/launchNodeApp';
 import {findObject} from '../../services/database/repositories/objectRepository';
 import {countOutboxRecords} from '../../services/database/repositories/outboxRepository';
 import {listRegistrations} from '../../services/database/repositories/registrationRepository';
 import {findWorkOrder} from '../../services/database/repositories/workOrderRepository';
 import {backend, type ContractAccount} from '../support/backend';
 import {createPhoto} from '../support/registrationBuilders';
-import {launchAppOnServer, waitUntil} from '../support/serverApp';
+import {launchAppOnServer} from '../support/serverApp';
 import {
   createObject,
   createOrder,
@@ -13,7 +15,7 @@ import {
 } from '../support/workOrderFixtures';
 
 let worker: ContractAccount;
-let app: Awaited<ReturnType<typeof launchAppOnServer>>;
+let app: NodeApp;
 let objectIds: string[];
 let orderId: string;
 

@@ -3,8 +3,6 @@ import {getTestStack} from '../../dev/stack/testStack';
 import {launchNodeApp, type NodeApp} from '../../dev/standIns/launchNodeApp';
 import {terminateAfterTest} from './testPhone';
 
-export {waitUntil} from '../../dev/stack/waitUntil';
-
 export async function launchAppOnServer(login: Login): Promise<NodeApp> {
   const app = await launchNodeApp(getTestStack().serverUrl, login);
   terminateAfterTest(app.phone);

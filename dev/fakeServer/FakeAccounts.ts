@@ -1,6 +1,6 @@
 import type {Clock} from '../../device/Clock';
 import type {Schemas, User} from '../../services/api/types';
-import {DAY_MS} from '../../utils/time';
+import {DAY_MS, formatIsoTime} from '../../utils/time';
 import {HttpError} from './HttpError';
 
 export const TEST_PASSWORD = 'test-password';
@@ -57,7 +57,7 @@ export class FakeAccounts {
     {status = 'active', ...fields}: Partial<StoredLicence>,
   ): void {
     const validityMs = (status === 'expired' ? -1 : 365) * DAY_MS;
-    const validUntil = new Date(this.clock.now() + validityMs).toISOString();
+    const validUntil = formatIsoTime(this.clock.now() + validityMs);
     this.licences.set(userId, {
       status,
       validUntil: status === 'missing' ? null : validUntil,
@@ -81,7 +81,7 @@ export class FakeAccounts {
       status,
       validUntil,
       reason: reason || DEFAULT_REASONS[status],
-      lastCheckedAt: new Date(now).toISOString(),
+      lastCheckedAt: formatIsoTime(now),
     };
   }
 

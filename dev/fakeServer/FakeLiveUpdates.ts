@@ -30,10 +30,6 @@ export class FakeLiveUpdates {
       );
   }
 
-  getSocketCount(): number {
-    return this.orgIdsBySocket.size;
-  }
-
   /** Drops every connection, as a server restart does. */
   closeSockets(): void {
     [...this.orgIdsBySocket.keys()].forEach(socket => this.closeSocket(socket));

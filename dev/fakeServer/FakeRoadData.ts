@@ -64,10 +64,6 @@ export class FakeRoadData {
     return area;
   }
 
-  removeAllAreas(): void {
-    this.activeVersions.clear();
-  }
-
   listAreas(): Schemas['RoadArea'][] {
     return [...this.activeVersions.values()].map(({area}) => area);
   }

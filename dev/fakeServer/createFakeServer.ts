@@ -24,11 +24,11 @@ export function createFakeServer(clock: Clock) {
     ...addRoadRoutes(core),
     ...addRegistrationRoutes(core),
   };
-  const server = {
+  addTileRoutes(base);
+  return {
     ...base,
-    ...addTileRoutes(base),
     ...addWorkOrderRoutes(base),
     ...addMaintenanceRoutes(base),
+    ...addTrackRoutes(base),
   };
-  return {...server, ...addTrackRoutes(server)};
 }

@@ -1,4 +1,5 @@
 import type {Clock} from '../../device/Clock';
+import {formatIsoTime} from '../../utils/time';
 import type {ServerConnection} from '../standIns/ServerConnection';
 import {FakeAccounts} from './FakeAccounts';
 import {FakeLiveUpdates} from './FakeLiveUpdates';
@@ -40,7 +41,7 @@ export function createServerCore(clock: Clock): ServerCore {
       httpAdapter,
       openSocket: live.openSocket,
     },
-    getTimestamp: () => new Date(clock.now()).toISOString(),
+    getTimestamp: () => formatIsoTime(clock.now()),
     getRequests: (pathPrefix = '') =>
       requests.filter(request => request.path.startsWith(pathPrefix)),
   };

@@ -1,7 +1,7 @@
 import type {Clock} from '../../device/Clock';
 import type {Unsubscribe} from '../../utils/EventEmitter';
 
-export const DEFAULT_START_TIME = Date.parse('2027-01-15T08:00:00Z');
+const DEFAULT_START_TIME = Date.parse('2027-01-15T08:00:00Z');
 
 interface Timer {
   dueAt: number;

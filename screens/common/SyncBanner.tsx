@@ -12,7 +12,7 @@ interface SyncBannerProps {
   shape: BannerShape;
 }
 
-/** The offline state and the count of pending uploads. */
+/** Shows whether the phone is offline, and how many records wait to be sent. */
 const SyncBanner = ({shape}: SyncBannerProps) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();

@@ -8,7 +8,7 @@ const ZOOMS_BY_PAGE = [4, 10];
 const ONE_PIXEL_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGNgAAAAAgABSK+kcQAAAABJRU5ErkJggg==';
 
-export function addTileRoutes({router, roads}: ServerCore & RoadState): object {
+export function addTileRoutes({router, roads}: ServerCore & RoadState): void {
   router.get('/roaddata/areas/{code}/tiles', ({params, query}) => {
     const center = getBoundsCenter(roads.getArea(params.code).bounds);
     const page = Number(query.page ?? 1);
@@ -22,5 +22,4 @@ export function addTileRoutes({router, roads}: ServerCore & RoadState): object {
       tiles: MAP_THEMES.map(theme => ({...tile, theme, png: ONE_PIXEL_PNG})),
     };
   });
-  return {};
 }

@@ -68,14 +68,7 @@ function createTrack(
   user: User,
   batch: Batch,
 ): Track {
-  const {
-    name,
-    activity,
-    vehicleName,
-    workOrderId,
-    maintenanceRouteId,
-    startedAt,
-  } = batch;
+  const {startedAt} = batch;
   const projectId =
     server.projects.resolveReference(user, batch.projectId)?.id ?? null;
   tracks
@@ -85,11 +78,11 @@ function createTrack(
     .forEach(({id}) => tracks.updateRecord(id, {state: 'interrupted'}));
   return tracks.saveOwnRecord(user, batch.id, {
     ...EMPTY_TOTALS,
-    name,
-    activity,
-    vehicleName,
-    workOrderId,
-    maintenanceRouteId,
+    name: batch.name,
+    activity: batch.activity,
+    vehicleName: batch.vehicleName,
+    workOrderId: batch.workOrderId,
+    maintenanceRouteId: batch.maintenanceRouteId,
     startedAt,
     projectId,
     state: 'recording',
