@@ -65,7 +65,7 @@ async function recordAndUpload(rows: FixRow[]): Promise<string> {
 }
 
 test.each(readReferenceDrives().map(rows => [rows]))(
-  'recorded drive %# covers 99%% of the route of its expected labels',
+  'simulated drive %# covers 99%% of the route of its expected labels',
   async rows => {
     const rangeLabels = await listExpectedRanges(rows);
 
@@ -76,6 +76,7 @@ test.each(readReferenceDrives().map(rows => [rows]))(
       'route_coverage.measure_track',
       {trackId, rangeLabels},
     );
+    console.info({coveredPercent});
     expect(coveredPercent).toBeGreaterThanOrEqual(99);
   },
 );

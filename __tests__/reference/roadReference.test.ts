@@ -45,7 +45,9 @@ function getCorrectPercent(outcomes: boolean[]) {
 test('97.5% of the traffic stations get their label within 2 m', async () => {
   const outcomes = await checkLabels(stations, 2);
 
-  expect(getCorrectPercent(outcomes)).toBeGreaterThanOrEqual(97.5);
+  const correctStationPercent = getCorrectPercent(outcomes);
+  console.info({correctStationPercent});
+  expect(correctStationPercent).toBeGreaterThanOrEqual(97.5);
 });
 
 test('99.5% of the fixes in town drives get their label within 15 m', async () => {
@@ -53,7 +55,9 @@ test('99.5% of the fixes in town drives get their label within 15 m', async () =
     readReferenceDrives().map(rows => checkLabels(rows, 15)),
   );
 
-  expect(getCorrectPercent(outcomes.flat())).toBeGreaterThanOrEqual(99.5);
+  const correctDriveFixPercent = getCorrectPercent(outcomes.flat());
+  console.info({correctDriveFixPercent});
+  expect(correctDriveFixPercent).toBeGreaterThanOrEqual(99.5);
 });
 
 test('offline search finds 99% of the stations on main roads within 10 m', async () => {
@@ -70,5 +74,7 @@ test('offline search finds 99% of the stations on main roads within 10 m', async
     }),
   );
 
-  expect(getCorrectPercent(outcomes)).toBeGreaterThanOrEqual(99);
+  const foundStationPercent = getCorrectPercent(outcomes);
+  console.info({foundStationPercent});
+  expect(foundStationPercent).toBeGreaterThanOrEqual(99);
 });

@@ -9,6 +9,8 @@ test('the distance of every reference drive is within 2%', () => {
     return Math.abs(distanceM / (METRES_PER_ROW * (rows.length - 1)) - 1);
   });
 
+  const maxDistanceErrorPercent = 100 * Math.max(...relativeErrors);
+  console.info({maxDistanceErrorPercent});
   expect(relativeErrors).toHaveLength(10);
-  expect(Math.max(...relativeErrors)).toBeLessThan(0.02);
+  expect(maxDistanceErrorPercent).toBeLessThan(2);
 });
