@@ -46,10 +46,12 @@ export class PointPicker {
       this.findInput(name)?.addEventListener('input', () =>
         this.renderInputs(),
       );
-      this.findInput(name)?.addEventListener('change', () => this.showPin());
+      this.findInput(name)?.addEventListener('change', () =>
+        this.fitMapToPin(),
+      );
     }
     this.renderInputs();
-    this.showPin();
+    this.fitMapToPin();
   }
 
   private async pickCoordinate(coordinate: Coordinate): Promise<void> {
@@ -98,7 +100,7 @@ export class PointPicker {
     }
   }
 
-  private showPin(): void {
+  private fitMapToPin(): void {
     if (this.map.leaflet.hasLayer(this.pin)) {
       const bounds = this.pin.getLatLng().toBounds(2 * this.circle.getRadius());
       this.map.fitBounds(bounds, {animate: false});

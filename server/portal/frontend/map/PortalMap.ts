@@ -16,9 +16,10 @@ import {
   decodeSegment,
   type EncodedSegment,
 } from '../../../../models/roadSegment';
+import {getElement, readEmbeddedJson} from '../shell/dom';
+import {fetchJson, LatestRequest} from '../shell/fetchJson';
 import type {MapConfiguration} from './configuration';
 import {createBaseMap} from './createBaseMap';
-import {getElement, readEmbeddedJson} from './dom';
 import {FeatureRenderer} from './FeatureRenderer';
 import {
   getFeatureBounds,
@@ -27,7 +28,6 @@ import {
   toLatLngBounds,
   type Feature,
 } from './features';
-import {fetchJson, LatestRequest} from './fetchJson';
 import {showReferencePopup} from './referencePopup';
 
 declare global {
@@ -127,6 +127,14 @@ export class PortalMap {
     }
   }
 
+  /** The query of `parse_viewport`. `margin` is a fraction of the map's size. */
+  getViewportParameters(margin = 0): {bbox: string; zoom: number} {
+    return {
+      bbox: formatBounds(this.leaflet.getBounds().pad(margin)),
+      zoom: Math.round(this.leaflet.getZoom()),
+    };
+  }
+
   /** The nearest road within `radiusM`. The status is `noData` if the request fails. */
   async findRoadMatch(
     coordinate: Coordinate,
@@ -174,13 +182,9 @@ export class PortalMap {
     if (!this.featuresUrl) {
       return;
     }
-    const viewport = {
-      bbox: formatBounds(this.leaflet.getBounds().pad(VIEWPORT_MARGIN)),
-      zoom: Math.round(this.leaflet.getZoom()),
-    };
     const body = await this.featuresRequest.fetchJson(
       this.featuresUrl,
-      viewport,
+      this.getViewportParameters(VIEWPORT_MARGIN),
     );
     if (body) {
       this.loadedFeatures = body.features;

@@ -136,7 +136,7 @@
     text-overflow: ellipsis;
   }
   .secondary {
-    font-size: 0.8125rem;
+    font-size: var(--font-caption);
   }
 }
 

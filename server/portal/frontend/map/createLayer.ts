@@ -1,8 +1,8 @@
 import * as L from 'leaflet';
 import {decodePath} from '../../../../models/path';
+import {createElement} from '../shell/dom';
 import {renderAge} from './ages';
 import type {MapConfiguration} from './configuration';
-import {createElement} from './dom';
 import {
   toLatLng,
   type ClusterFeature,

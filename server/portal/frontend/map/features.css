@@ -49,7 +49,7 @@
   background: var(--color-card);
   color: var(--color-text);
   box-shadow: 0 1px 4px rgb(0 0 0 / 25%);
-  font-size: 0.8125rem;
+  font-size: var(--font-caption);
   translate: -50%;
 }
 

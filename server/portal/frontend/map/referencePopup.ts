@@ -1,7 +1,7 @@
 import * as L from 'leaflet';
 import {formatCoordinate} from '../../../../models/geometry';
 import type {Coordinate} from '../../../../models/position';
-import {createElement} from './dom';
+import {createElement} from '../shell/dom';
 import {toLatLng} from './features';
 import type {PortalMap} from './PortalMap';
 

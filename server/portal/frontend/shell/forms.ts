@@ -19,7 +19,9 @@ export function mountEditForm(
   form: HTMLFormElement,
   signal: AbortSignal,
 ): void {
-  let isDirty = form.querySelector('[aria-invalid=true]') !== null;
+  // A refused form still holds the input of the last attempt.
+  let isDirty =
+    form.querySelector('[aria-invalid=true], [data-refused]') !== null;
   form.addEventListener('input', () => (isDirty = true));
   form.addEventListener('submit', () => (isDirty = false));
   const confirmUnload = (event: BeforeUnloadEvent) => {

@@ -19,6 +19,14 @@
 
 :root {
   --control-height: 2.75rem;
+  --font-compact: 0.9375rem;
+  --font-caption: 0.8125rem;
+  --radius-small: 6px;
+  --color-subtle-outline: color-mix(
+    in srgb,
+    var(--color-outline) 45%,
+    transparent
+  );
   --shadow-card: 0 1px 2px rgb(7 25 82 / 6%);
   --shadow-floating: 0 2px 6px rgb(0 0 0 / 10%), 0 10px 32px rgb(0 0 0 / 16%);
   --color-hover: color-mix(

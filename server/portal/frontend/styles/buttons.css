@@ -7,11 +7,11 @@
   gap: var(--space-sm);
   min-height: var(--control-height);
   padding: 0 var(--space-lg);
-  border: 1px solid color-mix(in srgb, var(--color-outline) 45%, transparent);
+  border: 1px solid var(--color-subtle-outline);
   border-radius: var(--radius-control);
   background: var(--button-fill);
   color: var(--color-text);
-  font-size: 0.9375rem;
+  font-size: var(--font-compact);
   font-weight: 600;
   text-decoration: none;
   white-space: nowrap;
@@ -84,7 +84,7 @@
     flex: auto;
     padding: var(--space-sm) var(--space-md);
     border: 0;
-    border-radius: 6px;
+    border-radius: var(--radius-small);
     background: none;
     color: var(--color-secondary-text);
     font-size: var(--font-small);

@@ -7,7 +7,7 @@
   border-radius: var(--radius-pill);
   background: var(--tone-container);
   color: var(--tone-text);
-  font-size: 0.8125rem;
+  font-size: var(--font-caption);
   font-weight: 600;
   white-space: nowrap;
   vertical-align: middle;
@@ -31,7 +31,7 @@
 .avatar {
   background: var(--color-brand-container);
   color: var(--color-brand-text);
-  font-size: 0.8125rem;
+  font-size: var(--font-caption);
   font-weight: 700;
   white-space: nowrap;
 }
@@ -142,7 +142,7 @@ a.stat:hover {
   border-radius: var(--radius-control);
   background: var(--tone-container);
   color: var(--color-text);
-  font-size: 0.9375rem;
+  font-size: var(--font-compact);
 
   > .icon {
     margin-top: 1px;
@@ -212,6 +212,33 @@ a.stat:hover {
     inset: 2.625rem auto var(--space-xs) 1.125rem;
     width: 2px;
     background: var(--color-divider);
+  }
+}
+
+.changes {
+  width: 100%;
+  font-size: var(--font-small);
+
+  dt {
+    margin: var(--space-sm) 0 2px;
+    font-weight: 600;
+  }
+  dd {
+    position: relative;
+    display: flex;
+    flex-wrap: wrap;
+    gap: 2px var(--space-xs);
+  }
+  :is(del, ins) {
+    padding: 2px var(--space-sm);
+    border-radius: var(--radius-small);
+  }
+  del {
+    background: var(--color-error-container);
+  }
+  ins {
+    background: var(--color-success-container);
+    text-decoration: none;
   }
 }
 

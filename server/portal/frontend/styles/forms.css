@@ -90,7 +90,7 @@ textarea {
   margin-right: var(--space-md);
   padding: var(--space-xs) var(--space-md);
   border: 0;
-  border-radius: 6px;
+  border-radius: var(--radius-small);
   background: var(--color-brand-container);
   color: var(--color-brand-text);
   font: inherit;
@@ -106,7 +106,7 @@ textarea {
 
 .field-label {
   padding: 0;
-  font-size: 0.9375rem;
+  font-size: var(--font-compact);
   font-weight: 600;
 }
 
@@ -184,14 +184,14 @@ textarea {
   label {
     padding-left: 2px;
     color: var(--color-secondary-text);
-    font-size: 0.8125rem;
+    font-size: var(--font-caption);
     font-weight: 600;
   }
 
   :is(input:not([type='checkbox']), select) {
     min-height: 2.5rem;
     padding-left: 0.875rem;
-    border-color: color-mix(in srgb, var(--color-outline) 45%, transparent);
+    border-color: var(--color-subtle-outline);
     border-radius: var(--radius-pill);
   }
 
@@ -235,5 +235,10 @@ textarea {
 }
 
 .filter-errors:not(:has(*)) {
+  display: none;
+}
+
+/* The dates apply only to the period "Choose dates". */
+.filter-bar:has([name='period'] [value='custom']:not(:checked)) .filter-date {
   display: none;
 }

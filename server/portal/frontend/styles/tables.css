@@ -21,7 +21,7 @@
 .table {
   width: 100%;
   border-collapse: collapse;
-  font-size: 0.9375rem;
+  font-size: var(--font-compact);
 
   :where(th, td) {
     padding: 0.625rem var(--space-md);
@@ -40,7 +40,7 @@
   thead th {
     padding-block: var(--space-md);
     color: var(--color-secondary-text);
-    font-size: 0.8125rem;
+    font-size: var(--font-caption);
     font-weight: 600;
     white-space: nowrap;
   }
@@ -105,6 +105,16 @@
   }
 }
 
+.title-link {
+  color: inherit;
+  font-weight: 700;
+  text-decoration: none;
+
+  &:hover {
+    text-decoration: underline;
+  }
+}
+
 .pagination {
   display: flex;
   align-items: center;
@@ -118,6 +128,12 @@
 
 @media (width < 1100px) {
   .table .wide-only {
+    display: none;
+  }
+}
+
+@media (width >= 1100px) {
+  .narrow-only {
     display: none;
   }
 }

@@ -15,6 +15,19 @@
   white-space: pre-line;
 }
 
+/* Unlike nowrap, a clamp lets a table cell shrink. */
+.single-line {
+  display: -webkit-box;
+  overflow: hidden;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 1;
+}
+
+.wrapping-rows {
+  overflow-wrap: anywhere;
+}
+
 .visually-hidden {
   position: absolute;
   width: 1px;

@@ -1,4 +1,5 @@
 import './coverage.css';
+import './history.css';
 import {registerBehavior} from '../../shell/behaviors';
 import {mountPassageFinder, mountPassageResults} from './passageFinder';
 import {mountPeriodPresets} from './periodPresets';

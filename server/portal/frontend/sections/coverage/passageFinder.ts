@@ -1,7 +1,7 @@
 import {getPortalMap, type Feature} from '../../map';
-import {getElement, readEmbeddedJson} from '../../map/dom';
 import {getFeatureBounds} from '../../map/features';
 import {showReferencePopup} from '../../map/referencePopup';
+import {getElement, readEmbeddedJson} from '../../shell/dom';
 
 const MAP_SELECTOR = '[data-passage-finder] .map';
 
@@ -9,9 +9,14 @@ const MAP_SELECTOR = '[data-passage-finder] .map';
 export function mountPassageFinder(): void {
   const map = getPortalMap(getElement(document, MAP_SELECTOR));
   const input = getElement<HTMLInputElement>(document, '[name=reference]');
+  let latestClick: Event;
   map.element.addEventListener('map:click', async event => {
     event.preventDefault();
+    latestClick = event;
     const match = await map.findRoadMatch(event.detail);
+    if (event !== latestClick) {
+      return;
+    }
     if (match.status === 'matched') {
       input.value = match.reference.label;
       input.dispatchEvent(new Event('input', {bubbles: true}));

@@ -1,4 +1,4 @@
-import {getElement} from '../../map/dom';
+import {getElement} from '../../shell/dom';
 
 /** Each preset button fills in the two dates, and is marked while they match. */
 export function mountPeriodPresets(filter: HTMLElement): void {

@@ -1,7 +1,7 @@
 import type {Coordinate} from '../../../../../models/position';
 import {getPortalMap, type Feature} from '../../map';
-import {getElement, readEmbeddedJson} from '../../map/dom';
 import {getFeatureBounds} from '../../map/features';
+import {getElement, readEmbeddedJson} from '../../shell/dom';
 
 /** The response of portal.coverage.views.route_editing.preview_route. */
 interface RoutePreview {
@@ -93,7 +93,7 @@ export function mountRoutePreview(preview: HTMLElement): void {
   const {addedText, features} = readEmbeddedJson<RoutePreview>(preview);
   SOURCE_FIELD_NAMES.forEach(name => (getField(form, name).value = ''));
   const ranges = getField(form, 'ranges_text');
-  // The preview's verdict replaces that of the last attempt to save.
+  // The preview's errors replace those of the last attempt to save.
   ranges.ariaInvalid = null;
   form.querySelector(`#${ranges.id}_error`)?.replaceChildren();
   if (addedText) {

@@ -1,8 +1,8 @@
 import {getPortalMap, type PortalMap} from '../../map';
 import {renderAge, setServerTime} from '../../map/ages';
-import {getElement, swapContent} from '../../map/dom';
 import {toLatLngBounds, type Bounds} from '../../map/features';
-import {LatestRequest} from '../../map/fetchJson';
+import {getElement, swapContent} from '../../shell/dom';
+import {LatestRequest} from '../../shell/fetchJson';
 import {subscribeToLiveUpdates} from './liveUpdates';
 import {MapSearch} from './MapSearch';
 import {findSelectionKey, MapSelection} from './MapSelection';
@@ -42,7 +42,7 @@ export class MapPage {
     this.list = getElement(page, '#map-list');
   }
 
-  start(): void {
+  mountPage(): void {
     setServerTime(this.page.dataset.serverTime ?? '');
     this.renderAges();
     setInterval(() => this.renderAges(), AGE_INTERVAL_MS);
@@ -135,12 +135,12 @@ export class MapPage {
     if (this.haveFiltersChanged) {
       this.haveFiltersChanged = false;
       this.list.scrollTop = 0;
-      this.bringIntoView(body.bounds);
+      this.fitBoundsIfOutOfView(body.bounds);
     }
   }
 
   /** Keeps the user's view unless the records lie entirely outside it. */
-  private bringIntoView(bounds: Bounds | null): void {
+  private fitBoundsIfOutOfView(bounds: Bounds | null): void {
     if (
       bounds &&
       !this.map.leaflet.getBounds().intersects(toLatLngBounds(bounds))

@@ -1,9 +1,9 @@
 import {STREET_ZOOM} from '../../../../../models/mapCamera';
 import type {PortalMap} from '../../map';
-import {getElement} from '../../map/dom';
 import {toCoordinate, toLatLng} from '../../map/features';
-import {LatestRequest} from '../../map/fetchJson';
 import {showPopup} from '../../map/referencePopup';
+import {getElement} from '../../shell/dom';
+import {LatestRequest} from '../../shell/fetchJson';
 import type {MapSelection} from './MapSelection';
 
 const DEBOUNCE_MS = 200;

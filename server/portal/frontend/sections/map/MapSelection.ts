@@ -1,8 +1,8 @@
 import * as L from 'leaflet';
 import {STREET_ZOOM} from '../../../../../models/mapCamera';
 import type {Feature, PortalMap} from '../../map';
-import {getElement, swapContent} from '../../map/dom';
-import {LatestRequest} from '../../map/fetchJson';
+import {getElement, swapContent} from '../../shell/dom';
+import {LatestRequest} from '../../shell/fetchJson';
 import {writeUrlParameters} from './urlState';
 
 const KEY_PATTERN = /^(registration|track|object|project):[0-9a-f-]{36}$/;
@@ -68,11 +68,11 @@ export class MapSelection {
       this.card.focus({preventScroll: true});
     }
     if (movesMap) {
-      this.showBesideCard(features);
+      this.fitFeaturesBesideCard(features);
     }
   }
 
-  async loadRecord(): Promise<Feature[] | null> {
+  private async loadRecord(): Promise<Feature[] | null> {
     const path = `/portal/map/selection/${this.key.replace(':', '/')}`;
     const body = this.key ? await this.request.fetchJson(path) : null;
     if (!body) {
@@ -123,7 +123,7 @@ export class MapSelection {
   }
 
   /** Fits `features` left of the card, or above it where the card spans the map. */
-  private showBesideCard(features: Feature[]): void {
+  private fitFeaturesBesideCard(features: Feature[]): void {
     const {offsetWidth, offsetHeight} = this.card;
     const isCardWide = offsetWidth > this.map.element.offsetWidth / 2;
     const cardSize = isCardWide

@@ -3,4 +3,6 @@ import './panel.css';
 import {registerBehavior} from '../../shell/behaviors';
 import {MapPage} from './MapPage';
 
-registerBehavior('[data-map-page]', element => new MapPage(element).start());
+registerBehavior('[data-map-page]', element =>
+  new MapPage(element).mountPage(),
+);

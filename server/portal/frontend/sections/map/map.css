@@ -82,7 +82,7 @@
   padding: var(--space-sm) 1.125rem 1.125rem;
   overflow-y: auto;
   border-radius: var(--radius-map-card);
-  font-size: 0.9375rem;
+  font-size: var(--font-compact);
 
   &:focus-visible {
     outline: none;

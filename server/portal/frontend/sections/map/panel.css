@@ -24,7 +24,7 @@
     font-size: var(--font-title);
   }
   .stat-label {
-    font-size: 0.8125rem;
+    font-size: var(--font-caption);
     white-space: nowrap;
   }
 }
@@ -75,11 +75,6 @@
   }
 }
 
-/* The dates apply only to the period "Choose dates". */
-.filter-bar:has([name='period'] [value='custom']:not(:checked)) .filter-date {
-  display: none;
-}
-
 .map-list {
   position: relative;
   flex: 1;
@@ -100,7 +95,7 @@
   gap: var(--space-xs);
   padding: var(--space-md) var(--panel-padding) var(--space-xs);
   color: var(--color-secondary-text);
-  font-size: 0.8125rem;
+  font-size: var(--font-caption);
   font-weight: 600;
 
   &.is-recording {

@@ -1,4 +1,4 @@
-import {getElement} from '../../map/dom';
+import {getElement} from '../../shell/dom';
 
 /** Adds and removes the rows of an object's attributes. */
 export function mountAttributeEditor(editor: HTMLElement): void {

@@ -1,17 +1,3 @@
-.title-link {
-  color: inherit;
-  font-weight: 700;
-  text-decoration: none;
-
-  &:hover {
-    text-decoration: underline;
-  }
-}
-
-.wrapping-rows {
-  overflow-wrap: anywhere;
-}
-
 .detail-map {
   --map-height: 21rem;
 }
@@ -90,7 +76,7 @@
     border: 1px solid var(--color-divider);
     border-radius: var(--radius-control);
     color: inherit;
-    font-size: 0.9375rem;
+    font-size: var(--font-compact);
     text-decoration: none;
   }
 

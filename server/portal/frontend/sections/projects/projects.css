@@ -13,7 +13,7 @@
     background: var(--color-card);
     color: inherit;
     box-shadow: var(--shadow-card);
-    font-size: 0.9375rem;
+    font-size: var(--font-compact);
     font-weight: 600;
     text-decoration: none;
     white-space: nowrap;

@@ -1,4 +1,4 @@
-import {getElement} from '../../map/dom';
+import {getElement} from '../../shell/dom';
 
 const STEPS_BY_KEY: Partial<Record<string, number>> = {
   ArrowLeft: -1,

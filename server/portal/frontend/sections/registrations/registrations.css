@@ -25,55 +25,12 @@
   }
 }
 
-/* Unlike nowrap, a clamp lets a table cell shrink. */
-.single-line {
-  display: -webkit-box;
-  overflow: hidden;
-  overflow-wrap: anywhere;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 1;
-}
-
 .registration-evidence .photo-gallery {
   grid-template-columns: repeat(auto-fill, minmax(15rem, 1fr));
 }
 
-.registration-history {
-  .photo-gallery {
-    flex: none;
-    grid-template-columns: 1fr;
-    width: 3.5rem;
-  }
-
-  .changes {
-    width: 100%;
-    font-size: var(--font-small);
-  }
-  dt {
-    margin: var(--space-sm) 0 2px;
-    font-weight: 600;
-  }
-  dd {
-    position: relative;
-    display: grid;
-    justify-items: start;
-    gap: 2px;
-  }
-  :is(del, ins) {
-    padding: 2px var(--space-sm);
-    border-radius: 6px;
-  }
-  del {
-    background: var(--color-error-container);
-  }
-  ins {
-    background: var(--color-success-container);
-    text-decoration: none;
-  }
-}
-
-@media (width >= 1100px) {
-  .narrow-only {
-    display: none;
-  }
+.registration-history .photo-gallery {
+  flex: none;
+  grid-template-columns: 1fr;
+  width: 3.5rem;
 }

@@ -1,9 +1,9 @@
 import * as L from 'leaflet';
 import type {Coordinate} from '../../../../../models/position';
 import {getPortalMap} from '../../map';
-import {getElement, swapContent} from '../../map/dom';
 import {toLatLng} from '../../map/features';
-import {fetchJson} from '../../map/fetchJson';
+import {getElement, swapContent} from '../../shell/dom';
+import {fetchJson} from '../../shell/fetchJson';
 
 const CURSOR_ICON = L.divIcon({className: 'track-cursor', iconSize: [20, 20]});
 

@@ -1,7 +1,7 @@
 import {getPortalMap, type Feature, type PortalMap} from '../../map';
-import {getElement, readEmbeddedJson} from '../../map/dom';
 import {toLatLng, type MarkerFeature} from '../../map/features';
-import {fetchJson} from '../../map/fetchJson';
+import {getElement, readEmbeddedJson} from '../../shell/dom';
+import {fetchJson} from '../../shell/fetchJson';
 
 /** Selects an order's objects from a list and a map into one hidden field. */
 export class ObjectPicker {
@@ -23,7 +23,7 @@ export class ObjectPicker {
       this.map.configuration.features.length === 0;
   }
 
-  bindEvents(): void {
+  addListeners(): void {
     const {element} = this;
     element.addEventListener('click', ({target}) => {
       if (target instanceof HTMLButtonElement) {
@@ -49,14 +49,10 @@ export class ObjectPicker {
   }
 
   private runAction(action: string | undefined): void {
-    const {leaflet} = this.map;
     if (action === 'select-matches') {
       this.selectMatches({});
     } else if (action === 'select-viewport') {
-      this.selectMatches({
-        bbox: leaflet.getBounds().toBBoxString(),
-        zoom: Math.round(leaflet.getZoom()),
-      });
+      this.selectMatches(this.map.getViewportParameters());
     } else if (action === 'clear') {
       this.setSelection(new Set());
     }
@@ -115,7 +111,7 @@ export class ObjectPicker {
       this.selectedIds = ids;
       this.field.value = [...ids].join();
       this.field.dispatchEvent(new Event('input', {bubbles: true}));
-      // A deselected row stays in the list, so that a slip can be undone.
+      // A deselected row stays in the list, so that it can be selected again.
       if (hasGrown && this.showsSelection()) {
         this.followsList = false;
         this.filters.requestSubmit();

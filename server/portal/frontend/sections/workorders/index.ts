@@ -3,5 +3,5 @@ import {registerBehavior} from '../../shell/behaviors';
 import {ObjectPicker} from './ObjectPicker';
 
 registerBehavior('[data-object-picker]', element =>
-  new ObjectPicker(element).bindEvents(),
+  new ObjectPicker(element).addListeners(),
 );

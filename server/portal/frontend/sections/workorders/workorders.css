@@ -44,7 +44,7 @@
   border-radius: var(--radius-pill);
   background: var(--color-brand-container);
   color: var(--color-brand-text);
-  font-size: 0.8125rem;
+  font-size: var(--font-caption);
   font-variant-numeric: tabular-nums;
 }
 
@@ -92,7 +92,7 @@ html:has(.order-actions) {
 .picker-scope label {
   position: relative;
   padding: 0.375rem var(--space-md);
-  border-radius: 6px;
+  border-radius: var(--radius-small);
   color: var(--color-secondary-text);
   font-size: var(--font-small);
   font-weight: 600;
@@ -156,7 +156,7 @@ html:has(.order-actions) {
 
   .checkbox {
     padding: var(--space-sm) var(--space-md);
-    font-size: 0.9375rem;
+    font-size: var(--font-compact);
   }
 
   .checkbox:is(:hover, :has(:checked)) {

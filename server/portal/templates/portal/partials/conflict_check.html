@@ -1,1 +1,1 @@
-<input type="hidden" name="initial_hash" value="{{ form.initial_hash }}">
+<input type="hidden" name="initial_hash" value="{{ form.initial_hash }}"{% if form.errors %} data-refused{% endif %}>

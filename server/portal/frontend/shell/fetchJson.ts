@@ -1,4 +1,4 @@
-import {clearRequestError, showRequestError} from '../shell/toasts';
+import {clearRequestError, showRequestError} from './toasts';
 
 /** Resolves to null when the request is aborted, or fails and shows an error. */
 export async function fetchJson<Body>(
