@@ -30,10 +30,15 @@ class LicenceStatus(models.TextChoices):
     MISSING = "missing", _("No licence")
 
 
-class LicenceAction(models.TextChoices):
-    ISSUED = "issued", _("Issued")
-    RENEWED = "renewed", _("Renewed")
-    REVOKED = "revoked", _("Revoked")
+class AuditAction(models.TextChoices):
+    ISSUED = "issued", _("Licence issued")
+    RENEWED = "renewed", _("Licence renewed")
+    REVOKED = "revoked", _("Licence revoked")
+    INVITED = "invited", _("Invited")
+    ROLE_CHANGED = "role_changed", _("Role changed")
+    EMAIL_CHANGED = "email_changed", _("Address changed")
+    DEACTIVATED = "deactivated", _("Deactivated")
+    REACTIVATED = "reactivated", _("Reactivated")
 
 
 class Organisation(models.Model):
@@ -142,14 +147,21 @@ class Licence(models.Model):
         return LicenceStatus.ACTIVE if self.valid_until > timezone.now() else LicenceStatus.EXPIRED
 
 
-class LicenceEvent(AppendOnlyModel):
-    """An entry in the audit log of licences."""
+class AuditEvent(AppendOnlyModel):
+    """An entry in the audit log of accounts and licences."""
 
-    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="licence_events")
+    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="audit_events")
     actor = models.ForeignKey(User, null=True, on_delete=models.PROTECT, related_name="+")
-    action = models.CharField(max_length=10, choices=LicenceAction)
-    valid_until = models.DateTimeField()
+    action = models.CharField(max_length=20, choices=AuditAction)
+
+    # Set for a licence change.
+    valid_until = models.DateTimeField(null=True)
     reason = models.CharField(max_length=200, blank=True)
+
+    # Set for an account change. `email` and `role` are the values after it.
+    email = models.EmailField(blank=True)
+    role = models.CharField(max_length=20, choices=Role, blank=True)
+    previous_role = models.CharField(max_length=20, choices=Role, blank=True)
 
     class Meta:
         ordering = ["-id"]

@@ -1,4 +1,4 @@
-"""Licence changes. Each one is written to the audit log and announced to open apps."""
+"""Licence and account changes. Each one is written to the audit log."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from accounts.models import Licence, LicenceAction, LicenceEvent, LicenceStatus, User
+from accounts.models import AuditAction, AuditEvent, Licence, LicenceStatus, User
 from common.live import Topic, publish_change
 
 DEFAULT_REASONS = {
@@ -47,7 +47,7 @@ def issue_licence(
     licence, _ = Licence.objects.update_or_create(
         user=user, defaults={"valid_until": valid_until, "revoked_at": None, "reason": ""}
     )
-    _record_event(licence, LicenceAction.ISSUED, actor, reason)
+    _record_event(licence, AuditAction.ISSUED, actor, reason)
     return licence
 
 
@@ -60,7 +60,7 @@ def renew_licence(
     if licence is not None:
         licence.valid_until = valid_until
         licence.save(update_fields=["valid_until"])
-        _record_event(licence, LicenceAction.RENEWED, actor, reason)
+        _record_event(licence, AuditAction.RENEWED, actor, reason)
     return licence
 
 
@@ -72,16 +72,43 @@ def revoke_licence(*, user: User, actor: User | None, reason: str = "") -> Licen
         licence.revoked_at = timezone.now()
         licence.reason = reason
         licence.save(update_fields=["revoked_at", "reason"])
-        _record_event(licence, LicenceAction.REVOKED, actor, reason)
+        _record_event(licence, AuditAction.REVOKED, actor, reason)
     return licence
+
+
+def record_account_changes(*, previous: User | None, user: User, actor: User) -> list[AuditEvent]:
+    """Logs how the access of `user` differs from `previous`, which is None for a new account."""
+    return [
+        AuditEvent.objects.create(
+            user=user,
+            actor=actor,
+            action=action,
+            email=user.email,
+            role=user.role,
+            previous_role=previous.role if previous else "",
+        )
+        for action in _list_account_actions(previous, user)
+    ]
+
+
+def _list_account_actions(previous: User | None, user: User) -> list[AuditAction]:
+    if previous is None:
+        return [AuditAction.INVITED]
+    conditions_by_action = {
+        AuditAction.ROLE_CHANGED: user.role != previous.role,
+        AuditAction.EMAIL_CHANGED: user.email != previous.email,
+        AuditAction.DEACTIVATED: previous.is_active and not user.is_active,
+        AuditAction.REACTIVATED: user.is_active and not previous.is_active,
+    }
+    return [action for action, applies in conditions_by_action.items() if applies]
 
 
 def _lock_unrevoked_licence(user: User) -> Licence | None:
     return Licence.objects.select_for_update().filter(user=user, revoked_at=None).first()
 
 
-def _record_event(licence: Licence, action: LicenceAction, actor: User | None, reason: str) -> None:
-    LicenceEvent.objects.create(
+def _record_event(licence: Licence, action: AuditAction, actor: User | None, reason: str) -> None:
+    AuditEvent.objects.create(
         user=licence.user,
         actor=actor,
         action=action,

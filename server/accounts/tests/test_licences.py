@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from django.utils import timezone
 
-from accounts.models import Licence, LicenceEvent, Role
+from accounts.models import AuditEvent, Licence, Role
 from accounts.services import check_licence, issue_licence, renew_licence, revoke_licence
 from accounts.tests.factories import UserFactory
 
@@ -73,7 +73,7 @@ def test_audit_log_has_every_change():
     renew_licence(user=user, valid_until=VALID_UNTIL, actor=actor)
     revoke_licence(user=user, actor=actor, reason="Sold")
 
-    assert list(user.licence_events.values_list("action", "actor", "reason")) == [
+    assert list(user.audit_events.values_list("action", "actor", "reason")) == [
         ("revoked", actor.pk, "Sold"),
         ("renewed", actor.pk, ""),
         ("issued", actor.pk, "Trial"),
@@ -85,7 +85,7 @@ def test_audit_log_is_append_only(user, method_name):
     revoke_licence(user=user, actor=None)
 
     with pytest.raises(TypeError, match="append-only"):
-        getattr(LicenceEvent.objects.get(), method_name)()
+        getattr(AuditEvent.objects.get(), method_name)()
 
 
 def test_expiring_licences_exclude_expired_revoked_and_distant_ones():

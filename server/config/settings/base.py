@@ -147,7 +147,7 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": crontab(minute=20),
     },
     "send-assignment-mails": {"task": "workorders.tasks.send_assignment_mails", "schedule": 60},
-    "send-password-mails": {"task": "portal.account.tasks.send_password_mails", "schedule": 60},
+    "send-account-mails": {"task": "portal.account.tasks.send_account_mails", "schedule": 60},
     "resume-imports": {"task": "registry.tasks.resume_imports", "schedule": 60},
     "requeue-pending-tracks": {
         "task": "route_coverage.tasks.requeue_pending_tracks",

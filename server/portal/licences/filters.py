@@ -5,7 +5,7 @@ from django.db.models import Count, Q, QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
-from accounts.models import Licence, LicenceAction, LicenceEvent, LicenceStatus, Role, User
+from accounts.models import AuditAction, AuditEvent, Licence, LicenceStatus, Role, User
 from portal.people.filters import AccountFilterForm
 
 EXPIRING = "expiring"
@@ -53,13 +53,13 @@ class LicenceFilterForm(AccountFilterForm):
 
 class EventFilterForm(AccountFilterForm):
     action = forms.ChoiceField(
-        label=_("Licence change"),
+        label=_("Type of change"),
         required=False,
-        choices=[("", _("All changes")), *LicenceAction.choices],
+        choices=[("", _("All changes")), *AuditAction.choices],
     )
 
-    def filter_events(self) -> QuerySet[LicenceEvent]:
-        events = LicenceEvent.objects.filter(user__in=self.search_users())
+    def filter_events(self) -> QuerySet[AuditEvent]:
+        events = AuditEvent.objects.filter(user__in=self.search_users())
         if action := self.get_value("action"):
             events = events.filter(action=action)
         return events.select_related("user__organisation", "actor")

@@ -9,7 +9,7 @@ from django.utils.translation import gettext_lazy as _
 from django.utils.translation import ngettext_lazy
 from django_stubs_ext import StrOrPromise
 
-from accounts.models import LicenceEvent, LicenceStatus, Organisation, User
+from accounts.models import AuditEvent, LicenceStatus, Organisation, User
 from accounts.services import issue_licence, renew_licence, revoke_licence
 from portal.forms import DateInput
 from portal.licences.filters import IS_LICENSABLE, LicenceFilterForm
@@ -17,7 +17,7 @@ from portal.licences.filters import IS_LICENSABLE, LicenceFilterForm
 DEFAULT_VALIDITY = timedelta(days=365)
 MAX_VALIDITY_YEARS = 10
 MAX_SELECTION_COUNT = 1000
-REASON_MAX_LENGTH = LicenceEvent._meta.get_field("reason").max_length
+REASON_MAX_LENGTH = AuditEvent._meta.get_field("reason").max_length
 END_OF_DAY = time(23, 59, 59)
 
 

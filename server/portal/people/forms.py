@@ -8,6 +8,7 @@ from django.utils.translation import gettext
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import Organisation, Role, User
+from portal.account.services import save_account
 from portal.conflicts import ConflictCheckMixin
 from portal.people.roles import ROLE_DESCRIPTIONS, list_assignable_roles
 from projects.models import Project
@@ -50,6 +51,7 @@ class PersonForm(ConflictCheckMixin, forms.ModelForm[User]):
 
     def __init__(self, *args: Any, manager: User, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
+        self.manager = manager
         self._limit_roles(manager)
         self._limit_projects(manager)
         # A new address would let a manager reset the password and take over the account.
@@ -94,7 +96,7 @@ class PersonForm(ConflictCheckMixin, forms.ModelForm[User]):
 
     def _save_profile(self) -> None:
         # A full save could undo a concurrent password change or deactivation.
-        self.instance.save(update_fields=PROFILE_FIELDS)
+        save_account(self.instance, actor=self.manager, update_fields=PROFILE_FIELDS)
 
 
 class InvitationForm(PersonForm):
@@ -112,4 +114,4 @@ class InvitationForm(PersonForm):
     def _save_profile(self) -> None:
         if "organisation" in self.fields:
             self.instance.organisation = self.cleaned_data["organisation"]
-        self.instance.save()
+        save_account(self.instance, actor=self.manager)

@@ -13,7 +13,7 @@ from django.views.decorators.http import require_POST
 from accounts.models import AccessToken, Role, User
 from portal.access import ACCOUNT_MANAGER_ROLES, PortalRequest, allow_roles
 from portal.account.models import PasswordMail
-from portal.account.services import queue_password_mail
+from portal.account.services import queue_password_mail, save_account
 from portal.pagination import get_page
 from portal.people.filters import PeopleFilterForm
 from portal.people.forms import InvitationForm, PersonForm
@@ -72,7 +72,7 @@ def set_activation(request: PortalRequest, pk: UUID, is_active: bool) -> HttpRes
     if person == request.user:
         raise PermissionDenied
     person.is_active = is_active
-    person.save(update_fields=["is_active"])
+    save_account(person, actor=request.user, update_fields=["is_active"])
     message = _("%(name)s can sign in again.") if is_active else _("%(name)s is deactivated.")
     messages.success(request, message % {"name": person.display_name})
     return redirect("portal:people:detail", pk)

@@ -8,7 +8,7 @@ from accounts.models import User
 from accounts.tests.factories import UserFactory
 from portal.account.models import DeliveryStatus
 from portal.account.services import MAX_MAILS_PER_HOUR
-from portal.account.tasks import send_password_mails
+from portal.account.tasks import send_account_mails
 from portal.account.tests.links import NEW_PASSWORD, extract_link, set_password
 
 
@@ -103,8 +103,8 @@ def test_mail_is_sent_once_after_an_outage(request_reset, mailoutbox):
     with patch("common.mail.send_mail", side_effect=ConnectionRefusedError):
         request_reset(UserFactory().email)
 
-    send_password_mails()
-    send_password_mails()
+    send_account_mails()
+    send_account_mails()
 
     assert len(mailoutbox) == 1
 

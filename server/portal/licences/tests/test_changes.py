@@ -5,7 +5,7 @@ import pytest
 from django.utils import timezone
 from pytest_django.asserts import assertContains
 
-from accounts.models import AccessToken, Licence, LicenceEvent, User
+from accounts.models import AccessToken, AuditEvent, Licence, User
 from accounts.tests.factories import UserFactory
 
 STATUSES = ["missing", "active", "expired", "revoked"]
@@ -41,7 +41,7 @@ def test_bulk_change_skips_licences_to_which_it_does_not_apply(
     post_change(client, action, users)
 
     assert [User.objects.get(pk=user.pk).licence_status for user in users] == expected_statuses
-    assert LicenceEvent.objects.count() == expected_event_count
+    assert AuditEvent.objects.count() == expected_event_count
 
 
 def test_licence_includes_its_last_day_in_oslo_time(client):
@@ -75,7 +75,7 @@ def test_invalid_input_shows_its_error_and_changes_nothing(client, action, field
     response = post_change(client, action, [UserFactory()], **fields)
 
     assertContains(response, expected_error)
-    assert not LicenceEvent.objects.exists()
+    assert not AuditEvent.objects.exists()
 
 
 def test_app_receives_the_reason_of_a_revocation(client, api_client):

@@ -82,7 +82,7 @@ def test_organisation_can_be_renamed(client):
     [
         ("licences", "Nobody to license yet"),
         ("licences?search=unknown", "Nobody matches"),
-        ("audit-log", "No licence changes yet"),
+        ("audit-log", "No changes yet"),
         ("road-data", "No counties yet"),
     ],
 )
