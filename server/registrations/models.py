@@ -83,6 +83,12 @@ class RegistrationQuerySet(ChangeTrackedQuerySet["Registration"]):
     def visible_to(self, user: User) -> Self:
         return self.filter(build_visibility_filter(user, "project", "work_order__project"))
 
+    def filter_by_project(self, project_id: uuid.UUID) -> Self:
+        """Matches the project's own registrations and those of its work orders."""
+        # With literal ids PostgreSQL combines two indexes. With a join it scans the organisation.
+        order_ids = list(WorkOrder.objects.filter(project=project_id).values_list("pk", flat=True))
+        return self.filter(Q(project=project_id) | Q(work_order__in=order_ids))
+
 
 class Registration(AuthoredModel):
     live_topic = Topic.REGISTRATIONS

@@ -11,7 +11,12 @@ from django.utils.translation import gettext_lazy as _
 from accounts.models import Organisation, User
 from common import limits
 from common.live import Topic
-from common.models import ChangeTrackedModel, ChangeTrackedQuerySet, OrganisationOwnedModel
+from common.models import (
+    AppendOnlyModel,
+    ChangeTrackedModel,
+    ChangeTrackedQuerySet,
+    OrganisationOwnedModel,
+)
 from projects.models import Project, build_visibility_filter
 from route_coverage.calculation.route import RouteRange
 from route_coverage.layout import Layout
@@ -146,6 +151,59 @@ class WeatherEvent(OrganisationOwnedModel):
     @property
     def is_ongoing(self) -> bool:
         return not self.is_planned and (self.ended_at is None or self.ended_at > timezone.now())
+
+
+class ChangeAction(models.TextChoices):
+    CREATED = "created", _("Created")
+    EDITED = "edited", _("Edited")
+    ENDED = "ended", _("Event ended")
+    DELETED = "deleted", _("Deleted")
+    MOVED_OUT = "moved_out", _("Moved from the project")
+    MOVED_IN = "moved_in", _("Moved to the project")
+
+
+class RequirementChangeQuerySet(models.QuerySet["RequirementChange"]):
+    def visible_to(self, user: User) -> Self:
+        return self.filter(build_visibility_filter(user, "project"))
+
+    def filter_revisions(self) -> Self:
+        """Excludes the actions that cannot remove an overrun or a missed stretch."""
+        return self.exclude(action__in=[ChangeAction.CREATED, ChangeAction.ENDED])
+
+
+class RequirementChange(AppendOnlyModel):
+    """An entry in a project's history of routes and weather events."""
+
+    organisation = models.ForeignKey(Organisation, on_delete=models.PROTECT, related_name="+")
+    project = models.ForeignKey(Project, on_delete=models.PROTECT, related_name="+")
+    # Exactly one of these two is set.
+    route = models.ForeignKey(
+        MaintenanceRoute, null=True, on_delete=models.PROTECT, related_name="changes"
+    )
+    weather_event = models.ForeignKey(
+        WeatherEvent, null=True, on_delete=models.PROTECT, related_name="changes"
+    )
+    # The record's name in `project` at the time.
+    name = models.CharField()
+    actor = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
+    action = models.CharField(choices=ChangeAction)
+    # Snapshots from route_coverage.history. Empty while the record is not in `project`.
+    old_values = models.JSONField(default=dict)
+    new_values = models.JSONField(default=dict)
+
+    objects = RequirementChangeQuerySet.as_manager()
+
+    class Meta:
+        ordering = ["-id"]
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(route__isnull=True) ^ Q(weather_event__isnull=True),
+                name="requirementchange_has_one_record",
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.get_action_display()}: {self.name}"
 
 
 class PassageQuerySet(models.QuerySet["Passage"]):

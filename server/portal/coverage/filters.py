@@ -13,6 +13,7 @@ from projects.models import Project
 from roads.references.locator import ReferenceLocator
 from roads.references.parsing import parse_label
 from roads.references.positions import Location
+from route_coverage.models import MaintenanceRoute, RequirementChange, RequirementChangeQuerySet
 from route_coverage.period import Period
 from route_coverage.range_sources import check_municipality, get_valid_metres
 
@@ -102,3 +103,22 @@ class PassageFilterForm(PeriodForm):
         if location is None or location.out_of_range:
             raise forms.ValidationError(_("This metre is not in the road data."))
         return location
+
+
+class HistoryFilterForm(forms.Form):
+    def __init__(self, query: QueryDict, user: User) -> None:
+        super().__init__(query)
+        self.user = user
+        self.fields["project"] = ProjectField(user, required=False, empty_label=_("All projects"))
+        self.fields["route"] = forms.ModelChoiceField(
+            MaintenanceRoute.objects.visible_to(user).only("name"),
+            label=_("Route"),
+            required=False,
+            empty_label=_("All routes and events"),
+        )
+
+    def filter_changes(self) -> RequirementChangeQuerySet:
+        changes = RequirementChange.objects.visible_to(self.user).select_related("actor", "project")
+        if not self.is_valid():
+            return changes.none()
+        return changes.filter(**{name: value for name, value in self.cleaned_data.items() if value})

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from portal.coverage.views import passages, reports, route_editing, routes, weather_events
+from portal.coverage.views import history, passages, reports, route_editing, routes, weather_events
 
 app_name = "coverage"
 urlpatterns = [
@@ -19,6 +19,7 @@ urlpatterns = [
     path("coverage/events/<uuid:pk>", weather_events.edit_event, name="edit-event"),
     path("coverage/events/<uuid:pk>/end", weather_events.end_event, name="end-event"),
     path("coverage/events/<uuid:pk>/delete", weather_events.delete_event, name="delete-event"),
+    path("coverage/history", history.list_changes, name="history"),
     path("coverage/report", reports.show_report, name="report"),
     path("coverage/projects/<uuid:pk>.pdf", reports.download_project_pdf, name="project-pdf"),
     path("coverage/projects/<uuid:pk>.xlsx", reports.download_project_xlsx, name="project-xlsx"),

@@ -104,6 +104,8 @@ class RecordFilterForm(forms.Form):
         registrations = self.records.registrations.order_by("-created_at", "-id")
         if not self.is_valid():
             return registrations.none()
+        if project := self.cleaned_data["project"]:
+            registrations = registrations.filter_by_project(project.pk)
         start, end = self.get_time_range()
         condition = self._build_condition(type="type")
         return registrations.filter(condition, created_at__gte=start, created_at__lt=end)
@@ -119,12 +121,12 @@ class RecordFilterForm(forms.Form):
         tracks = self.records.tracks.order_by("-started_at", "-id")
         if not self.is_valid():
             return tracks.none()
-        condition = self._build_condition(activity="activity")
+        condition = self._build_condition(project="project", activity="activity")
         return tracks.filter(condition, started_at__lt=self.get_time_range()[1])
 
     def _build_condition(self, **field_names_by_lookup: str) -> Q:
         condition = Q(deleted=self.shows_deleted)
-        lookups = {"project": "project", "created_by": "person", **field_names_by_lookup}
+        lookups = {"created_by": "person", **field_names_by_lookup}
         for lookup, field_name in lookups.items():
             if value := self.cleaned_data.get(field_name):
                 condition &= Q(**{lookup: value})

@@ -46,7 +46,7 @@ def list_projects(request: PortalRequest) -> HttpResponse:
 def show_project(request: PortalRequest, pk: UUID) -> HttpResponse:
     user = request.user
     project = get_object_or_404(list_projects_with_activity(user), pk=pk)
-    registrations = Registration.objects.visible_to(user).exclude_deleted().filter(project=pk)
+    registrations = Registration.objects.visible_to(user).exclude_deleted().filter_by_project(pk)
     newest = list(registrations.order_by("-created_at", "-pk")[:MAPPED_REGISTRATION_COUNT])
     category_names = load_category_names(user)
     markers = [build_registration_marker(registration, category_names) for registration in newest]

@@ -97,5 +97,6 @@ class PhotoFilterForm(RecordFilterForm):
         if not self.is_valid():
             return photos.none()
         start, end = self.get_time_range()
-        matches = photos.filter(self._build_condition(), created_at__gte=start, created_at__lt=end)
+        condition = self._build_condition(project="project")
+        matches = photos.filter(condition, created_at__gte=start, created_at__lt=end)
         return matches.order_by("-created_at", "-id")

@@ -5,7 +5,7 @@ from django.utils.translation import gettext_lazy as _
 from django.utils.translation import pgettext_lazy
 
 from accounts.models import User
-from portal.forms import ProjectField, SearchField
+from portal.forms import DATE_VALIDATORS, DateInput, ProjectField, SearchField
 from portal.workorders.queries import list_orders_by_urgency
 from workorders.models import (
     IS_OPEN,
@@ -13,6 +13,13 @@ from workorders.models import (
     WorkOrderStatus,
     build_overdue_filter,
 )
+
+LOOKUPS_BY_FIELD = {
+    "project": "project",
+    "assignee": "assignee",
+    "start": "completed_at__date__gte",
+    "end": "completed_at__date__lte",
+}
 
 
 class OrderFilterForm(forms.Form):
@@ -38,6 +45,12 @@ class OrderFilterForm(forms.Form):
             required=False,
             empty_label=_("Everyone"),
         )
+        # Only a link from a report has a period.
+        for name, label in (("start", _("Completed from")), ("end", _("Completed until"))):
+            if name in data:
+                self.fields[name] = forms.DateField(
+                    label=label, required=False, widget=DateInput, validators=DATE_VALIDATORS
+                )
 
     def filter_orders(self) -> WorkOrderQuerySet:
         orders = self._search_orders()
@@ -56,9 +69,9 @@ class OrderFilterForm(forms.Form):
             return orders.none()
         for word in self.cleaned_data["search"].split():
             orders = orders.filter(Q(title__icontains=word) | Q(description__icontains=word))
-        for name in ("project", "assignee"):
-            if value := self.cleaned_data[name]:
-                orders = orders.filter(**{name: value})
+        for name, lookup in LOOKUPS_BY_FIELD.items():
+            if value := self.cleaned_data.get(name):
+                orders = orders.filter(**{lookup: value})
         return orders
 
 

@@ -1,6 +1,6 @@
 """Routes and weather for the week in tracks.csv. It has one overrun and one missed stretch."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from django.db.models import F
 from django.utils import timezone
@@ -11,6 +11,7 @@ from demo.schedules import get_past_time
 from demo.seeds.accounts import get_demo_user
 from demo.seeds.projects import CONTRACT_PROJECT_NAME
 from projects.models import Project
+from route_coverage.history import save_with_history
 from route_coverage.models import Schedule, WeatherEvent
 from route_coverage.services import update_pending_passages
 
@@ -28,7 +29,7 @@ EVENTS = [
     ("Hoar frost", "salting", 4, "05:00", "08:00"),
     # The plough leaves at 01:00, 02:50 and 05:20.
     ("Heavy snowfall", "ploughing", 3, "00:45", "07:00"),
-    ("Freezing rain", "salting", 2, "04:00", "07:00"),
+    ("Freezing rain", "salting", 2, "04:00", "06:30"),
     ("Black ice", "sanding", 1, "14:00", "17:30"),
 ]
 
@@ -47,7 +48,14 @@ def create_demo_data() -> None:
             updated_by=get_demo_user("supervisor"),
         )
     project.weather_events.update(updated_at=F("ended_at"))
+    _extend_event(project.weather_events.get(name="Freezing rain"), get_past_time(2, "07:00"))
     update_pending_passages(project.organisation_id)
+
+
+def _extend_event(event: WeatherEvent, ended_at: datetime) -> None:
+    """Gives the history and the report an entry."""
+    event.ended_at = ended_at
+    save_with_history(event, actor=event.updated_by)
 
 
 def _create_routes(project: Project, drive: list[DrivePoint]) -> None:

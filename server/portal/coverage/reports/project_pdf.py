@@ -41,6 +41,7 @@ def render_project_pdf(report: ProjectReport) -> bytes:
         *build_table_section(sheets.build_missed_sheet(report.routes)),
         *build_table_section(sheets.build_overrun_sheet(report.routes)),
         *build_table_section(sheets.build_event_sheet(report)),
+        *build_table_section(sheets.build_change_sheet(report)),
         *build_table_section(sheets.build_order_sheet(report)),
         *_build_chart_section(report),
         *build_table_section(sheets.build_track_sheet(report.tracks)),

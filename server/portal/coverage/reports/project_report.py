@@ -20,7 +20,7 @@ from portal.tracks.totals import sum_by_activity
 from projects.models import Project
 from registrations.models import Registration
 from route_coverage.coverage import Coverage, calculate_coverage
-from route_coverage.models import MaintenanceRoute, WeatherEvent
+from route_coverage.models import MaintenanceRoute, RequirementChange, WeatherEvent
 from route_coverage.period import Period
 from tracks.models import Activity, Track
 from workorders.models import WorkOrder
@@ -81,7 +81,7 @@ class ProjectReport:
             Registration.objects.visible_to(user)
             .exclude_deleted()
             .filter(self._build_period_filter("created_at"))
-            .filter(Q(project=project) | Q(work_order__project=project))
+            .filter_by_project(project.pk)
             .order_by("created_at")
         )
         self.events = (
@@ -89,6 +89,13 @@ class ProjectReport:
             .filter_overlapping(period)
             .filter(project=project)
             .reverse()
+        )
+        # No upper bound: an edit after the period also alters its figures.
+        self.changes = (
+            RequirementChange.objects.visible_to(user)
+            .filter_revisions()
+            .filter(project=project, created_at__gte=period.start)
+            .select_related("actor", "project")
         )
 
     @cached_property
@@ -123,9 +130,7 @@ class ProjectReport:
     def key_figures(self) -> list[KeyFigure]:
         missed_count = sum(len(route.coverage.missed) for route in self.routes)
         overrun_count = sum(len(route.coverage.overruns) for route in self.routes)
-        orders_url = reverse(
-            "portal:workorders:index", query={"project": self.project.pk, "status": "completed"}
-        )
+        orders_url = self._build_list_url("portal:workorders:index")
         registrations_url = self._build_list_url("portal:registrations:index")
         return [
             KeyFigure(_("Kilometres of work"), self.work_total.kilometres, 1, self.tracks_url),
@@ -152,6 +157,13 @@ class ProjectReport:
                 "A stretch without GPS counts only in a tunnel, as an inferred passage."
             ),
         ]
+        if self.changes.exists():
+            notes.append(
+                _(
+                    "Routes or weather events have been changed since the period began. "
+                    "The figures use the current values."
+                )
+            )
         if not self.period.has_ended:
             notes.append(_("The period has not ended, so the figures can still change."))
         return notes

@@ -6,6 +6,7 @@ from django.db.models import Prefetch
 from django.utils.translation import gettext as _
 
 from common.exports.tables import Column, Sheet, Value
+from portal.coverage.history import list_field_changes
 from portal.coverage.presentation import (
     format_full_time,
     format_missed_direction,
@@ -31,6 +32,7 @@ def list_sheets(report: ProjectReport) -> list[Sheet]:
         build_missed_sheet(report.routes),
         build_overrun_sheet(report.routes),
         build_event_sheet(report),
+        build_change_sheet(report),
         _build_trip_sheet(report.routes),
         build_track_sheet(report.tracks),
         build_order_sheet(report),
@@ -139,6 +141,32 @@ def build_event_sheet(report: ProjectReport) -> Sheet:
         for event in report.events
     ]
     return Sheet(_("Weather events"), columns, rows)
+
+
+def build_change_sheet(report: ProjectReport) -> Sheet:
+    columns = [
+        Column(_("Time"), 24),
+        Column(_("Changed by"), 22),
+        Column(_("Route or event"), 24),
+        Column(_("Type of change"), 20),
+        Column(_("Field"), 15),
+        Column(_("Old value"), 26),
+        Column(_("New value"), 26),
+    ]
+    rows = (
+        (
+            change.created_at,
+            change.actor.display_name,
+            change.name,
+            change.get_action_display(),
+            str(label),
+            old_value or None,
+            new_value or None,
+        )
+        for change in report.changes.iterator(FETCH_SIZE)
+        for label, old_value, new_value in list_field_changes(change)
+    )
+    return Sheet(_("Changes to the requirements"), columns, rows)
 
 
 def build_track_sheet(tracks: TrackQuerySet) -> Sheet:

@@ -1,15 +1,17 @@
 from django import template
 from django.utils.html import format_html
 
-from portal.coverage import presentation
+from portal.coverage import history, presentation
 from portal.coverage.chart import TripLine, format_svg_path
 from portal.templatetags.portal_formats import format_timestamp
 from route_coverage.coverage import Coverage
 
 register = template.Library()
 
+register.filter("change_appearance", history.get_change_appearance)
 register.filter("coverage_status", presentation.get_status)
 register.filter("direction", presentation.format_direction)
+register.filter("field_changes", history.list_field_changes)
 register.filter("is_ongoing", Coverage.is_ongoing)
 register.filter("missed_direction", presentation.format_missed_direction)
 register.filter("overrun_direction", presentation.format_overrun_direction)

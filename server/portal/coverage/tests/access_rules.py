@@ -5,6 +5,7 @@ from django.utils import timezone
 from portal.tests.access.records import PRIVATE_TEXT
 from portal.tests.access.rules import APP_READERS, READERS, SUPERVISOR, Rule
 from roads.tests.factories import build_record, publish_records
+from route_coverage.history import save_with_history
 from route_coverage.tests.factories import create_event, create_route
 
 RULES = [
@@ -24,6 +25,7 @@ RULES = [
     Rule("/portal/coverage/events/{weather_event.pk}", SUPERVISOR),
     Rule("/portal/coverage/events/{weather_event.pk}/end", SUPERVISOR, method="post"),
     Rule("/portal/coverage/events/{weather_event.pk}/delete", SUPERVISOR, method="post"),
+    Rule("/portal/coverage/history", READERS),
     Rule("/portal/coverage/report?project={project.pk}", READERS),
     Rule("/portal/coverage/projects/{project.pk}.pdf", READERS),
     Rule("/portal/coverage/projects/{project.pk}.xlsx", READERS),
@@ -34,5 +36,7 @@ RULES = [
 def create_records(records):
     publish_records([build_record("EV6 S141D1 m0-1000")], code=50, name="Trøndelag")
     records.route = create_route("EV6 S141D1", records.project, name=PRIVATE_TEXT)
+    records.route.max_interval = timedelta(hours=1)
+    save_with_history(records.route, actor=records.supervisor)
     started_at = timezone.now() - timedelta(hours=3)
     records.weather_event = create_event(records.project, started_at, None, name=PRIVATE_TEXT)

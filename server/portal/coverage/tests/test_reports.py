@@ -1,11 +1,9 @@
-from io import BytesIO
+from datetime import timedelta
 
 import pytest
-from openpyxl import load_workbook
-from pypdf import PdfReader
 
 from common.exports.tables import ROAD_DATA_CREDIT
-from portal.coverage.tests.pages import open_page, read_text
+from portal.coverage.tests.pages import open_page, read_pdf, read_pdf_text, read_sheets, read_text
 from registrations.tests.factories import PhotoFactory, RegistrationFactory
 from registry.tests.factories import RegistryObjectFactory
 from route_coverage.tests.factories import build_drive, create_event, get_time, record_track
@@ -14,22 +12,9 @@ from workorders.tests.factories import WorkOrderFactory
 DECLARATION = "The activity is declared by the driver."
 
 
-@pytest.fixture(autouse=True)
-def use_temporary_tile_cache(settings, tmp_path_factory):
-    settings.TILE_CACHE_DIRECTORY = tmp_path_factory.getbasetemp() / "report-tiles"
-
-
-def read_pdf(response):
-    return PdfReader(BytesIO(response.getvalue()))
-
-
-def read_pdf_text(response):
-    return " ".join(" ".join(page.extract_text() for page in read_pdf(response).pages).split())
-
-
-def read_sheets(response):
-    workbook = load_workbook(BytesIO(response.getvalue()))
-    return {sheet.title: list(sheet.values)[1:] for sheet in workbook}
+def get_key_figure(client, project, label):
+    report = open_page(client, "report", project=project.pk).context["report"]
+    return next(figure for figure in report.key_figures if figure.label == label)
 
 
 def create_registration(project, **fields):
@@ -163,3 +148,30 @@ def test_clients_report_names_no_track_or_object_outside_the_project(client, gra
 
     assert "Private" not in f"{text}{sheets}"
     assert [row[3:5] for row in sheets["Passages"]] == [("Truck 12", 3)]
+
+
+@pytest.mark.parametrize("reader", ["supervisor", "granted_client"])
+def test_registration_figure_links_to_the_rows_that_it_counts(client, request, route, reader):
+    request.getfixturevalue(reader)
+    order = WorkOrderFactory(organisation=route.organisation, project=route.project)
+    create_registration(route.project)
+    for work_order in (order, None):
+        RegistrationFactory(
+            organisation=route.organisation, work_order=work_order, created_at=get_time("12:00")
+        )
+
+    figure = get_key_figure(client, route.project, "Registrations")
+
+    assert figure.value == client.get(figure.url).context["page"].row_count == 2
+
+
+def test_order_figure_links_to_the_rows_that_it_counts(client, supervisor, route):
+    for day_offset in (-1, 0, 1):
+        completed_at = get_time("00:30") + timedelta(days=day_offset)
+        WorkOrderFactory(
+            organisation=route.organisation, project=route.project, completed_at=completed_at
+        )
+
+    figure = get_key_figure(client, route.project, "Completed orders")
+
+    assert figure.value == client.get(figure.url).context["page"].row_count == 1

@@ -13,7 +13,9 @@ from portal.coverage.reports.order_pdf import render_order_pdf
 from portal.coverage.reports.project_pdf import render_project_pdf
 from portal.coverage.reports.project_report import ProjectReport
 from portal.coverage.reports.sheets import list_sheets
+from portal.coverage.views.history import CHANGES_PER_PAGE
 from portal.exports import build_file_name
+from portal.pagination import get_page
 from portal.parameters import clean_parameters
 from projects.models import Project
 from workorders.models import WorkOrder
@@ -24,9 +26,10 @@ def show_report(request: PortalRequest) -> HttpResponse:
     form = ReportFilterForm(request.GET, request.user)
     context: dict[str, Any] = {"filter_form": form}
     if form.is_valid():
-        context["report"] = ProjectReport(
+        report = ProjectReport(
             request.user, form.cleaned_data["project"], form.get_period(), includes_trips=False
         )
+        context |= {"report": report, "page": get_page(request, report.changes, CHANGES_PER_PAGE)}
     return render(request, "portal/coverage/report.html", context)
 
 

@@ -18,6 +18,7 @@ from portal.parameters import CoordinateForm
 from roads.geometry import Coordinate
 from roads.references.labels import ReferenceRange, format_range
 from roads.references.locator import ReferenceLocator
+from route_coverage.history import save_with_history
 from route_coverage.models import MaintenanceRoute
 from route_coverage.range_sources import find_ranges_between, list_track_ranges
 
@@ -36,7 +37,9 @@ def edit_route(request: PortalRequest, pk: UUID) -> HttpResponse:
 @allow_roles(Role.SUPERVISOR)
 @require_POST
 def delete_route(request: PortalRequest, pk: UUID) -> HttpResponse:
-    get_object_or_404(filter_routes(request), pk=pk).soft_delete()
+    route = get_object_or_404(filter_routes(request), pk=pk)
+    route.deleted = True
+    save_with_history(route, actor=request.user)
     messages.success(request, _("The route is deleted."))
     return redirect("portal:coverage:index")
 
@@ -90,7 +93,7 @@ def _handle_form(
     stored_name = route.name
     form = RouteForm(request.POST or None, request.user, instance=route, initial=initial)
     if form.is_valid():
-        form.save()
+        save_with_history(route, actor=request.user)
         messages.success(request, _("The route is saved."))
         return redirect("portal:coverage:detail", route.pk)
     track_form = TrackSourceForm({} if form.is_bound else request.GET, request.user)

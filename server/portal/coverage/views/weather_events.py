@@ -12,7 +12,8 @@ from accounts.models import Role
 from portal.access import READER_ROLES, PortalRequest, allow_roles
 from portal.coverage.event_forms import WeatherEventForm
 from portal.pagination import get_page
-from route_coverage.models import WeatherEvent
+from route_coverage.history import save_with_history
+from route_coverage.models import ChangeAction, WeatherEvent
 
 
 @allow_roles(*READER_ROLES)
@@ -40,7 +41,7 @@ def end_event(request: PortalRequest, pk: UUID) -> HttpResponse:
     event = _get_event(request, pk)
     if event.is_ongoing:
         event.ended_at, event.updated_by = timezone.now(), request.user
-        event.save()
+        save_with_history(event, actor=request.user, edit_action=ChangeAction.ENDED)
         messages.success(request, _("The weather event has ended."))
     return redirect("portal:coverage:events")
 
@@ -50,7 +51,7 @@ def end_event(request: PortalRequest, pk: UUID) -> HttpResponse:
 def delete_event(request: PortalRequest, pk: UUID) -> HttpResponse:
     event = _get_event(request, pk)
     event.deleted, event.updated_by = True, request.user
-    event.save()
+    save_with_history(event, actor=request.user)
     messages.success(request, _("The weather event is deleted."))
     return redirect("portal:coverage:events")
 
@@ -65,7 +66,7 @@ def _handle_form(
     stored_name = event.name
     form = WeatherEventForm(request.POST or None, request.user, instance=event, initial=initial)
     if form.is_valid():
-        form.save()
+        save_with_history(event, actor=request.user)
         messages.success(request, _("The weather event is saved."))
         return redirect("portal:coverage:events")
     context = {"form": form, "event": event, "stored_name": stored_name}

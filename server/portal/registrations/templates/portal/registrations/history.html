@@ -7,15 +7,7 @@
         <strong>{{ entry.event.get_action_display }}</strong>
         <span class="secondary">{{ entry.event.actor }} · {{ entry.event.created_at|timestamp }}</span>
         {% if entry.changes %}
-          <dl class="changes">
-            {% for change in entry.changes %}
-              <dt>{{ change.label }}</dt>
-              <dd>
-                {% if change.old_value %}<span class="visually-hidden">{% translate "Before:" %}</span><del class="user-text">{{ change.old_value }}</del>{% endif %}
-                {% if change.new_value %}<span class="visually-hidden">{% translate "After:" %}</span><ins class="user-text">{{ change.new_value }}</ins>{% endif %}
-              </dd>
-            {% endfor %}
-          </dl>
+          {% include "portal/partials/changes.html" with changes=entry.changes %}
         {% endif %}
       </div>
       {% photo_gallery entry.photos %}
