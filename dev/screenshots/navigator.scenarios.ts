@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {waitForStablePage} from './pageScripts';
 import {expect, test} from './screenshotTest';
 
 const TOWN_REFERENCE = 'EV6 S13D1 m420';
@@ -70,6 +71,8 @@ test('no position', async ({app, page, captureApp}) => {
 });
 
 test('long press', async ({page, captureApp}) => {
+  // The map is still moving to the vehicle's new position.
+  await waitForStablePage(page);
   await page.mouse.click(195, 330, {delay: 900});
   await expect(page.getByRole('button', {name: 'Route here'})).toBeVisible();
   await captureApp('long-press', {landscape: true});
