@@ -27,6 +27,7 @@ def render_icon(name: str) -> str:
 
 
 @register.simple_tag(name="badge")
+@cache
 def render_badge(icon: str, tone: str = "brand") -> str:
     return format_html('<span class="badge tone-{}">{}</span>', tone, render_icon(icon))
 

@@ -28,4 +28,4 @@ def get_status_appearance(order: WorkOrder) -> Appearance:
 
 
 def get_status_label(order: WorkOrder) -> str:
-    return _("Partly completed") if order.is_partial else order.get_status_display()
+    return _("Partly completed") if order.is_partial else str(WorkOrderStatus(order.status).label)

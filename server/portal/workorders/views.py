@@ -12,19 +12,29 @@ from portal.workorders.filters import OrderFilterForm
 from portal.workorders.forms import ReassignmentForm
 from portal.workorders.queries import get_order
 
+ORDERS_PER_PAGE = 25
+ROW_FIELDS = (
+    "title",
+    "status",
+    "is_partial",
+    "due_date",
+    "assignee__display_name",
+    "project__name",
+)
+
 
 @allow_roles(*READER_ROLES)
 def list_orders(request: PortalRequest) -> HttpResponse:
     filter_form = OrderFilterForm(request.GET, request.user)
     orders = filter_form.filter_orders()
     # A second query adds the progress, which PostgreSQL would also compute for skipped rows.
-    page = get_page(request, orders.select_related(None).only("pk"))
+    page = get_page(request, orders.select_related(None).only("pk"), ORDERS_PER_PAGE)
     rows = orders.filter(pk__in=[order.pk for order in page.rows]).annotate_progress()
     context = {
         "filter_form": filter_form,
         "has_orders": filter_form.visible_orders.exists(),
         "counts": filter_form.count_by_status(),
-        "page": replace(page, rows=list(rows)),
+        "page": replace(page, rows=list(rows.only(*ROW_FIELDS))),
     }
     return render(request, "portal/workorders/index.html", context)
 
