@@ -65,8 +65,11 @@ export class SimulatedPhone extends FakePhone {
   /** The next `openApp` signs in the next account. */
   async signOut(): Promise<void> {
     await this.stopTrack();
-    this.accountIndex = (this.accountIndex + 1) % this.accounts.length;
-    await this.services!.session.signOut();
+    // A scheduled kill can end the app while the track stops.
+    if (this.services) {
+      this.accountIndex = (this.accountIndex + 1) % this.accounts.length;
+      await this.services.session.signOut();
+    }
   }
 
   stopTrack(): Promise<void> {
