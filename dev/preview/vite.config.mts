@@ -33,18 +33,35 @@ function createWorkletsPlugin(filter: {id: RegExp; code: RegExp}): Plugin {
   };
 }
 
-const GLOBALS = {global: 'globalThis', __DEV__: 'true'};
+const libraryWorkletsPlugin = createWorkletsPlugin({
+  id: /react-native-(reanimated|worklets|gesture-handler|zoom-toolkit)\/.*\.js$/,
+  code: /worklet|react-native-(reanimated|gesture-handler)/,
+});
 
-export default defineConfig({
+const GLOBALS = {
+  global: 'globalThis',
+  __DEV__: 'true',
+  'process.env.JEST_WORKER_ID': 'undefined',
+};
+
+// React Native libraries publish JSX in .js files.
+const MODULE_TYPES = {'.js': 'jsx'} as const;
+
+export default defineConfig(({command}) => ({
   root: import.meta.dirname,
   appType: 'mpa',
-  define: {...GLOBALS, SERVER_URL: JSON.stringify(SERVER_URL)},
+  define: {
+    ...GLOBALS,
+    __DEV__: command === 'serve',
+    SERVER_URL: JSON.stringify(SERVER_URL),
+  },
   oxc: {jsx: {runtime: 'automatic'}},
   plugins: [
     createWorkletsPlugin({
       id: /\.tsx?$/,
       code: /from 'react-native-(reanimated|gesture-handler)'/,
     }),
+    {...libraryWorkletsPlugin, apply: 'build'},
   ],
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
@@ -53,16 +70,25 @@ export default defineConfig({
   optimizeDeps: {
     rolldownOptions: {
       resolve: {extensions: EXTENSIONS},
-      moduleTypes: {'.js': 'jsx'},
-      transform: {
-        define: {...GLOBALS, 'process.env.JEST_WORKER_ID': 'undefined'},
-      },
-      plugins: [
-        createWorkletsPlugin({
-          id: /react-native-(reanimated|worklets|gesture-handler|zoom-toolkit)\/.*\.js$/,
-          code: /worklet|react-native-(reanimated|gesture-handler)/,
-        }),
-      ],
+      moduleTypes: MODULE_TYPES,
+      transform: {define: GLOBALS},
+      plugins: [libraryWorkletsPlugin],
+    },
+  },
+  // Browser tests use a build, which loads much faster than separate modules.
+  build: {
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    target: 'esnext',
+    rolldownOptions: {
+      input: ['index.html', 'phone.html'].map(
+        name => `${import.meta.dirname}/${name}`,
+      ),
+      moduleTypes: MODULE_TYPES,
+      // Libraries import native-only names that react-native-web lacks.
+      shimMissingExports: true,
+      logLevel: 'silent',
     },
   },
   server: {
@@ -77,4 +103,4 @@ export default defineConfig({
       },
     },
   },
-});
+}));

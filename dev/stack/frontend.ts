@@ -1,6 +1,7 @@
 import {ROOT_DIRECTORY} from './paths';
 import {getLoopbackUrl} from './ports';
 import type {Command, ProcessGroup} from './ProcessGroup';
+import type {ScratchServer} from './ScratchServer';
 
 const PORTAL_CONFIG_PATH = `${ROOT_DIRECTORY}/server/portal/frontend/vite.config.mts`;
 
@@ -31,18 +32,36 @@ export async function watchPortalBundle(
   );
 }
 
+function buildPreviewCommand(serverUrl: string, ...args: string[]): Command {
+  const command = buildNodeCommand('preview', 'vite', [
+    ...args,
+    '--config=dev/preview/vite.config.mts',
+    '--logLevel=warn',
+  ]);
+  return {...command, environment: {SERVER_URL: serverUrl}};
+}
+
 export function startPreview(
   processes: ProcessGroup,
   port: number,
   serverUrl: string,
 ): Promise<void> {
-  const command = buildNodeCommand('preview', 'vite', [
-    '--config=dev/preview/vite.config.mts',
-    '--logLevel=warn',
-    `--port=${port}`,
-  ]);
   return processes.startService(
-    {...command, environment: {SERVER_URL: serverUrl}},
+    buildPreviewCommand(serverUrl, `--port=${port}`),
+    getLoopbackUrl(port),
+  );
+}
+
+export async function startBuiltPreview(
+  {processes, url, dataDirectory}: ScratchServer,
+  port: number,
+): Promise<void> {
+  const outputOption = `--outDir=${dataDirectory}/preview`;
+  await processes.runCommand(
+    buildPreviewCommand(url, 'build', outputOption, '--emptyOutDir'),
+  );
+  await processes.startService(
+    buildPreviewCommand(url, 'preview', outputOption, `--port=${port}`),
     getLoopbackUrl(port),
   );
 }

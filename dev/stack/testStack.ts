@@ -1,5 +1,5 @@
 import {loadDemoBasemap, startDemoNvdbServer} from './demoData';
-import {buildPortalBundle, startPreview} from './frontend';
+import {buildPortalBundle, startBuiltPreview} from './frontend';
 import {findFreePort, getLoopbackUrl} from './ports';
 import {createScratchServer, type ScratchServer} from './ScratchServer';
 
@@ -60,11 +60,10 @@ export async function setUpTestStack(
   }
   const previewPort = await findFreePort();
   const scratchServer = await createScratchServer(async server => {
-    const {processes, url} = server;
     await Promise.all([
       loadData(server, options),
-      options.hasFrontend && buildPortalBundle(processes),
-      options.hasFrontend && startPreview(processes, previewPort, url),
+      options.hasFrontend && buildPortalBundle(server.processes),
+      options.hasFrontend && startBuiltPreview(server, previewPort),
     ]);
     await Promise.all([server.startServing(), server.startWorker()]);
   });
