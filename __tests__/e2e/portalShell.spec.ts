@@ -115,6 +115,24 @@ test('a filter leads to sign-in after the session has ended', async ({
   await expect(portal).toHaveURL('/portal/sign-in?next=/portal/people');
 });
 
+test('leaving a form that a conflict refused asks first', async ({portal}) => {
+  await portal.getByRole('link', {name: 'Truck 12'}).click();
+  await portal
+    .locator('[name=initial_hash]')
+    .evaluate(input => input.setAttribute('value', 'outdated'));
+  await portal.getByRole('button', {name: 'Save', exact: true}).click();
+  await expect(portal.getByText(/Someone else changed this/)).toBeVisible();
+  await portal.waitForLoadState();
+  const dismissal = portal
+    .waitForEvent('dialog')
+    .then(dialog => dialog.dismiss());
+
+  await portal.locator('.back-link').click({noWaitAfter: true});
+  await dismissal;
+
+  await expect(portal.getByText(/Someone else changed this/)).toBeVisible();
+});
+
 test('leaving a form with unsaved input asks first', async ({portal}) => {
   await portal.goto('/portal/people/invite');
   await portal.getByLabel('Name').pressSequentially('Truck 30');

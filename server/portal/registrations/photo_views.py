@@ -15,7 +15,8 @@ PHOTO_PAGE_SIZE = 60
 @allow_roles(*READER_ROLES)
 def list_photos(request: PortalRequest) -> HttpResponse:
     form = PhotoFilterForm(request.GET, request.user)
-    context = {"form": form, "page": get_page(request, form.filter_photos(), PHOTO_PAGE_SIZE)}
+    photos = form.filter_photos().select_related("created_by")
+    context = {"form": form, "page": get_page(request, photos, PHOTO_PAGE_SIZE)}
     return render(request, "portal/registrations/photos.html", context)
 
 

@@ -188,7 +188,8 @@ export class PortalMap {
     );
     if (body) {
       this.loadedFeatures = body.features;
-      getElement(this.element, '.map-notice').textContent = body.notice;
+      getElement(this.element, '.map-notice').textContent =
+        body.notice || this.configuration.notice;
       this.renderFeatures();
     }
   }

@@ -5,6 +5,8 @@ export interface MapConfiguration {
   features: Feature[];
   featuresUrl: string;
   bounds: Bounds | null;
+  /** Shown unless the loaded features come with their own notice. */
+  notice: string;
   inputIds: Record<'lat' | 'lon' | 'radius' | 'reference', string>;
   iconsUrl: string;
   segmentsUrl: string;

@@ -75,6 +75,10 @@ a.stat:hover {
   font-size: var(--font-small);
 }
 
+.page .stat-label::first-letter {
+  text-transform: uppercase;
+}
+
 .rows {
   > div {
     display: flex;

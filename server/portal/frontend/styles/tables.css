@@ -130,6 +130,14 @@
   .table .wide-only {
     display: none;
   }
+  /* Headings and padding give way before a name is broken inside a word. */
+  .table thead th {
+    vertical-align: bottom;
+    white-space: normal;
+  }
+  .table :where(th, td) {
+    padding-inline: var(--space-sm);
+  }
 }
 
 @media (width >= 1100px) {

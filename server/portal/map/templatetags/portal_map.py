@@ -36,12 +36,16 @@ def render_map(
     that a pin on the map is bound to.
     """
     serialised_features = serialise_features(features)
+    notice = ""
     if not bounds and not serialised_features:
         bounds = _find_home_bounds(context["user"])
+        if bounds is None:
+            notice = _("There is no road data yet. Ask the server’s operator to fetch your county.")
     configuration = {
         "features": serialised_features,
         "featuresUrl": features_url,
         "bounds": bounds or None,
+        "notice": notice,
         "inputIds": {
             "lat": lat_input,
             "lon": lon_input,

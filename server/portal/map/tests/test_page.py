@@ -156,3 +156,9 @@ def test_search_result_keeps_markup_as_text(client, worker):
     response = client.get("/portal/map/search", {"text": "outlet", "lat": 67, "lon": 15})
 
     assert "Outlet &lt;b&gt;7&lt;/b&gt;" in response.json()["html"]
+
+
+def test_map_of_a_fresh_install_says_why_it_is_blank(client, sign_in):
+    sign_in()
+
+    assert "There is no road data yet." in client.get("/portal/map").text

@@ -33,5 +33,5 @@ def render_track_state_chip(track: Track) -> str:
 
 
 @register.inclusion_tag("portal/registrations/photo_gallery.html", name="photo_gallery")
-def render_photo_gallery(photos: Iterable[Photo]) -> dict[str, Any]:
-    return {"photos": list(photos)}
+def render_photo_gallery(photos: Iterable[Photo], *, has_captions: bool = False) -> dict[str, Any]:
+    return {"photos": list(photos), "has_captions": has_captions}

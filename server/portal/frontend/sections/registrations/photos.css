@@ -25,6 +25,15 @@
 
 .photo-list .photo-gallery {
   grid-template-columns: repeat(auto-fill, minmax(14rem, 1fr));
+  gap: var(--space-lg);
+
+  > a {
+    color: inherit;
+    text-decoration: none;
+  }
+  .media-body {
+    margin-top: var(--space-sm);
+  }
 }
 
 .photo-viewer {

@@ -5,7 +5,7 @@
       {% badge entry.appearance.icon entry.appearance.tone %}
       <div class="media-body">
         <strong>{{ entry.event.get_action_display }}</strong>
-        <span class="secondary">{{ entry.event.actor }} · {{ entry.event.created_at|timestamp }}</span>
+        <span class="secondary">{{ entry.event.created_at|timestamp }} · {{ entry.event.actor }}</span>
         {% if entry.changes %}
           {% include "portal/partials/changes.html" with changes=entry.changes %}
         {% endif %}

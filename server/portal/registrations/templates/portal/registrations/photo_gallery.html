@@ -5,6 +5,9 @@
     <a href="{% url 'portal:registrations:photo' photo.pk %}">
       <img src="{% url 'portal:registrations:thumbnail' photo.pk %}" loading="lazy"
            alt="{% blocktranslate with time=photo.created_at|timestamp %}Photo taken {{ time }}{% endblocktranslate %}">
+      {% if has_captions %}
+        <span class="media-body"><strong>{{ photo.created_at|timestamp }}</strong><span class="secondary">{{ photo.created_by.display_name }}</span></span>
+      {% endif %}
     </a>
   {% endfor %}
   <dialog class="photo-viewer" aria-label="{% translate 'Photos' %}">

@@ -10,7 +10,7 @@
 
 <div id="results" class="card photo-list">
   {% if page.rows %}
-    {% photo_gallery page.rows %}
+    {% photo_gallery page.rows has_captions=True %}
     {% include "portal/partials/pagination.html" %}
   {% elif form.is_filtered %}
     {% empty_state "mdiMagnify" _("No photos match") _("Try a longer period or fewer filters.") %}

@@ -6,7 +6,7 @@
         {% badge "mdiFolderMove" "warning" %}
         <div class="media-body">
           <strong>{% blocktranslate with name=change.previous_project.name %}Moved out of {{ name }}{% endblocktranslate %}</strong>
-          <span class="secondary">{{ change.actor }} · {{ change.created_at|timestamp }}</span>
+          <span class="secondary">{{ change.created_at|timestamp }} · {{ change.actor }}</span>
         </div>
       </li>
     {% endfor %}
