@@ -44,9 +44,10 @@ export const test = baseTest.extend<BrowserFixtures>({
 export async function signInToPortal(
   portal: Page,
   login: DemoAccountKey | Login = 'supervisor',
+  serverUrl = '',
 ): Promise<void> {
   const {email, password} = resolveLogin(login);
-  await portal.goto('/portal/sign-in');
+  await portal.goto(`${serverUrl}/portal/sign-in`);
   await portal.locator('[name=username]').fill(email);
   await portal.locator('[name=password]').fill(password);
   await portal.keyboard.press('Enter');

@@ -1,7 +1,14 @@
 import type {Page} from '@playwright/test';
 import {setPortalLanguage} from '../browser/portalSteps';
 import {callFixture, createAccount} from '../stack/fixtures';
+import {startScratchServer} from '../stack/ScratchServer';
 import {expect, signInToPortal, test} from './screenshotTest';
+
+const FRESH_INSTALL_PATHS = {
+  licence_admin: ['licences', 'organisations', 'audit-log', 'road-data'],
+  supervisor: ['map', 'people', 'coverage/passages', 'coverage/report'],
+  client: ['map', 'projects', 'coverage'],
+};
 
 async function submitForm(portal: Page): Promise<void> {
   const loaded = portal.waitForEvent('load');
@@ -56,7 +63,7 @@ for (const language of ['en', 'nb'] as const) {
       await capture('password-change');
     });
 
-    test('errors', async ({portal, capturePortal}) => {
+    test('errors', async ({portal, capturePortal, stack}) => {
       const capture = (name: string) => capturePortal(`${name}-${language}`);
       await signInToPortal(portal, 'licenceAdmin');
 
@@ -78,6 +85,23 @@ for (const language of ['en', 'nb'] as const) {
 
       await portal.goto('/portal/unknown');
       await capture('error-not-found');
+
+      await portal.context().clearCookies({name: 'sessionid'});
+      await signInToPortal(portal, 'supervisor');
+      const response = await portal.goto('/portal/map/features?bbox=invalid');
+      expect(response?.status()).toBe(400);
+      await capture('error-bad-request');
+
+      const body = await callFixture<string>(
+        stack,
+        'administration.render_server_error_page',
+        {language},
+      );
+      await portal.route('**/portal/tracks', route =>
+        route.fulfill({status: 500, contentType: 'text/html', body}),
+      );
+      await portal.goto('/portal/tracks');
+      await capture('error-server');
     });
 
     test('people', async ({portal, capturePortal}) => {
@@ -120,6 +144,35 @@ for (const language of ['en', 'nb'] as const) {
         await portal.goto(`/portal/${path}${search}`);
         await capture(path);
       }
+
+      const {user} = await createAccount(stack, {displayName: 'Truck 15'});
+      await portal.goto(`/portal/people/${user.id}`);
+      await portal.locator('[name=role][value=supervisor]').check();
+      await submitForm(portal);
+      await portal.goto(`/portal/audit-log?organisation=${user.orgId}`);
+      await capture('audit-log-role-change');
     });
   });
 }
+
+test('fresh install', async ({portal, capturePortal}) => {
+  const server = await startScratchServer();
+  try {
+    for (const role of ['licence_admin', 'supervisor', 'client'] as const) {
+      const account = await createAccount(server, {
+        role,
+        displayName: 'Head Office',
+        licenceStatus: 'missing',
+      });
+      await portal.goto('about:blank');
+      await portal.context().clearCookies();
+      await signInToPortal(portal, account, server.url);
+      for (const path of FRESH_INSTALL_PATHS[role]) {
+        await portal.goto(`${server.url}/portal/${path}`);
+        await capturePortal(`fresh-${role}-${path.replace('/', '-')}`);
+      }
+    }
+  } finally {
+    await server.stop();
+  }
+});

@@ -38,6 +38,8 @@ test('evidence', async ({portal, capturePortal}) => {
 
 test('editing', async ({portal, capturePortal, stack}) => {
   await signInToPortal(portal, (await createContract(stack)).supervisor);
+  await portal.goto('/portal/coverage/history');
+  await capturePortal('history-empty');
   await portal.goto('/portal/coverage/events');
   await capturePortal('events-empty');
   await followLink(portal, 'Declare weather event');
@@ -64,4 +66,16 @@ test('editing', async ({portal, capturePortal, stack}) => {
   await capturePortal('route-form', {fullPage: true});
   await portal.getByRole('button', {name: 'Save route'}).click();
   await capturePortal('route-undriven', {fullPage: true});
+
+  await followLink(portal, 'Edit route');
+  await portal.getByLabel('Longest time between passages').fill('3');
+  await portal
+    .getByLabel('Reference ranges')
+    .fill('EV6 S12D1\nFV830 S1D1 m0-2500');
+  await portal.getByRole('button', {name: 'Save route'}).click();
+  await expect(portal.getByText('The route is saved.')).toBeVisible();
+  await portal.goto('/portal/coverage/history');
+  await capturePortal('history');
+  await setPortalLanguage(portal, 'nb');
+  await capturePortal('history-nb');
 });

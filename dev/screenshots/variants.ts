@@ -9,7 +9,7 @@ export interface Variant {
   textScale?: number;
 }
 
-const TABLET = {width: 820, height: 1180};
+const TABLET = {width: 768, height: 1024};
 
 /** The variant in which a scenario of the app runs. */
 export const DEFAULT_APP_VARIANT: Variant = {
