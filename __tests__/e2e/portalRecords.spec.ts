@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
 import {expect, signInToPortal, test} from '../../dev/browser/browserTest';
 import {
@@ -6,13 +7,27 @@ import {
 } from '../../dev/browser/portalRecordSteps';
 import {auditPortalPage} from '../../dev/browser/portalSteps';
 import {callFixture} from '../../dev/stack/fixtures';
+import type {TestStack} from '../../dev/stack/testStack';
 
 const MARKUP = '<img src=x><b>bold</b>';
 
+async function signInWithTracks(
+  portal: Page,
+  stack: TestStack,
+  activities: string[],
+) {
+  const userId = await signInToNewOrganisation(portal, stack);
+  for (const activity of activities) {
+    await callFixture(stack, 'tracks.create_track', {userId, activity});
+  }
+}
+
 test('the map restores its filters and selection from the URL', async ({
   portal,
+  stack,
 }) => {
-  await signInToPortal(portal);
+  await signInWithTracks(portal, stack, ['sanding', 'sanding', 'salting']);
+  await portal.reload();
   await portal.getByLabel('Period').selectOption('week');
   await portal.getByLabel('Activity').selectOption('sanding');
   await expect(portal.locator('#map-list li')).toHaveCount(2);
@@ -112,8 +127,11 @@ test('selected findings open the form for a new order', async ({
   await expect(portal.getByRole('main')).toContainText(label);
 });
 
-test('an export holds the rows of the filtered view', async ({portal}) => {
-  await signInToPortal(portal);
+test('an export holds the rows of the filtered view', async ({
+  portal,
+  stack,
+}) => {
+  await signInWithTracks(portal, stack, ['sanding', 'sanding', 'salting']);
   await portal.goto('/portal/tracks');
   await portal.getByLabel('Activity').selectOption('sanding');
   await expect(portal.getByRole('heading', {name: '2 tracks'})).toBeVisible();
