@@ -18,7 +18,7 @@ import {PhotoError} from './PhotoError';
 // Importing Skia's enums as values would load its native module.
 const JPEG_FORMAT: ImageFormat.JPEG = 3;
 const LINEAR_FILTER: FilterMode.Linear = 1;
-const LINEAR_MIPMAP: MipmapMode.Linear = 2;
+const NEAREST_MIPMAP: MipmapMode.Nearest = 1;
 
 interface RenderedPhoto {
   size: ImageSize;
@@ -44,13 +44,11 @@ function drawScaledImage(
   }
   const canvas = surface.getCanvas();
   canvas.clear(skia.Color('white'));
-  canvas.drawImageRectOptions(
-    source,
-    skia.XYWHRect(0, 0, source.width(), source.height()),
-    skia.XYWHRect(0, 0, size.width, size.height),
-    LINEAR_FILTER,
-    LINEAR_MIPMAP,
-  );
+  // drawImageRectOptions ignores its mipmap mode, so fine textures would alias.
+  canvas.save();
+  canvas.scale(size.width / source.width(), size.height / source.height());
+  canvas.drawImageOptions(source, 0, 0, LINEAR_FILTER, NEAREST_MIPMAP);
+  canvas.restore();
   if (stampOptions) {
     drawStamp(skia, canvas, size, stampOptions);
   }

@@ -45,3 +45,22 @@ test('leaves no EXIF data, so that no viewer rotates the photo again', async () 
 
   expect(atob(contents.image)).not.toContain('Exif');
 });
+
+test('averages stripes that are finer than a thumbnail pixel', async () => {
+  const skia = await nodeGraphics.loadSkia();
+  const surface = skia.Surface.Make(2048, 64)!;
+  surface.getCanvas().clear(skia.Color('white'));
+  for (let x = 0; x < 2048; x += 2) {
+    surface.getCanvas().drawRect(skia.XYWHRect(x, 0, 1, 64), skia.Paint());
+  }
+
+  const {contents} = renderPhoto(
+    skia,
+    surface.makeImageSnapshot().encodeToBase64(),
+    ENCODING_BY_QUALITY.standard,
+  );
+
+  const {width, getColor} = await decodePixels(contents.thumbnail);
+  const levels = Array.from({length: width}, (_, x) => getColor(x, 8)[1]);
+  expect(Math.max(...levels) - Math.min(...levels)).toBeLessThan(10);
+});
