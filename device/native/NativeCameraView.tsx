@@ -1,7 +1,8 @@
-import {useImperativeHandle, useState} from 'react';
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Camera,
+  type CameraRef,
   useCameraDevice,
   usePhotoOutput,
 } from 'react-native-vision-camera';
@@ -14,6 +15,7 @@ const NativeCameraView = ({
   onReady,
   onError,
 }: CameraViewProps) => {
+  const camera = useRef<CameraRef>(null);
   const [isStarted, setIsStarted] = useState(false);
   const hasTorch = useCameraDevice('back')?.hasTorch ?? false;
   // iOS defaults to HEIC.
@@ -29,17 +31,23 @@ const NativeCameraView = ({
     },
   }));
 
-  // Android rejects any torch mode without a torch or a running session.
-  const canSetTorch = hasTorch && isActive && isStarted;
-  const torchMode = isTorchOn ? 'on' : 'off';
+  // Android rejects a request that a later one or a stop cancels. The torchMode
+  // prop would pass that to onError, as if the camera had failed.
+  useEffect(() => {
+    if (hasTorch && isStarted) {
+      camera.current?.controller
+        ?.setTorchMode(isTorchOn ? 'on' : 'off')
+        .catch(() => {});
+    }
+  }, [hasTorch, isStarted, isTorchOn]);
 
   return (
     <Camera
+      ref={camera}
       style={StyleSheet.absoluteFill}
       device="back"
       outputs={[photoOutput]}
       isActive={isActive}
-      torchMode={canSetTorch ? torchMode : undefined}
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
       onStarted={() => {

@@ -1,4 +1,4 @@
-import {act, render} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import type {CameraHandle} from '../../../device/CameraView';
 import NativeCameraView from '../../../device/native/NativeCameraView';
@@ -22,7 +22,9 @@ function renderCamera(hasTorch = true) {
     onError: jest.fn(),
   };
   render(<NativeCameraView {...props} isActive isTorchOn />);
-  return props;
+  const setTorchMode = jest.fn(async () => {});
+  getCameraProps().ref.current = {controller: {setTorchMode}};
+  return {...props, setTorchMode};
 }
 
 test('captures JPEG instead of HEIC', () => {
@@ -47,19 +49,30 @@ test('reports its capabilities when the session starts', () => {
   expect(onReady).toHaveBeenCalledWith({hasTorch: true});
 });
 
-test('sets no torchMode before the session starts', () => {
-  renderCamera();
+test('does not set the torch before the session starts', () => {
+  const {setTorchMode, ...props} = renderCamera();
 
-  expect(getCameraProps().torchMode).toBeUndefined();
+  screen.rerender(<NativeCameraView {...props} isActive isTorchOn={false} />);
+
+  expect(setTorchMode).not.toHaveBeenCalled();
 });
 
 test.each([
-  [true, 'on'],
-  [false, undefined],
-])('with hasTorch %s, sets torchMode to %s', (hasTorch, expected) => {
-  renderCamera(hasTorch);
+  [true, [['on']]],
+  [false, []],
+])('with hasTorch %s, the setTorchMode calls are %j', (hasTorch, expected) => {
+  const {setTorchMode} = renderCamera(hasTorch);
 
   act(() => getCameraProps().onStarted());
 
-  expect(getCameraProps().torchMode).toBe(expected);
+  expect(setTorchMode.mock.calls).toEqual(expected);
+});
+
+test('does not report a cancelled torch request as a camera error', async () => {
+  const {onError, setTorchMode} = renderCamera();
+  setTorchMode.mockRejectedValue(new Error('OperationCanceledException'));
+
+  await act(async () => getCameraProps().onStarted());
+
+  expect(onError).not.toHaveBeenCalled();
 });
