@@ -35,7 +35,15 @@ export interface AreaDownload {
 export interface RoadDataState {
   storedAreas: StoredArea[];
   downloads: AreaDownload[];
+  /** The database failed to open or to migrate, or is corrupt. */
+  isUnreadable: boolean;
 }
+
+export const EMPTY_ROAD_DATA: RoadDataState = {
+  storedAreas: [],
+  downloads: [],
+  isUnreadable: false,
+};
 
 /** Everything that is known about one county. */
 export interface AreaItem {

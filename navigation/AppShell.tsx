@@ -14,6 +14,7 @@ import {startApp} from '../redux/actions/sessionActions';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {selectStartup} from '../redux/slices/sessionSlice';
 import {selectSettings} from '../redux/slices/settingsSlice';
+import StartFailedScreen from '../screens/auth/StartFailedScreen';
 import StartupScreen from '../screens/auth/StartupScreen';
 import NoticeHost from '../screens/common/NoticeHost';
 import RenderErrorScreen from '../screens/common/RenderErrorScreen';
@@ -71,14 +72,16 @@ const AppShell = () => {
         renderWithTheme(<RenderErrorScreen onRestart={resetError} />)
       }>
       {renderWithTheme(
-        startup === 'complete' ? (
-          <NavigationContainer
-            theme={isDark ? DARK_NAVIGATION_THEME : LIGHT_NAVIGATION_THEME}>
-            <RootStack />
-          </NavigationContainer>
-        ) : (
-          <StartupScreen />
-        ),
+        <>
+          {startup === 'running' && <StartupScreen />}
+          {startup === 'failed' && <StartFailedScreen />}
+          {startup === 'complete' && (
+            <NavigationContainer
+              theme={isDark ? DARK_NAVIGATION_THEME : LIGHT_NAVIGATION_THEME}>
+              <RootStack />
+            </NavigationContainer>
+          )}
+        </>,
       )}
     </ErrorBoundary>
   );

@@ -15,6 +15,9 @@ test('start-up failure', async ({app, page, captureApp}) => {
   await app.restart();
   await waitForText(page, 'Vegmeter could not start');
   await captureApp('start-failed');
+
+  await pressButton(page, 'Sign out');
+  await captureApp('start-failed-sign-out');
 });
 
 test('location permission', async ({app, page, captureApp}) => {

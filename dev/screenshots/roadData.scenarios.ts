@@ -78,3 +78,19 @@ test('no list', async ({app, page, captureApp}) => {
   await page.getByRole('button', {name: 'Back'}).click();
   await captureApp('navigator-disabled');
 });
+
+test('unreadable file', async ({app, page, captureApp}) => {
+  await app.open();
+  await app.signIn();
+  await page.evaluate(async () => {
+    const {phone} = window.preview;
+    await window.preview.terminateApp();
+    phone.databases.importFile('roads.db', new Uint8Array(4096).fill(1));
+  });
+
+  await app.restart();
+  await expect(
+    page.getByRole('button', {name: 'Remove road data'}),
+  ).toBeVisible();
+  await captureApp('unreadable');
+});

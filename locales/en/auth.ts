@@ -12,6 +12,8 @@ export default {
     credentials: 'Wrong e-mail or password',
     throttled: 'Too many attempts. Wait a few minutes and try again.',
     network: 'No connection',
+    storage:
+      'Your work on this phone could not be opened. Nothing is deleted. Free up space, or use another phone.',
     unknown: 'Could not sign in. Try again in a moment.',
   },
   signInAgain: {
@@ -31,6 +33,9 @@ export default {
     pendingTitle_other: '{{count}} records are not uploaded',
     pendingMessage:
       'Whatever is left stays on this phone, and is uploaded the next time you sign in here.',
+    unreadableTitle: 'Your work could not be uploaded',
+    unreadableMessage:
+      'What you have saved stays on this phone. A recording track ends at its last saved point.',
     confirmPending: 'Sign out anyway',
   },
   roles: {

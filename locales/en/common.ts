@@ -8,6 +8,7 @@ export default {
   loading: 'Loading',
   ok: 'OK',
   retry: 'Retry',
+  retryFailed: 'It still does not work.',
   save: 'Save',
   search: 'Search',
   tryAgain: 'Try again',
@@ -26,7 +27,7 @@ export default {
   startFailed: {
     title: 'Vegmeter could not start',
     message:
-      'Your data is still on this phone. Check that the phone has free space, then try again.',
+      'Your saved work could not be opened. Free up space if the phone is full, then try again. Do not uninstall the app: that deletes work that is not uploaded.',
   },
   renderFailed: {
     title: 'This screen stopped working',

@@ -41,6 +41,10 @@ export default {
     title: 'No road data for this area',
     message: 'You are outside the counties stored on this phone.',
   },
+  unreadable: {
+    title: 'The road data cannot be read',
+    message: 'Download it again to get road references here.',
+  },
   search: {
     placeholder: 'Road, reference or object',
     recent: 'Recent',

@@ -39,6 +39,17 @@ export default {
     message:
       'The server has not fetched any road data. Ask your administrator, then try again.',
   },
+  unreadable: {
+    title: 'The road data cannot be read',
+    message:
+      'Free up space if the phone is full, then try again. If that does not help, remove the road data and download it again.',
+  },
+  reset: {
+    action: 'Remove road data',
+    title: 'Remove all road data?',
+    message:
+      'You get no road references until you download a county again. Registrations and tracks are kept.',
+  },
   remove: {
     action: 'Remove',
     label: 'Remove {{name}}',

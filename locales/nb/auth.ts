@@ -14,6 +14,8 @@ export default {
     credentials: 'Feil e-post eller passord',
     throttled: 'For mange forsøk. Vent noen minutter og prøv igjen.',
     network: 'Ingen forbindelse',
+    storage:
+      'Kunne ikke åpne arbeidet ditt på denne telefonen. Ingenting er slettet. Frigjør plass, eller bruk en annen telefon.',
     unknown: 'Kunne ikke logge inn. Prøv igjen om litt.',
   },
   signInAgain: {
@@ -33,6 +35,9 @@ export default {
     pendingTitle_other: '{{count}} oppføringer er ikke lastet opp',
     pendingMessage:
       'Det som gjenstår, blir liggende på telefonen og lastes opp neste gang du logger inn her.',
+    unreadableTitle: 'Kunne ikke laste opp arbeidet',
+    unreadableMessage:
+      'Det du har lagret, blir liggende på telefonen. Pågående sporing avsluttes ved siste lagrede punkt.',
     confirmPending: 'Logg ut likevel',
   },
   roles: {

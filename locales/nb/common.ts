@@ -10,6 +10,7 @@ export default {
   loading: 'Laster',
   ok: 'OK',
   retry: 'Prøv igjen',
+  retryFailed: 'Det virker fortsatt ikke.',
   save: 'Lagre',
   search: 'Søk',
   tryAgain: 'Prøv igjen',
@@ -28,7 +29,7 @@ export default {
   startFailed: {
     title: 'Vegmeter kunne ikke starte',
     message:
-      'Dataene dine ligger fortsatt på telefonen. Sjekk at den har ledig plass, og prøv igjen.',
+      'Kunne ikke åpne det du har lagret. Frigjør plass hvis telefonen er full, og prøv igjen. Ikke slett appen, for da mister du det som ikke er lastet opp.',
   },
   renderFailed: {
     title: 'Denne siden sluttet å virke',

@@ -43,6 +43,10 @@ export default {
     title: 'Ingen vegdata for dette området',
     message: 'Du er utenfor fylkene som er lagret på telefonen.',
   },
+  unreadable: {
+    title: 'Kan ikke lese vegdataene',
+    message: 'Last dem ned på nytt for å få vegreferanser her.',
+  },
   search: {
     placeholder: 'Veg, referanse eller objekt',
     recent: 'Siste søk',

@@ -42,6 +42,17 @@ export default {
     message:
       'Serveren har ikke hentet vegdata. Kontakt administratoren, og prøv igjen.',
   },
+  unreadable: {
+    title: 'Kan ikke lese vegdataene',
+    message:
+      'Frigjør plass hvis telefonen er full, og prøv igjen. Hjelper ikke det, må du fjerne vegdataene og laste dem ned på nytt.',
+  },
+  reset: {
+    action: 'Fjern vegdata',
+    title: 'Fjerne alle vegdata?',
+    message:
+      'Du får ikke vegreferanser før du laster ned et fylke igjen. Registreringer og spor beholdes.',
+  },
   remove: {
     action: 'Fjern',
     label: 'Fjern {{name}}',

@@ -1,6 +1,7 @@
 import type {Credentials} from '../../models/credentials';
 import {ApiError} from '../../services/api/ApiError';
 import {countOutboxRecords} from '../../services/database/repositories/outboxRepository';
+import {FixBuffer} from '../../services/tracking/FixBuffer';
 import type {AppThunk} from '../createStore';
 import {showToast} from '../slices/noticeSlice';
 import {
@@ -12,7 +13,8 @@ import {runOperation, runUserOperation} from './noticeActions';
 import {refreshPermissions} from './permissionActions';
 import {restoreRoute} from './routeActions';
 
-export type SignInFailure = 'credentials' | 'throttled' | 'network' | 'unknown';
+export type SignInFailure =
+  'credentials' | 'throttled' | 'network' | 'storage' | 'unknown';
 
 const SIGN_IN_FAILURE_BY_STATUS = new Map<number | null, SignInFailure>([
   [null, 'network'],
@@ -38,6 +40,29 @@ export function startApp(): AppThunk {
   };
 }
 
+export function retryStart(): AppThunk {
+  return async (dispatch, getState, {translator}) => {
+    await dispatch(startApp());
+    if (selectStartup(getState()) === 'failed') {
+      dispatch(showToast(translator.t('common.retryFailed')));
+    }
+  };
+}
+
+/** Frees the phone for other users. The user's database and photos are kept. */
+export function signOutAfterFailedStart(): AppThunk {
+  return async dispatch => {
+    await dispatch(
+      runOperation(async services => {
+        // The native recorder runs on, although no user services own it.
+        await new FixBuffer(services).stopCollection();
+        await services.session.signOut();
+      }),
+    );
+    await dispatch(startApp());
+  };
+}
+
 export function signIn({
   email,
   password,
@@ -47,10 +72,9 @@ export function signIn({
       await session.signIn(email, password);
       return null;
     } catch (error) {
-      const failure =
-        error instanceof ApiError &&
-        SIGN_IN_FAILURE_BY_STATUS.get(error.status);
-      return failure || 'unknown';
+      return error instanceof ApiError
+        ? (SIGN_IN_FAILURE_BY_STATUS.get(error.status) ?? 'unknown')
+        : 'storage';
     }
   };
 }

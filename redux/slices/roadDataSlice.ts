@@ -4,13 +4,11 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {getBoundsCorners} from '../../models/geometry';
-import type {RoadDataState} from '../../models/roadArea';
-
-const initialState: RoadDataState = {storedAreas: [], downloads: []};
+import {EMPTY_ROAD_DATA, type RoadDataState} from '../../models/roadArea';
 
 export const roadDataSlice = createSlice({
   name: 'roadData',
-  initialState,
+  initialState: EMPTY_ROAD_DATA,
   reducers: {
     roadDataChanged: (_state, action: PayloadAction<RoadDataState>) =>
       action.payload,
@@ -23,9 +21,14 @@ export const roadDataSlice = createSlice({
         storedAreas.flatMap(({area}) => getBoundsCorners(area.bounds)),
     ),
     selectHasRoadData: state => state.storedAreas.length > 0,
+    selectIsRoadDataUnreadable: state => state.isUnreadable,
   },
 });
 
 export const {roadDataChanged} = roadDataSlice.actions;
-export const {selectRoadData, selectStoredAreaCorners, selectHasRoadData} =
-  roadDataSlice.selectors;
+export const {
+  selectRoadData,
+  selectStoredAreaCorners,
+  selectHasRoadData,
+  selectIsRoadDataUnreadable,
+} = roadDataSlice.selectors;

@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import ForcedSignOutSheet from '../../components/auth/ForcedSignOutSheet';
 import ConfirmationSheet from '../../components/common/ConfirmationSheet';
 import InlineAlert from '../../components/common/InlineAlert';
 import {reportError} from '../../redux/actions/noticeActions';
@@ -7,7 +8,7 @@ import {signOut, uploadBeforeSignOut} from '../../redux/actions/sessionActions';
 import {useAppDispatch} from '../../redux/hooks';
 import {useOutboxCounts} from '../../redux/queries/syncQueries';
 
-type SignOutStep = 'confirm' | 'upload' | 'confirmPending';
+type SignOutStep = 'confirm' | 'upload' | 'confirmPending' | 'confirmFailed';
 
 interface SignOutSheetProps {
   onClose(): void;
@@ -32,7 +33,7 @@ const SignOutSheet = ({onClose}: SignOutSheetProps) => {
         })
         .catch(error => {
           if (!isCancelled) {
-            setStep('confirm');
+            setStep('confirmFailed');
             dispatch(reportError(error));
           }
         });
@@ -42,6 +43,14 @@ const SignOutSheet = ({onClose}: SignOutSheetProps) => {
     };
   }, [dispatch, step]);
 
+  if (step === 'confirmFailed') {
+    return (
+      <ForcedSignOutSheet
+        onConfirm={() => dispatch(signOut())}
+        onCancel={onClose}
+      />
+    );
+  }
   if (step === 'confirm' || pendingCount === 0) {
     return (
       <ConfirmationSheet

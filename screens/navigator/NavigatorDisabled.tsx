@@ -6,14 +6,17 @@ import StateMessage from '../../components/common/StateMessage';
 import {getDownloadFraction} from '../../models/roadArea';
 import {useAppSelector} from '../../redux/hooks';
 import {selectRoadData} from '../../redux/slices/roadDataSlice';
+import UnreadableRoadData from '../roadData/UnreadableRoadData';
 
 const NavigatorDisabled = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const download = useAppSelector(selectRoadData).downloads.find(
-    ({status}) => status === 'downloading',
-  );
+  const {downloads, isUnreadable} = useAppSelector(selectRoadData);
+  const download = downloads.find(({status}) => status === 'downloading');
 
+  if (isUnreadable) {
+    return <UnreadableRoadData />;
+  }
   if (download) {
     const title = t('roadData.progressLabel', {name: download.area.name});
     return (

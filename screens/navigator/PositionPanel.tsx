@@ -7,6 +7,7 @@ import {formatCoordinate} from '../../models/geometry';
 import {copyText} from '../../redux/actions/navigatorActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectPermissions} from '../../redux/slices/permissionsSlice';
+import {selectIsRoadDataUnreadable} from '../../redux/slices/roadDataSlice';
 import {usePosition} from '../common/usePosition';
 import NoPositionPanel from './NoPositionPanel';
 
@@ -17,6 +18,8 @@ const PositionPanel = () => {
   const navigation = useNavigation();
   const position = usePosition();
   const {preciseLocation} = useAppSelector(selectPermissions);
+  const isUnreadable = useAppSelector(selectIsRoadDataUnreadable);
+  const noDataKey = isUnreadable ? 'navigator.unreadable' : 'navigator.noData';
 
   if (preciseLocation !== 'granted') {
     return <NoPositionPanel cause="approximate" />;
@@ -46,8 +49,8 @@ const PositionPanel = () => {
       return (
         <MessagePanel
           icon="map-marker-question-outline"
-          title={t('navigator.noData.title')}
-          message={t('navigator.noData.message')}
+          title={t(`${noDataKey}.title`)}
+          message={t(`${noDataKey}.message`)}
           action={{
             label: t('navigator.disabled.action'),
             onPress: () => navigation.navigate('RoadData'),

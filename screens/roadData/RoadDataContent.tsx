@@ -6,15 +6,21 @@ import ScrollContent from '../../components/common/ScrollContent';
 import StateMessage from '../../components/common/StateMessage';
 import {isOnPhone} from '../../models/roadArea';
 import {useAppSelector} from '../../redux/hooks';
+import {selectIsRoadDataUnreadable} from '../../redux/slices/roadDataSlice';
 import {selectIsOnline} from '../../redux/slices/syncSlice';
 import AreaList from './AreaList';
+import UnreadableRoadData from './UnreadableRoadData';
 import {useAreaItems} from './useAreaItems';
 
 const RoadDataContent = () => {
   const {t} = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
+  const isUnreadable = useAppSelector(selectIsRoadDataUnreadable);
   const {items, query} = useAreaItems();
 
+  if (isUnreadable) {
+    return <UnreadableRoadData />;
+  }
   if (items.length > 0) {
     // A chosen county moves to the top; the new key scrolls the list there.
     return (

@@ -54,7 +54,13 @@ export class SessionService {
     }
     await device.secureStore.setItem(TOKEN_KEY, token);
     await writeJson(device.keyValueStore, USER_KEY, user);
-    await this.openSession(user, token);
+    try {
+      await this.openSession(user, token);
+    } catch (error) {
+      // A stored user whose database does not open would fail the next start.
+      await this.signOut();
+      throw error;
+    }
   }
 
   /** The user's database and photos stay on the phone for the next sign-in. */

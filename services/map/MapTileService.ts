@@ -72,6 +72,12 @@ export class MapTileService {
     }
   }
 
+  async removeAllOverviews(): Promise<void> {
+    for (const areaCode of Object.keys(await this.loadOverviews())) {
+      await this.removeOverview(areaCode);
+    }
+  }
+
   async listOverviewPaths(): Promise<Set<string>> {
     const overviews = Object.values(await this.loadOverviews());
     return new Set(overviews.flatMap(({paths}) => paths));

@@ -1,5 +1,6 @@
 import {StorageFullError} from '../../device/StorageFullError';
 import {
+  EMPTY_ROAD_DATA,
   MAX_AREA_SEGMENT_COUNT,
   getPagesSizeBytes,
   type AreaDownload,
@@ -15,8 +16,14 @@ import {
   listDatasets,
   type DatasetState,
 } from '../database/repositories/roadDatasetRepository';
+import type {RoadDatabase} from '../database/RoadDatabase';
 import {downloadArea, type DownloadContext} from './downloadArea';
 import {fetchRoadAreas} from './roadDataApi';
+
+interface RoadDataContext extends DownloadContext {
+  database: RoadDatabase;
+  changes: ChangeEmitter;
+}
 
 interface DownloadTask {
   controller: AbortController;
@@ -33,28 +40,26 @@ function classifyFailure(error: unknown): DownloadFailure {
 
 /** Downloads and removes counties. One download runs at a time. */
 export class RoadDataService {
-  readonly state = new ObservableValue<RoadDataState>({
-    storedAreas: [],
-    downloads: [],
-  });
+  readonly state = new ObservableValue(EMPTY_ROAD_DATA);
   private readonly tasks = new Map<string, DownloadTask>();
   private queue: Promise<void> = Promise.resolve();
 
-  constructor(
-    private readonly context: DownloadContext & {changes: ChangeEmitter},
-  ) {}
+  constructor(private readonly context: RoadDataContext) {
+    context.database.corruptionDetected.subscribe(() => this.markUnreadable());
+  }
 
-  async loadState(): Promise<void> {
-    const datasets = await listDatasets(this.context.database, 'staging');
-    for (const {area, storedPageCount} of datasets) {
-      const storedBytes = getPagesSizeBytes(area, storedPageCount);
-      this.setDownload(area.areaCode, {
-        area,
-        status: 'interrupted',
-        storedBytes,
-      });
-    }
-    await this.loadStoredAreas();
+  /** Never rejects: unreadable road data must not stop uploads or a recording. */
+  openStorage(): Promise<void> {
+    return this.runExclusively(() => this.loadState());
+  }
+
+  /** Deletes every county with its database file, which may be unreadable. */
+  resetStorage(): Promise<void> {
+    return this.runExclusively(async () => {
+      await this.context.database.deleteFile();
+      await this.context.tiles.removeAllOverviews();
+      await this.loadState();
+    });
   }
 
   /** Starts, resumes or updates a county. A failure is reported in `state`. */
@@ -81,6 +86,29 @@ export class RoadDataService {
 
   async removeArea(areaCode: string): Promise<void> {
     await this.discardDatasets(areaCode, ['staging', 'active', 'obsolete']);
+  }
+
+  /** Aborts all downloads first. A failure is reported in `state`. */
+  private runExclusively(operation: () => Promise<void>): Promise<void> {
+    this.tasks.forEach(({controller}) => controller.abort());
+    this.tasks.clear();
+    this.queue = this.queue.then(operation).catch(() => this.markUnreadable());
+    return this.queue;
+  }
+
+  private async loadState(): Promise<void> {
+    const {database} = this.context;
+    await database.open();
+    const datasets = await listDatasets(database, 'staging');
+    await this.loadStoredAreas();
+    this.updateState({
+      isUnreadable: false,
+      downloads: datasets.map(({area, storedPageCount}) => ({
+        area,
+        status: 'interrupted',
+        storedBytes: getPagesSizeBytes(area, storedPageCount),
+      })),
+    });
   }
 
   private async runDownload(
@@ -151,7 +179,7 @@ export class RoadDataService {
       area,
       downloadedAt,
     }));
-    this.state.set({...this.state.get(), storedAreas});
+    this.updateState({storedAreas});
     this.context.changes.emit(['roadData']);
   }
 
@@ -170,13 +198,17 @@ export class RoadDataService {
   }
 
   private setDownload(areaCode: string, download: AreaDownload | null): void {
-    const state = this.state.get();
-    const others = state.downloads.filter(
-      ({area}) => area.areaCode !== areaCode,
-    );
-    this.state.set({
-      ...state,
-      downloads: download ? [...others, download] : others,
-    });
+    const others = this.state
+      .get()
+      .downloads.filter(({area}) => area.areaCode !== areaCode);
+    this.updateState({downloads: download ? [...others, download] : others});
+  }
+
+  private markUnreadable(): void {
+    this.updateState({isUnreadable: true});
+  }
+
+  private updateState(fields: Partial<RoadDataState>): void {
+    this.state.set({...this.state.get(), ...fields});
   }
 }

@@ -26,9 +26,6 @@ export function createRoadServices(
     network,
     position: new PositionService(context.device, network),
     search: new RoadSearch(database, network),
-    async start() {
-      await database.open();
-      await data.loadState();
-    },
+    start: () => data.openStorage(),
   };
 }

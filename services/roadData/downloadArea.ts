@@ -20,7 +20,7 @@ const SEGMENTS_PER_TRANSACTION = 250;
 
 export interface DownloadContext extends Pick<AppContext, 'api' | 'device'> {
   database: Database;
-  tiles: Pick<MapTileService, 'downloadOverview' | 'removeOverview'>;
+  tiles: MapTileService;
 }
 
 function throwIfAborted(signal: AbortSignal): void {

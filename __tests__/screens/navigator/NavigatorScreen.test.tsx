@@ -7,6 +7,7 @@ import {
 import {getDistanceM} from '../../../models/geometry';
 import type {Coordinate} from '../../../models/position';
 import {driveThrough} from '../../support/appEvents';
+import {corruptTable} from '../../support/corruption';
 import {getMapProps, longPressMap, panMap} from '../../support/mapDriver';
 import {renderNavigator} from '../../support/navigatorDriver';
 import {createRegistration} from '../../support/registrationBuilders';
@@ -57,6 +58,15 @@ test('says that there is no road data outside the stored counties', async () => 
   expect(screen.getByText('No road data for this area')).toBeVisible();
 });
 
+test('says that the road data is unreadable when a lookup finds corruption', async () => {
+  const app = await renderNavigator();
+  corruptTable(app, 'road_segments');
+
+  await driveThrough(app, getE6Coordinate(4200));
+
+  expect(screen.getByText('The road data cannot be read')).toBeVisible();
+});
+
 test('offers the system settings when location services are off', async () => {
   const {phone} = await renderNavigator();
   await actAsync(() => phone.geolocation.setAvailable(false));
@@ -66,26 +76,40 @@ test('offers the system settings when location services are off', async () => {
   expect(phone.permissions.settingsOpenCount).toBe(1);
 });
 
-test('keeps the screen and GPS on only while the Navigator is shown', async () => {
+test('keeps the screen on only while it is shown', async () => {
   const {phone} = await renderNavigator();
-  expect(phone.system.isKeptAwake).toBe(true);
+  const wasKeptAwake = phone.system.isKeptAwake;
 
   await openTab('Settings');
 
-  expect(phone.system.isKeptAwake).toBe(false);
+  expect([wasKeptAwake, phone.system.isKeptAwake]).toEqual([true, false]);
+});
+
+test('stops GPS when another tab is shown', async () => {
+  const {phone} = await renderNavigator();
+
+  await openTab('Settings');
+
   expect(phone.geolocation.getWatcherCount()).toBe(0);
 });
 
-test('a pan stops following until the recentre button is pressed', async () => {
-  const app = await renderNavigator();
-  await driveThrough(app, getE6Coordinate(100));
+describe('after a pan', () => {
+  beforeEach(async () => {
+    const app = await renderNavigator();
+    await driveThrough(app, getE6Coordinate(100));
+    await panMap(getE6Coordinate(3000));
+    await driveThrough(app, getE6Coordinate(120));
+  });
 
-  await panMap(getE6Coordinate(3000));
-  await driveThrough(app, getE6Coordinate(120));
-  expect(isMapCentredOn(getE6Coordinate(3000))).toBe(true);
+  test('the map does not follow the position', () => {
+    expect(isMapCentredOn(getE6Coordinate(3000))).toBe(true);
+  });
 
-  await pressButton('Follow my position');
-  expect(isMapCentredOn(getE6Coordinate(120))).toBe(true);
+  test('the recentre button returns to the position', async () => {
+    await pressButton('Follow my position');
+
+    expect(isMapCentredOn(getE6Coordinate(120))).toBe(true);
+  });
 });
 
 test('following resumes by itself while driving', async () => {

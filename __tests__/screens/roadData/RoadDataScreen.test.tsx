@@ -1,9 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {NORDLAND} from '../../../dev/fakeServer/roadFixture';
+import {ROAD_DATABASE_FILE_NAME} from '../../../services/database/RoadDatabase';
 import {setOnline} from '../../support/appEvents';
+import {corruptFile} from '../../support/corruption';
 import {getMapProps} from '../../support/mapDriver';
 import {renderNavigator} from '../../support/navigatorDriver';
-import {renderApp} from '../../support/renderApp';
+import {renderApp, renderRestartedApp} from '../../support/renderApp';
 import {matchPageRequest} from '../../support/roadData';
 import {launchSignedInApp} from '../../support/testApp';
 import {openTab, pressButton} from '../../support/userActions';
@@ -12,14 +14,19 @@ async function renderFirstRun() {
   return renderApp(await launchSignedInApp());
 }
 
-test('the first download shows its progress and mounts a map', async () => {
+test('the first run mounts a map, which Android must start once online', async () => {
+  await renderFirstRun();
+
+  expect(getMapProps()).toBeDefined();
+});
+
+test('a download shows its progress', async () => {
   const {server} = await renderFirstRun();
   server.faults.add({type: 'holdResponse', matches: matchPageRequest(3)});
 
   await pressButton('Download Nordland');
 
   expect(screen.getByText('3.2 of 8.0 MB')).toBeVisible();
-  expect(getMapProps()).toBeDefined();
 });
 
 test('a cancelled county can be downloaded again', async () => {
@@ -37,15 +44,49 @@ test('a cancelled county can be downloaded again', async () => {
   expect(screen.getByText('8.0 MB · downloaded today')).toBeVisible();
 });
 
-test('a failed download says where it stopped and can be retried', async () => {
-  const {server} = await renderFirstRun();
-  server.faults.add({type: 'offline', matches: matchPageRequest(3), count: 1});
-  await pressButton('Download Nordland');
-  expect(screen.getByText('Connection lost at 40%')).toBeVisible();
+describe('a failed download', () => {
+  beforeEach(async () => {
+    const {server} = await renderFirstRun();
+    server.faults.add({
+      type: 'offline',
+      matches: matchPageRequest(3),
+      count: 1,
+    });
+    await pressButton('Download Nordland');
+  });
 
-  await pressButton('Retry');
+  test('says where it stopped', () => {
+    expect(screen.getByText('Connection lost at 40%')).toBeVisible();
+  });
 
-  expect(screen.getByText('Ready')).toBeVisible();
+  test('can be retried', async () => {
+    await pressButton('Retry');
+
+    expect(screen.getByText('Ready')).toBeVisible();
+  });
+});
+
+describe('a corrupt file', () => {
+  beforeEach(async () => {
+    const app = await renderNavigator();
+    corruptFile(app, ROAD_DATABASE_FILE_NAME);
+    await renderRestartedApp(app);
+  });
+
+  test('is reported again by Try again', async () => {
+    await pressButton('Try again');
+
+    expect(screen.getByText('It still does not work.')).toBeOnTheScreen();
+  });
+
+  test('can be replaced by a new download', async () => {
+    await pressButton('Remove road data');
+    await pressButton('Remove');
+
+    await pressButton('Download Nordland');
+
+    expect(screen.getByText('Ready')).toBeVisible();
+  });
 });
 
 test('says how much space a county needs', async () => {

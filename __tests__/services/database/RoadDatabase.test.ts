@@ -1,10 +1,16 @@
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
+import {flushPromises} from '../../../dev/standIns/FakeClock';
+import {EMPTY_ROAD_DATA} from '../../../models/roadArea';
 import {ROAD_DATABASE_FILE_NAME} from '../../../services/database/RoadDatabase';
+import {listTileFiles} from '../../../services/map/tileFiles';
+import {corruptFile, corruptTable} from '../../support/corruption';
 import {createRegistration} from '../../support/registrationBuilders';
-import {launchAppWithRoadData, storeRoadData} from '../../support/roadData';
+import {
+  launchAppWithRoadData,
+  matchPageRequest,
+  storeRoadData,
+} from '../../support/roadData';
 import {restartApp, type SignedInApp} from '../../support/testApp';
-
-const INVALID_FILE = new Uint8Array(8192).fill(1);
 
 let app: SignedInApp;
 
@@ -12,14 +18,13 @@ beforeEach(async () => {
   app = await launchAppWithRoadData();
 });
 
-const countStoredAreas = ({services}: SignedInApp) =>
-  services.roads.data.state.get().storedAreas.length;
+const getRoadData = ({services}: SignedInApp) =>
+  services.roads.data.state.get();
 
 test('a corrupt file does not hold back pending uploads', async () => {
   app.phone.network.setOnline(false);
   const id = await createRegistration(app);
-  app.phone.terminateApp();
-  app.phone.databases.importFile(ROAD_DATABASE_FILE_NAME, INVALID_FILE);
+  corruptFile(app, ROAD_DATABASE_FILE_NAME);
   app.phone.network.setOnline(true);
 
   await restartApp(app);
@@ -27,50 +32,44 @@ test('a corrupt file does not hold back pending uploads', async () => {
   expect(app.server.registrations.listRecords()).toMatchObject([{id}]);
 });
 
-test('a county can be downloaded again after a corrupt file', async () => {
-  app.phone.databases.importFile(ROAD_DATABASE_FILE_NAME, INVALID_FILE);
+test('corruption that a lookup finds sets isUnreadable', async () => {
+  corruptTable(app, 'road_segments');
+
+  await app.services.roads.network
+    .findNearest(getE6Coordinate(100))
+    .catch(() => {});
+
+  expect(getRoadData(app).isUnreadable).toBe(true);
+});
+
+test('a file that failed to open is kept for a retry', async () => {
+  const allowReads = app.phone.databases.statements.subscribe(sql => {
+    if (sql.includes('auto_vacuum')) {
+      throw new Error('disk I/O error');
+    }
+  });
   const restarted = await restartApp(app);
+  allowReads();
 
-  await storeRoadData(restarted);
+  await restarted.services.roads.data.openStorage();
 
-  expect(countStoredAreas(restarted)).toBe(1);
+  expect(getRoadData(restarted)).toEqual(getRoadData(app));
 });
 
-describe('corruption that a lookup finds', () => {
-  beforeEach(async () => {
-    const allowReads = app.phone.databases.statements.subscribe(() => {
-      throw new Error('database disk image is malformed');
-    });
-    await app.services.roads.network
-      .findNearest(getE6Coordinate(100))
-      .catch(allowReads);
+describe('resetStorage', () => {
+  test('aborts a running download', async () => {
+    app.server.faults.add({type: 'holdResponse', matches: matchPageRequest(1)});
+    storeRoadData(app);
+    await flushPromises();
+
+    await app.services.roads.data.resetStorage();
+
+    expect(getRoadData(app)).toEqual(EMPTY_ROAD_DATA);
   });
 
-  test('replaces the file at the next start', async () => {
-    expect(countStoredAreas(await restartApp(app))).toBe(0);
+  test('deletes the overview tiles', async () => {
+    await app.services.roads.data.resetStorage();
+
+    expect(await listTileFiles(app.phone.fileSystem)).toEqual([]);
   });
-
-  test('replaces the file only once', async () => {
-    await storeRoadData(await restartApp(app));
-
-    expect(countStoredAreas(await restartApp(app))).toBe(1);
-  });
-});
-
-test('any other failure to start keeps the file', async () => {
-  const allowReads = app.phone.databases.statements.subscribe(() => {
-    throw new Error('disk I/O error');
-  });
-
-  await restartApp(app).catch(allowReads);
-
-  expect(countStoredAreas(await restartApp(app))).toBe(1);
-});
-
-test("a corrupt user's database is never replaced", async () => {
-  app.phone.databases.importFile(`user-${app.user.id}.db`, INVALID_FILE);
-
-  await restartApp(app).catch(() => {});
-
-  await expect(restartApp(app)).rejects.toThrow('not a database');
 });
