@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {CapturedPhoto} from './photo';
 import type {Coordinate} from './position';
-import {type RecordLocation, recordLocationSchema} from './recordLocation';
+import {recordLocationSchema} from './recordLocation';
 import {registrationSchema} from './registration';
 
 export const registrationDraftSchema = registrationSchema.extend({
@@ -32,10 +32,9 @@ export interface DraftSource {
   registrationId?: string;
   /** A point on the map, which is matched to the nearest road. */
   coordinate?: Coordinate;
-  /** The position at the shutter of `photo`. */
-  location?: RecordLocation | null;
-  photo?: CapturedPhoto;
   objectId?: string;
+  /** The draft that the camera has just stored for its photo. */
+  photoDraft?: RegistrationDraft;
 }
 
 type PhotoChanges = Pick<RegistrationDraft, 'addedPhotos' | 'removedPhotoIds'>;

@@ -64,6 +64,8 @@ export default {
     accuracy: 'GPS ±{{distance}}',
     lowAccuracy: 'Low accuracy ±{{distance}}',
     manual: 'Set by hand',
+    locatingTitle: 'Finding your position…',
+    locatingMessage: 'You can fill in the rest meanwhile.',
     unsetTitle: 'The position is not set',
     missingTitle: 'No fresh GPS position',
     missingMessage: 'Type the road reference, or place a pin on the map.',

@@ -67,6 +67,8 @@ export default {
     accuracy: 'GPS ±{{distance}}',
     lowAccuracy: 'Lav nøyaktighet ±{{distance}}',
     manual: 'Satt manuelt',
+    locatingTitle: 'Finner posisjonen din …',
+    locatingMessage: 'Du kan fylle ut resten så lenge.',
     unsetTitle: 'Posisjonen er ikke satt',
     missingTitle: 'Ingen fersk GPS-posisjon',
     missingMessage: 'Skriv vegreferansen, eller sett en nål i kartet.',

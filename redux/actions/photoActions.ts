@@ -32,12 +32,6 @@ export function pickGalleryPhotos(maxCount: number): AppThunk<CapturedPhoto[]> {
   };
 }
 
-/** Removes the files of a photo that has no row. */
-export function discardPhoto(photoId: string): AppThunk {
-  return (_dispatch, _getState, services) =>
-    services.getUserServices().registrations.photoFiles.removePhotos([photoId]);
-}
-
 export function addPhotoToRegistration(
   photo: CapturedPhoto,
   registrationId: string,

@@ -4,9 +4,10 @@ import type {
   RegistrationDraft,
   ValidRegistrationDraft,
 } from '../../models/registrationDraft';
+import type {Capture} from '../../services/photos/PhotoCapture';
 import {locatePin} from '../../services/registrations/locatePin';
 import type {AppThunk} from '../createStore';
-import {runUserOperation} from './noticeActions';
+import {reportError, runUserOperation} from './noticeActions';
 
 /** Saving a done entry can also start or complete its work order. */
 export function saveRegistration(
@@ -24,6 +25,20 @@ export function deleteRegistration(id: string): AppThunk<boolean> {
     ({workOrders}) => workOrders.orders.deleteRegistration(id),
     t => t('registrations.deleted'),
   );
+}
+
+export function createPhotoDraft(
+  capture: Capture,
+): AppThunk<RegistrationDraft | null> {
+  return async (dispatch, _getState, services) => {
+    const {drafts} = services.getUserServices().registrations;
+    try {
+      return await drafts.createPhotoDraft(capture);
+    } catch (error) {
+      await dispatch(reportError(error));
+      return null;
+    }
+  };
 }
 
 /** Runs on each keystroke, so a failure is the result and not a notice. */

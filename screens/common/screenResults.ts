@@ -6,7 +6,11 @@ import {EventEmitter} from '../../utils/EventEmitter';
 // Route parameters must be serialisable, so they carry an id and not a callback.
 type ResultEmitter<Result> = EventEmitter<{requestId: string; result: Result}>;
 
-export const cameraResults: ResultEmitter<CapturedPhoto> = new EventEmitter();
+/** A photo is sent at the shutter, and again if the user discards it. */
+export const cameraResults: ResultEmitter<{
+  photo: CapturedPhoto;
+  isDiscarded: boolean;
+}> = new EventEmitter();
 export const locationResults: ResultEmitter<RecordLocation> =
   new EventEmitter();
 

@@ -26,8 +26,12 @@ const PhotoField = ({photos, onChange}: PhotoFieldProps) => {
   const {navigate} = useNavigation();
   const isCameraBlocked =
     useAppSelector(selectPermissions).camera === 'blocked';
-  const requestId = useScreenResult(cameraResults, photo =>
-    onChange([...photos, photo]),
+  const requestId = useScreenResult(cameraResults, ({photo, isDiscarded}) =>
+    onChange(
+      isDiscarded
+        ? photos.filter(({id}) => id !== photo.id)
+        : [...photos, photo],
+    ),
   );
   const [photoToRemove, setPhotoToRemove] = useState<CapturedPhoto | null>(
     null,

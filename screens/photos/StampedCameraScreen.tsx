@@ -2,36 +2,33 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
 import ConfirmationSheet from '../../components/common/ConfirmationSheet';
-import {discardPhoto} from '../../redux/actions/photoActions';
-import {useAppDispatch} from '../../redux/hooks';
-import type {Capture} from '../../services/photos/PhotoCapture';
 import type {ScreenProps} from '../common/ScreenProps';
-import {cameraResults} from '../common/screenResults';
 import {useLeaveGuard} from '../common/useLeaveGuard';
 import {useKeepGpsOn} from '../common/usePosition';
 import PhotoDestinations from './PhotoDestinations';
 import PhotoReview from './PhotoReview';
 import PhotoSource from './PhotoSource';
+import {usePhotoReview} from './usePhotoReview';
 
 const StampedCameraScreen = ({
   navigation,
   route,
 }: ScreenProps<'StampedCamera'>) => {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const [capture, setCapture] = useState<Capture | null>(null);
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  const guard = useLeaveGuard(capture !== null);
   const requestId = route.params?.requestId;
+  const {review, startReview, releasePhoto, endReview} =
+    usePhotoReview(requestId);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const guard = useLeaveGuard(review !== null);
   // Keeps GPS running during the review, so that a retake has a fresh fix.
   useKeepGpsOn();
 
-  if (!capture) {
+  if (!review) {
     return (
       <PhotoSource
         isTorchOn={isTorchOn}
         onTorchChange={setIsTorchOn}
-        onCapture={setCapture}
+        onCapture={startReview}
       />
     );
   }
@@ -41,29 +38,31 @@ const StampedCameraScreen = ({
     navigation.goBack();
   };
   const retakePhoto = () => {
-    dispatch(discardPhoto(capture.photo.id));
-    setCapture(null);
+    releasePhoto(review);
+    endReview();
   };
 
   return (
     <>
-      <PhotoReview photo={capture.photo} onRetake={retakePhoto}>
+      <PhotoReview photo={review.photo} onRetake={retakePhoto}>
         {requestId ? (
           <ActionButton
             icon="check"
             label={t('photos.review.use')}
-            onPress={() => {
-              cameraResults.emit({requestId, result: capture.photo});
-              closeCamera();
-            }}
+            onPress={closeCamera}
           />
         ) : (
           <PhotoDestinations
-            capture={capture}
-            onSaved={closeCamera}
+            capture={review}
+            onSaved={() => {
+              releasePhoto(review);
+              closeCamera();
+            }}
             onNewRegistration={() => {
               guard.allowLeave();
-              navigation.replace('RegistrationForm', capture);
+              navigation.replace('RegistrationForm', {
+                photoDraft: review.draft,
+              });
             }}
           />
         )}
@@ -75,7 +74,7 @@ const StampedCameraScreen = ({
           message={t('photos.review.discardMessage')}
           confirmLabel={t('photos.review.discard')}
           onConfirm={() => {
-            dispatch(discardPhoto(capture.photo.id));
+            releasePhoto(review);
             guard.confirmLeave();
           }}
           onCancel={guard.cancelLeave}

@@ -22,7 +22,7 @@ const SENSOR_ASPECT_RATIO = 4 / 3;
 export interface ViewfinderProps {
   isTorchOn: boolean;
   onTorchChange(isTorchOn: boolean): void;
-  onCapture(capture: Capture): void;
+  onCapture(capture: Capture): Promise<void>;
   onError(): void;
 }
 
@@ -58,10 +58,10 @@ const Viewfinder = ({
     setIsCapturing(true);
     const capture =
       camera.current && (await dispatch(takeStampedPhoto(camera.current)));
-    setIsCapturing(false);
     if (capture) {
-      onCapture(capture);
+      await onCapture(capture);
     }
+    setIsCapturing(false);
   };
 
   return (

@@ -59,6 +59,7 @@ const DraftFormScreen = ({
           )}
           <ActionButton
             label={submitLabel}
+            isDisabled={form.isLocating}
             isLoading={form.isSubmitting}
             onPress={submitForm}
           />

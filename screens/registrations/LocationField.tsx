@@ -20,14 +20,7 @@ const LocationField = ({form}: LocationFieldProps) => {
     navigate('LocationPicker', {requestId, location, startsWithKeyboard});
 
   if (!location) {
-    return (
-      <LocationPrompt
-        isRestored={form.isRestored}
-        hasError={form.hasLocationError}
-        onLocate={form.setLocation}
-        onOpenPicker={openPicker}
-      />
-    );
+    return <LocationPrompt form={form} onOpenPicker={openPicker} />;
   }
   return (
     <>

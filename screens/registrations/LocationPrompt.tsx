@@ -1,61 +1,51 @@
-import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import ButtonRow from '../../components/common/ButtonRow';
 import ContentCard from '../../components/common/ContentCard';
-import {useDependencies} from '../../components/common/DependenciesContext';
 import ListRow from '../../components/common/ListRow';
-import {spacing} from '../../components/common/theme';
-import {STALE_FIX_AGE_MS} from '../../models/positionState';
-import {
-  getFreshLocation,
-  type RecordLocation,
-} from '../../models/recordLocation';
+import {spacing, useAppTheme} from '../../components/common/theme';
+import {getFreshLocation} from '../../models/recordLocation';
 import {usePosition} from '../common/usePosition';
-import type {ChangeOptions} from './useDraftForm';
+import type {DraftForm} from './useDraftForm';
 
 interface LocationPromptProps {
-  /** A restored draft was started somewhere else, so no fix is taken for it. */
-  isRestored: boolean;
-  hasError: boolean;
-  onLocate(location: RecordLocation, options?: ChangeOptions): void;
+  form: DraftForm;
   onOpenPicker(startsWithKeyboard: boolean): void;
 }
 
-/** Asks for a position, because the form opened without a fresh fix. */
-const LocationPrompt = ({
-  isRestored,
-  hasError,
-  onLocate,
-  onOpenPicker,
-}: LocationPromptProps) => {
+/** Replaces the location card while the draft has no position. */
+const LocationPrompt = ({form, onOpenPicker}: LocationPromptProps) => {
   const {t} = useTranslation();
-  const {clock} = useDependencies().device;
-  const [openedAt] = useState(() => clock.now());
-  const location = getFreshLocation(usePosition());
-  const hasFix = location !== null;
-
-  // GPS needs a moment to start. A later fix can be far away, as after a tunnel.
-  const takeEarlyFix = useEffectEvent(() => {
-    if (location && !isRestored && clock.now() - openedAt < STALE_FIX_AGE_MS) {
-      onLocate(location, {isAutomatic: true});
-    }
-  });
-  useEffect(() => takeEarlyFix(), [hasFix]);
+  const {colors} = useAppTheme();
+  const ownLocation = getFreshLocation(usePosition());
 
   return (
     <ContentCard isFullBleed>
-      <ListRow
-        icon="crosshairs-off"
-        tone={hasError ? 'error' : 'warning'}
-        title={t(
-          hasFix
-            ? 'registrations.location.unsetTitle'
-            : 'registrations.location.missingTitle',
-        )}
-        description={t('registrations.location.missingMessage')}
-      />
+      {form.isLocating ? (
+        <ListRow
+          icon="crosshairs-gps"
+          title={t('registrations.location.locatingTitle')}
+          description={t('registrations.location.locatingMessage')}
+          trailing={
+            <ActivityIndicator
+              color={colors.brandText}
+              aria-label={t('common.loading')}
+            />
+          }
+        />
+      ) : (
+        <ListRow
+          icon="crosshairs-off"
+          tone={form.hasLocationError ? 'error' : 'warning'}
+          title={t(
+            ownLocation
+              ? 'registrations.location.unsetTitle'
+              : 'registrations.location.missingTitle',
+          )}
+          description={t('registrations.location.missingMessage')}
+        />
+      )}
       <View style={styles.buttons}>
         <ButtonRow>
           <ActionButton
@@ -68,12 +58,12 @@ const LocationPrompt = ({
             label={t('registrations.location.placePin')}
             onPress={() => onOpenPicker(false)}
           />
-          {location && (
+          {ownLocation && !form.isLocating && (
             <ActionButton
               variant="tonal"
               icon="crosshairs-gps"
               label={t('registrations.location.useOwn')}
-              onPress={() => onLocate(location)}
+              onPress={() => form.setLocation(ownLocation)}
             />
           )}
         </ButtonRow>

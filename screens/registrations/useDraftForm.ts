@@ -11,23 +11,20 @@ import {findSuggestedProjectId} from '../../redux/actions/projectActions';
 import {saveDraft} from '../../redux/actions/registrationActions';
 import {useAppDispatch} from '../../redux/hooks';
 import type {OpenedDraft} from '../../services/registrations/DraftService';
-
-export interface ChangeOptions {
-  /** A value that the form filled in by itself does not start a stored draft. */
-  isAutomatic?: boolean;
-}
+import {useEarlyFix} from './useEarlyFix';
 
 export interface DraftForm {
   draft: RegistrationDraft;
   /** `untouched` has nothing to lose; `failed` has changes that are not stored. */
   status: 'untouched' | 'saved' | 'failed';
-  isRestored: boolean;
+  /** The form has no position yet, and takes the next fix. */
+  isLocating: boolean;
   isSubmitting: boolean;
   hasLocationError: boolean;
   /** Lets a failed submit focus the comment. */
   commentRef: RefCallBack;
   updateDraft(changes: Partial<RegistrationDraft>): void;
-  setLocation(location: RecordLocation, options?: ChangeOptions): Promise<void>;
+  setLocation(location: RecordLocation): Promise<void>;
   submitForm(
     onValid: (draft: ValidRegistrationDraft) => Promise<void>,
   ): Promise<void>;
@@ -47,45 +44,44 @@ export function useDraftForm({
   const draft = watch();
   const {isSubmitting, errors} = formState;
   const [status, setStatus] = useState<DraftForm['status']>(
-    isRestored ? 'saved' : 'untouched',
+    isRestored || initialDraft.addedPhotos.length > 0 ? 'saved' : 'untouched',
   );
 
   const storeDraft = async () => {
     const isStored = await dispatch(saveDraft(getValues()));
     setStatus(isStored ? 'saved' : 'failed');
   };
-  const updateDraft = (
-    changes: Partial<RegistrationDraft>,
-    {isAutomatic}: ChangeOptions = {},
-  ) => {
+  const updateDraft = (changes: Partial<RegistrationDraft>) => {
     setValues(changes);
     // A draft that is stored during the submit would outlive its registration's save.
-    if (!isSubmitting && !(isAutomatic && status === 'untouched')) {
+    if (!isSubmitting) {
       storeDraft();
     }
   };
-  const storeInitialPhoto = useEffectEvent(() => {
-    if (!isRestored && initialDraft.addedPhotos.length > 0) {
-      storeDraft();
-    }
-  });
-  useEffect(() => storeInitialPhoto(), []);
+  const buildLocationChanges = async (location: RecordLocation) => {
+    const projectId = await dispatch(findSuggestedProjectId(location));
+    return getValues('isProjectChosen') ? {location} : {location, projectId};
+  };
+  // A restored draft was started somewhere else, so no fix is taken for it.
+  const isLocating = useEarlyFix(
+    !isRestored && !draft.location,
+    async location => {
+      // A value that the form fills in by itself does not start a stored draft.
+      const applyChanges = status === 'untouched' ? setValues : updateDraft;
+      applyChanges(await buildLocationChanges(location));
+    },
+  );
 
   return {
     draft,
     status,
-    isRestored,
+    isLocating,
     isSubmitting,
     hasLocationError: !!errors.location && !draft.location,
     commentRef: useController({control, name: 'comment'}).field.ref,
     updateDraft,
-    async setLocation(location, options) {
-      const projectId = await dispatch(findSuggestedProjectId(location));
-      updateDraft(
-        getValues('isProjectChosen') ? {location} : {location, projectId},
-        options,
-      );
-    },
+    setLocation: async location =>
+      updateDraft(await buildLocationChanges(location)),
     submitForm: onValid => handleSubmit(onValid)(),
   };
 }

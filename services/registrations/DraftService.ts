@@ -1,5 +1,9 @@
 import type {SqlStatement} from '../../device/Database';
-import {getFreshLocation} from '../../models/recordLocation';
+import type {Coordinate} from '../../models/position';
+import {
+  getFreshLocation,
+  type RecordLocation,
+} from '../../models/recordLocation';
 import {
   type RegistrationFields,
   registrationSchema,
@@ -20,6 +24,7 @@ import {
   findRegistration,
   listRegistrations,
 } from '../database/repositories/registrationRepository';
+import type {Capture} from '../photos/PhotoCapture';
 import type {PhotoFiles} from '../photos/PhotoFiles';
 import {locatePin} from './locatePin';
 
@@ -38,9 +43,13 @@ export class DraftService {
 
   /** Resolves to null if `source.registrationId` no longer exists. */
   async openDraft(source: DraftSource): Promise<OpenedDraft | null> {
-    const {registrationId} = source;
+    const {registrationId, photoDraft, coordinate, objectId = null} = source;
     if (!registrationId) {
-      return {draft: await this.buildNewDraft(source), isRestored: false};
+      const draft = photoDraft ?? {
+        ...(await this.buildNewDraft(await this.findLocation(coordinate))),
+        objectId,
+      };
+      return {draft, isRestored: false};
     }
     const storedDrafts = await listDrafts(this.context.database);
     const stored = storedDrafts.find(({draft}) => draft.id === registrationId);
@@ -57,11 +66,24 @@ export class DraftService {
         draft.objectId === entry.objectId,
     );
     const draft = stored?.draft ?? {
-      ...(await this.buildNewDraft({})),
+      ...(await this.buildNewDraft(null)),
       ...entry,
       isProjectChosen: true,
     };
     return {draft, isRestored: !!stored};
+  }
+
+  /** Stores a new draft that has the photo and the position at its shutter. */
+  async createPhotoDraft({
+    photo,
+    location,
+  }: Capture): Promise<RegistrationDraft> {
+    const draft = {
+      ...(await this.buildNewDraft(location)),
+      addedPhotos: [photo],
+    };
+    await this.saveDraft(draft);
+    return draft;
   }
 
   saveDraft(draft: RegistrationDraft): Promise<void> {
@@ -69,9 +91,9 @@ export class DraftService {
     return this.executeStatement(buildDraftUpsert({draft, savedAt}));
   }
 
+  /** Also removes the files of its added photos, except those that have a row. */
   async discardDraft(draft: RegistrationDraft): Promise<void> {
     await this.executeStatement(buildDraftDelete(draft.id));
-    // A slow gallery import can store a draft again after its save.
     const photoIds = draft.addedPhotos.map(({id}) => id);
     const savedPhotos = await findUploadFlags(this.context.database, photoIds);
     await this.photoFiles.removePhotos(
@@ -84,11 +106,19 @@ export class DraftService {
     this.context.changes.emit(['drafts']);
   }
 
-  private async buildNewDraft(source: DraftSource): Promise<RegistrationDraft> {
-    const {database, device, roads, user} = this.context;
-    const location = source.coordinate
-      ? await locatePin(roads.network, source.coordinate)
-      : (source.location ?? getFreshLocation(roads.position.getState()));
+  private async findLocation(
+    coordinate: Coordinate | undefined,
+  ): Promise<RecordLocation | null> {
+    const {network, position} = this.context.roads;
+    return coordinate
+      ? locatePin(network, coordinate)
+      : getFreshLocation(position.getState());
+  }
+
+  private async buildNewDraft(
+    location: RecordLocation | null,
+  ): Promise<RegistrationDraft> {
+    const {database, device, user} = this.context;
     const project =
       location && (await findSuggestedProject(database, location));
     const [previous] = await listRegistrations(
@@ -106,9 +136,9 @@ export class DraftService {
       location,
       projectId: project?.id ?? null,
       isProjectChosen: false,
-      objectId: source.objectId ?? null,
+      objectId: null,
       workOrderId: null,
-      addedPhotos: source.photo ? [source.photo] : [],
+      addedPhotos: [],
       removedPhotoIds: [],
     };
   }

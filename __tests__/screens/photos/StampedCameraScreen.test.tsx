@@ -1,17 +1,23 @@
 import {screen} from '@testing-library/react-native';
 import {FAKE_CAMERA_TEST_ID} from '../../../dev/standIns/FakeCameraView';
 import {createTestImage} from '../../../dev/standIns/testImage';
-import {driveToMetre} from '../../support/appEvents';
+import {listDrafts} from '../../../services/database/repositories/draftRepository';
+import {driveToMetre, setForeground} from '../../support/appEvents';
 import {renderOnRoad} from '../../support/navigatorDriver';
 import {
   createProject,
   createRegistration,
 } from '../../support/registrationBuilders';
-import {takePhoto} from '../../support/registrationDriver';
-import {actAsync} from '../../support/renderApp';
+import {openForm, saveForm, takePhoto} from '../../support/registrationDriver';
+import {actAsync, renderRestartedApp} from '../../support/renderApp';
 import {launchAppWithRoadData} from '../../support/roadData';
 import type {SignedInApp} from '../../support/testApp';
-import {pressButton, selectOption} from '../../support/userActions';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../../support/userActions';
 
 const getCameraProps = () => screen.getByTestId(FAKE_CAMERA_TEST_ID).props;
 
@@ -44,10 +50,10 @@ test('the torch stays on for a retake', async () => {
 });
 
 test('the camera stops while the app is in the background', async () => {
-  const {phone} = await renderOnRoad();
+  const app = await renderOnRoad();
   await pressButton('Take stamped photo');
 
-  await actAsync(() => phone.lifecycle.setForeground(false));
+  await setForeground(app, false);
 
   expect(getCameraProps().isActive).toBe(false);
 });
@@ -106,6 +112,57 @@ test('a photo is kept in the photo list of a project', async () => {
   expect(await listUploadedPhotos(app)).toMatchObject([
     {projectId, registrationId: null},
   ]);
+});
+
+test('a photo that is kept in a project leaves no draft', async () => {
+  const {userServices} = await renderOnRoad();
+  await takePhoto();
+
+  await pressButton('Keep in project');
+  await selectOption('No project');
+
+  expect(await listDrafts(userServices.database)).toEqual([]);
+});
+
+test('a retake replaces the photo in the form that opened the camera', async () => {
+  await openForm();
+  await takePhoto();
+
+  await pressButton('Retake');
+  await pressButton('Take photo');
+  await pressButton('Use photo');
+
+  expect(screen.getByText('Photos · 1 of 10')).toBeOnTheScreen();
+});
+
+describe('a photo in review survives a killed process', () => {
+  async function saveDraftAfterRestart(app: SignedInApp) {
+    const restartedApp = await renderRestartedApp(app);
+    await openTab('Register');
+    await pressButton(/Unfinished registration/);
+    return saveForm(restartedApp);
+  }
+
+  test('in a draft at the position of the shutter', async () => {
+    const app = await renderOnRoad();
+    await takePhoto();
+
+    const registration = await saveDraftAfterRestart(app);
+
+    expect(registration).toMatchObject({roadRef: {metre: 4219}});
+    expect(app.server.photoFiles.size).toBe(1);
+  });
+
+  test('in the draft of the form that opened the camera', async () => {
+    const app = await openForm();
+    await enterText('Comment', 'Two posts bent');
+    await takePhoto();
+
+    const registration = await saveDraftAfterRestart(app);
+
+    expect(registration).toMatchObject({comment: 'Two posts bent'});
+    expect(app.server.photoFiles.size).toBe(1);
+  });
 });
 
 test('a refused camera prompt leaves the gallery, which gives no stamp', async () => {

@@ -122,8 +122,28 @@ describe('without a fresh fix', () => {
     return app;
   }
 
+  test.each([
+    [9_999, 'Finding your position…'],
+    [10_000, 'No fresh GPS position'],
+  ])('after %i ms the form says "%s"', async (elapsedMs, expected) => {
+    const app = await openFormInTunnel();
+
+    await actAsync(() => app.clock.advance(elapsedMs));
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('Save is disabled while the form waits for a fix', async () => {
+    await openFormInTunnel();
+
+    expect(
+      screen.getByRole('button', {name: 'Save registration'}),
+    ).toBeDisabled();
+  });
+
   test('the form refuses to save the stale position', async () => {
     const app = await openFormInTunnel();
+    await actAsync(() => app.clock.advance(10_000));
 
     expect(await saveForm(app)).toBeUndefined();
     expect(
@@ -163,10 +183,18 @@ describe('without a fresh fix', () => {
     expect(await saveForm(app)).toMatchObject({roadRef: {metre: 4230}});
   });
 
-  test('a fix a minute later is only offered', async () => {
+  test('a fix that is taken starts no draft', async () => {
     const app = await openFormInTunnel();
 
-    await actAsync(() => app.clock.advance(60_000));
+    await driveToMetre(app, 4230);
+
+    expect(screen.queryByText('Draft saved')).toBeNull();
+  });
+
+  test('a fix after a minute with stopped timers is only offered', async () => {
+    const app = await openFormInTunnel();
+
+    app.clock.setTime(app.clock.now() + 60_000);
     await driveToMetre(app, 5500);
 
     expect(screen.queryByText('EV6 S141D1 m5500')).toBeNull();

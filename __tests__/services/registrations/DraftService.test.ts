@@ -60,7 +60,7 @@ test('saving an older edit keeps a photo that was added meanwhile', async () => 
 
 test('discarding a draft keeps the files of a photo that is already saved', async () => {
   const {drafts, records} = app.userServices.registrations;
-  const draft = await openDraft({
+  const draft = await drafts.createPhotoDraft({
     location: buildLocation(),
     photo: await createPhoto(app),
   });
