@@ -1004,7 +1004,7 @@ components:
           items:
             type: string
             format: uuid
-          description: Changed records that the user may not see. Delete any copy.
+          description: Records that the user may no longer see. Delete any copy.
         cursor:
           type: string
         hasMore:
@@ -1026,7 +1026,7 @@ components:
           items:
             type: string
             format: uuid
-          description: Changed records that the user may not see. Delete any copy.
+          description: Records that the user may no longer see. Delete any copy.
         cursor:
           type: string
         hasMore:
@@ -1048,7 +1048,7 @@ components:
           items:
             type: string
             format: uuid
-          description: Changed records that the user may not see. Delete any copy.
+          description: Records that the user may no longer see. Delete any copy.
         cursor:
           type: string
         hasMore:
@@ -1070,7 +1070,7 @@ components:
           items:
             type: string
             format: uuid
-          description: Changed records that the user may not see. Delete any copy.
+          description: Records that the user may no longer see. Delete any copy.
         cursor:
           type: string
         hasMore:
@@ -1092,7 +1092,7 @@ components:
           items:
             type: string
             format: uuid
-          description: Changed records that the user may not see. Delete any copy.
+          description: Records that the user may no longer see. Delete any copy.
         cursor:
           type: string
         hasMore:
@@ -1114,7 +1114,7 @@ components:
           items:
             type: string
             format: uuid
-          description: Changed records that the user may not see. Delete any copy.
+          description: Records that the user may no longer see. Delete any copy.
         cursor:
           type: string
         hasMore:
@@ -1136,7 +1136,7 @@ components:
           items:
             type: string
             format: uuid
-          description: Changed records that the user may not see. Delete any copy.
+          description: Records that the user may no longer see. Delete any copy.
         cursor:
           type: string
         hasMore:
@@ -1158,7 +1158,7 @@ components:
           items:
             type: string
             format: uuid
-          description: Changed records that the user may not see. Delete any copy.
+          description: Records that the user may no longer see. Delete any copy.
         cursor:
           type: string
         hasMore:

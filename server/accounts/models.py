@@ -11,7 +11,7 @@ from django.db import models, transaction
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
-from common.models import AppendOnlyModel
+from common.models import AppendOnlyModel, ChangeTrackedModel
 
 LAST_USE_RESOLUTION = timedelta(minutes=5)
 
@@ -113,6 +113,10 @@ class User(AbstractBaseUser, PermissionsMixin):
 
     def clean(self) -> None:
         self.email = normalise_email(self.email)
+
+    def has_restricted_access(self, model: type[ChangeTrackedModel]) -> bool:
+        """Returns whether the role hides some of the organisation's records of `model`."""
+        return model.is_private if self.role == Role.FIELD_WORKER else self.role != Role.SUPERVISOR
 
     @property
     def licence_status(self) -> LicenceStatus:

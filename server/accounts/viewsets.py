@@ -9,6 +9,7 @@ from rest_framework.permissions import BasePermission
 from rest_framework.viewsets import GenericViewSet
 
 from accounts.authentication import get_user
+from accounts.models import Role
 from accounts.permissions import READ_PERMISSIONS, UPLOAD_PERMISSIONS
 from common.pull import PullPagination
 
@@ -24,9 +25,11 @@ class FieldDataViewSet(ListModelMixin, GenericViewSet[Any]):
         return [permission_class() for permission_class in classes]
 
     def get_queryset(self) -> Any:
-        """Returns the rows of `queryset` that the user may see, including deleted ones."""
+        """Returns the rows that the user may see. A client gets only the id of a deleted one."""
+        user = get_user(self.request)
         queryset: Any = super().get_queryset()
-        return queryset.visible_to(get_user(self.request))
+        records = queryset.visible_to(user)
+        return records.exclude_deleted() if user.role == Role.CLIENT else records
 
     def get_object(self) -> Any:
         return get_object_or_404(self.get_queryset().exclude_deleted(), pk=self.kwargs["pk"])

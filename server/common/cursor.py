@@ -27,14 +27,10 @@ class Cursor:
     started_snapshot: str | None = None
     # The transaction id and record id of the last row of an unfinished pull.
     last_key: tuple[int, str] | None = None
-    # True while the client holds no record from an earlier pull.
-    is_initial: bool = False
 
     @classmethod
     def decode(cls, text: str, scope: str, current_snapshot: str) -> Self:
-        """Restarts from the beginning for a void cursor, which is slow but never loses a change."""
-        if not text:
-            return cls(scope, is_initial=True)
+        """Starts from the beginning if `text` is empty or void, which never loses a change."""
         try:
             cursor = cls(**signing.Signer(salt=SIGNING_SALT).unsign_object(text))
         except signing.BadSignature:

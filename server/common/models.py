@@ -1,9 +1,10 @@
 import uuid
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from typing import Any, ClassVar, NoReturn, Self, TypeVar
 
+from django.apps import apps
 from django.conf import settings
-from django.db import models
+from django.db import connection, models
 from django.http import Http404
 from django.utils import timezone
 
@@ -66,6 +67,8 @@ class ChangeTrackedModel(OrganisationOwnedModel):
     """A record that phones pull. It is deleted by setting `deleted`, so that they see it."""
 
     live_topic: ClassVar[Topic]
+    # True if `visible_to` gives a field worker only their own records.
+    is_private: ClassVar[bool] = False
 
     deleted = models.BooleanField(default=False, db_default=False)
     updated_at = models.DateTimeField(auto_now=True)
@@ -88,6 +91,10 @@ class ChangeTrackedModel(OrganisationOwnedModel):
     def soft_delete(self) -> None:
         self.deleted = True
         self.save(update_fields=["deleted"])
+
+
+def list_change_tracked_models() -> list[type[ChangeTrackedModel]]:
+    return [model for model in apps.get_models() if issubclass(model, ChangeTrackedModel)]
 
 
 def _add_change_fields(options: dict[str, Any]) -> dict[str, Any]:
@@ -118,6 +125,37 @@ class Tombstone(models.Model):
 
     class Meta:
         constraints = [models.UniqueConstraint("user", "record_id", name="tombstone_unique")]
+
+    def __str__(self) -> str:
+        return str(self.record_id)
+
+
+class DeliveryManager(models.Manager["Delivery"]):
+    def add_records(self, user_id: uuid.UUID, record_ids: Collection[uuid.UUID]) -> None:
+        if not record_ids:
+            return
+        # A role change can pass 500,000 ids. They are sorted so that two pulls cannot deadlock.
+        with connection.cursor() as cursor:
+            cursor.execute(
+                "INSERT INTO common_delivery (user_id, record_id) "
+                "SELECT %s, unnest(%s::uuid[]) AS id ORDER BY id ON CONFLICT DO NOTHING",
+                [user_id, list(record_ids)],
+            )
+
+
+class Delivery(models.Model):
+    """A record that the phones of a user with restricted access may hold.
+
+    A pull reports the removal of only these, so it reveals nothing about the other records.
+    """
+
+    pk = models.CompositePrimaryKey("user", "record_id")
+    user = models.ForeignKey(
+        settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="+", db_index=False
+    )
+    record_id = models.UUIDField()
+
+    objects: ClassVar[DeliveryManager] = DeliveryManager()
 
     def __str__(self) -> str:
         return str(self.record_id)

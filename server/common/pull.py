@@ -10,10 +10,13 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from common.cursor import Cursor, take_snapshot
+from common.models import Delivery
+
+KEY_FIELDS = ("transaction_id", "id")
 
 
 class PullPagination(BasePagination):
-    """Pages through the changes of the user's organisation in the order of their transactions."""
+    """Pages through the changed records that the user may see or was sent, in transaction order."""
 
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
         user: Any = request.user
@@ -24,11 +27,15 @@ class PullPagination(BasePagination):
         cursor = Cursor.decode(request.query_params.get("since", ""), scope, snapshot)
         started_snapshot = cursor.started_snapshot or snapshot
 
-        candidates: QuerySet[Any] = queryset
-        if not cursor.is_initial:
-            candidates = queryset.model.objects.filter(organisation=user.organisation_id)
-        changes = candidates.filter(cursor.build_filter()).order_by("transaction_id", "id")
-        keys = list(changes.values_list("transaction_id", "id")[: page_size + 1])
+        keys = _select_keys(queryset, cursor)[: page_size + 1]
+        is_restricted = user.has_restricted_access(queryset.model)
+        if is_restricted:
+            delivered_ids = Delivery.objects.filter(user=user).values("record_id")
+            delivered = queryset.model.objects.filter(
+                organisation=user.organisation_id, pk__in=delivered_ids
+            )
+            delivered_keys = _select_keys(delivered, cursor)[: page_size + 1]
+            keys = keys.union(delivered_keys).order_by(*KEY_FIELDS)
 
         self.has_more = len(keys) > page_size
         if self.has_more:
@@ -40,6 +47,8 @@ class PullPagination(BasePagination):
 
         record_ids = [record_id for _, record_id in keys[:page_size]]
         records = queryset.in_bulk(record_ids)
+        if is_restricted:
+            Delivery.objects.add_records(user.pk, records)
         self.removed_ids = [record_id for record_id in record_ids if record_id not in records]
         return [records[record_id] for record_id in record_ids if record_id in records]
 
@@ -60,7 +69,7 @@ class PullPagination(BasePagination):
             "removed_ids": {
                 "type": "array",
                 "items": {"type": "string", "format": "uuid"},
-                "description": "Changed records that the user may not see. Delete any copy.",
+                "description": "Records that the user may no longer see. Delete any copy.",
             },
             "cursor": {"type": "string"},
             "has_more": {"type": "boolean"},
@@ -77,3 +86,7 @@ class PullPagination(BasePagination):
                 "schema": {"type": "string"},
             }
         ]
+
+
+def _select_keys(records: QuerySet[Any], cursor: Cursor) -> QuerySet[Any, Any]:
+    return records.filter(cursor.build_filter()).order_by(*KEY_FIELDS).values_list(*KEY_FIELDS)

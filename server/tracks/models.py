@@ -58,6 +58,7 @@ class TrackQuerySet(ChangeTrackedQuerySet["Track"], BoundedQuerySet["Track"]):  
 
 class Track(AuthoredModel, BoundedModel):
     live_topic = Topic.TRACKS
+    is_private = True
 
     name = models.CharField(max_length=limits.TRACK_NAME_MAX_LENGTH)
     activity = models.CharField(choices=Activity)

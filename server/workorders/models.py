@@ -73,6 +73,7 @@ class WorkOrderQuerySet(ChangeTrackedQuerySet["WorkOrder"]):
 
 class WorkOrder(ChangeTrackedModel):
     live_topic = Topic.WORK_ORDERS
+    is_private = True
 
     title = models.CharField(max_length=TITLE_MAX_LENGTH)
     description = models.TextField(

@@ -16,6 +16,8 @@ from projects.tests.factories import ProjectFactory
 from registrations.tests.factories import PhotoFactory, RegistrationFactory, build_photo_payload
 from sync.tests.factories import build_item, build_project_payload, send_item, send_registration
 from sync.tests.pulling import get_item_ids, get_record_ids, pull_changes, pull_page
+from tracks.tests.factories import create_track
+from workorders.tests.factories import WorkOrderFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -227,3 +229,50 @@ def test_change_in_another_organisation_is_not_mentioned(api_client, user):
 
     page = pull_changes(api_client, "/projects", cursor)
     assert (page["items"], page["removedIds"]) == ([], [])
+
+
+@pytest.mark.parametrize("cursor_suffix", ["", "void"])
+def test_records_of_an_ungranted_project_are_neither_named_nor_counted(
+    api_client, client_user, cursor_suffix
+):
+    cursor = pull_changes(api_client, "/registrations")["cursor"]
+
+    RegistrationFactory.create_batch(3, organisation=client_user.organisation)
+
+    page = pull_page(api_client, "/registrations", cursor + cursor_suffix)
+    assert (page["items"], page["removedIds"], page["hasMore"]) == ([], [], False)
+
+
+@pytest.mark.parametrize("path", ["/tracks", "/workorders"])
+def test_private_record_of_a_colleague_is_not_mentioned(api_client, user, path):
+    colleague = UserFactory(organisation=user.organisation)
+    cursor = pull_changes(api_client, path)["cursor"]
+
+    create_track(colleague)
+    WorkOrderFactory(assignee=colleague)
+
+    page = pull_changes(api_client, path, cursor)
+    assert (page["items"], page["removedIds"]) == ([], [])
+
+
+def test_role_change_removes_only_what_the_previous_role_could_see(api_client, user):
+    earlier_project = ProjectFactory(organisation=user.organisation)
+    cursor = pull_changes(api_client, "/projects")["cursor"]
+
+    user.role = Role.CLIENT
+    user.save()
+    ProjectFactory(organisation=user.organisation)
+
+    page = pull_changes(api_client, "/projects", cursor)
+    assert page["removedIds"] == get_record_ids(earlier_project)
+
+
+def test_client_gets_only_the_id_of_a_deleted_registration(api_client, client_user):
+    project = ProjectFactory(organisation=client_user.organisation, clients=[client_user])
+    registration = RegistrationFactory(created_by=project.created_by, project=project)
+    cursor = pull_changes(api_client, "/registrations")["cursor"]
+
+    registration.soft_delete()
+
+    page = pull_changes(api_client, "/registrations", cursor)
+    assert (page["items"], page["removedIds"]) == ([], get_record_ids(registration))

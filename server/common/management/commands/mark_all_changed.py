@@ -1,11 +1,10 @@
 from typing import Any
 
-from django.apps import apps
 from django.contrib.auth import get_user_model
 from django.core.management.base import BaseCommand
 from django.db.models import F
 
-from common.models import ChangeTrackedModel, ChangeTrackedQuerySet
+from common.models import ChangeTrackedQuerySet, list_change_tracked_models
 
 
 class Command(BaseCommand):
@@ -16,9 +15,7 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         record_count = sum(
-            ChangeTrackedQuerySet(model).mark_changed()
-            for model in apps.get_models()
-            if issubclass(model, ChangeTrackedModel)
+            ChangeTrackedQuerySet(model).mark_changed() for model in list_change_tracked_models()
         )
         # Voids the cursors, whose snapshots may cover transaction ids that are now used again.
         get_user_model().objects.update(access_version=F("access_version") + 1)
