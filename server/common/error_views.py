@@ -1,7 +1,12 @@
 """Errors outside DRF's views: `{code, detail}` for the API, and an HTML page for browsers."""
 
+import sys
+
 from django.http import HttpRequest, HttpResponse, JsonResponse
+from django.template.loader import render_to_string
 from django.views import defaults
+
+from common.errors import DATABASE_OUTAGE_ERRORS, ApiError, DatabaseUnavailableError
 
 PAGE_PATH_PREFIXES = ("/portal/", "/admin/")
 
@@ -28,6 +33,12 @@ def handle_not_found(request: HttpRequest, exception: Exception) -> HttpResponse
 
 
 def handle_server_error(request: HttpRequest) -> HttpResponse:
+    """Django calls it within the `except` block, for an exception in a view or in middleware."""
+    error = (
+        DatabaseUnavailableError()
+        if isinstance(sys.exception(), DATABASE_OUTAGE_ERRORS)
+        else ApiError("server_error", "The server failed to handle the request.", status_code=500)
+    )
     if is_page_request(request):
-        return defaults.server_error(request)
-    return build_error_response("server_error", "The server failed to handle the request.", 500)
+        return HttpResponse(render_to_string("500.html"), status=error.status_code)
+    return build_error_response(error.code, str(error), error.status_code)

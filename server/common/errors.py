@@ -17,6 +17,8 @@ from common.limits import JSON_REQUEST_MAX_BYTES
 
 logger = logging.getLogger(__name__)
 
+DATABASE_OUTAGE_ERRORS = (OperationalError, InterfaceError)
+
 
 class ApiError(exceptions.APIException):
     """A refusal with a stable snake_case `code`, which clients translate."""
@@ -31,6 +33,11 @@ class RequestTooLargeError(ApiError):
     def __init__(self) -> None:
         detail = f"A JSON request can be at most {JSON_REQUEST_MAX_BYTES // 10**6} MB."
         super().__init__("request_too_large", detail, status_code=413)
+
+
+class DatabaseUnavailableError(ApiError):
+    def __init__(self) -> None:
+        super().__init__("database_unavailable", "The database is unavailable.", status_code=503)
 
 
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response | None:
@@ -56,9 +63,9 @@ def _convert_django_error(error: Exception) -> Exception:
             return exceptions.PermissionDenied()
         case django_exceptions.RequestDataTooBig():
             return RequestTooLargeError()
-        case OperationalError() | InterfaceError():
+        case _ if isinstance(error, DATABASE_OUTAGE_ERRORS):
             logger.error("The database failed: %r", error)
-            return ApiError("database_unavailable", "The database is unavailable.", status_code=503)
+            return DatabaseUnavailableError()
         case django_exceptions.ValidationError():
             return exceptions.ValidationError(as_serializer_error(error))
     return error

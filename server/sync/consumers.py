@@ -13,11 +13,11 @@ from channels.auth import get_user
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from django.conf import settings
-from django.db import DatabaseError
 from redis import RedisError
 
 from accounts.models import AccessToken, LicenceStatus, Role, User
 from accounts.permissions import CanReadFieldData
+from common.errors import DATABASE_OUTAGE_ERRORS
 from common.live import REVIEWER_AUDIENCE, Topic, get_group_name
 from sync.topic_throttle import TopicThrottle
 
@@ -76,7 +76,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         """Returns the user, or closes the socket. Each batch repeats it, to notice a revocation."""
         try:
             user = await self.load_user()
-        except DatabaseError as error:
+        except DATABASE_OUTAGE_ERRORS as error:
             logger.warning("Closing a live socket because the database failed: %r", error)
             await self.close(CloseCode.UNAVAILABLE)
             return None

@@ -1,7 +1,8 @@
 from unittest.mock import Mock
 
 import pytest
-from django.db import OperationalError
+from django.db import OperationalError, connection
+from pytest_django.asserts import assertContains
 
 
 def get_error(response):
@@ -32,3 +33,14 @@ def test_exception_in_a_view_is_a_json_error(api_client, user, monkeypatch, erro
     api_client.raise_request_exception = False
 
     assert get_error(api_client.get("/projects")) == expected
+
+
+@pytest.mark.parametrize("path", ["/portal/work-orders", "/admin/"])
+def test_database_outage_gives_a_page_with_status_503(client, user, path):
+    client.force_login(user)
+    client.raise_request_exception = False
+
+    with connection.execute_wrapper(Mock(side_effect=OperationalError)):
+        response = client.get(path)
+
+    assertContains(response, "<html", status_code=503)
