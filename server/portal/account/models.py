@@ -1,6 +1,7 @@
 from django.db import models
+from django.db.models import Q
 
-from accounts.models import AuditEvent, User
+from accounts.models import AuditEvent, Role, User
 
 
 class DeliveryStatus(models.TextChoices):
@@ -11,6 +12,8 @@ class DeliveryStatus(models.TextChoices):
 
 class QueuedMail(models.Model):
     """A mail that stays pending through an outage of Redis or the mail server."""
+
+    IS_DUE = Q(status=DeliveryStatus.PENDING)
 
     recipient = models.ForeignKey(User, on_delete=models.CASCADE)
     status = models.TextField(choices=DeliveryStatus, default=DeliveryStatus.PENDING, db_index=True)
@@ -31,13 +34,16 @@ class PasswordMail(QueuedMail):
         return f"Password mail to {self.recipient}"
 
 
-class NewSupervisorMail(QueuedMail):
-    """Tells a supervisor that a licence administrator has added another one."""
+class AccessNotice(QueuedMail):
+    """Tells a supervisor that a licence administrator has given someone access to field data."""
+
+    # The notice to a former supervisor stays pending until they are one again.
+    IS_DUE = QueuedMail.IS_DUE & Q(recipient__role=Role.SUPERVISOR, recipient__is_active=True)
 
     event = models.ForeignKey(AuditEvent, on_delete=models.PROTECT)
 
     class Meta(QueuedMail.Meta):
-        default_related_name = "new_supervisor_mails"
+        default_related_name = "access_notices"
 
     def __str__(self) -> str:
-        return f"New supervisor mail to {self.recipient}"
+        return f"Access notice to {self.recipient}"

@@ -1,13 +1,15 @@
 from datetime import timedelta
 
 from django.db import transaction
+from django.db.models import Q
 from django.utils import timezone
 
 from accounts.models import AuditEvent, Role, User
 from accounts.ownership import lock_user
+from accounts.permissions import CanReadFieldData
 from accounts.services import record_account_changes
 from common.jobs import enqueue_task
-from portal.account.models import NewSupervisorMail, PasswordMail
+from portal.account.models import AccessNotice, PasswordMail
 from portal.account.tasks import send_account_mails
 
 MAX_MAILS_PER_HOUR = 5
@@ -31,24 +33,26 @@ def save_account(user: User, *, actor: User, update_fields: list[str] | None = N
     """Saves `user` and writes the changes of access to the audit log.
 
     A licence administrator may see no field data, so the organisation's supervisors are told when
-    one gives an address the access of a supervisor.
+    one gives an address access to it.
     """
     accounts = User.objects.select_for_update(no_key=True).filter(pk=user.pk)
     previous = accounts.first()
     user.save(update_fields=update_fields)
     saved = accounts.get()
     events = record_account_changes(previous=previous, user=saved, actor=actor)
-    is_supervisor = saved.is_active and saved.role == Role.SUPERVISOR
-    if events and is_supervisor and actor.role == Role.LICENCE_ADMIN:
-        _queue_new_supervisor_mails(events[0])
+    has_field_data = saved.is_active and saved.role in CanReadFieldData.roles
+    if events and has_field_data and actor.role == Role.LICENCE_ADMIN:
+        _queue_access_notices(events[0])
 
 
-def _queue_new_supervisor_mails(event: AuditEvent) -> None:
-    supervisors = User.objects.filter(
-        organisation=event.user.organisation_id, role=Role.SUPERVISOR, is_active=True
+def _queue_access_notices(event: AuditEvent) -> None:
+    """Includes former supervisors, so that suspending them for a moment hides nothing."""
+    colleagues = User.objects.filter(organisation=event.user.organisation_id)
+    supervisors = colleagues.filter(
+        Q(role=Role.SUPERVISOR) | Q(audit_events__previous_role=Role.SUPERVISOR)
     )
-    NewSupervisorMail.objects.bulk_create(
-        NewSupervisorMail(recipient=supervisor, event=event)
-        for supervisor in supervisors.exclude(pk=event.user_id)
+    AccessNotice.objects.bulk_create(
+        AccessNotice(recipient=supervisor, event=event)
+        for supervisor in supervisors.exclude(pk=event.user_id).distinct()
     )
     enqueue_task(send_account_mails)

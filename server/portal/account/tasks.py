@@ -11,7 +11,7 @@ from django.utils.http import urlsafe_base64_encode
 
 from accounts.models import User
 from common.mail import send_template_mail
-from portal.account.models import DeliveryStatus, NewSupervisorMail, PasswordMail
+from portal.account.models import AccessNotice, DeliveryStatus, PasswordMail
 
 logger = logging.getLogger(__name__)
 
@@ -19,9 +19,8 @@ logger = logging.getLogger(__name__)
 @shared_task
 def send_account_mails() -> None:
     """Runs after each mail is queued, and every minute for mail that an outage held back."""
-    for model in (PasswordMail, NewSupervisorMail):
-        pending_mails = model.objects.filter(status=DeliveryStatus.PENDING)
-        for mail_id in pending_mails.values_list("pk", flat=True):
+    for model in (PasswordMail, AccessNotice):
+        for mail_id in model.objects.filter(model.IS_DUE).values_list("pk", flat=True):
             try:
                 _deliver_mail(model, mail_id)
             except OSError as error:
@@ -30,7 +29,7 @@ def send_account_mails() -> None:
 
 
 @transaction.atomic
-def _deliver_mail(model: type[PasswordMail | NewSupervisorMail], mail_id: int) -> None:
+def _deliver_mail(model: type[PasswordMail | AccessNotice], mail_id: int) -> None:
     mails = model.objects.select_for_update(skip_locked=True)
     if mail := mails.filter(pk=mail_id, status=DeliveryStatus.PENDING).first():
         is_sent = mail.recipient.is_active and _send_mail(mail)
@@ -44,11 +43,11 @@ def build_password_path(user: User) -> str:
     return reverse("portal:account:set-password", args=[encoded_id, token])
 
 
-def _send_mail(mail: PasswordMail | NewSupervisorMail) -> bool:
+def _send_mail(mail: PasswordMail | AccessNotice) -> bool:
     recipient = mail.recipient
     context: dict[str, Any] = {"recipient": recipient}
-    if isinstance(mail, NewSupervisorMail):
-        name = "new_supervisor"
+    if isinstance(mail, AccessNotice):
+        name = "access_notice"
         account_path = reverse("portal:people:detail", args=[mail.event.user_id])
         context |= {"event": mail.event, "link": settings.PUBLIC_URL + account_path}
     else:

@@ -4,6 +4,7 @@ import pytest
 from pytest_django.asserts import assertContains
 
 from accounts.models import AuditEvent, Role
+from accounts.permissions import CanReadFieldData
 from accounts.tests.factories import UserFactory
 from portal.account.tasks import send_account_mails
 
@@ -102,16 +103,42 @@ def test_notice_is_in_the_language_of_the_recipient(post_person, supervisor, wor
     assert "har fått en ny driftsleder" in mailoutbox[0].subject
 
 
-def test_new_address_of_an_invited_supervisor_is_notified(post_person, mailoutbox):
-    post_person("invite")
+@pytest.mark.parametrize("role", CanReadFieldData.roles)
+def test_new_address_of_an_invited_account_is_notified(post_person, mailoutbox, role):
+    post_person("invite", role=role)
 
-    post_person(AuditEvent.objects.get().user_id, email="other@example.com")
+    post_person(AuditEvent.objects.get().user_id, role=role, email="other@example.com")
 
     assert "other@example.com" in list_notices(mailoutbox)[1].body
 
 
-def test_invited_field_worker_causes_no_notice(post_person, mailoutbox):
+def test_notice_of_an_invited_field_worker_names_the_role(post_person, mailoutbox):
     post_person("invite", role=Role.FIELD_WORKER)
+
+    [notice] = list_notices(mailoutbox)
+    assert f"({EMAIL}) access as a field worker" in notice.body
+
+
+def test_reactivated_supervisor_gets_the_missed_notice(post_person, supervisor, mailoutbox):
+    post_person(f"{supervisor.pk}/deactivate")
+    post_person("invite", role=Role.FIELD_WORKER)
+
+    post_person(f"{supervisor.pk}/activate")
+
+    assert [mail.to for mail in list_notices(mailoutbox)] == [[supervisor.email]]
+
+
+def test_reinstated_supervisor_gets_the_missed_notice(post_person, supervisor, mailoutbox):
+    post_person(supervisor.pk, role=Role.CLIENT)
+    post_person("invite", role=Role.FIELD_WORKER)
+
+    post_person(supervisor.pk)
+
+    assert [mail.to for mail in list_notices(mailoutbox)] == [[supervisor.email]]
+
+
+def test_invited_administrator_causes_no_notice(post_person, mailoutbox):
+    post_person("invite", role=Role.LICENCE_ADMIN)
 
     assert [mail.to for mail in mailoutbox] == [[EMAIL]]
 
