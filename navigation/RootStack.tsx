@@ -7,13 +7,7 @@ import {
 import LicenceBlockedScreen from '../screens/auth/LicenceBlockedScreen';
 import SignInAgainScreen from '../screens/auth/SignInAgainScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
-import DeviceAccessScreen from '../screens/settings/DeviceAccessScreen';
-import FailedUploadsScreen from '../screens/settings/FailedUploadsScreen';
-import {navigatorScreens} from './groups/navigatorScreens';
-import {registrationScreens} from './groups/registrationScreens';
-import {trackingScreens} from './groups/trackingScreens';
-import {workOrderScreens} from './groups/workOrderScreens';
-import HomeTabs from './HomeTabs';
+import {licensedScreens} from './licensedScreens';
 import {Stack} from './Stack';
 
 /** The available screens follow the sign-in and licence state. */
@@ -28,17 +22,7 @@ const RootStack = () => {
       {isBlocked && (
         <Stack.Screen name="LicenceBlocked" component={LicenceBlockedScreen} />
       )}
-      {user && !isBlocked && (
-        <>
-          <Stack.Screen name="Home" component={HomeTabs} />
-          <Stack.Screen name="DeviceAccess" component={DeviceAccessScreen} />
-          <Stack.Screen name="FailedUploads" component={FailedUploadsScreen} />
-          {navigatorScreens}
-          {registrationScreens}
-          {trackingScreens}
-          {workOrderScreens}
-        </>
-      )}
+      {user && !isBlocked && licensedScreens}
       {needsSignIn && (
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
       )}

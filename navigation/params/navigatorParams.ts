@@ -1,4 +1,0 @@
-export type NavigatorParams = {
-  RoadData: undefined;
-  Search: undefined;
-};
