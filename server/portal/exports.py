@@ -19,6 +19,7 @@ from common.exports.xlsx import stream_xlsx
 Record = TypeVar("Record")
 
 FETCH_SIZE = 500
+LINK_COLUMN_WIDTH = 100
 
 
 @dataclass(frozen=True)
@@ -59,6 +60,6 @@ def export_records(
 
 def _build_properties(record: Record, fields: Sequence[ExportField[Record]]) -> dict[str, Value]:
     return {
-        str(field.column.heading): normalise_value(field.get_value(record), field.column)
+        field.column.heading: normalise_value(field.get_value(record), field.column)
         for field in fields
     }

@@ -14,7 +14,7 @@ FORMULA_PREFIXES = ("=", "+", "-", "@")
 def stream_csv(sheet: Sheet) -> Iterator[bytes]:
     """Puts the credit in an extra column of the first row, so that the file stays one table."""
     yield codecs.BOM_UTF8
-    yield _encode_row([*(str(column.heading) for column in sheet.columns), CREDIT_TITLE])
+    yield _encode_row([*(column.heading for column in sheet.columns), CREDIT_TITLE])
     for index, row in enumerate(sheet.rows):
         credit = ROAD_DATA_CREDIT if index == 0 else ""
         yield _encode_row([*map(normalise_value, row, sheet.columns), credit])
@@ -30,12 +30,12 @@ def _format_value(value: Value) -> str:
     match value:
         case None:
             return ""
-        case str() if value.lstrip().startswith(FORMULA_PREFIXES):
-            return f"'{value}"
+        case str():
+            return f"'{value}" if value.lstrip().startswith(FORMULA_PREFIXES) else value
         case float():
             return str(value).replace(".", ",")
         case datetime():
-            return f"{value:%Y-%m-%d %H:%M:%S}"
+            return f"{value.date()} {value.time()}"
         case timedelta():
             minutes, seconds = divmod(round(value.total_seconds()), 60)
             return f"{minutes // 60}:{minutes % 60:02}:{seconds:02}"

@@ -1,14 +1,17 @@
-"""GPX 1.1, written a point at a time. The GPX libraries hold the whole document in memory."""
+"""GPX 1.1, written as a stream. The GPX libraries hold the whole document in memory."""
 
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime
+from itertools import islice
 from xml.sax.saxutils import escape
 
 from common.exports.tables import ROAD_DATA_CREDIT, replace_forbidden_characters
 
-# Latitude, longitude and time.
+# Latitude, longitude and a naive time in UTC.
 GpxPoint = tuple[float, float, datetime]
+
+POINTS_PER_CHUNK = 1000
 
 
 @dataclass(frozen=True)
@@ -35,9 +38,12 @@ def _format_track(track: GpxTrack) -> Iterator[str]:
     yield _format_element("type", track.type)
     for segment in track.segments:
         yield "<trkseg>\n"
-        for lat, lon, recorded_at in segment:
-            time = recorded_at.astimezone(UTC).isoformat().replace("+00:00", "Z")
-            yield f'<trkpt lat="{lat:.6f}" lon="{lon:.6f}"><time>{time}</time></trkpt>\n'
+        lines = (
+            f'<trkpt lat="{lat:.6f}" lon="{lon:.6f}"><time>{time.isoformat()}Z</time></trkpt>\n'
+            for lat, lon, time in segment
+        )
+        while chunk := "".join(islice(lines, POINTS_PER_CHUNK)):
+            yield chunk
         yield "</trkseg>"
     yield "</trk>\n"
 

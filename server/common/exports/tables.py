@@ -23,6 +23,7 @@ class Column:
     heading: str
     # In characters.
     width: int = 16
+    # None unless the column holds numbers.
     decimal_places: int | None = None
 
 
@@ -32,6 +33,8 @@ class Sheet:
     columns: Sequence[Column]
     # Read once, a row at a time.
     rows: Iterable[Sequence[Value]]
+    # The row that is shown in bold.
+    total_index: int | None = None
 
 
 def replace_forbidden_characters(text: str) -> str:
@@ -40,10 +43,9 @@ def replace_forbidden_characters(text: str) -> str:
 
 
 def normalise_value(value: Value, column: Column) -> Value:
-    if isinstance(value, str):
-        return replace_forbidden_characters(value)
     if isinstance(value, datetime):
-        return timezone.localtime(value).replace(microsecond=0)
+        # timezone.localtime() would look up the active zone for each value, which is slow.
+        return value.astimezone(timezone.get_default_timezone()).replace(microsecond=0)
     if isinstance(value, float) and column.decimal_places is not None:
         return round(value, column.decimal_places or None)
     return value

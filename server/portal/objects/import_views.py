@@ -75,7 +75,7 @@ def export_rejected_rows(request: PortalRequest, pk: UUID) -> StreamingHttpRespo
         _("Rejected rows"),
         [
             Column(_("Sheet"), 24),
-            Column(_("Row"), 8),
+            Column(_("Row"), 12, 0),
             Column(_("Cause"), 64),
             Column(_("Value"), 40),
         ],

@@ -1,4 +1,7 @@
-from django.db.models import Count, OuterRef, Subquery
+from typing import Any
+
+from django.db.models import Count, F, OuterRef, QuerySet, Subquery
+from django.db.models.fields.json import KT
 
 from accounts.models import User
 from projects.models import Project
@@ -11,6 +14,12 @@ from registrations.models import (
 )
 from registry.models import RegistryObject
 from workorders.models import WorkOrder
+
+EXPORT_FIELD_NAMES = (
+    *("pk", "type", "category", "comment", "road_ref_label", "lat", "lon", "accuracy_m"),
+    *("created_at", "received_at", "edited_at", "resolved_at", "author_name", "photo_count"),
+    *("project_name", "object_name", "work_order_title", "follow_up_title"),
+)
 
 
 def select_visible_name(
@@ -38,6 +47,14 @@ def annotate_details(registrations: RegistrationQuerySet, user: User) -> Registr
         photo_count=Subquery(photo_counts.values("total")),
         edited_at=Subquery(revisions.order_by("-created_at").values("created_at")[:1]),
     )
+
+
+def select_export_rows(registrations: RegistrationQuerySet, user: User) -> QuerySet[Any, Any]:
+    """Returns named tuples of EXPORT_FIELD_NAMES, which load faster than model instances."""
+    rows = annotate_details(registrations, user).annotate(
+        road_ref_label=KT("road_ref__label"), author_name=F("created_by__display_name")
+    )
+    return rows.values_list(*EXPORT_FIELD_NAMES, named=True)
 
 
 def list_photos(registration: Registration) -> list[Photo]:

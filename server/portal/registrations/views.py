@@ -1,17 +1,12 @@
 from uuid import UUID
 
-from django.http import HttpResponse, StreamingHttpResponse
+from django.http import HttpResponse
 from django.shortcuts import get_object_or_404, render
-from django.utils.translation import gettext as _
 
 from accounts.models import Role
-from common.exports.geojson import build_point
 from portal.access import READER_ROLES, PortalRequest, allow_roles, filter_viewable
-from portal.exports import export_records
 from portal.map.record_features import build_registration_marker
 from portal.pagination import get_page
-from portal.parameters import clean_parameters
-from portal.registrations.export_fields import list_export_fields
 from portal.registrations.filters import RegistrationFilterForm
 from portal.registrations.history import build_history
 from portal.registrations.presentation import load_category_names
@@ -29,19 +24,6 @@ def list_registrations(request: PortalRequest) -> HttpResponse:
         "can_order": request.user.role == Role.SUPERVISOR and not form.shows_deleted,
     }
     return render(request, "portal/registrations/index.html", context)
-
-
-@allow_roles(*READER_ROLES)
-def export_registrations(request: PortalRequest, file_format: str) -> StreamingHttpResponse:
-    form = RegistrationFilterForm(request.GET, request.user)
-    clean_parameters(form)
-    return export_records(
-        file_format,
-        _("Deleted registrations") if form.shows_deleted else _("Registrations"),
-        list_export_fields(load_category_names(request.user)),
-        annotate_details(form.filter_registrations(), request.user),
-        lambda registration: build_point(registration.lat, registration.lon),
-    )
 
 
 @allow_roles(*READER_ROLES)

@@ -3,33 +3,26 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.contrib import messages
-from django.http import Http404, HttpResponse, JsonResponse, StreamingHttpResponse
+from django.http import Http404, HttpResponse, JsonResponse
 from django.shortcuts import get_object_or_404, redirect, render
 from django.template.loader import render_to_string
-from django.utils import timezone
 from django.utils.translation import gettext as _
 from django.views.decorators.http import require_POST
 
-from accounts.models import Role, User
-from common.exports.gpx import stream_gpx
-from common.exports.responses import build_download
-from portal.access import READER_ROLES, PortalRequest, allow_roles, filter_viewable
-from portal.exports import FETCH_SIZE, build_file_name, export_records
+from accounts.models import Role
+from portal.access import READER_ROLES, PortalRequest, allow_roles
 from portal.pagination import get_page
 from portal.parameters import CoordinateForm, clean_parameters
-from portal.registrations.queries import select_visible_name
-from portal.tracks.export_fields import build_geometry, build_gpx_track, list_export_fields
 from portal.tracks.features import build_track_features
 from portal.tracks.forms import PointForm, TimeForm, TrackFilterForm, TrackProjectForm
 from portal.tracks.positions import find_seq_at_time, list_passages
 from portal.tracks.presentation import get_average_speed_kmh
+from portal.tracks.queries import annotate_names, get_track
 from portal.tracks.speed_chart import build_speed_chart
 from portal.tracks.totals import sum_by_activity
-from projects.models import Project
 from roads.geometry import KMH_PER_MPS, Coordinate
-from tracks.models import Track, TrackQuerySet
+from tracks.models import Track
 from tracks.services import change_track_project
-from workorders.models import WorkOrder
 
 MAX_LISTED_GAP_COUNT = 20
 
@@ -41,7 +34,7 @@ def list_tracks(request: PortalRequest) -> HttpResponse:
     activity_totals = sum_by_activity(tracks)
     context = {
         "form": form,
-        "page": get_page(request, _annotate_names(tracks, request.user)),
+        "page": get_page(request, annotate_names(tracks, request.user)),
         "activity_totals": activity_totals,
         "track_count": sum(totals.track_count for totals in activity_totals),
         "total_distance_m": sum(totals.distance_m for totals in activity_totals),
@@ -51,20 +44,8 @@ def list_tracks(request: PortalRequest) -> HttpResponse:
 
 
 @allow_roles(*READER_ROLES)
-def export_tracks(request: PortalRequest, file_format: str) -> StreamingHttpResponse:
-    form = TrackFilterForm(request.GET, request.user)
-    clean_parameters(form)
-    tracks = _annotate_names(form.filter_tracks(), request.user)
-    title = _("Deleted tracks") if form.shows_deleted else _("Tracks")
-    if file_format == "gpx":
-        content = stream_gpx(map(build_gpx_track, tracks.iterator(FETCH_SIZE)))
-        return build_download(build_file_name(title, "gpx"), content)
-    return export_records(file_format, title, list_export_fields(), tracks, build_geometry)
-
-
-@allow_roles(*READER_ROLES)
 def show_track(request: PortalRequest, pk: UUID) -> HttpResponse:
-    track = _get_track(request.user, pk)
+    track = get_track(request.user, pk)
     time_form = TimeForm(request.GET)
     marked_time = time_form.cleaned_data["time"] if time_form.is_valid() else track.started_at
     longest_gaps = track.legs.filter(is_gap=True).order_by("-distance_m")[:MAX_LISTED_GAP_COUNT]
@@ -87,7 +68,7 @@ def show_track(request: PortalRequest, pk: UUID) -> HttpResponse:
 @allow_roles(*READER_ROLES)
 def show_point(request: PortalRequest, pk: UUID) -> JsonResponse:
     """Describes the point with `?seq=`, at `?elapsed=` seconds, or nearest to `?lat=&lon=`."""
-    track = _get_track(request.user, pk)
+    track = get_track(request.user, pk)
     seq = _find_requested_seq(request, track)
     points = [] if seq is None else track.points.filter(seq=seq).list_values()
     if not points:
@@ -103,13 +84,6 @@ def show_point(request: PortalRequest, pk: UUID) -> JsonResponse:
     return JsonResponse({"html": html, "lat": point.lat, "lon": point.lon, "elapsedS": elapsed_s})
 
 
-@allow_roles(*READER_ROLES)
-def export_track(request: PortalRequest, pk: UUID) -> StreamingHttpResponse:
-    track = _get_track(request.user, pk)
-    file_name = build_file_name(track.name, "gpx", timezone.localdate(track.started_at))
-    return build_download(file_name, stream_gpx([build_gpx_track(track)]))
-
-
 @allow_roles(Role.SUPERVISOR)
 @require_POST
 def change_project(request: PortalRequest, pk: UUID) -> HttpResponse:
@@ -122,19 +96,6 @@ def change_project(request: PortalRequest, pk: UUID) -> HttpResponse:
     else:
         messages.error(request, _("That project no longer exists. Choose another."))
     return redirect("portal:tracks:detail", pk)
-
-
-def _annotate_names(tracks: TrackQuerySet, user: User) -> TrackQuerySet:
-    tracks = tracks.select_related("created_by").defer("overview_paths")
-    return tracks.annotate(
-        project_name=select_visible_name(Project, "project", user),
-        work_order_title=select_visible_name(WorkOrder, "work_order", user),
-    )
-
-
-def _get_track(user: User, pk: UUID) -> Track:
-    tracks = filter_viewable(Track.objects.all(), user)
-    return get_object_or_404(_annotate_names(tracks, user), pk=pk)
 
 
 def _find_requested_seq(request: PortalRequest, track: Track) -> int | None:

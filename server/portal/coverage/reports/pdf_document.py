@@ -109,15 +109,15 @@ def build_figure_row(figures: Sequence[tuple[str, str, str]]) -> Table:
     )
 
 
-def build_table_section(sheet: Sheet, total_index: int | None = None) -> list[Flowable]:
-    """Returns nothing for a sheet without rows. The row at `total_index` is bold."""
+def build_table_section(sheet: Sheet) -> list[Flowable]:
+    """Returns nothing for a sheet without rows."""
     rows = list(islice(sheet.rows, MAX_TABLE_ROW_COUNT + 1))
     if not rows:
         return []
     columns = sheet.columns
     cells = [_build_row([column.heading for column in columns], columns, style.COLUMN_HEADING)]
     cells += [
-        _build_row(row, columns, style.STRONG if index == total_index else style.BODY)
+        _build_row(row, columns, style.STRONG if index == sheet.total_index else style.BODY)
         for index, row in enumerate(rows[:MAX_TABLE_ROW_COUNT])
     ]
     scale = CONTENT_WIDTH / sum(column.width for column in columns)

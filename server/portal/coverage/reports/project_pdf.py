@@ -34,7 +34,7 @@ def render_project_pdf(report: ProjectReport) -> bytes:
     story = [
         build_figure_row(figures),
         *build_map_figure(_list_map_layers(report)),
-        *build_table_section(sheets.build_activity_sheet(report), len(report.work_totals)),
+        *build_table_section(sheets.build_activity_sheet(report)),
         Spacer(0, 8),
         *(build_text(note, style.NOTE) for note in report.list_notes()),
         *build_table_section(sheets.build_coverage_sheet(report.routes)),

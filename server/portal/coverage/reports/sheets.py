@@ -2,9 +2,9 @@
 
 from collections.abc import Iterable
 
-from django.db.models import Prefetch
 from django.utils.translation import gettext as _
 
+from accounts.models import User
 from common.exports.tables import Column, Sheet, Value
 from portal.coverage.history import list_field_changes
 from portal.coverage.presentation import (
@@ -18,9 +18,10 @@ from portal.coverage.presentation import (
 )
 from portal.coverage.reports.project_report import ProjectReport, RouteReport
 from portal.exports import FETCH_SIZE
-from portal.registrations.presentation import get_registration_title, load_category_names
+from portal.registrations.presentation import load_category_names
+from portal.registrations.queries import select_export_rows
 from portal.tracks.presentation import get_vehicle_name
-from registrations.models import Photo
+from registrations.models import RegistrationQuerySet, RegistrationType
 from tracks.models import TrackQuerySet
 
 
@@ -36,7 +37,7 @@ def list_sheets(report: ProjectReport) -> list[Sheet]:
         _build_trip_sheet(report.routes),
         build_track_sheet(report.tracks),
         build_order_sheet(report),
-        _build_registration_sheet(report),
+        build_registration_sheet(_("Registrations"), report.user, report.registrations),
     ]
 
 
@@ -52,7 +53,7 @@ def build_activity_sheet(report: ProjectReport) -> Sheet:
         [total.label, total.track_count, total.kilometres, total.gap_kilometres, total.hours]
         for total in report.activity_rows
     ]
-    return Sheet(_("Work per activity"), columns, rows)
+    return Sheet(_("Work per activity"), columns, rows, total_index=len(report.work_totals))
 
 
 def build_coverage_sheet(routes: Iterable[RouteReport]) -> Sheet:
@@ -214,6 +215,33 @@ def build_order_sheet(report: ProjectReport) -> Sheet:
     return Sheet(_("Completed orders"), columns, rows.iterator(FETCH_SIZE))
 
 
+def build_registration_sheet(title: str, user: User, registrations: RegistrationQuerySet) -> Sheet:
+    type_names = {value: str(label) for value, label in RegistrationType.choices}
+    category_names = load_category_names(user)
+    columns = [
+        Column(_("Time"), 28),
+        Column(_("Type"), 20),
+        Column(_("Category"), 24),
+        Column(_("Road reference"), 28),
+        Column(_("Registered by"), 20),
+        Column(_("Photos"), 12, 0),
+        Column(_("Comment"), 40),
+    ]
+    rows = (
+        (
+            row.created_at,
+            type_names[row.type],
+            category_names.get(row.category),
+            row.road_ref_label,
+            row.author_name,
+            row.photo_count or 0,
+            row.comment,
+        )
+        for row in select_export_rows(registrations, user).iterator(FETCH_SIZE)
+    )
+    return Sheet(title, columns, rows)
+
+
 def _build_summary_sheet(report: ProjectReport) -> Sheet:
     rows: list[list[Value]] = [
         [_("Contractor"), report.project.organisation.name],
@@ -222,7 +250,7 @@ def _build_summary_sheet(report: ProjectReport) -> Sheet:
     ]
     rows += [[figure.label, figure.value] for figure in report.key_figures]
     rows += [[note, None] for note in ["", *report.list_notes()]]
-    return Sheet(_("Summary"), [Column(_("Project"), 26), Column(report.project.name, 34)], rows)
+    return Sheet(_("Summary"), [Column(_("Project"), 60), Column(report.project.name, 34)], rows)
 
 
 def _build_trip_sheet(routes: Iterable[RouteReport]) -> Sheet:
@@ -247,31 +275,3 @@ def _build_trip_sheet(routes: Iterable[RouteReport]) -> Sheet:
         for trip in route.trips
     )
     return Sheet(_("Passages"), columns, rows)
-
-
-def _build_registration_sheet(report: ProjectReport) -> Sheet:
-    category_names = load_category_names(report.user)
-    columns = [
-        Column(_("Time"), 18),
-        Column(_("Type")),
-        Column(_("Category"), 24),
-        Column(_("Road reference"), 28),
-        Column(_("Registered by"), 20),
-        Column(_("Photos"), 10, 0),
-        Column(_("Comment"), 60),
-    ]
-    photos = Prefetch("photos", Photo.objects.exclude_deleted().only("registration"))
-    registrations = report.registrations.select_related("created_by").prefetch_related(photos)
-    rows = (
-        (
-            registration.created_at,
-            registration.get_type_display(),
-            get_registration_title(registration, category_names),
-            registration.road_ref_label,
-            registration.created_by.display_name,
-            len(registration.photos.all()),
-            registration.comment,
-        )
-        for registration in registrations.iterator(FETCH_SIZE)
-    )
-    return Sheet(_("Registrations"), columns, rows)

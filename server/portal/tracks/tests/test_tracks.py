@@ -1,5 +1,5 @@
 import json
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 from defusedxml import ElementTree
@@ -94,6 +94,15 @@ def test_gpx_starts_a_segment_after_a_gap(client, track_with_gap):
     root = ElementTree.fromstring(client.get("/portal/tracks/export.gpx").getvalue())
 
     assert [len(segment) for segment in root.iterfind(".//{*}trkseg")] == [11, 11]
+
+
+def test_gpx_writes_times_in_utc(client, worker):
+    started_at = datetime.fromisoformat("2026-07-01T12:30:00+02:00")
+    track = create_track(worker, build_points([0, 10], started_at=started_at))
+
+    root = ElementTree.fromstring(client.get(f"/portal/tracks/{track.pk}/export.gpx").getvalue())
+
+    assert root.findtext(".//{*}trkpt/{*}time") == "2026-07-01T10:30:00Z"
 
 
 def test_geojson_draws_no_line_across_a_gap(client, track_with_gap):
