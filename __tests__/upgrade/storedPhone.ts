@@ -41,17 +41,15 @@ async function dumpDatabase(database: Database): Promise<string> {
     user_version: number;
   }>('PRAGMA user_version');
   const statements = [`PRAGMA user_version = ${version}`];
-  const schema = await database.query<{
-    type: string;
-    name: string;
-    sql: string;
-  }>(
-    "SELECT type, name, sql FROM sqlite_master WHERE name NOT GLOB 'sqlite_*'",
+  // A virtual table creates its own shadow tables, and those hold its rows.
+  const schema = await database.query<{name: string; sql: string}>(
+    `SELECT name, replace(sql, 'CREATE TABLE', 'CREATE TABLE IF NOT EXISTS') AS sql
+    FROM sqlite_master WHERE name NOT GLOB 'sqlite_*'`,
   );
-  for (const {type, name, sql} of schema) {
+  for (const {name, sql} of schema) {
     statements.push(
       sql,
-      ...(type === 'table' ? await dumpRows(database, name) : []),
+      ...(sql.startsWith('CREATE TABLE') ? await dumpRows(database, name) : []),
     );
   }
   return statements.map(statement => `${statement};\n`).join('');

@@ -5,6 +5,10 @@ import {isKnownKind} from '../../models/registryObject';
 import {foldSearchText} from '../../models/searchText';
 import type {Schemas} from '../api/types';
 import {
+  buildWordDeletes,
+  buildWordInserts,
+} from '../database/repositories/objectWordRepository';
+import {
   buildBulkDeletes,
   buildBulkUpserts,
   type SqlRow,
@@ -47,8 +51,13 @@ function buildObjectRow(object: PulledObject): SqlRow {
 export const objectPullSource: PullSource<PulledObject> = {
   topic: 'objects',
   path: '/objects',
-  buildStatements: (items, removedIds) => [
-    ...buildBulkUpserts('objects', items.map(buildObjectRow)),
-    ...buildBulkDeletes('objects', 'id', removedIds),
-  ],
+  buildStatements(items, removedIds) {
+    const ids = items.map(object => object.id);
+    return [
+      ...buildWordDeletes([...ids, ...removedIds]),
+      ...buildBulkUpserts('objects', items.map(buildObjectRow)),
+      ...buildBulkDeletes('objects', 'id', removedIds),
+      ...buildWordInserts(ids),
+    ];
+  },
 };

@@ -89,14 +89,39 @@ test.each([
   expect(await listNames({text})).toEqual(expectedNames);
 });
 
-test('a pull applies a renamed and a deleted object', async () => {
-  const [renamed, deleted] = [createCulvert(app, 1), createCulvert(app, 2)];
+test.each([
+  ['', ['Inlet']],
+  ['inlet', ['Inlet']],
+  ['outlet', []],
+])(
+  'after a pulled rename and deletion, a search for "%s" finds %j',
+  async (text, expectedNames) => {
+    const [renamed, deleted] = [1, 2].map(metre =>
+      createCulvert(app, metre, {name: 'Outlet'}),
+    );
+    await app.userServices.sync.syncNow();
+
+    app.server.objects.updateRecord(renamed.id, {name: 'Inlet'});
+    app.server.supervisor.deleteObject({objectId: deleted.id});
+
+    expect(await listNames({text})).toEqual(expectedNames);
+  },
+);
+
+test('a search with over 2,000 matches starts with the nearest one', async () => {
+  const culverts = Array.from({length: 2100}, (_, metre) =>
+    createCulvert(app, metre),
+  );
+  const manhole = createCulvert(app, 2200, {name: 'Trap', kind: 'manhole'});
   await app.userServices.sync.syncNow();
 
-  app.server.objects.updateRecord(renamed.id, {name: 'Inlet'});
-  app.server.supervisor.deleteObject({objectId: deleted.id});
+  const objects = await listObjects(
+    app.userServices.database,
+    {text: 'culvert'},
+    {origin: manhole, limit: 1},
+  );
 
-  expect(await listNames({})).toEqual(['Inlet']);
+  expect(objects).toMatchObject([{id: culverts[2099].id}]);
 });
 
 test("the Navigator's offline search finds objects", async () => {
@@ -120,29 +145,35 @@ test("the Navigator's offline search finds objects", async () => {
   ]);
 });
 
-test('the nearest objects are as near as those of an exhaustive search', async () => {
-  const manholes = (await storeScatteredObjects()).filter(
-    ({kind}) => kind === 'manhole',
-  );
-
-  for (const origin of sampleCoordinates(40, 2)) {
-    const nearest = await listObjects(
-      app.userServices.database,
-      {kind: 'manhole'},
-      {origin, limit: 5},
+test.each([0, 20_000, 100_000])(
+  '%i m from the registry, the nearest objects are those of an exhaustive search',
+  async offsetM => {
+    const manholes = (await storeScatteredObjects()).filter(
+      ({kind}) => kind === 'manhole',
+    );
+    const origins = sampleCoordinates(40, 2).map((coordinate, index) =>
+      offsetCoordinate(coordinate, offsetM, 9 * index),
     );
 
-    const expectedM = manholes
-      .map(object => getDistanceM(origin, object))
-      .sort((first, second) => first - second);
-    expect(
-      nearest.map(
-        (object, index) =>
-          (getDistanceM(origin, object) + 1) / (expectedM[index] + 1),
-      ),
-    ).toEqual(Array(5).fill(expect.closeTo(1, 2)));
-  }
-});
+    for (const origin of origins) {
+      const nearest = await listObjects(
+        app.userServices.database,
+        {kind: 'manhole'},
+        {origin, limit: 5},
+      );
+
+      const expectedM = manholes
+        .map(object => getDistanceM(origin, object))
+        .sort((first, second) => first - second);
+      expect(
+        nearest.map(
+          (object, index) =>
+            (getDistanceM(origin, object) + 1) / (expectedM[index] + 1),
+        ),
+      ).toEqual(Array(5).fill(expect.closeTo(1, 2)));
+    }
+  },
+);
 
 test.each([4, 8.5, 10])(
   'at zoom %d, the clusters on a tablet count each object of a kind once',

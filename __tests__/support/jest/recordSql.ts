@@ -6,8 +6,10 @@ import type {RecordedStatement} from '../../../dev/checks/checkSql';
 import {allStatements} from '../../../dev/standIns/SqlJsStorage';
 
 function readSchema(connection: Database): string[] {
+  // A virtual table creates its own shadow tables, which SQLite lists too.
   const [result] = connection.exec(
-    "SELECT sql FROM sqlite_master WHERE name NOT GLOB 'sqlite_*'",
+    `SELECT replace(sql, 'CREATE TABLE', 'CREATE TABLE IF NOT EXISTS')
+    FROM sqlite_master WHERE name NOT GLOB 'sqlite_*'`,
   );
   return result?.values.map(([sql]) => String(sql)) ?? [];
 }

@@ -1,10 +1,11 @@
 import type {Database} from '../../../device/Database';
 import {
   getBoundsAround,
-  getDistanceM,
   getLongitudeScale,
+  METRES_PER_DEGREE,
 } from '../../../models/geometry';
 import type {Coordinate} from '../../../models/position';
+import {getKeyCountPerCell} from '../../../models/quadkey';
 import type {
   KindCount,
   NearestOptions,
@@ -19,9 +20,19 @@ import {
   joinConditions,
   type SqlCondition,
 } from '../sqlConditions';
+import {findRareMatches} from './objectWordRepository';
 
-/** Tried in turn before the whole table is scanned. */
-const SEARCH_RADII_M = [500, 2500];
+const NEARBY_RADIUS_M = 1500;
+const NEAREST_CELL_COUNT = 100;
+const CELL_LEVEL = 14;
+/** Of a cell of `CELL_LEVEL` at Norway's southernmost latitude. */
+const MAX_CELL_DIAGONAL_M = 1900;
+
+/** A part of the registry that includes every object within `radiusM` of an origin. */
+interface SearchArea {
+  condition: SqlCondition;
+  radiusM: number;
+}
 
 export const OBJECT_SUMMARY_SQL = `objects.id AS id, objects.kind AS kind,
   objects.name AS name, objects.lat AS lat, objects.lon AS lon,
@@ -39,6 +50,15 @@ export function buildObjectSortKey(origin: Coordinate | null): SqlCondition {
     sql: `${latDelta} * ${latDelta} + ${lonDelta} * ${lonDelta} * CAST(? AS REAL)`,
     params: [lat, lat, lon, lon, getLongitudeScale(lat) ** 2],
   };
+}
+
+/** The distance that `buildObjectSortKey` sorts by. */
+function getPlanarDistanceM(
+  origin: Coordinate,
+  {lat, lon}: Coordinate,
+): number {
+  const lonDelta = (lon - origin.lon) * getLongitudeScale(origin.lat);
+  return Math.hypot(lat - origin.lat, lonDelta) * METRES_PER_DEGREE;
 }
 
 function buildTextConditions(text: string): SqlCondition[] {
@@ -87,6 +107,75 @@ function selectObjects(
   );
 }
 
+function getNearbyArea(origin: Coordinate): SearchArea {
+  return {
+    condition: buildBoundsCondition(getBoundsAround(origin, NEARBY_RADIUS_M)),
+    radiusM: NEARBY_RADIUS_M,
+  };
+}
+
+/** The nearest cells that hold objects, however distant. Null if the registry has fewer. */
+async function findNearestCells(
+  database: Database,
+  origin: Coordinate,
+): Promise<SearchArea | null> {
+  const sortKey = buildObjectSortKey(origin);
+  const lastKeySql = `(first_key | ${getKeyCountPerCell(CELL_LEVEL) - 1})`;
+  // The recursion skips through the index, and so reads one object per cell.
+  const cells = await database.query<
+    Coordinate & {firstKey: number; lastKey: number}
+  >(
+    `WITH RECURSIVE cell (first_key) AS (
+      SELECT MIN(quadkey) FROM objects
+      UNION ALL
+      SELECT (SELECT MIN(quadkey) FROM objects WHERE quadkey > ${lastKeySql})
+      FROM cell WHERE first_key IS NOT NULL
+    )
+    SELECT first_key AS firstKey, ${lastKeySql} AS lastKey, lat, lon
+    FROM cell CROSS JOIN objects ON quadkey = first_key
+    ORDER BY ${sortKey.sql} LIMIT ?`,
+    [...sortKey.params, NEAREST_CELL_COUNT],
+  );
+  const farthestCell = cells[NEAREST_CELL_COUNT - 1];
+  if (!farthestCell) {
+    return null;
+  }
+  return {
+    condition: {
+      sql: cells.map(() => 'quadkey BETWEEN ? AND ?').join(' OR '),
+      params: cells.flatMap(({firstKey, lastKey}) => [firstKey, lastKey]),
+    },
+    radiusM: getPlanarDistanceM(origin, farthestCell) - MAX_CELL_DIAGONAL_M,
+  };
+}
+
+/** Null if only a scan of every object can tell which ones are nearest. */
+async function selectAroundOrigin(
+  database: Database,
+  condition: SqlCondition,
+  origin: Coordinate,
+  limit: number,
+): Promise<ObjectSummary[] | null> {
+  const selectInArea = async (area: SearchArea | null) => {
+    if (!area) {
+      return null;
+    }
+    const objects = await selectObjects(
+      database,
+      joinConditions([area.condition, condition]),
+      {origin, limit},
+    );
+    const farthest = objects[limit - 1];
+    return farthest && getPlanarDistanceM(origin, farthest) <= area.radiusM
+      ? objects
+      : null;
+  };
+  return (
+    (await selectInArea(getNearbyArea(origin))) ??
+    selectInArea(await findNearestCells(database, origin))
+  );
+}
+
 /** The nearest objects that match `filter`. */
 export async function listObjects(
   database: Database,
@@ -94,29 +183,13 @@ export async function listObjects(
   options: NearestOptions,
 ): Promise<ObjectSummary[]> {
   const {origin, limit} = options;
-  const condition = buildFilterCondition(filter);
-  if (origin) {
-    for (const radiusM of SEARCH_RADII_M) {
-      const boundsCondition = buildBoundsCondition(
-        getBoundsAround(origin, radiusM),
-      );
-      const objects = await selectObjects(
-        database,
-        joinConditions([boundsCondition, condition]),
-        options,
-      );
-      const farthest = objects[limit - 1];
-      // An object in a corner of the box can be farther away than one outside it.
-      if (farthest && getDistanceM(origin, farthest) <= radiusM) {
-        return objects;
-      }
-      // A text that matches nothing nearby rarely fills a page from the next box.
-      if (filter.text && objects.length === 0) {
-        break;
-      }
-    }
-  }
-  return selectObjects(database, condition, options);
+  const rareMatches = await findRareMatches(database, filter.text ?? '');
+  const condition = joinConditions([rareMatches, buildFilterCondition(filter)]);
+  const objects =
+    origin && !rareMatches
+      ? await selectAroundOrigin(database, condition, origin, limit)
+      : null;
+  return objects ?? selectObjects(database, condition, options);
 }
 
 /** `lastWorkAt` comes from the stored entries, so it includes unsent work and undo. */

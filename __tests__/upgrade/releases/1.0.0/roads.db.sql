@@ -1,5 +1,5 @@
 PRAGMA user_version = 1;
-CREATE TABLE road_datasets (
+CREATE TABLE IF NOT EXISTS road_datasets (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     area_code TEXT NOT NULL,
     version TEXT NOT NULL,
@@ -9,8 +9,8 @@ CREATE TABLE road_datasets (
     downloaded_at INTEGER NOT NULL DEFAULT 0,
     area_json TEXT NOT NULL
   );
-INSERT INTO road_datasets VALUES (1, '18', '0000000000000001', 'active', 5, 27, 1799394716128, '{"areaCode":"18","name":"Nordland","municipalities":[{"number":1804,"name":"Bodø"},{"number":1841,"name":"Fauske"}],"version":"0000000000000001","publishedAt":"2027-01-08T07:51:55.454Z","sizeBytes":8000000,"tileSizeBytes":0,"segmentCount":27,"pageCount":5,"bounds":{"minLat":67.249958,"minLon":14.38,"maxLat":67.303959,"maxLon":15.392331},"coverage":["{uhs~B_tvrY?uwtpBae|j@??twtpB`e|j@?"]}');
-CREATE TABLE road_segments (
+INSERT INTO road_datasets VALUES (1, '18', '0000000000000001', 'active', 5, 27, 1799402829850, '{"areaCode":"18","name":"Nordland","municipalities":[{"number":1804,"name":"Bodø"},{"number":1841,"name":"Fauske"}],"version":"0000000000000001","publishedAt":"2027-01-08T10:07:09.215Z","sizeBytes":8000000,"tileSizeBytes":0,"segmentCount":27,"pageCount":5,"bounds":{"minLat":67.249958,"minLon":14.38,"maxLat":67.303959,"maxLon":15.392331},"coverage":["{uhs~B_tvrY?uwtpBae|j@??twtpB`e|j@?"]}');
+CREATE TABLE IF NOT EXISTS road_segments (
     id INTEGER PRIMARY KEY,
     dataset_id INTEGER NOT NULL,
     municipality INTEGER NOT NULL,
@@ -64,7 +64,7 @@ CREATE INDEX road_segments_by_name
     ON road_segments (dataset_id, search_name, municipality, road_category,
       min_lat, min_lon)
     WHERE search_name IS NOT NULL;
-CREATE TABLE road_cells (
+CREATE TABLE IF NOT EXISTS road_cells (
     dataset_id INTEGER NOT NULL,
     cell_row INTEGER NOT NULL,
     cell_column INTEGER NOT NULL,

@@ -18,6 +18,9 @@ export const createWorkOrders: Migration = [
   'CREATE INDEX objects_by_quadkey ON objects (quadkey, lat, lon, kind)',
   // Only for counting. A filter writes `+kind` to stay on a covering index.
   'CREATE INDEX objects_by_kind ON objects (kind)',
+  // Without `prefix`, a short search word would merge the rows of every word that it starts.
+  `CREATE VIRTUAL TABLE object_words
+    USING fts4(search_text, content='objects', prefix='1,2,3')`,
   `CREATE TABLE work_orders (
     id TEXT PRIMARY KEY,
     title TEXT NOT NULL,
