@@ -1,4 +1,5 @@
 import type {Database} from '../../device/Database';
+import {UNDELETED_TRACKS_SQL} from '../../services/database/repositories/trackRepository';
 import type {ContractAccount} from '../support/backend';
 
 export type RecordKind =
@@ -41,7 +42,7 @@ export const RECORD_KINDS: Record<RecordKind, KindDescription> = {
   },
   track: {
     path: '/tracks',
-    table: 'tracks',
+    table: UNDELETED_TRACKS_SQL,
     columns: `name, state, point_count AS pointCount, project_id AS projectId,
       work_order_id AS workOrderId, created_by AS createdBy`,
     valueField: 'pointCount',

@@ -10,7 +10,6 @@ import type {Schemas} from '../api/types';
 import type {UserContext} from '../contexts';
 import {
   buildRecordingDeletes,
-  buildTrackDeletes,
   findRecording,
   listLocalTracks,
 } from '../database/repositories/recordingRepository';
@@ -79,16 +78,14 @@ export class TrackService {
     }
   }
 
+  /** Hides the track at once. Its unsent points are uploaded before its deletion. */
   async deleteTrack(id: string): Promise<void> {
-    const {outbox} = this.context;
     const track = await this.findOwnTrack(id);
     if (track?.state === 'recording') {
       throw new Error(`Track ${id} must be stopped before it is deleted`);
     }
     if (track) {
-      await outbox.commit(buildTrackDeletes(id), [
-        buildTrackChange(track, 'delete'),
-      ]);
+      await this.context.outbox.commit([], [buildTrackChange(track, 'delete')]);
     }
   }
 

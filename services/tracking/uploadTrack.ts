@@ -1,3 +1,4 @@
+import type {SqlStatement} from '../../device/Database';
 import {LIMITS} from '../../models/limits';
 import type {OutboxItem} from '../../models/outbox';
 import type {Track, TrackPoint} from '../../models/track';
@@ -49,6 +50,15 @@ function buildBatch(
       ...point,
       recordedAt: formatIsoTime(point.recordedAt),
     })),
+  };
+}
+
+/** Moves a queued deletion to the end, since the server stores no points after it. */
+function buildDeletionRequeue(trackId: string): SqlStatement {
+  return {
+    sql: `UPDATE outbox SET seq = (SELECT MAX(seq) + 1 FROM outbox)
+      WHERE entity_id = ? AND op = 'delete'`,
+    params: [trackId],
   };
 }
 
@@ -106,6 +116,7 @@ async function uploadPoints(
         change,
         device.clock.now(),
       ),
+      buildDeletionRequeue(id),
     );
   } else if (stored.state === 'synced') {
     statements.push(buildUpdate('tracks', {id}, {state: 'synced'}));
@@ -119,9 +130,12 @@ export async function uploadTrack(
   signal: AbortSignal,
 ): Promise<UploadResult> {
   if (!item.payload.hasPoints) {
-    return postOutboxItem(context.api, item, signal);
+    const {id} = await postOutboxItem(context.api, item, signal);
+    return {id, statements: item.op === 'delete' ? buildTrackDeletes(id) : []};
   }
-  const track = await findTrack(context.database, item.entityId);
+  const track = await findTrack(context.database, item.entityId, {
+    includesDeleted: true,
+  });
   return track
     ? uploadPoints(context, track, item, signal)
     : {id: item.entityId};

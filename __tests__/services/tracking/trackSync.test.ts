@@ -11,6 +11,7 @@ import {
   launchSignedInApp,
   restartApp,
   type SignedInApp,
+  type TestApp,
 } from '../../support/testApp';
 import {
   driveOnE6,
@@ -36,7 +37,7 @@ async function syncOnline(app: SignedInApp): Promise<void> {
 }
 
 /** Leaves the phone offline with a stopped track of 2,499 points. */
-async function recordLongTrack(app: SignedInApp): Promise<string> {
+async function recordLongTrack(app: TestApp): Promise<string> {
   app.phone.network.setOnline(false);
   const id = await startTrack(app);
   for (let index = 0; index < 2500; index++) {
@@ -267,6 +268,50 @@ describe('another phone', () => {
 
     expect(await readTrack(app, id)).toBeNull();
     expect(await readPoints(app, id)).toEqual([]);
+  });
+});
+
+describe('a track that is deleted before its upload', () => {
+  async function deleteUnsentTrack(record = recordTrack) {
+    const app = await launchSignedInApp();
+    app.phone.network.setOnline(false);
+    const id = await record(app);
+    await app.userServices.tracking.tracks.deleteTrack(id);
+    return {app, id};
+  }
+
+  test('is hidden at once', async () => {
+    const {app, id} = await deleteUnsentTrack();
+
+    expect(await readTrack(app, id)).toBeNull();
+  });
+
+  test('reaches the server with every batch', async () => {
+    const {app, id} = await deleteUnsentTrack(recordLongTrack);
+
+    await syncOnline(app);
+
+    expect(app.server.tracks.getRecord(app.user.orgId, id)).toMatchObject({
+      deleted: true,
+      pointCount: 2499,
+    });
+  });
+
+  test('leaves no points on the phone after the sync', async () => {
+    const {app, id} = await deleteUnsentTrack();
+
+    await syncOnline(app);
+
+    expect(await readPoints(app, id)).toEqual([]);
+  });
+
+  test('leaves the outbox although the server refuses its points', async () => {
+    const {app} = await deleteUnsentTrack();
+    app.server.faults.add({...UPLOAD, type: 'status', status: 400});
+
+    await syncOnline(app);
+
+    expect(await countPendingRecords(app)).toBe(0);
   });
 });
 

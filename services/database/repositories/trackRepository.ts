@@ -19,6 +19,10 @@ import {buildSyncStateSql} from '../syncSql';
 const STRETCH_COLUMNS = `name, work_order_id AS workOrderId,
   maintenance_route_id AS maintenanceRouteId`;
 
+/** A deleted track is stored until the server has its points and its deletion. */
+export const UNDELETED_TRACKS_SQL = `(SELECT * FROM tracks WHERE NOT EXISTS (
+  SELECT 1 FROM outbox WHERE entity_id = tracks.id AND op = 'delete')) AS tracks`;
+
 export interface TrackListFilter {
   dateRange?: DateRange | null;
   workOrderId?: string;
@@ -33,6 +37,7 @@ function selectTracks(
   database: Database,
   condition: SqlCondition,
   limit: number,
+  sourceSql = UNDELETED_TRACKS_SQL,
 ): Promise<Track[]> {
   return database.query<Track>(
     `SELECT id, ${STRETCH_COLUMNS}, activity, vehicle_name AS vehicleName,
@@ -42,7 +47,7 @@ function selectTracks(
       gap_distance_m AS gapDistanceM, max_speed_mps AS maxSpeedMps,
       created_by AS createdBy, created_by_name AS createdByName,
       ${buildSyncStateSql('tracks.id')} AS syncState
-    FROM tracks WHERE ${condition.sql} ORDER BY started_at DESC, id DESC LIMIT ?`,
+    FROM ${sourceSql} WHERE ${condition.sql} ORDER BY started_at DESC, id DESC LIMIT ?`,
     [...condition.params, limit],
   );
 }
@@ -65,11 +70,13 @@ function buildFilterCondition({
 export async function findTrack(
   database: Database,
   id: string,
+  {includesDeleted = false} = {},
 ): Promise<Track | null> {
   const [track] = await selectTracks(
     database,
     {sql: 'id = ?', params: [id]},
     1,
+    includesDeleted ? 'tracks' : UNDELETED_TRACKS_SQL,
   );
   return track ?? null;
 }
@@ -94,7 +101,7 @@ export async function sumTracks(
   const {sql, params} = buildFilterCondition(filter);
   const [totals] = await database.query<TrackListTotals>(
     `SELECT COUNT(*) AS trackCount, TOTAL(distance_m) AS distanceM
-    FROM tracks WHERE ${sql}`,
+    FROM ${UNDELETED_TRACKS_SQL} WHERE ${sql}`,
     params,
   );
   return totals;
@@ -108,7 +115,7 @@ export async function listRecentStretches(
   // With MAX, SQLite takes the other columns from the row that has the maximum.
   return database.query<TrackStretch>(
     `SELECT ${STRETCH_COLUMNS}
-    FROM (SELECT *, MAX(started_at) AS used_at FROM tracks GROUP BY name)
+    FROM (SELECT *, MAX(started_at) AS used_at FROM ${UNDELETED_TRACKS_SQL} GROUP BY name)
     ORDER BY used_at DESC LIMIT ?`,
     [limit],
   );
