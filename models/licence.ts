@@ -13,7 +13,7 @@ export interface LicenceCheck {
   checkedAt: number;
 }
 
-export type BlockCause = 'expired' | 'revoked' | 'missing' | 'checkRequired';
+type BlockCause = 'expired' | 'revoked' | 'missing' | 'checkRequired';
 
 export type LicenceAccess =
   | {state: 'allowed'}

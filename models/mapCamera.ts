@@ -18,7 +18,8 @@ export interface MapRegion extends MapCamera {
 
 /** A point to centre, or coordinates to fit. No `zoom` keeps the current one. */
 export type MapTarget =
-  {center: Coordinate; zoom?: number} | {coordinates: readonly Coordinate[]};
+  | {center: Coordinate; zoom?: number}
+  | {coordinates: readonly Coordinate[]; extraPadding?: MapPadding};
 
 export interface MapSize {
   width: number;
@@ -153,17 +154,30 @@ function fitCoordinates(
   };
 }
 
+function addPadding(first: MapPadding, second: MapPadding): MapPadding {
+  return {
+    top: first.top + second.top,
+    right: first.right + second.right,
+    bottom: first.bottom + second.bottom,
+    left: first.left + second.left,
+  };
+}
+
 /** The camera that shows `target` in the middle of the uncovered area. */
 export function resolveCamera(
   target: MapTarget,
   viewport: MapViewport,
   currentZoom = STREET_ZOOM,
 ): MapCamera {
+  const padding =
+    'coordinates' in target && target.extraPadding
+      ? addPadding(viewport.padding, target.extraPadding)
+      : viewport.padding;
   const camera =
     'coordinates' in target
-      ? fitCoordinates(target.coordinates, viewport)
+      ? fitCoordinates(target.coordinates, {...viewport, padding})
       : {center: target.center, zoom: target.zoom ?? currentZoom};
-  const {top, right, bottom, left} = viewport.padding;
+  const {top, right, bottom, left} = padding;
   return {
     center: offsetCenter(camera, (right - left) / 2, (bottom - top) / 2),
     zoom: camera.zoom,

@@ -11,13 +11,13 @@ interface BaseMarker {
   tone?: MapTone;
 }
 
-export interface IconMarker extends BaseMarker {
+interface IconMarker extends BaseMarker {
   /** A Material Design icon name. */
   icon: string;
   isSelected?: boolean;
 }
 
-export interface ClusterMarker extends BaseMarker {
+interface ClusterMarker extends BaseMarker {
   count: number;
 }
 

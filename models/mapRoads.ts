@@ -4,7 +4,7 @@ import type {Path} from './path';
 import type {RoadCategory} from './roadReference';
 import type {RoadSegment} from './roadSegment';
 
-export type RoadClass = keyof typeof mapStyle.roads;
+type RoadClass = keyof typeof mapStyle.roads;
 
 /** Consecutive stored segments that look the same, as one line. */
 export interface MapRoad {

@@ -13,7 +13,7 @@ export interface AreaSummary {
   bounds: BoundingBox;
 }
 
-export interface StoredArea {
+interface StoredArea {
   area: AreaSummary;
   downloadedAt: number;
 }

@@ -34,6 +34,7 @@ test('location permission', async ({app, page, captureApp}) => {
 
 test('client', async ({app, page, captureApp}) => {
   await app.openSignedIn('client');
+  await waitForText(page, 'from road');
   await captureApp('client-navigator');
 
   await openTab(page, 'Register');
@@ -48,6 +49,6 @@ test('client', async ({app, page, captureApp}) => {
 test('licence administrator', async ({app, page, captureApp}) => {
   await app.open();
   await app.signIn('licenceAdmin');
-  await waitForText(page, 'This account has no licence');
+  await waitForText(page, 'works in the web portal');
   await captureApp('licence-administrator');
 });

@@ -55,6 +55,8 @@ export default {
     checkAgain: 'Check again',
     unchanged: 'Checked. The licence is still not valid.',
     signedInAs: 'Signed in as {{email}}',
+    administratorMessage:
+      'A licence administrator works in the web portal. Sign out to use the app with another account.',
     warning: {
       checkRequired: 'Go online before {{time}} to check the licence',
       expired: 'Licence expires {{time}}',

@@ -57,6 +57,8 @@ export default {
     checkAgain: 'Kontroller på nytt',
     unchanged: 'Kontrollert. Lisensen er fortsatt ikke gyldig.',
     signedInAs: 'Logget inn som {{email}}',
+    administratorMessage:
+      'Som lisensadministrator bruker du nettportalen. Logg ut for å bruke appen med en annen konto.',
     warning: {
       checkRequired: 'Koble til nett før {{time}} for å kontrollere lisensen',
       expired: 'Lisensen utløper {{time}}',
@@ -79,7 +81,7 @@ export default {
       checkRequired: {
         title: 'Lisensen må kontrolleres',
         message:
-          'Lisensen må kontrolleres på nett minst hver 7. dag. Finn dekning og kontroller på nytt.',
+          'Appen må være på nett minst én gang i uka. Finn dekning og kontroller på nytt.',
       },
     },
   },

@@ -8,7 +8,7 @@ export default {
   camera: 'Ta stemplet bilde',
   newRegistration: 'Ny registrering',
   newRegistrationHere: 'Ny registrering her',
-  routeHere: 'Rute hit',
+  routeHere: 'Vis rute hit',
   selectedPoint: 'Valgt punkt',
   distanceFromRoad: '{{distance}} fra vegen',
   accuracy: '±{{distance}}',
@@ -28,7 +28,7 @@ export default {
     message: 'Det går raskest under åpen himmel.',
   },
   unavailable: {
-    title: 'Stedstjenester er slått av',
+    title: 'Posisjon er slått av',
     message: 'Slå på posisjon i innstillingene på telefonen.',
   },
   approximate: {
@@ -50,10 +50,10 @@ export default {
   search: {
     placeholder: 'Veg, referanse eller objekt',
     recent: 'Siste søk',
-    clearRecent: 'Tøm siste søk',
+    clearRecent: 'Slett søkehistorikken',
     storedOnly: 'Ingen forbindelse. Søker i det som er lagret på telefonen.',
     outOfRange:
-      'm{{requestedMetre}} finnes ikke. Strekningen har m{{fromMetre}}–{{toMetre}}.',
+      'm{{requestedMetre}} finnes ikke. Strekningen går fra m{{fromMetre}} til m{{toMetre}}.',
     project: 'Prosjekt',
     intro: {
       title: 'Hvor skal du?',
@@ -63,9 +63,9 @@ export default {
     empty: {
       title: 'Ingen treff',
       message:
-        'Kontroller skrivemåten, eller prøv en vegreferanse som E6\u00a0S141\u00a0D1\u00a0m4200.',
+        'Sjekk stavemåten, eller prøv en vegreferanse som E6\u00a0S141\u00a0D1\u00a0m4200.',
       storedOnlyMessage:
-        'Uten dekning søker du bare i fylkene som er lagret på telefonen. Kontroller skrivemåten, eller prøv igjen når du har dekning.',
+        'Uten dekning søker du bare i fylkene som er lagret på telefonen. Sjekk stavemåten, eller prøv igjen når du har dekning.',
     },
   },
   route: {
@@ -75,11 +75,11 @@ export default {
     loading: 'Finner rute',
     rerouting: 'Finner ny rute',
     offRoute: 'Utenfor ruten',
-    ferry: 'Ruten har ferje',
+    ferry: 'Ferje underveis',
     offline: 'Luftlinje. Ruten krever dekning.',
     failure: {
       unreachable: 'Luftlinje. Prøver serveren igjen.',
-      noRoute: 'Ingen rute. Det går verken veg eller ferje dit.',
+      noRoute: 'Ingen rute. Ingen veg eller ferje går dit.',
       originOffNetwork: 'Ingen rute. Du er for langt fra en veg.',
       destinationOffNetwork: 'Ingen rute. Målet er for langt fra en veg.',
     },

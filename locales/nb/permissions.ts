@@ -8,9 +8,9 @@ export default {
   openSettings: 'Åpne innstillinger',
   summary: '{{grantedCount}} av {{totalCount}} tillatt',
   gate: {
-    title: 'Vegmeter trenger posisjonen din',
+    title: 'Vegmeter trenger posisjonen\u00a0din',
     message:
-      'Posisjonen gir vegreferansen til navigatoren, registreringer og sporing. Sporing skjer bare mellom Start og Stopp.',
+      'Posisjonen brukes til å finne vegreferansen. Du spores bare fra du trykker Start til du trykker Stopp.',
     blockedMessage:
       'Posisjon er slått av for Vegmeter, så appen finner ikke vegreferansen. Tillat posisjon i telefonens innstillinger.',
     allow: 'Tillat posisjon',

@@ -9,7 +9,7 @@ export default {
     title: 'GPS-intervall',
     value: 'Hvert {{seconds}}. sekund eller 10\u00a0m',
     description:
-      'Sporet får et punkt etter denne tiden eller etter 10 meter, det som kommer først.',
+      'Sporet får et punkt etter denne tiden eller etter 10 meter, avhengig av hva som kommer først.',
     seconds: '{{seconds}} s',
     decrease: 'Kortere intervall',
     increase: 'Lengre intervall',
@@ -25,13 +25,13 @@ export default {
   },
   language: {
     title: 'Språk',
-    system: 'Som telefonen',
+    system: 'Samme som telefonen',
     en: 'English',
     nb: 'Norsk bokmål',
   },
   colorScheme: {
     title: 'Utseende',
-    system: 'Som telefonen',
+    system: 'Samme som telefonen',
     light: 'Lyst',
     dark: 'Mørkt',
   },

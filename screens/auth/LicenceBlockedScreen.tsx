@@ -53,13 +53,17 @@ const LicenceBlockedScreen = ({navigation}: ScreenProps<'LicenceBlocked'>) => {
           <Text
             variant="headlineSmall"
             role="heading"
-            style={[styles.centred, styles.title, {color: colors.onBrand}]}>
+            style={[styles.centered, styles.title, {color: colors.onBrand}]}>
             {t(`auth.licence.blocked.${cause}.title`)}
           </Text>
           <Text
             variant="bodyLarge"
-            style={[styles.centred, {color: colors.onBrand}]}>
-            {t(`auth.licence.blocked.${cause}.message`)}
+            style={[styles.centered, {color: colors.onBrand}]}>
+            {t(
+              user?.role === 'licence_admin'
+                ? 'auth.licence.administratorMessage'
+                : `auth.licence.blocked.${cause}.message`,
+            )}
           </Text>
         </>
       }>
@@ -88,7 +92,7 @@ const LicenceBlockedScreen = ({navigation}: ScreenProps<'LicenceBlocked'>) => {
           />
         )}
         <SignOutButton />
-        <SecondaryText style={styles.centred}>
+        <SecondaryText style={styles.centered}>
           {t('auth.licence.signedInAs', {email: user?.email})}
         </SecondaryText>
       </View>
@@ -97,7 +101,7 @@ const LicenceBlockedScreen = ({navigation}: ScreenProps<'LicenceBlocked'>) => {
 };
 
 const styles = StyleSheet.create({
-  centred: {textAlign: 'center'},
+  centered: {textAlign: 'center'},
   title: {marginTop: spacing.md},
   status: {borderRadius: radius.card},
   actions: {marginTop: 'auto', gap: spacing.xs},

@@ -19,8 +19,8 @@ import type {NavigatorCamera} from './useNavigatorCamera';
 // A driver must not need to touch the screen to get the map back.
 const AUTO_RECENTRE_DELAY_MS = 15 * SECOND_MS;
 const AUTO_RECENTRE_SPEED_MPS = 3;
-/** Keeps a route clear of the buttons in the east and the scale in the south. */
-const OVERVIEW_MARGIN_RATIO = 0.3;
+/** Keeps a route clear of the buttons and the scale. */
+const OVERVIEW_PADDING = {top: 0, right: 64, bottom: 64, left: 0};
 
 function useOverviewTarget(): MapTarget | undefined {
   const {position} = useServices().roads;
@@ -33,11 +33,10 @@ function useOverviewTarget(): MapTarget | undefined {
     }
     const origin = getLastFix(position.getState()) ?? destination;
     const bounds = getBounds([origin, destination, ...(line?.path ?? [])]);
-    const maxLon =
-      bounds.maxLon + (bounds.maxLon - bounds.minLon) * OVERVIEW_MARGIN_RATIO;
-    const minLat =
-      bounds.minLat - (bounds.maxLat - bounds.minLat) * OVERVIEW_MARGIN_RATIO;
-    return {coordinates: getBoundsCorners({...bounds, minLat, maxLon})};
+    return {
+      coordinates: getBoundsCorners(bounds),
+      extraPadding: OVERVIEW_PADDING,
+    };
   }, [destination, line, position]);
 }
 

@@ -1,13 +1,14 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useAppSelector} from '../../redux/hooks';
 import {selectDestination} from '../../redux/slices/routeSlice';
+import {SECOND_MS} from '../../utils/time';
 import {useServices} from '../common/ServicesContext';
 
 /**
  * `recentre` follows at street zoom, and becomes `follow`, which keeps the
  * user's zoom, once the map is there. `overview` fits the route.
  */
-export type CameraMode = 'recentre' | 'follow' | 'overview' | 'free';
+type CameraMode = 'recentre' | 'follow' | 'overview' | 'free';
 
 export interface NavigatorCamera {
   mode: CameraMode;
@@ -24,7 +25,15 @@ export function useNavigatorCamera(): NavigatorCamera {
     changedAt: 0,
   });
   const setMode = useCallback(
-    (mode: CameraMode) => setState({mode, changedAt: clock.now()}),
+    (mode: CameraMode) => {
+      const changedAt = clock.now();
+      // A native map reports a pan on every frame, which must not render each time.
+      setState(previous =>
+        previous.mode === mode && changedAt - previous.changedAt < SECOND_MS
+          ? previous
+          : {mode, changedAt},
+      );
+    },
     [clock],
   );
 

@@ -19,6 +19,8 @@ export class SettingsService {
     private readonly translator: Translator,
   ) {
     this.applySettings(DEFAULT_SETTINGS);
+    // Android keeps the process alive when the phone's language changes.
+    device.lifecycle.subscribe(() => this.applySettings(this.values.get()));
   }
 
   async loadSettings(): Promise<void> {

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {launchOutboxApp, queueChange} from '../../support/outboxItems';
 import {actAsync, renderApp} from '../../support/renderApp';
+import {createEnvironment, launchSignedInApp} from '../../support/testApp';
 import {pressButton} from '../../support/userActions';
 
 async function renderRevokedApp(reason = 'The contract has ended') {
@@ -23,6 +24,17 @@ test('shows no reason when the administrator gave none', async () => {
   await renderRevokedApp('licence revoked');
 
   expect(screen.queryByText(/^Reason/)).toBeNull();
+});
+
+test('refers a licence administrator to the portal', async () => {
+  const environment = createEnvironment({role: 'licence_admin'});
+  environment.server.accounts.setLicence(environment.user.id, {
+    status: 'missing',
+  });
+
+  await renderApp(await launchSignedInApp(environment));
+
+  expect(screen.getByText(/works in the web portal/)).toBeOnTheScreen();
 });
 
 test('shows how many records are left to upload', async () => {

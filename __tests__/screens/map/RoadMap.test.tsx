@@ -125,10 +125,15 @@ describe('base map', () => {
     expect(getMapProps().polylines).toEqual([]);
   });
 
-  test('shows the scale and the data credit', async () => {
+  test('shows the scale', async () => {
     await renderMap({showsScale: true});
 
     expect(screen.getByLabelText('Scale: 50 m')).toBeTruthy();
+  });
+
+  test('shows the data credit', async () => {
+    await renderMap({});
+
     expect(screen.getByText(/Statens vegvesen \(NLOD\)/)).toBeTruthy();
   });
 });

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {TEST_PASSWORD} from '../../../dev/fakeServer/FakeAccounts';
 import {DAY_MS} from '../../../utils/time';
-import {setOnline} from '../../support/appEvents';
+import {setForeground, setOnline} from '../../support/appEvents';
 import {
   getAppliedIds,
   launchOutboxApp,
@@ -40,6 +40,15 @@ test('the language changes at once', async () => {
   await pressButton(/Language/);
 
   await selectOption('Norsk bokmål');
+
+  expect(screen.getByText('Bildekvalitet')).toBeOnTheScreen();
+});
+
+test("the language follows a change in the phone's settings", async () => {
+  await setForeground(app, false);
+  app.phone.system.languageCodes = ['nb'];
+
+  await setForeground(app, true);
 
   expect(screen.getByText('Bildekvalitet')).toBeOnTheScreen();
 });
@@ -88,6 +97,13 @@ test('sign-out uploads pending records first', async () => {
   await pressButton('Sign out');
 
   expect(getAppliedIds(app)).toEqual(['a']);
+});
+
+test('sign-out leads to the sign-in screen', async () => {
+  await pressButton('Sign out');
+
+  await pressButton('Sign out');
+
   expect(screen.getByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
 });
 

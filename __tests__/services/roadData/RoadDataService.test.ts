@@ -169,17 +169,27 @@ test('a completed update replaces the stored version', async () => {
   );
 });
 
-test('cancelling an update discards its pages and keeps the stored version', async () => {
-  const app = await launchAppWithRoadData();
-  app.server.roads.publishArea(RENUMBERED_NORDLAND);
-  app.server.faults.add({type: 'holdResponse', matches: matchPageRequest(3)});
-  storeRoadData(app);
-  await flushPromises();
+describe('cancelling an update', () => {
+  let app: TestApp;
 
-  await app.services.roads.data.cancelDownload('18');
+  beforeEach(async () => {
+    app = await launchAppWithRoadData();
+    app.server.roads.publishArea(RENUMBERED_NORDLAND);
+    app.server.faults.add({type: 'holdResponse', matches: matchPageRequest(3)});
+    storeRoadData(app);
+    await flushPromises();
+    await app.services.roads.data.cancelDownload('18');
+  });
 
-  expect(await findLabel(app)).toBe(OLD_LABEL);
-  expect(await countRows(app, 'road_segments')).toBe(NORDLAND.segments.length);
+  test('keeps the stored version', async () => {
+    expect(await findLabel(app)).toBe(OLD_LABEL);
+  });
+
+  test('discards its pages', async () => {
+    expect(await countRows(app, 'road_segments')).toBe(
+      NORDLAND.segments.length,
+    );
+  });
 });
 
 test('a second county waits for the first', async () => {
