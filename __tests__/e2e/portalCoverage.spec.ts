@@ -71,7 +71,7 @@ test('the map is drawn again for another period', async ({portal}) => {
 
   await portal.getByRole('button', {name: 'Today'}).click();
 
-  await expect(portal.locator('.map-line.tone-error')).not.toHaveCount(0);
+  await expect(portal.locator('.map-line.tone-neutral')).not.toHaveCount(0);
   await auditPortalPage(portal);
 });
 

@@ -70,7 +70,7 @@ class Scale:
 
 def build_chart(coverage: Coverage, trips: dict[UUID, Trip]) -> Chart:
     scale = Scale(coverage)
-    missed = (stretch.range.interval for stretch in coverage.missed)
+    missed = (stretch.range.interval for stretch in coverage.missed if coverage.windows)
     return Chart(
         lines=[
             TripLine(

@@ -39,6 +39,13 @@ def get_status(coverage: Coverage) -> Status:
     return Status(label, "success", "mdiCheckCircle")
 
 
+def get_gap_status(coverage: Coverage) -> Status:
+    """A stretch without a passage is missed only if the requirement applied."""
+    if coverage.windows:
+        return Status(_("Missed"), "error", "mdiAlert")
+    return Status(_("Not driven"), "neutral", "mdiMinus")
+
+
 def format_percent(percent: float) -> str:
     return _("%(value)s%%") % {"value": floatformat(percent, -1)}
 

@@ -7,6 +7,7 @@ from typing import NamedTuple
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
+from portal.coverage.presentation import get_gap_status
 from portal.map.features import Feature, Line, Marker
 from portal.templatetags.portal_formats import format_distance
 from roads.geometry import (
@@ -82,10 +83,9 @@ def build_coverage_features(coverage: Coverage) -> list[Feature]:
         for part, vertices in geometry.slice_lines(intervals)
     ]
     missed = [stretch.range.interval for stretch in coverage.missed]
+    gap = get_gap_status(coverage)
     features += [
-        Line(
-            path=encode_polyline(vertices), tone="error", label=part.label, detail=str(_("Missed"))
-        )
+        Line(path=encode_polyline(vertices), tone=gap.tone, label=part.label, detail=gap.label)
         for part, vertices in geometry.slice_lines(missed)
     ]
     return [*features, *geometry.build_end_markers()]

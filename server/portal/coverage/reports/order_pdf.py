@@ -15,16 +15,16 @@ from portal.coverage.reports.pdf_document import (
     render_document,
 )
 from portal.coverage.reports.pdf_map import (
-    MAX_POINT_COUNT,
     MapLayer,
     build_map_figure,
     build_point_layer,
     build_track_layer,
 )
 from portal.coverage.reports.pdf_registrations import build_registration_section
-from portal.coverage.reports.pdf_style import build_text
+from portal.coverage.reports.pdf_style import build_paragraphs, build_text
 from portal.coverage.reports.sheets import build_track_sheet
 from portal.templatetags.portal_formats import MISSING_VALUE
+from portal.workorders.presentation import get_status_appearance, get_status_label
 from registrations.models import Registration
 from tracks.models import Track
 from workorders.models import WorkOrder, WorkOrderItem
@@ -34,13 +34,13 @@ def render_order_pdf(user: User, order: WorkOrder) -> bytes:
     order_items = order.items.select_related("registry_object").defer("registry_object__attributes")
     items = list(order_items.order_by("done_at", "registry_object__name"))
     tracks = Track.objects.visible_to(user).exclude_deleted().filter(work_order=order)
-    registrations = Registration.objects.visible_to(user).exclude_deleted().order_by("created_at")
+    registrations = (
+        Registration.objects.visible_to(user).exclude_deleted().order_by("created_at", "pk")
+    )
     findings = registrations.filter(follow_up_order=order)
     layers = [
         build_track_layer(_("Tracks"), tracks),
-        build_point_layer(
-            _("Findings"), "error", findings.values_list("lon", "lat")[:MAX_POINT_COUNT]
-        ),
+        build_point_layer(_("Findings"), "error", findings.values_list("lon", "lat")),
         _build_object_layer(_("Not done"), "neutral", [item for item in items if not item.done_at]),
         _build_object_layer(_("Done"), "success", [item for item in items if item.done_at]),
     ]
@@ -69,7 +69,7 @@ def _list_figures(order: WorkOrder, items: list[WorkOrderItem]) -> list[tuple[st
     done_count = sum(1 for item in items if item.done_at)
     progress = f"{done_count} / {len(items)}" if items else MISSING_VALUE
     return [
-        (order.get_status_display(), _("Status"), "success" if order.completed_at else "text"),
+        (get_status_label(order), _("Status"), get_status_appearance(order).tone),
         (progress, _("Objects done"), "warning" if order.is_partial else "text"),
         (_format_day(order.due_date), _("Due date"), "error" if order.is_overdue else "text"),
         (_format_day(order.started_at), _("Started"), "text"),
@@ -83,7 +83,7 @@ def _format_day(value: date | None) -> str:
 
 
 def _build_text_section(title: str, text: str) -> list[Flowable]:
-    paragraphs = [build_text(line) for line in text.splitlines()]
+    paragraphs = build_paragraphs(text)
     return [build_text(title, style.SUBHEADING), *paragraphs, Spacer(0, 10)] if text else []
 
 

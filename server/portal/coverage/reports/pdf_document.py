@@ -6,6 +6,7 @@ from io import BytesIO
 from itertools import islice
 from typing import Any
 
+from django.contrib.humanize.templatetags.humanize import intcomma
 from django.template.defaultfilters import floatformat
 from django.utils import timezone
 from django.utils.text import Truncator
@@ -53,6 +54,20 @@ LOGO_ROAD = [(39, 18), (57, 18), (78, 78), (18, 78)]
 LOGO_DASHES = [(24, 10), (42, 11), (61, 13)]
 
 
+class NumberedCanvas(Canvas):
+    """Draws the footers' page numbers last, when the page count is known."""
+
+    def save(self) -> None:
+        page_count = self.getPageNumber() - 1
+        for number in range(1, page_count + 1):
+            text = _("Page %(number)d of %(count)d") % {"number": number, "count": page_count}
+            self.beginForm(f"page{number}")
+            self.setFont(style.REGULAR_FONT, 7)
+            self.drawRightString(PAGE_WIDTH - MARGIN, 12 * mm, text)
+            self.endForm()
+        super().save()
+
+
 def render_document(kind: str, title: str, subtitle: str, story: list[Flowable]) -> bytes:
     heading = Table(
         [[[build_text(title, style.TITLE), build_text(subtitle, style.SUBTITLE)]]],
@@ -80,7 +95,9 @@ def render_document(kind: str, title: str, subtitle: str, story: list[Flowable])
         lang=get_language(),
         initialFontName=style.REGULAR_FONT,
     )
-    document.build([Spacer(0, banner_height - MARGIN + BANNER_PADDING), *story])
+    document.build(
+        [Spacer(0, banner_height - MARGIN + BANNER_PADDING), *story], canvasmaker=NumberedCanvas
+    )
     return output.getvalue()
 
 
@@ -133,13 +150,11 @@ def build_table_section(sheet: Sheet) -> list[Flowable]:
         LongTable(cells, widths, style=commands, repeatRows=1, splitInRow=60),
     ]
     if len(rows) > MAX_TABLE_ROW_COUNT:
-        section.append(build_limit_note(MAX_TABLE_ROW_COUNT))
+        note = _("Only the first %(count)s rows are printed. The portal has all of them.")
+        section.insert(
+            -1, build_text(note % {"count": intcomma(MAX_TABLE_ROW_COUNT)}, style.WARNING)
+        )
     return section
-
-
-def build_limit_note(count: int) -> Paragraph:
-    text = _("The list is cut after %(count)d entries. The portal has all of them.")
-    return build_text(text % {"count": count}, style.NOTE)
 
 
 def _build_row(
@@ -205,7 +220,6 @@ def _draw_footer(canvas: Canvas, text: str) -> None:
     canvas.setFillColor(COLORS["secondaryText"])
     canvas.setFont(style.REGULAR_FONT, 7)
     canvas.drawString(MARGIN, 12 * mm, text)
-    page = _("Page %(number)d") % {"number": canvas.getPageNumber()}
-    canvas.drawRightString(PAGE_WIDTH - MARGIN, 12 * mm, page)
+    canvas.doForm(f"page{canvas.getPageNumber()}")
     canvas.drawString(MARGIN, 8.5 * mm, ROAD_DATA_CREDIT)
     canvas.restoreState()

@@ -10,6 +10,7 @@ from reportlab.platypus import Flowable, Image
 
 from portal.coverage.reports.pdf_chart import build_legend
 from portal.coverage.reports.pdf_style import CONTENT_WIDTH, HEX_COLORS
+from portal.exports import FETCH_SIZE
 from roads.geometry import Vertices, decode_polyline
 from roads.tiles.static_map import render_static_map
 from tracks.models import TrackQuerySet
@@ -17,8 +18,6 @@ from tracks.models import TrackQuerySet
 WIDTH_PX, HEIGHT_PX = 1600, 860
 JPEG_QUALITY = 88
 POINT_RADIUS_PX = 10
-MAX_TRACK_COUNT = 1000
-MAX_POINT_COUNT = 5000
 MAP_CREDIT = "© Statens vegvesen (NLOD) · Kartverket (CC BY 4.0)"
 
 
@@ -31,7 +30,7 @@ class MapLayer(NamedTuple):
 
 
 def build_track_layer(label: str, tracks: TrackQuerySet) -> MapLayer:
-    overviews = tracks.values_list("overview_paths", flat=True)[:MAX_TRACK_COUNT]
+    overviews = tracks.values_list("overview_paths", flat=True).iterator(FETCH_SIZE)
     return MapLayer(
         label, "brand", [decode_polyline(path) for paths in overviews for path in paths], 5
     )
@@ -70,5 +69,5 @@ def _draw_shape(drawing: ImageDraw.ImageDraw, pixels: Vertices, layer: MapLayer)
     if layer.line_width_px:
         drawing.line(pixels.ravel().tolist(), color, layer.line_width_px, joint="curve")
         return
-    for center in pixels.tolist():
+    for center in np.unique(pixels.round(), axis=0).tolist():
         drawing.circle(center, POINT_RADIUS_PX, color, HEX_COLORS["card"], width=3)

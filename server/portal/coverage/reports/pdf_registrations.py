@@ -6,6 +6,7 @@ from itertools import zip_longest
 from typing import Any
 
 from django.db.models import Prefetch
+from django.utils.translation import gettext as _
 from reportlab.lib.units import mm
 from reportlab.lib.utils import ImageReader
 from reportlab.platypus import Flowable, KeepInFrame, KeepTogether, Spacer, Table
@@ -13,13 +14,15 @@ from reportlab.platypus import Flowable, KeepInFrame, KeepTogether, Spacer, Tabl
 from accounts.models import User
 from portal.coverage.presentation import format_full_time
 from portal.coverage.reports import pdf_style as style
-from portal.coverage.reports.pdf_document import build_heading, build_limit_note
-from portal.coverage.reports.pdf_style import COLORS, CONTENT_WIDTH, build_text
+from portal.coverage.reports.pdf_document import build_heading, build_table_section
+from portal.coverage.reports.pdf_style import COLORS, CONTENT_WIDTH, build_paragraphs, build_text
+from portal.coverage.reports.sheets import build_registration_sheet
 from portal.registrations.presentation import (
     APPEARANCE_BY_TYPE,
     get_registration_title,
     load_category_names,
 )
+from portal.registrations.queries import annotate_details
 from registrations.models import Photo, Registration, RegistrationQuerySet
 from registry.models import RegistryObject
 
@@ -48,16 +51,19 @@ class Thumbnail(Flowable):
 def build_registration_section(
     title: str, user: User, registrations: RegistrationQuerySet
 ) -> list[Flowable]:
+    """Registrations beyond the limits follow in a table. `registrations` needs a total ordering."""
     category_names = load_category_names(user)
     photos = Prefetch("photos", Photo.objects.exclude_deleted().order_by("created_at"))
     visible_object = Prefetch("registry_object", RegistryObject.objects.visible_to(user))
-    rows = registrations.select_related("created_by").prefetch_related(photos, visible_object)
+    rows = annotate_details(registrations, user).prefetch_related(photos, visible_object)
     entries: list[Flowable] = []
     photo_count = 0
     for registration in rows[: MAX_REGISTRATION_COUNT + 1]:
         photo_count += len(registration.photos.all())
         if len(entries) == MAX_REGISTRATION_COUNT or photo_count > MAX_PHOTO_COUNT:
-            entries.append(build_limit_note(len(entries)))
+            table_title = _("%(title)s, continued without photos") % {"title": title}
+            remaining = registrations.exclude(pk__in=registrations.values("pk")[: len(entries)])
+            entries += build_table_section(build_registration_sheet(table_title, user, remaining))
             break
         entries.append(KeepTogether([_build_entry(registration, category_names)]))
     return [*build_heading(title, PHOTO_SIZE + 5 * mm), *entries] if entries else []
@@ -92,6 +98,8 @@ def _build_description(
         registration.road_ref_label or f"{registration.lat:.5f}, {registration.lon:.5f}",
         f"{format_full_time(registration.created_at)} · {registration.created_by.display_name}",
     ]
+    if edited_at := registration.edited_at:  # type: ignore[attr-defined]
+        details.append(_("Edited %(time)s") % {"time": format_full_time(edited_at)})
     return [
         build_text(
             registration.get_type_display(),
@@ -101,5 +109,5 @@ def _build_description(
         *(build_text(detail, style.SECONDARY) for detail in details if detail),
         Spacer(0, 4),
         # A table row cannot be higher than a page.
-        KeepInFrame(0, MAX_COMMENT_HEIGHT, [build_text(registration.comment)]),
+        KeepInFrame(0, MAX_COMMENT_HEIGHT, build_paragraphs(registration.comment)),
     ]

@@ -12,7 +12,7 @@ from reportlab.lib.styles import ParagraphStyle
 from reportlab.lib.units import mm
 from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
-from reportlab.platypus import Paragraph
+from reportlab.platypus import Flowable, Paragraph
 
 from common.exports.tables import replace_forbidden_characters
 
@@ -31,6 +31,7 @@ BODY = ParagraphStyle(
 )
 STRONG = ParagraphStyle("strong", BODY, fontName=BOLD_FONT)
 SECONDARY = ParagraphStyle("secondary", BODY, textColor=COLORS["secondaryText"])
+WARNING = ParagraphStyle("warning", STRONG, textColor=COLORS["warning"], spaceAfter=6)
 NOTE = ParagraphStyle("note", SECONDARY, fontSize=7.5, leading=10, spaceBefore=2)
 COLUMN_HEADING = ParagraphStyle(
     "column", SECONDARY, fontName=SEMI_BOLD_FONT, fontSize=7.5, leading=10
@@ -57,3 +58,7 @@ def build_text(text: str, style: ParagraphStyle = BODY) -> Paragraph:
     """`text` is shown as it is: ReportLab would otherwise read it as markup."""
     register_fonts()
     return Paragraph(escape(replace_forbidden_characters(text)), style)
+
+
+def build_paragraphs(text: str) -> list[Flowable]:
+    return [build_text(line) for line in text.splitlines()]

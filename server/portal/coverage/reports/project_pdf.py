@@ -12,7 +12,6 @@ from portal.coverage.reports.pdf_document import (
     render_document,
 )
 from portal.coverage.reports.pdf_map import (
-    MAX_POINT_COUNT,
     MapLayer,
     build_map_figure,
     build_point_layer,
@@ -59,7 +58,7 @@ def _list_map_layers(report: ProjectReport) -> list[MapLayer]:
         driven = subtract_intervals([(0, coverage.route.length_m)], gaps)
         covered += [vertices for _part, vertices in geometry.slice_lines(driven)]
         missed += [vertices for _part, vertices in geometry.slice_lines(gaps)]
-    positions = report.registrations.values_list("lon", "lat")[:MAX_POINT_COUNT]
+    positions = report.registrations.values_list("lon", "lat")
     return [
         build_track_layer(_("Tracks"), report.tracks.exclude(activity=Activity.TRANSPORT)),
         MapLayer(_("Covered"), "success", covered, ROUTE_WIDTH_PX),

@@ -82,7 +82,7 @@ class ProjectReport:
             .exclude_deleted()
             .filter(self._build_period_filter("created_at"))
             .filter_by_project(project.pk)
-            .order_by("created_at")
+            .order_by("created_at", "pk")
         )
         self.events = (
             WeatherEvent.objects.exclude_deleted()

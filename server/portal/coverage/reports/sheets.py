@@ -103,8 +103,8 @@ def build_missed_sheet(routes: Iterable[RouteReport]) -> Sheet:
 
 def build_overrun_sheet(routes: Iterable[RouteReport]) -> Sheet:
     columns = [
-        Column(_("Route"), 22),
-        Column(_("Road reference"), 43),
+        Column(_("Route"), 29),
+        Column(_("Road reference"), 23),
         Column(_("Direction"), 21),
         Column(_("Passage due"), 22),
         Column(_("Lasted until"), 22),
@@ -219,7 +219,7 @@ def build_registration_sheet(title: str, user: User, registrations: Registration
     type_names = {value: str(label) for value, label in RegistrationType.choices}
     category_names = load_category_names(user)
     columns = [
-        Column(_("Time"), 28),
+        Column(_("Time"), 31),
         Column(_("Type"), 20),
         Column(_("Category"), 24),
         Column(_("Road reference"), 28),

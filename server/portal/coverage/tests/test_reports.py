@@ -1,8 +1,10 @@
+import re
 from datetime import timedelta
 
 import pytest
 
 from common.exports.tables import ROAD_DATA_CREDIT
+from portal.coverage.presentation import format_full_time
 from portal.coverage.tests.pages import open_page, read_pdf, read_pdf_text, read_sheets, read_text
 from registrations.tests.factories import PhotoFactory, RegistrationFactory
 from registry.tests.factories import RegistryObjectFactory
@@ -103,26 +105,72 @@ def test_reports_are_in_the_users_language(client, sign_in, route):
 
 
 @pytest.mark.parametrize(
-    "comment", ["<b>Rail</b> & <para>post", "W" * 2000], ids=["markup", "long"]
+    "comment",
+    ["<b>Rail</b> & <para>post", "W" * 2000, "Post\n" * 400],
+    ids=["markup", "long", "many lines"],
 )
 def test_pdf_prints_a_comment_as_it_is(client, supervisor, route, comment):
     create_registration(route.project, comment=comment)
 
     text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
 
-    assert comment.replace(" ", "") in text.replace(" ", "")
+    assert "".join(comment.split()) in text.replace(" ", "")
 
 
-def test_pdf_stops_at_the_photo_limit_and_says_so(client, supervisor, route, monkeypatch):
-    monkeypatch.setattr("portal.coverage.reports.pdf_registrations.MAX_PHOTO_COUNT", 2)
-    for _ in range(3):
-        registration = create_registration(route.project, comment="Bent rail")
+def test_pdf_says_when_a_registration_was_edited(client, supervisor, route):
+    registration = create_registration(route.project)
+    event = registration.events.create(actor=registration.created_by, action="edited")
+
+    text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
+
+    assert f"Edited {format_full_time(event.created_at)}" in text
+
+
+def test_pdf_keeps_the_line_breaks_of_a_comment(client, supervisor, route):
+    create_registration(route.project, comment="Posts: 3\n12 m of rail")
+
+    pages = read_pdf(open_page(client, "project-pdf", route.project_id)).pages
+
+    assert "Posts: 3\n12 m of rail" in pages[-1].extract_text()
+
+
+@pytest.mark.parametrize("limit_name", ["MAX_PHOTO_COUNT", "MAX_REGISTRATION_COUNT"])
+def test_pdf_lists_registrations_beyond_the_limit_without_photos(
+    client, supervisor, route, monkeypatch, limit_name
+):
+    monkeypatch.setattr(f"portal.coverage.reports.pdf_registrations.{limit_name}", 2)
+    for number in range(3):
+        registration = create_registration(route.project, comment=f"Rail {number}")
         PhotoFactory(created_by=registration.created_by, registration=registration)
 
     text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
 
-    assert text.count("Bent rail") == 2
-    assert "The list is cut after 2 entries." in text
+    assert sorted(re.findall(r"Rail \d", text)) == ["Rail 0", "Rail 1", "Rail 2"]
+    assert text.partition("Registrations, continued without photos")[2].count("Rail") == 1
+
+
+def test_pdf_says_when_a_table_is_incomplete(client, supervisor, route, monkeypatch):
+    monkeypatch.setattr("portal.coverage.reports.pdf_document.MAX_TABLE_ROW_COUNT", 2)
+    for hour in range(1, 4):
+        create_event(route.project, f"0{hour}:00", f"0{hour}:30")
+
+    text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
+
+    assert "Weather events Only the first 2 rows are printed." in text
+
+
+def test_pdf_pages_name_the_page_count(client, supervisor, route):
+    order = WorkOrderFactory(organisation=route.organisation, description="Line\n" * 70)
+
+    text = read_pdf_text(open_page(client, "order-pdf", order.pk))
+
+    assert re.findall(r"Page \d of \d", text) == ["Page 1 of 2", "Page 2 of 2"]
+
+
+def test_order_pdf_says_that_a_completion_is_partial(client, supervisor, route):
+    order = WorkOrderFactory(organisation=route.organisation, status="completed", is_partial=True)
+
+    assert "Partly completed" in read_pdf_text(open_page(client, "order-pdf", order.pk))
 
 
 def test_order_pdf_has_its_objects_and_the_photos_of_its_entries(client, supervisor, route):

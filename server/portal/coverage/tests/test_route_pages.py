@@ -16,6 +16,14 @@ def test_page_names_the_share_and_the_missed_stretch(client, supervisor, route):
     assert "EV6 S141D1 m2700–3000 Both directions" in text
 
 
+def test_route_is_not_missed_while_its_requirement_does_not_apply(client, supervisor, route):
+    response = open_page(client, "detail", route.pk)
+
+    assert "3.0 km Not driven" in read_text(response)
+    assert {feature.tone for feature in response.context["features"]} == {"neutral"}
+    assert response.context["chart"].missed_bands == []
+
+
 def test_overrun_links_to_the_tracks_before_and_after_it(client, supervisor, route):
     create_event(route.project, "01:00", "04:00")
     tracks = [record_track(route, build_drive(0, 3000, start)) for start in ("01:00", "03:30")]
@@ -40,6 +48,7 @@ def test_second_page_of_overruns_has_the_earlier_ones(client, supervisor, route,
 
 
 def test_map_is_coloured_by_the_time_since_the_last_passage(client, supervisor, route):
+    create_event(route.project, "08:00", "09:00")
     record_track(route, build_drive(0, 1990, "08:00"))
     record_track(route, build_drive(0, 990, "23:00"))
 
