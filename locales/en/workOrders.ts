@@ -81,6 +81,7 @@ export default {
     partialTitle_other: '{{count}} objects are not done',
     partialMessage:
       'You can still complete the order. Tell your supervisor what remains, and why.',
+    withdrawnTitle: 'This order is no longer yours',
     commentRequired: 'Write why not everything is done.',
     confirmPartial: 'Complete partly',
   },

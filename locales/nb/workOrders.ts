@@ -37,8 +37,8 @@ export default {
     start: 'Start ordren',
     complete: 'Fullfør ordren',
     reopen: 'Åpne ordren igjen',
-    track: 'Spor',
-    trackLabel: 'Spor denne ordren',
+    track: 'Sporing',
+    trackLabel: 'Sporing for denne ordren',
     conflict:
       'Ordren har fått flere objekter og pågår derfor fortsatt. Arbeidet ditt er tatt vare på.',
     missingObjects_one:
@@ -80,6 +80,7 @@ export default {
     partialTitle_other: '{{count}} objekter er ikke utført',
     partialMessage:
       'Du kan likevel fullføre ordren. Fortell driftslederen hva som gjenstår, og hvorfor.',
+    withdrawnTitle: 'Du har ikke lenger denne ordren',
     commentRequired: 'Skriv hvorfor ikke alt er utført.',
     confirmPartial: 'Fullfør delvis',
   },

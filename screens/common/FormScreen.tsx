@@ -17,6 +17,7 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   subtitle?: string;
   submitIcon?: string;
   submitLabel: string;
+  isSubmitDisabled?: boolean;
   form: UseFormReturn<Input, unknown, Output>;
   /** Resolves to whether the values were saved. */
   onSubmit(values: Output): Promise<boolean>;
@@ -27,6 +28,7 @@ interface FormScreenProps<Input extends FieldValues, Output> {
 const FormScreen = <Input extends FieldValues, Output>({
   submitIcon,
   submitLabel,
+  isSubmitDisabled,
   form,
   onSubmit,
   children,
@@ -56,6 +58,7 @@ const FormScreen = <Input extends FieldValues, Output>({
           icon={submitIcon}
           label={submitLabel}
           isLoading={isSubmitting || isSaved}
+          isDisabled={isSubmitDisabled}
           onPress={submitForm}
         />
       }>

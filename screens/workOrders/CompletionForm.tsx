@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import type {ComponentProps} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import ListRow from '../../components/common/ListRow';
@@ -15,9 +16,11 @@ import FormScreen from '../common/FormScreen';
 
 interface CompletionFormProps {
   order: WorkOrder;
+  /** A pull has removed `order` since the form opened. */
+  isWithdrawn: boolean;
 }
 
-const CompletionForm = ({order}: CompletionFormProps) => {
+const CompletionForm = ({order, isWithdrawn}: CompletionFormProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const form = useForm({
@@ -31,6 +34,30 @@ const CompletionForm = ({order}: CompletionFormProps) => {
   const openCount = getOpenCount(order);
   const isPartial = openCount > 0;
 
+  const getPrompt = (): ComponentProps<typeof ListRow> => {
+    if (isWithdrawn) {
+      return {
+        icon: 'alert-outline',
+        tone: 'warning',
+        title: t('workOrders.completion.withdrawnTitle'),
+        description: t('workOrders.missing.message'),
+      };
+    }
+    return isPartial
+      ? {
+          icon: 'alert-outline',
+          tone: 'warning',
+          title: t('workOrders.completion.partialTitle', {count: openCount}),
+          description: t('workOrders.completion.partialMessage'),
+        }
+      : {
+          icon: 'check',
+          tone: 'success',
+          title: t('workOrders.completion.title'),
+          description: t('workOrders.completion.message'),
+        };
+  };
+
   return (
     <FormScreen
       title={t('workOrders.detail.complete')}
@@ -40,24 +67,11 @@ const CompletionForm = ({order}: CompletionFormProps) => {
           ? 'workOrders.completion.confirmPartial'
           : 'workOrders.detail.complete',
       )}
+      isSubmitDisabled={isWithdrawn}
       form={form}
       onSubmit={({comment}) => dispatch(completeOrder(order.id, comment))}>
       <RowGroup>
-        {isPartial ? (
-          <ListRow
-            icon="alert-outline"
-            tone="warning"
-            title={t('workOrders.completion.partialTitle', {count: openCount})}
-            description={t('workOrders.completion.partialMessage')}
-          />
-        ) : (
-          <ListRow
-            icon="check"
-            tone="success"
-            title={t('workOrders.completion.title')}
-            description={t('workOrders.completion.message')}
-          />
-        )}
+        <ListRow {...getPrompt()} />
       </RowGroup>
       <CommentField
         ref={field.ref}

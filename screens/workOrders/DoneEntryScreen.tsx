@@ -1,5 +1,4 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
-import {useState} from 'react';
 import {
   useDoneEntryDraftQuery,
   useOrderItemQuery,
@@ -8,15 +7,7 @@ import {
 import type {ScreenProps} from '../common/ScreenProps';
 import DoneEntryForm from './DoneEntryForm';
 import MissingOrderScreen from './MissingOrderScreen';
-
-/** Keeps the latest `value` that was present. */
-function useLastPresentValue<Value>(value: Value): Value {
-  const [lastValue, setLastValue] = useState(value);
-  if (value && value !== lastValue) {
-    setLastValue(value);
-  }
-  return value ?? lastValue;
-}
+import {useLastPresentValue} from './useLastPresentValue';
 
 /** The form stays open when the order is reassigned or deleted, so no work is lost. */
 const DoneEntryScreen = ({route}: ScreenProps<'DoneEntry'>) => {
