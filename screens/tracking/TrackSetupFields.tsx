@@ -17,9 +17,11 @@ import WorkOrderField from './WorkOrderField';
 
 interface TrackSetupFieldsProps {
   control: Control<TrackSetup>;
+  /** The order that the form was opened from. Picking a stretch keeps it. */
+  sourceOrderId?: string;
 }
 
-const TrackSetupFields = ({control}: TrackSetupFieldsProps) => {
+const TrackSetupFields = ({control, sourceOrderId}: TrackSetupFieldsProps) => {
   const {t} = useTranslation();
   const name = useController({control, name: 'name'});
   const vehicleName = useController({control, name: 'vehicleName'});
@@ -60,7 +62,10 @@ const TrackSetupFields = ({control}: TrackSetupFieldsProps) => {
       <StretchPicker
         selectedName={name.field.value}
         onSelect={(stretch, routeActivity = activity.value) => {
-          changeStretch(stretch);
+          changeStretch({
+            ...stretch,
+            workOrderId: sourceOrderId ?? stretch.workOrderId,
+          });
           activity.onChange(routeActivity);
         }}
       />

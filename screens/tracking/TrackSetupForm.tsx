@@ -13,9 +13,14 @@ interface TrackSetupFormProps {
   defaultValues: TrackSetup;
   /** Otherwise the form only saves the choices for the next Start. */
   startsTrack: boolean;
+  sourceOrderId?: string;
 }
 
-const TrackSetupForm = ({defaultValues, startsTrack}: TrackSetupFormProps) => {
+const TrackSetupForm = ({
+  defaultValues,
+  startsTrack,
+  sourceOrderId,
+}: TrackSetupFormProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const form = useForm({
@@ -35,7 +40,7 @@ const TrackSetupForm = ({defaultValues, startsTrack}: TrackSetupFormProps) => {
         dispatch(startsTrack ? startTrack(setup) : saveTrackSetup(setup))
       }>
       {startsTrack && <IssueList issues={issues} />}
-      <TrackSetupFields control={form.control} />
+      <TrackSetupFields control={form.control} sourceOrderId={sourceOrderId} />
     </FormScreen>
   );
 };

@@ -31,6 +31,7 @@ const TrackSetupScreen = ({route}: ScreenProps<'TrackSetup'>) => {
     <TrackSetupForm
       defaultValues={(mode === 'edit' && lastSetup) || newSetup}
       startsTrack={mode === 'start'}
+      sourceOrderId={workOrderId}
     />
   );
 };

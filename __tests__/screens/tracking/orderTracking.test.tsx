@@ -39,6 +39,22 @@ test('a track started from an order gets its project, not the nearest one', asyn
   ]);
 });
 
+test('a track started from an order keeps it when a route is picked', async () => {
+  const {app, projectId, workOrderId} = await launchAppWithOrder();
+  const route = app.server.createMaintenanceRoute(app.user.orgId, {projectId});
+  await app.userServices.sync.syncNow();
+  await renderTrackingTab(app);
+
+  await pressTrackOrder();
+  await pressButton('Pick a stretch');
+  await selectOption(/Route 1/);
+  await pressButton('Start tracking');
+
+  expect(app.server.tracks.listRecords()).toMatchObject([
+    {workOrderId, maintenanceRouteId: route.id},
+  ]);
+});
+
 test('a start from an order is refused while a track records', async () => {
   const {app} = await launchAppWithOrder();
   await startTrack(app);
