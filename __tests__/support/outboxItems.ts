@@ -55,6 +55,11 @@ export async function reconnectPhone(app: SignedInApp): Promise<void> {
   await flushPromises();
 }
 
+export function syncOnline(app: SignedInApp): Promise<void> {
+  app.phone.network.setOnline(true);
+  return app.userServices.sync.syncNow();
+}
+
 export async function countPendingRecords(app: SignedInApp): Promise<number> {
   return (await getOutboxCounts(app)).pendingCount;
 }

@@ -77,3 +77,10 @@ export async function createPhoto({userServices}: App): Promise<CapturedPhoto> {
     takenAt: userServices.device.clock.now(),
   };
 }
+
+export function createPhotos(
+  app: App,
+  count: number,
+): Promise<CapturedPhoto[]> {
+  return Promise.all(Array.from({length: count}, () => createPhoto(app)));
+}

@@ -71,6 +71,16 @@ export async function launchSignedInApp(
   return signIn(await launchApp(environment));
 }
 
+/** Signs in a new user of the same organisation on another phone. */
+export function launchColleague(
+  app: TestEnvironment,
+  options?: UserOptions,
+): Promise<SignedInApp> {
+  const {orgId} = app.user;
+  const user = app.server.accounts.createUser({orgId, ...options});
+  return launchSignedInApp(addPhone({...app, user}));
+}
+
 /** Kills a signed-in app without notice, and starts it again. */
 export async function restartApp(app: TestEnvironment): Promise<SignedInApp> {
   const restarted = await launchApp(app);

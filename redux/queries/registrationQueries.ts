@@ -61,7 +61,6 @@ const registrationApi = localApi.injectEndpoints({
       ),
       providesTags: ['registrations'],
     }),
-
     nearbyRegistrations: build.query<Registration[], RecordLocation>({
       query: queryDatabase(listNearbyRegistrations),
       providesTags: REGISTRATION_TAGS,
@@ -103,7 +102,6 @@ export const {
   useRegistrationCountQuery,
   useRegistrationPagesInfiniteQuery,
   useRegistrationQuery,
-
   useRegistrationsQuery,
   useTypedReferenceQuery,
 } = registrationApi;

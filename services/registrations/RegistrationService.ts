@@ -5,7 +5,7 @@ import {
 import {findCategoryNames} from '../../models/category';
 import {LIMITS} from '../../models/limits';
 import type {OutboxChange, OutboxOperation} from '../../models/outbox';
-import type {CapturedPhoto} from '../../models/photo';
+import type {CapturedPhoto, Photo} from '../../models/photo';
 import {
   type RegistrationFields,
   type RegistrationRecord,
@@ -74,7 +74,10 @@ export class RegistrationService {
     relatedWrites: LocalWrite[] = [],
   ): Promise<void> {
     const photos = await listRegistrationPhotos(this.context.database, id);
-    await this.commitWrites([await this.buildDelete(id), ...relatedWrites]);
+    await this.commitWrites([
+      await this.buildDelete(id, photos),
+      ...relatedWrites,
+    ]);
     this.photoFiles.removePhotos(photos.map(photo => photo.id));
   }
 
@@ -100,9 +103,8 @@ export class RegistrationService {
   }
 
   /** The write is empty for a registration that is already deleted. */
-  private async buildDelete(id: string): Promise<LocalWrite> {
-    const {database} = this.context;
-    const registration = await findRegistration(database, id);
+  private async buildDelete(id: string, photos: Photo[]): Promise<LocalWrite> {
+    const registration = await findRegistration(this.context.database, id);
     if (!registration) {
       return mergeWrites([]);
     }
@@ -116,7 +118,7 @@ export class RegistrationService {
       changes: [await this.buildChange(registration, 'delete')],
     };
     // The server deletes the synced photos with their registration.
-    const photoWrites = (await listRegistrationPhotos(database, id))
+    const photoWrites = photos
       .filter(photo => photo.syncState !== 'synced')
       .map(photo => buildPhotoDelete(this.context, photo, {isUncounted: true}));
     return mergeWrites([write, ...photoWrites]);

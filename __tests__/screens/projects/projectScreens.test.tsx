@@ -60,19 +60,17 @@ test('the form draws the typed radius around a centre picked on the map', async 
   );
 });
 
-test('the form names the limits of the name and the radius', async () => {
+test.each([
+  ['Name', ' ', 'Enter a name of 1 to 80 characters.'],
+  ['Radius in metres', '49', 'Enter a whole number from 50 to 50,000.'],
+])('the form names the limits of "%s"', async (label, text, expected) => {
   await openProjects();
   await pressButton('New project');
 
-  await enterText('Radius in metres', '49');
+  await enterText(label, text);
   await pressButton('Save project');
 
-  expect(
-    screen.getByText('Enter a name of 1 to 80 characters.'),
-  ).toBeOnTheScreen();
-  expect(
-    screen.getByText('Enter a whole number from 50 to 50,000.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test('an untouched form closes without a question', async () => {

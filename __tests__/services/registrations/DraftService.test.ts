@@ -3,6 +3,7 @@ import {
   type DraftSource,
   registrationDraftSchema,
 } from '../../../models/registrationDraft';
+import {listDrafts} from '../../../services/database/repositories/draftRepository';
 import {findRegistration} from '../../../services/database/repositories/registrationRepository';
 import {
   buildLocation,
@@ -38,6 +39,16 @@ test('a new draft takes no position from an invalid fix', async () => {
   await emitFixes(app, [{...getE6Coordinate(100), accuracyM: -1}]);
 
   expect(await openDraft()).toMatchObject({location: null});
+});
+
+test('saving a registration deletes its draft', async () => {
+  const {database, registrations} = app.userServices;
+  const draft = await openDraft();
+  await registrations.drafts.saveDraft(draft);
+
+  await createRegistration(app, {id: draft.id});
+
+  expect(await listDrafts(database)).toEqual([]);
 });
 
 test('saving an older edit keeps a photo that was added meanwhile', async () => {

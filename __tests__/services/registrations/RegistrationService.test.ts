@@ -1,17 +1,17 @@
 import {NORDLAND} from '../../../dev/fakeServer/roadFixture';
-import {listProjectPhotos} from '../../../services/database/repositories/photoRepository';
 import {findRegistration} from '../../../services/database/repositories/registrationRepository';
 import {locatePin} from '../../../services/registrations/locatePin';
-import {countPendingRecords} from '../../support/outboxItems';
+import {countPendingRecords, syncOnline} from '../../support/outboxItems';
 import {
   buildLocation,
   createPhoto,
+  createPhotos,
   createProject,
   createRegistration,
 } from '../../support/registrationBuilders';
 import {storeRoadData} from '../../support/roadData';
 import {
-  addPhone,
+  launchColleague,
   launchSignedInApp,
   type SignedInApp,
 } from '../../support/testApp';
@@ -27,19 +27,9 @@ const getServices = () => app.userServices.registrations;
 const readRegistration = (id: string) =>
   findRegistration(app.userServices.database, id);
 
-const createPhotos = (count: number) =>
-  Promise.all(Array.from({length: count}, () => createPhoto(app)));
-const listLivePhotos = () =>
-  app.server.photos.listRecords().filter(photo => !photo.deleted);
-
-function syncOnline() {
-  app.phone.network.setOnline(true);
-  return app.userServices.sync.syncNow();
-}
-
 test('a registration with two photos counts as 3 pending, also after an edit', async () => {
   const id = await createRegistration(app, {
-    addedPhotos: await createPhotos(2),
+    addedPhotos: await createPhotos(app, 2),
   });
 
   await createRegistration(app, {id, comment: 'Edited'});
@@ -48,11 +38,11 @@ test('a registration with two photos counts as 3 pending, also after an edit', a
 });
 
 test('saving the same form twice uploads each photo once', async () => {
-  const addedPhotos = await createPhotos(1);
+  const addedPhotos = await createPhotos(app, 1);
   const id = await createRegistration(app, {addedPhotos});
 
   await createRegistration(app, {id, addedPhotos});
-  await syncOnline();
+  await syncOnline(app);
 
   expect(
     app.server.getRequests('/photos').filter(({method}) => method === 'post'),
@@ -61,7 +51,7 @@ test('saving the same form twice uploads each photo once', async () => {
 
 test('a failed photo row rolls back the registration and its outbox items', async () => {
   const id = crypto.randomUUID();
-  const addedPhotos = await createPhotos(1);
+  const addedPhotos = await createPhotos(app, 1);
   app.phone.databases.statements.subscribe(sql => {
     if (sql.includes('INTO photos')) {
       throw new Error('disk I/O error');
@@ -93,14 +83,14 @@ test('an edit keeps the time of creation', async () => {
 
 test("an offline edit keeps the finding's work order", async () => {
   const id = await createRegistration(app);
-  await syncOnline();
+  await syncOnline(app);
   const followUp = {
     workOrderId: crypto.randomUUID(),
     title: 'Replace posts',
     resolvedAt: null,
   };
   app.server.registrations.updateRecord(id, {followUp});
-  await syncOnline();
+  await syncOnline(app);
   app.phone.network.setOnline(false);
 
   await createRegistration(app, {id, comment: 'Edited'});
@@ -112,11 +102,13 @@ describe('an eleventh photo', () => {
   let id: string;
 
   beforeEach(async () => {
-    id = await createRegistration(app, {addedPhotos: await createPhotos(10)});
+    id = await createRegistration(app, {
+      addedPhotos: await createPhotos(app, 10),
+    });
   });
 
   test('is refused in an edit', async () => {
-    const addedPhotos = await createPhotos(1);
+    const addedPhotos = await createPhotos(app, 1);
 
     await expect(
       createRegistration(app, {id, addedPhotos}),
@@ -135,10 +127,10 @@ describe('an eleventh photo', () => {
 test('a registration is not shown as synced while its photo is pending', async () => {
   app.server.faults.add({type: 'offline', method: 'post', path: '/photos'});
   const id = await createRegistration(app, {
-    addedPhotos: await createPhotos(1),
+    addedPhotos: await createPhotos(app, 1),
   });
 
-  await syncOnline();
+  await syncOnline(app);
 
   expect(app.server.registrations.listRecords()).toHaveLength(1);
   expect(await readRegistration(id)).toMatchObject({syncState: 'pending'});
@@ -154,18 +146,18 @@ test('a registration and its photo wait for their new project', async () => {
   const projectId = await createProject(app);
   await createRegistration(app, {
     projectId,
-    addedPhotos: await createPhotos(1),
+    addedPhotos: await createPhotos(app, 1),
   });
 
-  await syncOnline();
-  await syncOnline();
+  await syncOnline(app);
+  await syncOnline(app);
 
   expect(await countPendingRecords(app)).toBe(0);
   expect(app.server.registrations.listRecords()).toMatchObject([{projectId}]);
 });
 
 test('a record keeps the label and data version of its capture', async () => {
-  await syncOnline();
+  await syncOnline(app);
   await storeRoadData(app);
   const location = await locatePin(app.services.roads.network, buildLocation());
   const id = await createRegistration(app, {location});
@@ -183,41 +175,24 @@ test('a record keeps the label and data version of its capture', async () => {
   expect(draft.location).toEqual(location);
 });
 
-test('deleting a project keeps its registrations and photos', async () => {
-  const projectId = await createProject(app);
-  const id = await createRegistration(app, {projectId});
-  await getServices().photos.addToProject(await createPhoto(app), projectId);
-
-  await getServices().projects.deleteProject(projectId);
-  await syncOnline();
-
-  expect(await readRegistration(id)).toMatchObject({syncState: 'synced'});
-  expect(
-    await listProjectPhotos(app.userServices.database, null, {limit: 10}),
-  ).toMatchObject([{syncState: 'synced'}]);
-});
-
 test("an unsent photo moves from a project's list to a registration", async () => {
   const photo = await createPhoto(app);
   await getServices().photos.addToProject(photo, await createProject(app));
   const registrationId = await createRegistration(app);
 
   await getServices().photos.addToRegistration(photo, registrationId);
-  await syncOnline();
+  await syncOnline(app);
 
-  expect(listLivePhotos()).toMatchObject([{id: photo.id, registrationId}]);
+  expect(app.server.photos.listRecords()).toMatchObject([
+    {id: photo.id, registrationId},
+  ]);
 });
 
 describe('authorship', () => {
-  function launchColleague(role: 'field_worker' | 'supervisor') {
-    const user = app.server.accounts.createUser({orgId: app.user.orgId, role});
-    return launchSignedInApp(addPhone({...app, user}));
-  }
-
   test("a colleague's registration cannot be edited", async () => {
     const id = await createRegistration(app);
-    await syncOnline();
-    const colleague = await launchColleague('field_worker');
+    await syncOnline(app);
+    const colleague = await launchColleague(app);
 
     await expect(createRegistration(colleague, {id})).rejects.toThrow(
       'cannot change',
@@ -226,8 +201,8 @@ describe('authorship', () => {
 
   test("a colleague's registration cannot be deleted", async () => {
     const id = await createRegistration(app);
-    await syncOnline();
-    const {userServices} = await launchColleague('field_worker');
+    await syncOnline(app);
+    const {userServices} = await launchColleague(app);
 
     await expect(
       userServices.registrations.records.deleteRegistration(id),
@@ -236,7 +211,7 @@ describe('authorship', () => {
 
   test('a supervisor cannot create a registration', async () => {
     await expect(
-      createRegistration(await launchColleague('supervisor')),
+      createRegistration(await launchColleague(app, {role: 'supervisor'})),
     ).rejects.toThrow('role=supervisor');
   });
 });

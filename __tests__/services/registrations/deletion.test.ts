@@ -1,7 +1,10 @@
+import {listProjectPhotos} from '../../../services/database/repositories/photoRepository';
 import {findRegistration} from '../../../services/database/repositories/registrationRepository';
-import {countPendingRecords} from '../../support/outboxItems';
+import {countPendingRecords, syncOnline} from '../../support/outboxItems';
 import {
   createPhoto,
+  createPhotos,
+  createProject,
   createRegistration,
 } from '../../support/registrationBuilders';
 import {
@@ -20,22 +23,14 @@ beforeEach(async () => {
 const getServices = () => app.userServices.registrations;
 const readRegistration = (id: string) =>
   findRegistration(app.userServices.database, id);
-
-const createPhotos = (count: number) =>
-  Promise.all(Array.from({length: count}, () => createPhoto(app)));
 const listLivePhotos = () =>
   app.server.photos.listRecords().filter(photo => !photo.deleted);
-
-function syncOnline() {
-  app.phone.network.setOnline(true);
-  return app.userServices.sync.syncNow();
-}
 
 describe('deleting a registration', () => {
   describe('with unsent photos', () => {
     beforeEach(async () => {
       const id = await createRegistration(app, {
-        addedPhotos: await createPhotos(2),
+        addedPhotos: await createPhotos(app, 2),
       });
       await getServices().records.deleteRegistration(id);
     });
@@ -45,7 +40,7 @@ describe('deleting a registration', () => {
     });
 
     test('uploads no photo', async () => {
-      await syncOnline();
+      await syncOnline(app);
 
       expect(app.server.photoFiles.size).toBe(0);
     });
@@ -59,19 +54,19 @@ describe('deleting a registration', () => {
     const photo = await createPhoto(app);
     await getServices().photos.addToProject(photo, null);
     const id = await createRegistration(app);
-    await syncOnline();
+    await syncOnline(app);
     app.phone.network.setOnline(false);
     await getServices().photos.addToRegistration(photo, id);
 
     await getServices().records.deleteRegistration(id);
-    await syncOnline();
+    await syncOnline(app);
 
     expect(listLivePhotos()).toEqual([]);
   });
 
   test('wins over a later edit from another phone', async () => {
     const id = await createRegistration(app);
-    await syncOnline();
+    await syncOnline(app);
     const otherApp = await launchSignedInApp(addPhone(app));
     await otherApp.userServices.registrations.records.deleteRegistration(id);
     await otherApp.userServices.sync.run();
@@ -79,9 +74,9 @@ describe('deleting a registration', () => {
     await createRegistration(app, {
       id,
       comment: 'Edited',
-      addedPhotos: await createPhotos(1),
+      addedPhotos: await createPhotos(app, 1),
     });
-    await syncOnline();
+    await syncOnline(app);
 
     expect([
       await readRegistration(id),
@@ -89,4 +84,18 @@ describe('deleting a registration', () => {
       listLivePhotos(),
     ]).toEqual([null, 0, []]);
   });
+});
+
+test('deleting a project keeps its registrations and photos', async () => {
+  const projectId = await createProject(app);
+  const id = await createRegistration(app, {projectId});
+  await getServices().photos.addToProject(await createPhoto(app), projectId);
+
+  await getServices().projects.deleteProject(projectId);
+  await syncOnline(app);
+
+  expect(await readRegistration(id)).toMatchObject({syncState: 'synced'});
+  expect(
+    await listProjectPhotos(app.userServices.database, null, {limit: 10}),
+  ).toMatchObject([{syncState: 'synced'}]);
 });

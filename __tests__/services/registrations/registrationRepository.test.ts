@@ -20,6 +20,16 @@ async function createRegistrations(count: number) {
   }
 }
 
+test('lists the newest registration first', async () => {
+  const olderId = await createRegistration(app);
+  await app.clock.advance(1000);
+  const newerId = await createRegistration(app);
+
+  expect(
+    await listRegistrations(app.userServices.database, {}, {limit: 10}),
+  ).toMatchObject([{id: newerId}, {id: olderId}]);
+});
+
 test('pages through registrations with equal times without a gap or a repeat', async () => {
   const {database} = app.userServices;
   await createRegistrations(3);
