@@ -237,7 +237,6 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "common.renderers.FirstRendererNegotiation",
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "common.schema.ApiSchema",
-    "DEFAULT_THROTTLE_RATES": {"tiles": "3000/min"},
     # uvicorn has already resolved X-Forwarded-For for trusted proxies.
     "NUM_PROXIES": 0,
     "EXCEPTION_HANDLER": "common.errors.handle_exception",

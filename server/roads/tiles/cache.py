@@ -15,8 +15,12 @@ def _open_cache(directory: Path, max_size_bytes: int) -> diskcache.FanoutCache:
     return diskcache.FanoutCache(directory, shards=1, timeout=1, size_limit=max_size_bytes)
 
 
+def get_tile_cache() -> diskcache.FanoutCache:
+    return _open_cache(settings.TILE_CACHE_DIRECTORY, settings.TILE_CACHE_MAX_BYTES)
+
+
 def get_tile_png(source: MapSource, tile: Tile, theme: str) -> bytes:
-    tile_cache = _open_cache(settings.TILE_CACHE_DIRECTORY, settings.TILE_CACHE_MAX_BYTES)
+    tile_cache = get_tile_cache()
     key = f"{source.content_hash}/{theme}/{tile.zoom}/{tile.x}/{tile.y}"
     png: bytes | None = tile_cache.get(key)
     if png is None:

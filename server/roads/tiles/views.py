@@ -8,7 +8,6 @@ from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.exceptions import NotFound
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
-from rest_framework.throttling import ScopedRateThrottle
 from rest_framework.views import APIView
 
 from accounts.permissions import READ_PERMISSIONS
@@ -19,6 +18,7 @@ from roads.tiles.models import OverviewPage
 from roads.tiles.serializers import OverviewPageSerializer
 from roads.tiles.source import MapSource, build_published_source
 from roads.tiles.style import MAX_ZOOM, MIN_ZOOM, THEMES
+from roads.tiles.throttling import TileThrottle
 from roads.views import serve_page
 
 # Within this time, a cached tile needs no database query.
@@ -29,8 +29,7 @@ BROWSER_MAX_AGE_S = 3600
 class TileView(APIView):
     authentication_classes = []
     permission_classes = [AllowAny]
-    throttle_classes = [ScopedRateThrottle]
-    throttle_scope = "tiles"
+    throttle_classes = [TileThrottle]
 
     @extend_schema(
         operation_id="getTile",

@@ -4,7 +4,6 @@ from io import BytesIO
 import pytest
 from django.core.cache import cache
 from PIL import Image
-from rest_framework.throttling import ScopedRateThrottle
 
 from roads.mirror.services import publish_network
 from roads.models import RoadArea
@@ -68,12 +67,30 @@ def test_tile_cache_stays_within_its_size_limit(settings, monkeypatch):
     assert 0 < len(list(settings.TILE_CACHE_DIRECTORY.rglob("*.val"))) <= 10
 
 
-def test_requests_over_the_rate_limit_are_refused(client, monkeypatch):
-    monkeypatch.setitem(ScopedRateThrottle.THROTTLE_RATES, "tiles", "2/min")
+@pytest.fixture
+def exhausted_rate_limit(client, monkeypatch):
+    monkeypatch.setattr("roads.tiles.throttling.MAX_REQUESTS_PER_WINDOW", 1)
+    monkeypatch.setattr("roads.tiles.throttling.time", lambda: 45)
+    client.get(TILE_URL)
 
-    statuses = [client.get(TILE_URL).status_code for _ in range(3)]
 
-    assert statuses == [200, 200, 429]
+@pytest.mark.usefixtures("exhausted_rate_limit")
+def test_request_over_the_rate_limit_is_refused_until_the_next_minute(client):
+    response = client.get(TILE_URL)
+
+    assert (response.status_code, response["Retry-After"]) == (429, "15")
+
+
+@pytest.mark.usefixtures("exhausted_rate_limit")
+def test_rate_limit_is_reset_each_minute(client, monkeypatch):
+    monkeypatch.setattr("roads.tiles.throttling.time", lambda: 60)
+
+    assert client.get(TILE_URL).status_code == 200
+
+
+@pytest.mark.usefixtures("exhausted_rate_limit")
+def test_rate_limit_is_per_address(client):
+    assert client.get(TILE_URL, REMOTE_ADDR="192.0.2.1").status_code == 200
 
 
 def test_overview_needs_a_token(api_client):
