@@ -81,6 +81,11 @@ class Municipality(models.Model):
     def __str__(self) -> str:
         return self.name
 
+    @property
+    def primary_name(self) -> str:
+        """Kartverket joins the official names in different languages with a hyphen."""
+        return self.name.split(" - ")[0]
+
 
 class RoadDataVersionQuerySet(models.QuerySet["RoadDataVersion"]):
     def filter_active(self) -> Self:

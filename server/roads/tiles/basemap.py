@@ -18,8 +18,6 @@ from roads.tiles.overview import build_overview
 
 MAX_FILE_SIZE_BYTES = 200_000_000
 MERCATOR_EXTENT = shapely.box(-180, -85, 180, 85)
-# Kartverket joins a municipality's names in different languages with this.
-NAME_SEPARATOR = " - "
 
 
 class BasemapError(Exception):
@@ -30,7 +28,7 @@ def _parse_municipality(properties: dict[str, Any]) -> Municipality | None:
     number, name = properties.get("kommunenummer"), properties.get("kommunenavn")
     if not (number and name):
         return None
-    return Municipality(number=int(number), name=name.split(NAME_SEPARATOR)[0])
+    return Municipality(number=int(number), name=name.strip())
 
 
 def _parse_feature(feature: dict[str, Any]) -> LandArea:

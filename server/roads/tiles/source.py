@@ -75,10 +75,12 @@ def load_basemap_index(source: MapSource) -> BasemapIndex:
         if area.municipality is None:
             continue
         if center := centers.get(area.municipality.number):
-            labels.append((center.segment_count, area.municipality.name, (center.x, center.y)))
+            labels.append(
+                (center.segment_count, area.municipality.primary_name, (center.x, center.y))
+            )
         else:
             point = geometry.representative_point()
-            labels.append((0, area.municipality.name, (point.x, point.y)))
+            labels.append((0, area.municipality.primary_name, (point.x, point.y)))
     labels.sort(reverse=True)
     return BasemapIndex(
         land=shapely.STRtree(extract_polygons(geometries)),

@@ -5,6 +5,7 @@ from django.core.management import CommandError, call_command
 
 from roads.models import Municipality
 from roads.tiles.models import LandArea
+from roads.tiles.source import build_published_source, load_basemap_index
 from roads.tiles.tests.factories import build_land_feature
 
 FEATURE = build_land_feature((0, 0), (1000, 1000))
@@ -15,10 +16,16 @@ def build_collection(geometry):
     return json.dumps({"features": [FEATURE | {"geometry": geometry}]})
 
 
-def test_municipality_gets_its_first_official_name(load_features):
+def test_municipality_keeps_all_official_names_for_search(load_features):
     load_features(FEATURE, FEATURE)
 
-    assert Municipality.objects.get(number=1841).name == "Fauske"
+    assert Municipality.objects.get(number=1841).name == "Fauske - Fuossko"
+
+
+def test_map_shows_the_first_official_name(load_features):
+    load_features(FEATURE)
+
+    assert load_basemap_index(build_published_source()).names == ["Fauske"]
 
 
 def test_feature_without_properties_is_unnamed_land(load_features):
