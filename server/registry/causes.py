@@ -7,6 +7,10 @@ from django.utils.translation import gettext_lazy as _
 class RejectionCause(models.TextChoices):
     MISSING_POSITION = "missing_position", _("Coordinates or a road reference are required.")
     INVALID_COORDINATES = "invalid_coordinates", _("A coordinate is missing or is not a number.")
+    ROUNDED_NUMBER = (
+        "rounded_number",
+        _("Excel has rounded an id or coordinate. Format the column as Number and save again."),
+    )
     OUTSIDE_NORWAY = "outside_norway", _("The coordinates are outside Norway. They may be swapped.")
     UNSUPPORTED_ZONE = "unsupported_zone", _("The UTM zone must be between 32 and 36.")
     INVALID_REFERENCE = (

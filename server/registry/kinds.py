@@ -11,6 +11,8 @@ from common.camel_case import convert_keys, to_snake_case
 from roads.references.names import fold_name
 
 KINDS_PATH = Path(__file__).with_name("object_kinds.json")
+# A sheet is often named in the plural: Stikkrenner, Grøfter, Kummer, Culverts, Ditches.
+PLURAL_SUFFIXES = ("r", "er", "mer", "s", "es")
 
 
 @dataclass(frozen=True)
@@ -37,9 +39,10 @@ KINDS = [
 KINDS_BY_KEY = {kind.key: kind for kind in KINDS}
 KINDS_BY_NVDB_TYPE_ID = {kind.nvdb_type_id: kind for kind in KINDS}
 _KEYS_BY_SPELLING = {
-    fold_name(spelling): kind.key
+    fold_name(spelling + suffix): kind.key
     for kind in KINDS
     for spelling in (kind.key, kind.nvdb_name, *kind.spellings)
+    for suffix in ("", *PLURAL_SUFFIXES)
 }
 
 

@@ -46,9 +46,10 @@ def _get_transformer(zone: int) -> Transformer:
 
 
 def add_municipality(reference: str, municipality: str) -> str:
-    """Prefixes a K, P or S `reference` that lacks it with `municipality`, if that is a number."""
-    if municipality.isdecimal() and reference[:1].upper() in MUNICIPAL_CATEGORIES:
-        return f"{municipality} {reference}"
+    """Prefixes a K, P or S `reference` that lacks it with the leading number of `municipality`."""
+    number = municipality.partition(" ")[0]
+    if number.isdecimal() and reference[:1].upper() in MUNICIPAL_CATEGORIES:
+        return f"{number} {reference}"
     return reference
 
 

@@ -1,9 +1,9 @@
 """Reads CSV and XLSX files as sheets of trimmed text, without their empty rows."""
 
+import codecs
 import csv
 import fnmatch
 import io
-import math
 import re
 import unicodedata
 import warnings
@@ -15,7 +15,6 @@ from functools import partial
 from itertools import islice
 from typing import IO, Any, NamedTuple
 
-import charset_normalizer
 import openpyxl
 from openpyxl.utils.escape import unescape
 from openpyxl.xml.constants import MAX_ROW
@@ -25,7 +24,8 @@ from registry.causes import ImportFailedError, ImportFailure
 from registry.imports import limits
 from registry.imports.columns import parse_header
 
-CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# Norwegian Excel's "CSV", "CSV (Macintosh)" and "CSV (MS-DOS)". The first wins a tie.
+CODE_PAGES = ["cp1252", "mac_roman", "cp850"]
 CSV_DELIMITERS = ";\t,|"
 ZIP_SIGNATURE = b"PK\x03\x04"
 SCAN_CHUNK_BYTES = 2**20
@@ -49,12 +49,27 @@ def is_workbook(content: bytes) -> bool:
 
 
 def convert_to_utf8(content: bytes) -> bytes:
-    # Tables of codes and numbers score as noise, so the first encoding that decodes is taken.
-    matches = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=math.inf)
-    match = min(matches, key=lambda item: CSV_ENCODINGS.index(item.encoding), default=None)
-    if match is None or "\0" in (text := str(match)):
+    try:
+        text = _decode_text(content)
+    except UnicodeDecodeError as error:
+        raise ImportFailedError(ImportFailure.UNREADABLE_FILE) from error
+    if "\0" in text:
         raise ImportFailedError(ImportFailure.UNREADABLE_FILE)
     return unicodedata.normalize("NFC", text).encode()
+
+
+def _decode_text(content: bytes) -> str:
+    if content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
+        return content.decode("utf-16")
+    try:
+        return content.decode("utf-8-sig")
+    except UnicodeDecodeError:
+        return content.decode(max(CODE_PAGES, key=partial(_count_norwegian_letters, content)))
+
+
+def _count_norwegian_letters(content: bytes, code_page: str) -> int:
+    # The MS-DOS codes of æ and Æ are left out, because they are quotation marks in Windows-1252.
+    return sum(map(content.count, "øåØÅ".encode(code_page)))
 
 
 def read_csv_sheets(stream: IO[bytes]) -> Iterator[Sheet]:

@@ -14,7 +14,8 @@ MAX_LATITUDE = 90
 _NUMBER_SPELLINGS = str.maketrans(
     ",\N{MINUS SIGN}", ".-", " \N{NO-BREAK SPACE}\N{NARROW NO-BREAK SPACE}°"
 )
-_NORWEGIAN_DATE_PATTERN = re.compile(r"([0-3]\d)\.([01]\d)\.((?:19|20)\d\d)")
+_NORWEGIAN_DATE_PATTERN = re.compile(r"([0-3]\d)\.([01]\d)\.((?:19|20)\d\d)( [\d:]{5,8})?")
+_SCIENTIFIC_PATTERN = re.compile(r"-?\d[.,]?(?P<decimals>\d*)E\+(?P<exponent>\d\d)")
 _ZONE_PATTERN = re.compile(r"\D*(\d\d)\D*")
 
 Values = dict[Column, str]
@@ -37,6 +38,8 @@ class RowParser:
         values = {
             column: cells[index] for column, index in self.header.indexes.items() if cells[index]
         }
+        for column in (Column.ID, Column.EAST, Column.NORTH):
+            _check_precision(values.get(column, ""))
         return build_object_values(
             external_id=_normalise_integer(values.get(Column.ID, "")),
             kind=values.get(Column.KIND, self.default_kind),
@@ -67,6 +70,13 @@ class RowParser:
         if coordinate is None:
             raise RowError(RejectionCause.OUTSIDE_NORWAY, "; ".join(texts))
         return coordinate
+
+
+def _check_precision(text: str) -> None:
+    """Excel saves a number to CSV as it displays it, so 7460400 can become 7,46E+06."""
+    match = _SCIENTIFIC_PATTERN.fullmatch(text)
+    if match and len(match["decimals"]) < int(match["exponent"]):
+        raise RowError(RejectionCause.ROUNDED_NUMBER, text)
 
 
 def _parse_numbers(texts: tuple[str, str]) -> list[float]:
@@ -108,4 +118,4 @@ def _normalise_integer(text: str) -> str:
 def _normalise_date(text: str) -> str:
     """Norwegian Excel saves 2027-01-15 as 15.01.2027."""
     match = _NORWEGIAN_DATE_PATTERN.fullmatch(text)
-    return "-".join(reversed(match.groups())) if match else text
+    return match.expand(r"\3-\2-\1\4") if match else text

@@ -33,6 +33,8 @@ WORKBOOK_ROWS = [
 ]
 VARIANTS = {
     "windows_1252": EXCEL_CSV.encode("cp1252"),
+    "macintosh": EXCEL_CSV.replace("\n", "").encode("mac_roman"),
+    "ms_dos": EXCEL_CSV.encode("cp850"),
     "utf8_bom": CLEAN_CSV.encode("utf-8-sig"),
     "utf16_tabs": EXCEL_CSV.replace(";", "\t").encode("utf-16"),
     "separator_line": f"sep=;\r\n{EXCEL_CSV}".encode(),
@@ -101,6 +103,22 @@ def test_valid_utf8_is_never_read_as_windows_1252():
     results = read_results("type;navn;lat;lon\nkum;«x»;67;15\nkum;«x»;68;15\nkum;ÅÅ;67;15".encode())
 
     assert [values.name for values in results] == ["«x»", "«x»", "ÅÅ"]
+
+
+def test_norwegian_date_keeps_its_time():
+    (values,) = read_results(b"kind;lat;lon;Kontrollert\nkum;67;15;15.01.2027 08:30")
+
+    assert values.attributes == {"Kontrollert": "2027-01-15 08:30"}
+
+
+@pytest.mark.parametrize(
+    ("sheet_name", "expected"),
+    [("Stikkrenner", "culvert"), ("Kummer", "manhole"), ("Ditches", "ditch")],
+)
+def test_sheet_name_in_the_plural_gives_the_kind(sheet_name, expected):
+    (values,) = read_results(build_workbook({sheet_name: [["Lat", "Lon"], [67, 15]]}))
+
+    assert values.kind == expected
 
 
 def test_wrong_sheet_dimensions_cut_nothing_off():

@@ -28,6 +28,7 @@ def assert_position(expected):
         ("utm33_e;utm33_n", f"{EAST};{NORTH}", (60, 15)),
         ("X-koordinat;Y-koordinat", f"{NORTH};{EAST}", (60, 15)),
         ("x;y", "15;60", (60, 15)),
+        ("x;y", "5,00000E+05;6,65141119E+06", (60, 15)),
         ("Easting (UTM 32);Northing (UTM 32)", f"{EAST};{NORTH}", (60, 9)),
         ("Koordinater i UTM sone 32\nØst;Nord", f"{EAST};{NORTH}", (60, 9)),
         ("Øst;Nord;UTM-sone", f"{EAST};{NORTH};32V", (60, 9)),
@@ -49,6 +50,7 @@ def test_coordinates_place_the_object(import_file, header, cells, expected):
         ("lat;lon;vegref", ";;EV6 S141D1 m250", "EV6 S141D1 m250", (0, 250)),
         ("Veg;Strekning;Meter", "E6;141;250", "EV6 S141D1 m250", (0, 250)),
         ("Kommune;Vegreferanse", "1804;KV100 S1D1 m50", "1804 KV100 S1D1 m50", (500, 50)),
+        ("Kommune;Vegreferanse", "1804 Bodø;KV100 S1D1 m50", "1804 KV100 S1D1 m50", (500, 50)),
     ],
 )
 def test_reference_alone_places_the_object(
@@ -89,6 +91,13 @@ def test_impossible_coordinates_are_rejected(import_file, header, cells):
     job = import_file(f"{header}\n{cells}", default_kind="culvert")
 
     assert job.count_rejections() == {"outside_norway": 1}
+
+
+@pytest.mark.parametrize("cells", [f"1,01235E+11;{EAST};{NORTH}", f"1;{EAST};6,65E+06"])
+def test_number_that_excel_has_rounded_is_rejected(import_file, cells):
+    job = import_file(f"id;east;north\n{cells}", default_kind="culvert")
+
+    assert job.count_rejections() == {"rounded_number": 1}
 
 
 def test_unknown_zone_is_rejected(import_file):
