@@ -5,6 +5,7 @@ import IconBadge from './IconBadge';
 import SecondaryText from './SecondaryText';
 import {spacing, type Tone} from './theme';
 import {useIsCompactHeight} from './useIsCompactHeight';
+import {useIsLandscape} from './useIsLandscape';
 
 interface StateMessageProps {
   icon: string;
@@ -24,6 +25,8 @@ const StateMessage = ({
   children,
 }: StateMessageProps) => {
   const isCompact = useIsCompactHeight();
+  // On a phone in landscape, the icon would push the buttons off the screen.
+  const showsIcon = !(useIsLandscape() && isCompact);
 
   return (
     <ScrollView
@@ -31,7 +34,9 @@ const StateMessage = ({
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.container, isCompact && styles.compact]}>
-      <IconBadge icon={icon} tone={tone} size={isCompact ? 64 : 96} />
+      {showsIcon && (
+        <IconBadge icon={icon} tone={tone} size={isCompact ? 64 : 96} />
+      )}
       <Text
         variant="titleLarge"
         role="heading"

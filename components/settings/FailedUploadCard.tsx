@@ -19,10 +19,11 @@ const ICON_BY_ENTITY: Record<OutboxEntity, string> = {
 
 interface FailedUploadCardProps {
   upload: FailedUpload;
+  onOpen?(): void;
   onRetry(): void;
 }
 
-const FailedUploadCard = ({upload, onRetry}: FailedUploadCardProps) => {
+const FailedUploadCard = ({upload, onOpen, onRetry}: FailedUploadCardProps) => {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const entityName = t(`sync.entities.${upload.entity}`);
@@ -34,6 +35,7 @@ const FailedUploadCard = ({upload, onRetry}: FailedUploadCardProps) => {
         tone="error"
         title={upload.title || entityName}
         description={`${entityName} · ${formatter.formatDateTime(upload.queuedAt)}`}
+        onPress={onOpen}
       />
       <View style={styles.body}>
         <InlineAlert

@@ -25,7 +25,7 @@ test('location permission', async ({app, page, captureApp}) => {
     permissions: {location: 'requestable'},
   });
   await waitForText(page, 'Vegmeter needs your location');
-  await captureApp('location-request');
+  await captureApp('location-request', {landscape: true});
 
   await app.setState({permissions: {location: 'blocked'}});
   await openTab(page, 'Tracking');

@@ -17,7 +17,10 @@ export default {
   openNavigator: 'Open Navigator',
   noneStored: 'No county stored',
   offlineNotice: 'You are offline. Downloads and updates need coverage.',
-  listFailedNotice: 'The list of counties could not be loaded.',
+  listFailed: {
+    title: 'Could not load the counties',
+    message: 'The server did not answer. Check your coverage and try again.',
+  },
   intro: {
     title: 'Where do you work?',
     message: 'Download at least one county to use the Navigator.',

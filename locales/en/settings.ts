@@ -3,6 +3,10 @@ export default {
   fieldWork: 'In the field',
   display: 'Display',
   account: 'Account',
+  uploadsUnreadable: {
+    title: 'The upload status is unknown',
+    message: 'Your saved work could not be read. Restart the app.',
+  },
   gpsInterval: {
     title: 'GPS interval',
     value: 'Every {{seconds}} s or 10 m',

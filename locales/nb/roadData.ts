@@ -11,7 +11,7 @@ export default {
   resume: 'Fortsett',
   ready: 'Klar',
   updateAvailable: 'Oppdatering tilgjengelig',
-  downloadedToday: 'lastet ned i dag',
+  downloadedToday: 'lastet ned i\u00a0dag',
   downloadedOn: 'lastet ned {{date}}',
   queued: 'Venter',
   progress: '{{stored}} av {{total}}',
@@ -19,7 +19,10 @@ export default {
   openNavigator: 'Åpne navigatoren',
   noneStored: 'Ingen fylker er lagret',
   offlineNotice: 'Du er uten nett. Nedlasting og oppdatering krever dekning.',
-  listFailedNotice: 'Kunne ikke hente listen over fylker.',
+  listFailed: {
+    title: 'Kunne ikke hente fylkene',
+    message: 'Serveren svarte ikke. Sjekk dekningen og prøv igjen.',
+  },
   intro: {
     title: 'Hvor jobber du?',
     message: 'Last ned minst ett fylke for å bruke navigatoren.',

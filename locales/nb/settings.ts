@@ -5,6 +5,10 @@ export default {
   fieldWork: 'I felt',
   display: 'Visning',
   account: 'Konto',
+  uploadsUnreadable: {
+    title: 'Ukjent status for opplasting',
+    message: 'Kunne ikke lese det du har lagret. Start appen på nytt.',
+  },
   gpsInterval: {
     title: 'GPS-intervall',
     value: 'Hvert {{seconds}}. sekund eller 10\u00a0m',

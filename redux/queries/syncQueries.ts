@@ -22,6 +22,7 @@ const syncApi = localApi.injectEndpoints({
 
 export const {useFailedUploadsQuery} = syncApi;
 
-export function useOutboxCounts(): OutboxCounts {
-  return syncApi.useOutboxCountsQuery().data ?? EMPTY_COUNTS;
+export function useOutboxCounts(): OutboxCounts & {isError: boolean} {
+  const {data = EMPTY_COUNTS, isError} = syncApi.useOutboxCountsQuery();
+  return {...data, isError};
 }

@@ -40,7 +40,8 @@ const SyncBanner = ({shape}: SyncBannerProps) => {
   }
 
   const labels = [
-    pendingCount > 0 && t('sync.pending', {count: pendingCount}),
+    // `pendingCount` includes the failed records.
+    pendingCount > failedCount && t('sync.pending', {count: pendingCount}),
     failedCount > 0 && t('sync.failedCount', {count: failedCount}),
   ].filter(Boolean);
 

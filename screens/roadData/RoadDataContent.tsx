@@ -37,7 +37,7 @@ const RoadDataContent = () => {
           <>
             <InlineAlert
               tone="error"
-              message={t('roadData.listFailedNotice')}
+              message={t('roadData.listFailed.title')}
             />
             <ActionButton
               variant="tonal"
@@ -59,14 +59,16 @@ const RoadDataContent = () => {
       />
     );
   }
-  if (!query.isSuccess) {
-    return <LoadingState query={query} />;
+  if (query.isFetching || query.isUninitialized) {
+    return <LoadingState />;
   }
+  const textKey = query.isError ? 'roadData.listFailed' : 'roadData.empty';
   return (
     <StateMessage
-      icon="map-outline"
-      title={t('roadData.empty.title')}
-      message={t('roadData.empty.message')}>
+      icon={query.isError ? 'cloud-alert-outline' : 'map-outline'}
+      tone={query.isError ? 'error' : 'brand'}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}>
       <ActionButton label={t('common.tryAgain')} onPress={query.refetch} />
     </StateMessage>
   );

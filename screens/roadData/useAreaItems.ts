@@ -8,7 +8,12 @@ import {selectIsOnline} from '../../redux/slices/syncSlice';
 interface AreaItems {
   items: AreaItem[];
   /** The request for the server's list. */
-  query: {isError: boolean; isSuccess: boolean; refetch(): unknown};
+  query: {
+    isError: boolean;
+    isFetching: boolean;
+    isUninitialized: boolean;
+    refetch(): unknown;
+  };
 }
 
 /** The counties, checked against the server on each focus and reconnection. */

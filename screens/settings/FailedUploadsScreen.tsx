@@ -4,12 +4,12 @@ import ActionButton from '../../components/common/ActionButton';
 import LoadingState from '../../components/common/LoadingState';
 import StateMessage from '../../components/common/StateMessage';
 import {spacing} from '../../components/common/theme';
-import FailedUploadCard from '../../components/settings/FailedUploadCard';
 import {retryUploads} from '../../redux/actions/syncActions';
 import {useAppDispatch} from '../../redux/hooks';
 import {useFailedUploadsQuery} from '../../redux/queries/syncQueries';
 import Screen from '../common/Screen';
 import type {ScreenProps} from '../common/ScreenProps';
+import FailedUploadItem from './FailedUploadItem';
 
 const FailedUploadsScreen = ({navigation}: ScreenProps<'FailedUploads'>) => {
   const {t} = useTranslation();
@@ -47,12 +47,7 @@ const FailedUploadsScreen = ({navigation}: ScreenProps<'FailedUploads'>) => {
         <FlatList
           data={uploads}
           keyExtractor={upload => upload.entityId}
-          renderItem={({item}) => (
-            <FailedUploadCard
-              upload={item}
-              onRetry={() => dispatch(retryUploads([item]))}
-            />
-          )}
+          renderItem={({item}) => <FailedUploadItem upload={item} />}
           contentContainerStyle={styles.list}
         />
       )}

@@ -5,12 +5,12 @@ import ActionButton from '../../components/common/ActionButton';
 import ContentCard from '../../components/common/ContentCard';
 import SectionTitle from '../../components/common/SectionTitle';
 import {spacing} from '../../components/common/theme';
-import FailedUploadCard from '../../components/settings/FailedUploadCard';
-import {retryUploads, syncNow} from '../../redux/actions/syncActions';
+import {syncNow} from '../../redux/actions/syncActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {useFailedUploadsQuery} from '../../redux/queries/syncQueries';
 import {selectNeedsSignIn} from '../../redux/slices/sessionSlice';
 import {selectIsOnline} from '../../redux/slices/syncSlice';
+import FailedUploadItem from './FailedUploadItem';
 import SyncStatusRow from './SyncStatusRow';
 
 const INLINE_FAILURE_COUNT = 2;
@@ -44,11 +44,7 @@ const SyncSection = () => {
         <SectionTitle title={t('sync.failedUploads.title')} />
       )}
       {failedUploads.slice(0, INLINE_FAILURE_COUNT).map(upload => (
-        <FailedUploadCard
-          key={upload.entityId}
-          upload={upload}
-          onRetry={() => dispatch(retryUploads([upload]))}
-        />
+        <FailedUploadItem key={upload.entityId} upload={upload} />
       ))}
       {failedUploads.length > INLINE_FAILURE_COUNT && (
         <ActionButton

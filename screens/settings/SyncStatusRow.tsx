@@ -15,7 +15,7 @@ const SyncStatusRow = () => {
   const isOnline = useAppSelector(selectIsOnline);
   const needsSignIn = useAppSelector(selectNeedsSignIn);
   const {isRunning, hasFailed, lastSyncedAt} = useAppSelector(selectSyncStatus);
-  const {pendingCount} = useOutboxCounts();
+  const {pendingCount, isError} = useOutboxCounts();
   const hasPending = pendingCount > 0;
   const lastSyncText = lastSyncedAt
     ? t('sync.lastSynced', {time: formatter.formatDateTime(lastSyncedAt)})
@@ -37,6 +37,16 @@ const SyncStatusRow = () => {
     return lastSyncText;
   };
 
+  if (isError) {
+    return (
+      <ListRow
+        icon="alert-circle-outline"
+        tone="error"
+        title={t('settings.uploadsUnreadable.title')}
+        description={t('settings.uploadsUnreadable.message')}
+      />
+    );
+  }
   return (
     <ListRow
       icon={hasPending ? 'cloud-upload-outline' : 'cloud-check-outline'}

@@ -103,3 +103,12 @@ test('a user whose outbox is corrupt can sign out', async () => {
 
   expect(screen.getByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
 });
+
+test('a corrupt outbox is not reported as uploaded', async () => {
+  corruptTable(app, 'outbox');
+  await renderApp(app);
+
+  await openTab('Settings');
+
+  expect(screen.getByText('The upload status is unknown')).toBeOnTheScreen();
+});

@@ -112,6 +112,17 @@ test('the list loads when the connection returns', async () => {
   expect(await screen.findByText('Nordland')).toBeVisible();
 });
 
+test('a list that failed to load can be retried', async () => {
+  const app = await launchSignedInApp();
+  app.server.faults.add({type: 'offline', path: '/roaddata/areas', count: 1});
+  await renderApp(app);
+  await screen.findByText('Could not load the counties');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Nordland')).toBeVisible();
+});
+
 test('Settings leads to an available update', async () => {
   const {server} = await renderNavigator();
   server.roads.publishArea(NORDLAND);

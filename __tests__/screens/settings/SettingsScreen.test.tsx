@@ -7,6 +7,7 @@ import {
   launchOutboxApp,
   queueChange,
 } from '../../support/outboxItems';
+import {createRegistration} from '../../support/registrationBuilders';
 import {actAsync, renderApp} from '../../support/renderApp';
 import {storeRoadData} from '../../support/roadData';
 import {restartApp, type SignedInApp} from '../../support/testApp';
@@ -67,6 +68,21 @@ test('a failed upload is shown with its reason', async () => {
   await queueFailingChange(400);
 
   expect(screen.getByText(/The server refused its content/)).toBeOnTheScreen();
+});
+
+test('the banner counts a failed upload once', async () => {
+  await queueFailingChange(400);
+
+  expect(screen.getByText('1 upload failed')).toBeOnTheScreen();
+});
+
+test('a failed upload opens its record', async () => {
+  app.server.faults.add({path: '/sync/outbox', type: 'status', status: 400});
+  await actAsync(() => createRegistration(app, {comment: 'Two posts bent'}));
+
+  await pressButton(/Registration ·/);
+
+  expect(await screen.findByText('Two posts bent')).toBeOnTheScreen();
 });
 
 test('Retry sends a failed upload', async () => {

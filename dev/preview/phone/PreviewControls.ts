@@ -35,7 +35,10 @@ export class PreviewControls {
     private readonly clock: OffsetClock,
   ) {
     this.vehicle = new SimulatedVehicle((bounds, options) =>
-      services.roads.network.findSegmentsInBounds(bounds, options),
+      // Unreadable road data leaves the vehicle without roads.
+      services.roads.network
+        .findSegmentsInBounds(bounds, options)
+        .catch(() => []),
     );
     this.applyState(
       JSON.parse(localStorage.getItem(CONTROL_STORAGE_KEY) ?? '{}'),
