@@ -69,7 +69,7 @@ def locate_reference(text: str, locator: ReferenceLocator) -> Coordinate:
     if extent is None:
         raise RowError(_get_parse_failure(text), text)
     middle = Reference(extent.stretch, (extent.from_metre + extent.to_metre) / 2)
-    location = locator.locate(middle)
+    location = locator.find_location(middle)
     if location is None:
         raise RowError(RejectionCause.UNKNOWN_ROAD, text)
     if location.out_of_range:

@@ -25,7 +25,7 @@ def search_projects(text: str, user: User) -> list[SearchResult]:
 
 
 def search_objects(text: str, user: User, origin: Coordinate | None) -> list[SearchResult]:
-    matches = RegistryObject.objects.visible_to(user).exclude_deleted().search(text)
+    matches = RegistryObject.objects.visible_to(user).exclude_deleted().filter_by_text(text)
     # One row more than the limit shows whether the matches need to be ranked at all.
     objects = list(matches[: MAX_RESULT_COUNT + 1])
     if origin and len(objects) > MAX_RESULT_COUNT:

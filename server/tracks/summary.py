@@ -29,7 +29,7 @@ def extend_summary(track: Track) -> None:
         _extend_bounds(track, points)
         _extend_point_fields(track, points)
     if track.point_count > initial_count:
-        _total_legs(track)
+        _set_leg_totals(track)
 
 
 def _list_next_points(track: Track) -> list[Point]:
@@ -90,7 +90,7 @@ def _extend_point_fields(track: Track, points: list[Point]) -> None:
         track.last_road_ref = labels[-1]
 
 
-def _total_legs(track: Track) -> None:
+def _set_leg_totals(track: Track) -> None:
     totals = track.legs.aggregate(
         total_m=Sum("distance_m", default=0),
         gap_m=Sum("distance_m", filter=Q(is_gap=True), default=0),

@@ -3,6 +3,7 @@ import sys
 
 import pytest
 from django.core.exceptions import ImproperlyConfigured
+from django.utils.module_loading import import_string
 
 from accounts.models import Organisation, User
 from common.tests.settings_loading import REQUIRED_ENVIRONMENT, load_production_settings
@@ -38,3 +39,9 @@ def test_production_allows_only_the_host_of_public_url():
     settings = load_production_settings(PUBLIC_URL="https://roads.example.com/")
 
     assert settings["ALLOWED_HOSTS"] == ["roads.example.com"]
+
+
+def test_each_schedule_entry_names_a_task(settings):
+    task_names = [entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()]
+
+    assert [import_string(name).name for name in task_names] == task_names

@@ -99,7 +99,7 @@ class PassageFilterForm(PeriodForm):
             raise forms.ValidationError(_("Write a reference such as EV6 S12D1 m1500."))
         locator = ReferenceLocator()
         get_valid_metres(reference.stretch, reference.metre, locator)
-        location = locator.locate(reference)
+        location = locator.find_location(reference)
         if location is None or location.out_of_range:
             raise forms.ValidationError(_("This metre is not in the road data."))
         return location

@@ -51,7 +51,9 @@ class ObjectFilterForm(forms.Form):
         if not self.is_valid():
             return self.visible_objects.none()
         search_text, last_work = self.cleaned_data["search"], self.cleaned_data["last_work"]
-        objects = self.visible_objects.search(search_text).filter(_build_work_filter(last_work))
+        objects = self.visible_objects.filter_by_text(search_text).filter(
+            _build_work_filter(last_work)
+        )
         if kind := self.cleaned_data["kind"]:
             objects = objects.filter(kind=kind)
         if self.needs_sorting:

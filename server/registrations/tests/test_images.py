@@ -48,10 +48,15 @@ def test_metadata_is_stripped():
     assert b"private" not in processed.image + processed.thumbnail
 
 
-def test_thumbnail_keeps_the_aspect_ratio():
+def test_image_keeps_its_size():
     processed = process_content(encode_image(Image.new("RGB", (1200, 900))))
 
     assert Image.open(BytesIO(processed.image)).size == (1200, 900)
+
+
+def test_thumbnail_keeps_the_aspect_ratio():
+    processed = process_content(encode_image(Image.new("RGB", (1200, 900))))
+
     assert Image.open(BytesIO(processed.thumbnail)).size == (480, 360)
 
 

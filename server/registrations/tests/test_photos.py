@@ -115,6 +115,11 @@ def test_eleventh_photo_is_kept_in_the_project_photo_list(api_client, full_regis
         None,
         str(full_registration.project_id),
     )
+
+
+def test_eleventh_photo_stays_linked_to_its_registration(api_client, full_registration):
+    upload_photo(api_client, registrationId=full_registration.pk)
+
     assert full_registration.photos.exclude_deleted().count() == 11
 
 

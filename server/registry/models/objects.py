@@ -55,7 +55,7 @@ class RegistryObjectQuerySet(ChangeTrackedQuerySet["RegistryObject"]):
         object_ids = projects.values("work_orders__items__registry_object")
         return self.filter(organisation=user.organisation_id, pk__in=object_ids)
 
-    def search(self, text: str) -> Self:
+    def filter_by_text(self, text: str) -> Self:
         """Matches word prefixes in the kind (either language), name, reference and external id."""
         words = fold_name(text).split()
         if not words:

@@ -81,7 +81,7 @@ def test_import_does_not_match_objects_of_another_organisation(import_file):
 def test_imported_object_is_searchable(import_file):
     import_file(CONTENT)
 
-    assert RegistryObject.objects.search("manhole sec").get().name == "Second"
+    assert RegistryObject.objects.filter_by_text("manhole sec").get().name == "Second"
 
 
 def test_preview_counts_without_writing(import_file):

@@ -50,7 +50,7 @@ def test_kind_name_follows_the_language(language, expected):
 def test_search_matches_kind_name_reference_and_id(db, text, expected_count):
     RegistryObjectFactory(name="Sørlibekken", external_id="12345678")
 
-    assert RegistryObject.objects.search(text).count() == expected_count
+    assert RegistryObject.objects.filter_by_text(text).count() == expected_count
 
 
 def test_pull_delivers_only_the_organisations_objects(api_client, user):
@@ -106,7 +106,7 @@ def test_edit_keeps_the_last_work_time(supervisor):
 
     update_object(actor=supervisor, object_id=stored.pk, fields=build_fields(name="Nordli"))
 
-    assert RegistryObject.objects.search("nordli").get().last_work_at == stored.last_work_at
+    assert RegistryObject.objects.filter_by_text("nordli").get().last_work_at == stored.last_work_at
 
 
 def test_object_of_another_organisation_gives_404(supervisor):

@@ -25,7 +25,7 @@ class ReferenceLocator:
     def __init__(self) -> None:
         self._load_section = lru_cache(MAX_CACHED_SECTION_COUNT)(_load_section)
 
-    def locate(self, reference: Reference) -> Location | None:
+    def find_location(self, reference: Reference) -> Location | None:
         geometry = self._find_geometry(reference.stretch)
         return geometry.locate_metre(reference.metre) if geometry else None
 

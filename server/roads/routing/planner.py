@@ -50,7 +50,7 @@ class Option(NamedTuple):
 
 
 def find_route(origin: tuple[float, float], destination: tuple[float, float]) -> Route:
-    """Returns the route between two (lat, lon) positions, or raise RouteError."""
+    """Returns the route between two (lat, lon) positions, or raises RouteError."""
     origin, destination = Coordinate(*origin), Coordinate(*destination)
     graph = get_road_graph()
     origin_snaps = _snap_position(graph, origin, "origin")

@@ -11,10 +11,7 @@ from roads.tests.factories import build_record, get_coordinate, publish_records
 
 SEGMENTS_URL = "/roaddata/areas/18/segments"
 
-
-@pytest.fixture(autouse=True)
-def sign_in(api_client):
-    api_client.force_authenticate(UserFactory())
+pytestmark = pytest.mark.usefixtures("user")
 
 
 def request_route(api_client, origin, destination):

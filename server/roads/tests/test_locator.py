@@ -27,24 +27,26 @@ def approximate_line(*metres):
 
 
 def test_locates_a_reference(locator):
-    location = locator.locate(parse_label("EV6 S1D1 m150"))
+    location = locator.find_location(parse_label("EV6 S1D1 m150"))
 
     assert [(location.lat, location.lon)] == approximate_line(150)
 
 
 def test_locates_a_part_whose_anchor_has_moved(locator):
-    assert locator.locate(parse_label("EV6 S1D1 m53 SD1 m10")).label == "EV6 S1D1 m50 SD1 m10"
+    assert (
+        locator.find_location(parse_label("EV6 S1D1 m53 SD1 m10")).label == "EV6 S1D1 m50 SD1 m10"
+    )
 
 
 @pytest.mark.parametrize("label", ["EV6 S2D1 m5", "EV6 S1D2 m5", "EV6 S1D1 m50 KD1 m5"])
 def test_unknown_stretch_has_no_location(locator, label):
-    assert locator.locate(parse_label(label)) is None
+    assert locator.find_location(parse_label(label)) is None
 
 
 def test_references_in_one_section_share_one_query(locator, django_assert_num_queries):
     with django_assert_num_queries(1):
         for metre in range(300):
-            locator.locate(parse_label(f"EV6 S1D1 m{metre}"))
+            locator.find_location(parse_label(f"EV6 S1D1 m{metre}"))
 
 
 def test_metre_range_spans_the_stretch(locator):

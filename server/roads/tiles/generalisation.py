@@ -67,7 +67,7 @@ def _get_appearance(segment: Segment) -> Appearance:
 
 
 def _join_pieces(pieces: Iterable[Vertices]) -> list[Vertices]:
-    """Appends each piece to the line that ends at its start. Unlike line_merge, pass forks."""
+    """Appends each piece to the line that ends at its start. line_merge would stop at a fork."""
     chains: list[list[Vertices]] = []
     chains_by_end: dict[bytes, list[Vertices]] = {}
     for vertices in pieces:

@@ -89,9 +89,3 @@ def test_periodic_task_catches_up_with_a_job_that_was_never_queued():
 
     assert list(map(str, list_passages(track))) == ["EV6 S141D1 m0–1000"]
     assert not PendingTrack.objects.exists()
-
-
-def test_periodic_task_is_scheduled(settings):
-    task_names = [entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()]
-
-    assert requeue_pending_tracks.name in task_names

@@ -4,16 +4,11 @@ from accounts.tests.factories import UserFactory
 from roads.models import Municipality
 from roads.tests.factories import ORIGIN, build_record, get_coordinate, publish_records
 
-
-@pytest.fixture(autouse=True)
-def user(api_client):
-    user = UserFactory()
-    api_client.force_authenticate(user)
-    return user
+pytestmark = pytest.mark.usefixtures("user")
 
 
 @pytest.fixture
-def two_towns():
+def two_towns(db):
     Municipality.objects.bulk_create([Municipality(1804, "Bodø"), Municipality(1841, "Fauske")])
     publish_records(
         [
@@ -112,3 +107,12 @@ def test_search_needs_a_licence(api_client):
     api_client.force_authenticate(UserFactory(licence=None))
 
     assert api_client.get("/search", {"q": "E6"}).status_code == 403
+
+
+def test_second_official_municipality_name_narrows_a_road_name(api_client):
+    Municipality.objects.create(number=1841, name="Fauske - Fuossko")
+    publish_records([build_record(name="Storgata")])
+
+    [result] = fetch_results(api_client, "storgata fuossko")
+
+    assert result["label"] == "Storgata"

@@ -28,11 +28,14 @@ def upload_batch(api_client):
     return upload
 
 
-def test_first_batch_creates_a_recording_track(upload_batch, user):
+def test_first_batch_creates_a_recording_track(upload_batch):
     body = upload_batch(POINTS[:2]).json()
 
     assert (body["id"], body["state"], body["pointCount"]) == (str(TRACK_ID), "recording", 2)
-    assert body["createdBy"] == str(user.pk)
+
+
+def test_author_comes_from_the_token(upload_batch, user):
+    assert upload_batch(createdBy=str(uuid4())).json()["createdBy"] == str(user.pk)
 
 
 def test_repeated_batch_adds_no_points(upload_batch):

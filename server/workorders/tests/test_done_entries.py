@@ -1,11 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
 import pytest
-from django.db import connection
 from rest_framework.test import APIClient
 
 from accounts.tests.factories import UserFactory
+from common.tests.threads import TIMEOUT_SECONDS, start_thread
 from workorders.services import delete_object, delete_order
 from workorders.tests.actions import (
     build_completion,
@@ -134,23 +133,17 @@ def test_object_that_is_added_again_is_still_done(api_client, order, culverts):
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_entries_from_two_phones_complete_the_order(api_client, user, order, culverts):
     run_steps(api_client, build_completion(order))
-    barrier = Barrier(2)
+    barrier = Barrier(2, timeout=TIMEOUT_SECONDS)
 
     def upload_entry(author, culvert):
         client = APIClient()
         client.force_authenticate(author)
         barrier.wait()
-        try:
-            run_steps(client, build_done_entry(order, culvert))
-        finally:
-            connection.close()
+        run_steps(client, build_done_entry(order, culvert))
 
-    with ThreadPoolExecutor(2) as executor:
-        list(
-            executor.map(
-                upload_entry, [user, UserFactory(organisation=user.organisation)], culverts
-            )
-        )
+    future = start_thread(upload_entry, UserFactory(organisation=user.organisation), culverts[0])
+    upload_entry(user, culverts[1])
+    future.result()
 
     order.refresh_from_db()
     assert order.status == "completed"

@@ -5,6 +5,7 @@ from accounts.tests.factories import UserFactory
 from projects.tests.factories import ProjectFactory
 from registrations.tests.factories import PhotoFactory, RegistrationFactory
 from registry.tests.factories import RegistryObjectFactory
+from sync.tests.pulling import get_item_ids, get_record_ids, pull_page
 from workorders.services import delete_order
 from workorders.tests.actions import edit_order
 from workorders.tests.factories import WorkOrderFactory
@@ -29,21 +30,17 @@ def record_ids_by_path(user, order, culverts):
         "/registrations": [entry],
         "/photos": [PhotoFactory(created_by=user, registration=entry)],
     }
-    return {path: sorted(str(row.pk) for row in rows) for path, rows in records.items()}
-
-
-def pull_page(api_client, path, since=""):
-    return api_client.get(path, {"since": since}).json()
+    return {path: get_record_ids(*rows) for path, rows in records.items()}
 
 
 def pull_ids(api_client, path, since=""):
-    return sorted(item["id"] for item in pull_page(api_client, path, since)["items"])
+    return get_item_ids(pull_page(api_client, path, since))
 
 
 def test_pull_lists_the_orders_objects_and_assignee(api_client, user, order, culverts):
     (item,) = pull_page(api_client, "/workorders")["items"]
 
-    assert sorted(item["objectIds"]) == sorted(str(row.pk) for row in culverts)
+    assert sorted(item["objectIds"]) == get_record_ids(*culverts)
     assert (item["assigneeId"], item["status"], item["dueDate"]) == (str(user.pk), "assigned", None)
 
 
