@@ -7,6 +7,8 @@ import {DEFAULT_APP_VARIANT, type Variant} from './variants';
 
 /** A change of variant renders again, but loads no records. */
 const QUIET_PERIOD_MS = 30;
+/** On the web, new safe area insets are reported after a 50 ms CSS transition. */
+const RESIZE_QUIET_PERIOD_MS = 100;
 
 /** Changes the size, theme and language of the running app. */
 export class AppDisplay {
@@ -26,6 +28,7 @@ export class AppDisplay {
     }
     if (viewport !== previous.viewport) {
       await page.setViewportSize(viewport);
+      await waitForStablePage(page, RESIZE_QUIET_PERIOD_MS);
     }
     if (languageCode !== previous.languageCode) {
       await new PreviewDriver(page).setState({languageCode});
