@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import {type RefCallBack, useController, useForm} from 'react-hook-form';
 import type {RecordLocation} from '../../models/recordLocation';
 import {

@@ -133,6 +133,14 @@ describe('without a fresh fix', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  test('the form stops waiting when location services are off', async () => {
+    const {phone} = await openFormInTunnel();
+
+    await actAsync(() => phone.geolocation.setAvailable(false));
+
+    expect(screen.getByText('No fresh GPS position')).toBeOnTheScreen();
+  });
+
   test('Save is disabled while the form waits for a fix', async () => {
     await openFormInTunnel();
 

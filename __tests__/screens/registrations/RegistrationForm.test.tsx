@@ -13,11 +13,7 @@ import {
 } from '../../support/registrationDriver';
 import {renderRestartedApp} from '../../support/renderApp';
 import {launchAppWithRoadData} from '../../support/roadData';
-import {
-  createEnvironment,
-  launchColleague,
-  launchSignedInApp,
-} from '../../support/testApp';
+import {createEnvironment, launchColleague} from '../../support/testApp';
 import {
   enterText,
   openTab,
