@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {memo, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gallery} from 'react-native-zoom-toolkit';
 import {spacing} from '../../components/common/theme';
@@ -44,4 +44,5 @@ const styles = StyleSheet.create({
   area: {flex: 1, overflow: 'hidden'},
 });
 
-export default PhotoPager;
+// Gallery resets its zoom on each render, and a sync renders the viewer.
+export default memo(PhotoPager);

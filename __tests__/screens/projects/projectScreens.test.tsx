@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Gallery} from 'react-native-zoom-toolkit';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
 import {getMapProps, pressMap} from '../../support/mapDriver';
 import {renderOnRoad} from '../../support/navigatorDriver';
@@ -7,6 +8,7 @@ import {
   createProject,
   createRegistration,
 } from '../../support/registrationBuilders';
+import {actAsync} from '../../support/renderApp';
 import {launchAppWithRoadData} from '../../support/roadData';
 import type {SignedInApp} from '../../support/testApp';
 import {enterText, openTab, pressButton} from '../../support/userActions';
@@ -136,4 +138,15 @@ test('a photo in the list can be deleted from the viewer', async () => {
 
   expect(await screen.findByText('No photos here')).toBeOnTheScreen();
   expect(server.photos.listRecords()).toMatchObject([{deleted: true}]);
+});
+
+test('a sync does not render the gallery again, which would reset its zoom', async () => {
+  const {userServices} = await openProject();
+  await pressButton(/Photo list/);
+  await pressButton('Photo 1 of 1');
+  const {props} = screen.UNSAFE_getByType(Gallery);
+
+  await actAsync(() => userServices.changes.emit(['photos']));
+
+  expect(screen.UNSAFE_getByType(Gallery).props).toBe(props);
 });
