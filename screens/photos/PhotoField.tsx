@@ -12,6 +12,7 @@ import type {CapturedPhoto} from '../../models/photo';
 import {useAppSelector} from '../../redux/hooks';
 import {selectPermissions} from '../../redux/slices/permissionsSlice';
 import {cameraResults, useScreenResult} from '../common/screenResults';
+import {useKeepGpsOn} from '../common/usePosition';
 import GalleryButton from './GalleryButton';
 import PhotoGrid from './PhotoGrid';
 
@@ -38,6 +39,8 @@ const PhotoField = ({photos, onChange}: PhotoFieldProps) => {
   );
   const max = LIMITS.photosPerRegistration;
   const hasRoom = photos.length < max;
+  // A quick shot would otherwise be stamped before GPS has started.
+  useKeepGpsOn();
 
   const removePhoto = () => {
     onChange(photos.filter(photo => photo.id !== photoToRemove?.id));

@@ -38,6 +38,16 @@ test('the overlay follows the road reference', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the camera has a reference at once after a minute in the form', async () => {
+  const app = await openForm();
+  await actAsync(() => app.clock.advance(60_000));
+  await driveToMetre(app, 4235);
+
+  await pressButton('Take stamped photo');
+
+  expect(screen.getByText('EV6 S141D1 m4235')).toBeOnTheScreen();
+});
+
 test('the torch stays on for a retake', async () => {
   await renderOnRoad();
   await pressButton('Take stamped photo');
