@@ -14,3 +14,14 @@ def sign_in(client, db):
         return user
 
     return create_session
+
+
+@pytest.fixture
+def organisation(sign_in):
+    """Its supervisor is signed in on `client`."""
+    return sign_in(display_name="Supervisor").organisation
+
+
+@pytest.fixture
+def worker(organisation):
+    return UserFactory(organisation=organisation)

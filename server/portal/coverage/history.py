@@ -9,8 +9,7 @@ from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
 from portal.coverage.presentation import format_full_time, format_interval
-from portal.registrations.history import Change
-from portal.registrations.presentation import Appearance
+from portal.presentation import Appearance, Change
 from route_coverage.models import ChangeAction, DirectionRule, RequirementChange, Schedule
 from tracks.models import Activity
 

@@ -13,9 +13,9 @@ from django.utils.text import capfirst
 from portal.map.filters import TRACKS_TYPE, MapFilterForm, PeriodChoice
 from portal.map.layers import MAX_REGISTRATION_COUNT, MAX_TRACK_COUNT, REGISTRATION_FIELDS
 from portal.map.viewport import Bounds, find_bounds, find_box_bounds, merge_bounds
+from portal.presentation import Appearance
 from portal.registrations.presentation import (
     APPEARANCE_BY_TYPE,
-    Appearance,
     get_registration_title,
     load_category_names,
 )

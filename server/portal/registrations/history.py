@@ -2,14 +2,14 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
-from typing import Any, NamedTuple
+from typing import Any
 
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
 from accounts.models import User
 from portal.access import filter_viewable
-from portal.registrations.presentation import Appearance
+from portal.presentation import Appearance, Change
 from portal.templatetags.portal_formats import format_distance
 from projects.models import Project
 from registrations.models import (
@@ -46,12 +46,6 @@ APPEARANCE_BY_ACTION: dict[str, Appearance] = {
     RegistrationAction.PHOTO_ADDED: Appearance("mdiCamera", "info"),
     RegistrationAction.PHOTO_REMOVED: Appearance("mdiCameraOff", "warning"),
 }
-
-
-class Change(NamedTuple):
-    label: StrOrPromise
-    old_value: str
-    new_value: str
 
 
 @dataclass(frozen=True)

@@ -1,16 +1,10 @@
 """How a registration is named and drawn, as in the app."""
 
 from collections.abc import Mapping
-from typing import NamedTuple
 
 from accounts.models import User
+from portal.presentation import Appearance
 from registrations.models import Category, Registration, RegistrationType
-
-
-class Appearance(NamedTuple):
-    icon: str
-    tone: str
-
 
 APPEARANCE_BY_TYPE: dict[str, Appearance] = {
     RegistrationType.CONDITION: Appearance("mdiEye", "info"),

@@ -105,15 +105,20 @@ def test_visitor_gets_the_language_of_the_browser(client):
     assertContains(response, "Logg inn")
 
 
-def test_language_switch_changes_pages_and_mail(client, sign_in):
+def test_language_switch_changes_the_pages(client, sign_in):
+    sign_in(language="en")
+
+    client.post("/portal/language", {"language": "nb"})
+
+    assertContains(client.get("/portal/account"), "Min konto")
+
+
+def test_language_switch_is_stored_on_the_account(client, sign_in):
     user = sign_in(language="en")
 
-    response = client.post(
-        "/portal/language", {"language": "nb", "next": "/portal/account"}, follow=True
-    )
+    client.post("/portal/language", {"language": "nb"})
 
     user.refresh_from_db()
-    assertContains(response, "Min konto")
     assert user.language == "nb"
 
 

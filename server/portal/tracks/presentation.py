@@ -1,6 +1,6 @@
 """How a track is named and drawn, as in the app."""
 
-from portal.registrations.presentation import Appearance
+from portal.presentation import Appearance
 from roads.geometry import KMH_PER_MPS
 from tracks.models import Activity, Track, TrackState
 

@@ -2,7 +2,7 @@
 
 from django.utils.translation import gettext as _
 
-from portal.registrations.presentation import Appearance
+from portal.presentation import Appearance
 from workorders.models import WorkOrder, WorkOrderAction, WorkOrderStatus
 
 PARTIAL_APPEARANCE = Appearance("mdiProgressCheck", "warning")

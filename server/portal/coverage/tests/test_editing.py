@@ -97,6 +97,11 @@ def test_deleted_route_stays_for_the_phones_to_pull(client, route):
     client.post(get_url("delete", route.pk))
 
     assert MaintenanceRoute.objects.get().deleted
+
+
+def test_deleted_route_is_not_found(client, route):
+    client.post(get_url("delete", route.pk))
+
     assert client.get(get_url("detail", route.pk)).status_code == 404
 
 

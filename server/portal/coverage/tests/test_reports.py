@@ -90,7 +90,10 @@ def test_reports_say_that_the_driver_declares_the_activity(client, supervisor, r
     summary = read_sheets(open_page(client, "project-xlsx", route.project_id))["Summary"]
 
     assert all(DECLARATION in text for text in (project_text, order_text, str(summary)))
-    assert ROAD_DATA_CREDIT in project_text
+
+
+def test_pdf_carries_the_road_data_credit(client, supervisor, route):
+    assert ROAD_DATA_CREDIT in read_pdf_text(open_page(client, "project-pdf", route.project_id))
 
 
 def test_reports_are_in_the_users_language(client, sign_in, route):

@@ -4,6 +4,7 @@ import pytest
 
 from portal.coverage.tests.pages import get_url, open_page, read_text
 from portal.map.features import Line
+from portal.tests.pages import MARKUP, assert_markup_is_text
 from route_coverage.tests.factories import DAY, build_drive, create_event, get_time, record_track
 
 
@@ -61,12 +62,18 @@ def test_map_is_coloured_by_the_time_since_the_last_passage(client, supervisor, 
     ]
 
 
-def test_chart_line_links_to_its_track_and_keeps_markup_as_text(client, supervisor, route):
-    track = record_track(route, build_drive(0, 3000), vehicle_name="<b>12</b>")
+def test_chart_line_links_to_its_track(client, supervisor, route):
+    track = record_track(route, build_drive(0, 3000))
 
     content = open_page(client, "detail", route.pk).text
 
-    assert f'href="/portal/tracks/{track.pk}" tabindex="-1"><title>&lt;b&gt;12&lt;' in content
+    assert f'class="chart-trip" href="/portal/tracks/{track.pk}"' in content
+
+
+def test_markup_in_a_vehicle_name_stays_text(client, supervisor, route):
+    record_track(route, build_drive(0, 3000), vehicle_name=MARKUP)
+
+    assert_markup_is_text(open_page(client, "detail", route.pk))
 
 
 def test_chart_of_an_event_plots_distance_against_its_time(client, supervisor, route):

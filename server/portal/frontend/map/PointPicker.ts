@@ -6,7 +6,6 @@ import {
 } from '../../../../models/roadMatching';
 import {toCoordinate, toLatLng} from './features';
 import type {PortalMap} from './PortalMap';
-import {showPopup} from './referencePopup';
 
 const PIN_ICON = L.divIcon({
   className: 'map-pin',
@@ -62,23 +61,13 @@ export class PointPicker {
     if (!this.findInput('reference')) {
       return;
     }
-    // Without coordinate fields the pin stands for a reference, and snaps to the road.
-    const snapsToRoad = !this.findInput('lat');
     const match = await this.map.findRoadMatch(
       coordinate,
-      snapsToRoad ? undefined : MAX_MATCH_DISTANCE_M,
+      MAX_MATCH_DISTANCE_M,
     );
-    if (coordinate !== this.latestCoordinate) {
-      return;
+    if (coordinate === this.latestCoordinate) {
+      this.writeInput('reference', getMatchedReference(match)?.label ?? '');
     }
-    if (snapsToRoad && match.status === 'matched') {
-      this.movePin(match.coordinate);
-    } else if (snapsToRoad && match.status === 'offNetwork') {
-      this.pin.remove();
-      const title = this.map.configuration.texts.offNetwork;
-      showPopup(this.map, coordinate, {title, detail: '', isReference: false});
-    }
-    this.writeInput('reference', getMatchedReference(match)?.label ?? '');
   }
 
   private renderInputs(): void {

@@ -22,7 +22,7 @@ export function getPortalMap(element: Element | null): PortalMap {
 registerBehavior('.map', (element, signal) => {
   const map = new PortalMap(element, signal);
   mapsByElement.set(element, map);
-  if (Object.values(map.configuration.inputIds).some(Boolean)) {
+  if (map.configuration.inputIds.lat) {
     new PointPicker(map).bindInputs();
   }
 });

@@ -58,11 +58,9 @@ body {
 
 h1,
 h2,
-h3,
 p,
 dl,
-dd,
-figure {
+dd {
   margin: 0;
 }
 
@@ -74,10 +72,6 @@ h1 {
 
 h2 {
   font-size: 1.125rem;
-}
-
-h3 {
-  font-size: var(--font-body);
 }
 
 strong {

@@ -80,7 +80,7 @@
   border-radius: var(--radius-control);
   background: var(--color-neutral-container);
 
-  > :is(a, button) {
+  > button {
     flex: auto;
     padding: var(--space-sm) var(--space-md);
     border: 0;
@@ -94,7 +94,7 @@
     white-space: nowrap;
   }
 
-  > :is(a, button)[aria-current] {
+  > button[aria-current] {
     background: var(--color-card);
     color: var(--color-text);
     box-shadow: var(--shadow-card);

@@ -80,6 +80,8 @@ a.stat:hover {
 }
 
 .rows {
+  overflow-wrap: anywhere;
+
   > div {
     display: flex;
     align-items: baseline;

@@ -188,7 +188,7 @@ textarea {
     font-weight: 600;
   }
 
-  :is(input:not([type='checkbox']), select) {
+  :is(input, select) {
     min-height: 2.5rem;
     padding-left: 0.875rem;
     border-color: var(--color-subtle-outline);

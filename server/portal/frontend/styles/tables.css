@@ -45,13 +45,9 @@
     white-space: nowrap;
   }
 
-  :is(tbody, tfoot) tr {
+  tbody tr {
     position: relative;
     border-top: 1px solid var(--color-divider);
-  }
-
-  tfoot :is(th, td) {
-    font-weight: 700;
   }
 
   tbody tr:has(.row-link):hover,

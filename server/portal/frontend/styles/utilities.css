@@ -24,10 +24,6 @@
   -webkit-line-clamp: 1;
 }
 
-.wrapping-rows {
-  overflow-wrap: anywhere;
-}
-
 .visually-hidden {
   position: absolute;
   width: 1px;

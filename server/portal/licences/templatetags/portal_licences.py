@@ -3,7 +3,7 @@ from django.utils import timezone
 
 from accounts.models import AuditAction, AuditEvent, Licence
 from portal.licences.filters import EXPIRY_WARNING_PERIOD
-from portal.registrations.presentation import Appearance
+from portal.presentation import Appearance
 
 register = template.Library()
 

@@ -3,18 +3,12 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from accounts.tests.factories import UserFactory
 from registrations.models import Registration
 from registrations.tests.factories import RegistrationFactory
 from registry.tests.factories import RegistryObjectFactory
 from roads.tests.factories import publish_records
 from roads.tests.nvdb_records import build_record, get_coordinate
 from tracks.tests.factories import START_TIME, build_points, create_track
-
-
-@pytest.fixture
-def worker(sign_in):
-    return UserFactory(organisation=sign_in().organisation)
 
 
 def request_features(client, **parameters):

@@ -4,17 +4,11 @@ import pytest
 from django.utils import timezone
 
 from accounts.models import Role
-from accounts.tests.factories import UserFactory
 from projects.tests.factories import ProjectFactory
 from registrations.tests.factories import RegistrationFactory
 from registry.tests.factories import RegistryObjectFactory
 from tracks.tests.factories import START_TIME, build_points, create_track
 from workorders.tests.factories import WorkOrderFactory
-
-
-@pytest.fixture
-def worker(sign_in):
-    return UserFactory(organisation=sign_in().organisation)
 
 
 def list_keys(client, **parameters):

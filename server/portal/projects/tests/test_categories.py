@@ -46,10 +46,17 @@ def test_category_moves_one_step(client, organisation, index, direction, expecte
     assert [categories.index(item) for item in list_damage_categories()[:3]] == expected_indexes
 
 
-def test_deleted_category_leaves_the_list_but_keeps_its_name(client, organisation):
+def test_deleted_category_leaves_the_list(client, organisation):
     category = Category.objects.get(key="damage.guardrail")
 
     response = client.post(f"{URL}/{category.pk}/delete", follow=True)
 
     assert str(category.pk) not in response.text
-    assert category.key in Category.objects.get_names_by_key()
+
+
+def test_deleted_category_keeps_its_name(client, organisation):
+    category = Category.objects.get(key="damage.guardrail")
+
+    client.post(f"{URL}/{category.pk}/delete")
+
+    assert Category.objects.get_names_by_key()[category.key] == "Guardrail"

@@ -4,14 +4,8 @@ import pytest
 from django.utils import timezone
 from openpyxl import load_workbook
 
-from accounts.tests.factories import UserFactory
 from registrations.tests.factories import PhotoFactory, RegistrationFactory
 from workorders.tests.factories import WorkOrderFactory
-
-
-@pytest.fixture
-def worker(sign_in):
-    return UserFactory(organisation=sign_in().organisation)
 
 
 def list_rows(client, **parameters):

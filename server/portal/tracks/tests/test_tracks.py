@@ -6,17 +6,11 @@ from defusedxml import ElementTree
 from pytest_django.asserts import assertContains
 
 from accounts.models import Role
-from accounts.tests.factories import UserFactory
 from projects.tests.factories import ProjectFactory
 from roads.tests.nvdb_records import get_coordinate
 from tracks.services import change_track_project
 from tracks.tests.factories import START_TIME, build_points, create_track
 from workorders.tests.factories import WorkOrderFactory
-
-
-@pytest.fixture
-def worker(sign_in):
-    return UserFactory(organisation=sign_in().organisation)
 
 
 @pytest.fixture

@@ -63,6 +63,12 @@ def test_map_says_when_it_leaves_objects_out(client, culvert, monkeypatch, limit
     assert (len(body["features"]), bool(body["notice"])) == (limit, has_notice)
 
 
+def test_ids_include_the_objects_that_the_map_leaves_out(client, culvert, monkeypatch):
+    monkeypatch.setattr("portal.workorders.picker_views.MAX_MAPPED_OBJECT_COUNT", 1)
+
+    assert len(client.get(f"{URL}/ids", VIEWPORT).json()["ids"]) == 2
+
+
 def test_markup_stays_text(client, organisation):
     RegistryObjectFactory(organisation=organisation, name=MARKUP, kind=MARKUP, road_ref=MARKUP)
 

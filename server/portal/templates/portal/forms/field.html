@@ -5,8 +5,6 @@
       <legend class="field-label">{{ field.label }}</legend>
       {{ field }}
     </fieldset>
-  {% elif field.widget_type == "checkbox" %}
-    <label class="checkbox">{{ field }}{{ field.label }}</label>
   {% else %}
     <div>
       <label class="field-label" for="{{ field.id_for_label }}">{{ field.label }}</label>

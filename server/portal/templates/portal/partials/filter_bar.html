@@ -4,14 +4,13 @@
       hx-get="{{ request.path }}" hx-trigger="input delay:250ms, submit" hx-sync="this:replace"
       hx-target="#results" hx-select="#results" hx-select-oob="#filter-errors" hx-swap="outerHTML"
       hx-indicator="#results" hx-replace-url="true">
-  {% for field in form.visible_fields %}
+  {% for field in form %}
     <div class="filter filter-{{ field.widget_type }}">
       <label for="{{ field.id_for_label }}">{{ field.label }}</label>
       {% if field.widget_type == "search" %}{% icon "mdiMagnify" %}{% endif %}
       {{ field }}
     </div>
   {% endfor %}
-  {% for field in form.hidden_fields %}{{ field }}{% endfor %}
   <div id="filter-errors" class="filter-errors">
     {% include "portal/partials/form_errors.html" %}
     {% for field in form %}

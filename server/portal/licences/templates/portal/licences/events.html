@@ -50,7 +50,7 @@
       {% endtable %}
       {% include "portal/partials/pagination.html" %}
     {% elif filter_form.has_changed %}
-      {% include "portal/people/no_matches.html" %}
+      {% include "portal/partials/no_matches.html" with title=_("Nobody matches") %}
     {% else %}
       {% empty_state "mdiHistory" _("No changes yet") _("The log starts with the first invitation or licence.") %}
         <a class="button" href="{% url 'portal:licences:index' %}">{% translate "Licences" %}</a>

@@ -50,7 +50,7 @@
         {% include "portal/partials/pagination.html" %}
       </form>
     {% elif filter_form.has_changed %}
-      {% card %}{% include "portal/people/no_matches.html" %}{% endcard %}
+      {% card %}{% include "portal/partials/no_matches.html" with title=_("Nobody matches") %}{% endcard %}
     {% else %}
       {% card %}
         {% empty_state "mdiLicense" _("Nobody to license yet") _("Create an organisation and invite its supervisor, who then invites the crew.") %}

@@ -24,7 +24,7 @@
     </div>
     <div class="stack">
       {% card _("Details") %}
-        <dl class="rows wrapping-rows">
+        <dl class="rows">
           {% row _("Road reference") %}{{ registry_object.road_ref|default:"–" }}{% endrow %}
           {% row _("Coordinates") %}{{ registry_object.lat|floatformat:"5u" }}, {{ registry_object.lon|floatformat:"5u" }}{% endrow %}
           {% if registry_object.external_id %}{% row _("Object id") %}{{ registry_object.external_id }}{% endrow %}{% endif %}
@@ -34,7 +34,7 @@
       {% if orders %}{% card _("Work orders") %}{% include "portal/workorders/order_list.html" %}{% endcard %}{% endif %}
       {% if attributes %}
         {% card _("Attributes") %}
-          <dl class="rows wrapping-rows">{% for name, value in attributes %}{% row name %}{{ value|default:"–" }}{% endrow %}{% endfor %}</dl>
+          <dl class="rows">{% for name, value in attributes %}{% row name %}{{ value|default:"–" }}{% endrow %}{% endfor %}</dl>
         {% endcard %}
       {% endif %}
     </div>

@@ -46,9 +46,7 @@
       {% endtable %}
       {% include "portal/partials/pagination.html" %}
     {% elif filter_form.has_objects %}
-      {% empty_state "mdiMagnify" _("No objects match") _("Try another search, or clear the filters.") %}
-        <a class="button" href="{{ request.path }}">{% translate "Clear filters" %}</a>
-      {% endempty_state %}
+      {% include "portal/partials/no_matches.html" with title=_("No objects match") %}
     {% elif user.role == "supervisor" %}
       {% empty_state "mdiPipe" _("No objects yet") _("Fetch culverts, guardrails and signs from NVDB, or upload the contract’s object list.") %}
         <a class="button button-primary" href="{% url 'portal:objects:import-nvdb' %}">{% translate "From NVDB" %}</a>

@@ -43,7 +43,7 @@
       {% endtable %}
       {% include "portal/partials/pagination.html" %}
     {% else %}
-      {% include "portal/people/no_matches.html" %}
+      {% include "portal/partials/no_matches.html" with title=_("Nobody matches") %}
     {% endif %}
   </div>
 {% endblock %}

@@ -28,7 +28,7 @@
     </div>
     <div class="stack">
       {% card _("Details") %}
-        <dl class="rows wrapping-rows">
+        <dl class="rows">
           {% row _("Radius") %}{{ project.radius_m|distance }}{% endrow %}
           {% row _("Open orders") %}{{ project.open_order_count|intcomma }}{% endrow %}
           {% row _("Latest track") %}{{ project.last_track_at|timestamp }}{% endrow %}

@@ -15,9 +15,7 @@
       {% if page.rows %}
         {% include "portal/projects/project_table.html" %}
       {% elif has_projects %}
-        {% empty_state "mdiMagnify" _("No projects match") _("Try another search, or clear the filters.") %}
-          <a class="button" href="{{ request.path }}">{% translate "Clear filters" %}</a>
-        {% endempty_state %}
+        {% include "portal/partials/no_matches.html" with title=_("No projects match") %}
       {% elif user.role == "supervisor" %}
         {% empty_state "mdiFolderMarker" _("No projects yet") _("A project groups the work at one location, and decides what a client can see.") %}
           <a class="button button-primary" href="{% url 'portal:projects:create' %}">{% translate "Create the first project" %}</a>

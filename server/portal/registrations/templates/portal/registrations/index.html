@@ -37,9 +37,7 @@
   {% else %}
     {% card %}
       {% if form.is_filtered %}
-        {% empty_state "mdiMagnify" _("No registrations match") _("Try a longer period or fewer filters.") %}
-          <a class="button" href="{{ request.path }}">{% translate "Clear filters" %}</a>
-        {% endempty_state %}
+        {% include "portal/partials/no_matches.html" with title=_("No registrations match") %}
       {% else %}
         {% empty_state "mdiMapMarker" _("No registrations yet") _("Field workers make registrations in the app. They appear here when the phone has synced.") %}{% endempty_state %}
       {% endif %}

@@ -13,9 +13,7 @@
     {% photo_gallery page.rows has_captions=True %}
     {% include "portal/partials/pagination.html" %}
   {% elif form.is_filtered %}
-    {% empty_state "mdiMagnify" _("No photos match") _("Try a longer period or fewer filters.") %}
-      <a class="button" href="{{ request.path }}">{% translate "Clear filters" %}</a>
-    {% endempty_state %}
+    {% include "portal/partials/no_matches.html" with title=_("No photos match") %}
   {% else %}
     {% empty_state "mdiCamera" _("No photos yet") _("A photo appears here when a field worker keeps it without making a registration.") %}{% endempty_state %}
   {% endif %}

@@ -36,9 +36,7 @@
   {% else %}
     {% card %}
       {% if form.is_filtered %}
-        {% empty_state "mdiMagnify" _("No tracks match") _("Try a longer period or fewer filters.") %}
-          <a class="button" href="{{ request.path }}">{% translate "Clear filters" %}</a>
-        {% endempty_state %}
+        {% include "portal/partials/no_matches.html" with title=_("No tracks match") %}
       {% else %}
         {% empty_state "mdiMapMarkerPath" _("No tracks yet") _("A track appears here soon after a driver presses Start in the app.") %}{% endempty_state %}
       {% endif %}

@@ -2,7 +2,7 @@
 {% card %}
   <div class="card-header"><h2>{% translate "Details" %}</h2>{% order_chip order %}</div>
   {% if order.description %}<p class="user-text">{{ order.description }}</p>{% endif %}
-  <dl class="rows wrapping-rows">
+  <dl class="rows">
     {% if order.object_count %}{% row _("Objects done") %}{% include "portal/workorders/progress.html" %}{% endrow %}{% endif %}
     {% row _("Assigned to") %}{{ order.assignee.display_name }}{% endrow %}
     {% row _("Due date") %}{% include "portal/workorders/due_date.html" %}{% endrow %}

@@ -21,9 +21,7 @@
         {% if page.rows %}
           {% include "portal/workorders/order_table.html" %}
         {% else %}
-          {% empty_state "mdiMagnify" _("No orders match") _("Try another search, or clear the filters.") %}
-            <a class="button" href="{{ request.path }}">{% translate "Clear filters" %}</a>
-          {% endempty_state %}
+          {% include "portal/partials/no_matches.html" with title=_("No orders match") %}
         {% endif %}
       {% endcard %}
     </div>
