@@ -1,7 +1,9 @@
 import {useWindowDimensions} from 'react-native';
 
-const MAX_COMPACT_HEIGHT = 700;
+const MAX_COMPACT_HEIGHT = 760;
 
+/** Enlarged text leaves as little room as a lower window does. */
 export function useIsCompactHeight(): boolean {
-  return useWindowDimensions().height <= MAX_COMPACT_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  return height / Math.max(fontScale, 1) <= MAX_COMPACT_HEIGHT;
 }

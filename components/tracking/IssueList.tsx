@@ -27,10 +27,10 @@ interface IssueListProps {
   issues: RecordingIssue[];
 }
 
-/** On a low screen several issues share one row, so that the map stays in view. */
+/** On a low screen the issues share one line, so that the map stays in view. */
 const IssueList = ({issues}: IssueListProps) => {
   const {t} = useTranslation();
-  const isCollapsed = useIsCompactHeight() && issues.length > 1;
+  const isCollapsed = useIsCompactHeight();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (issues.length === 0) {
@@ -58,8 +58,7 @@ const IssueList = ({issues}: IssueListProps) => {
       <IssueRow
         icon={ICON_BY_ISSUE[issues[0].name]}
         title={t(`tracking.issues.${issues[0].name}.title`)}
-        description={t('tracking.issues.more', {count: issues.length - 1})}
-        actionLabel={t('tracking.issues.show')}
+        actionLabel={t('tracking.issues.show', {count: issues.length})}
         onPress={() => setIsSheetOpen(true)}
       />
     </View>

@@ -5,7 +5,7 @@ import {spacing, touchSize, useAppTheme} from '../common/theme';
 interface IssueRowProps {
   icon: string;
   title: string;
-  description: string;
+  description?: string;
   actionLabel: string;
   onPress(): void;
 }
@@ -28,7 +28,7 @@ const IssueRow = ({
         <Icon source={icon} size={24} color={colors.warning} />
         <View style={styles.texts}>
           <Text variant="titleSmall">{title}</Text>
-          <Text variant="bodyMedium">{description}</Text>
+          {!!description && <Text variant="bodyMedium">{description}</Text>}
         </View>
         <Text
           variant="titleSmall"

@@ -18,6 +18,7 @@ const LiveFigures = ({track, speedMps}: LiveFiguresProps) => {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const isCompact = useIsCompactHeight();
+  const maxFigureScale = isCompact ? 1 : 1.3;
   const textStyle = [
     styles.text,
     tabularDigits,
@@ -47,7 +48,7 @@ const LiveFigures = ({track, speedMps}: LiveFiguresProps) => {
         variant="displayMedium"
         role="timer"
         aria-label={`${t('tracking.live.elapsedTime')} ${elapsedTime}`}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFigureScale}
         style={[textStyle, !isCompact && styles.largeTime]}>
         {elapsedTime}
       </Text>
@@ -62,6 +63,7 @@ const LiveFigures = ({track, speedMps}: LiveFiguresProps) => {
               variant="headlineSmall"
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxFigureScale}
               style={textStyle}>
               {value}
             </Text>

@@ -25,7 +25,7 @@ interface TrackingLayoutProps {
   /** The chosen stretch, or the figures of the recording. */
   summary: ReactNode;
   button: ReactNode;
-  caption: string;
+  caption: string | null;
 }
 
 /** The button always stays in view; without enough height the map is left out, and then the rest scrolls. */
@@ -50,6 +50,12 @@ const TrackingLayout = ({
       <View style={styles.banners}>{banners}</View>
     </View>
   );
+  const captionText = caption !== null && (
+    <SecondaryText
+      style={[styles.caption, isLandscape && {color: colors.onBrand}]}>
+      {caption}
+    </SecondaryText>
+  );
 
   const handleMapSlotLayout = ({nativeEvent: {layout}}: LayoutChangeEvent) => {
     // A hidden tab has no size.
@@ -69,9 +75,7 @@ const TrackingLayout = ({
             contentContainerStyle={styles.middleContent}>
             {notices}
             {summary}
-            <SecondaryText style={[styles.caption, {color: colors.onBrand}]}>
-              {caption}
-            </SecondaryText>
+            {captionText}
           </ScrollView>
           <View style={styles.buttonColumn}>{button}</View>
         </View>
@@ -93,7 +97,7 @@ const TrackingLayout = ({
       </CurvedField>
       <View style={[styles.footer, isCompact && styles.compactFooter]}>
         {button}
-        <SecondaryText style={styles.caption}>{caption}</SecondaryText>
+        {captionText}
       </View>
     </View>
   );

@@ -50,7 +50,7 @@ test('issues', async ({app, page, captureApp, stack}) => {
   await captureApp('issues', {landscape: true});
 
   await page.setViewportSize(SMALL_PHONE);
-  await pressButton(page, /And 2 more warnings/);
+  await pressButton(page, /Show 3/);
   await page.setViewportSize(LARGE_PHONE);
   await captureApp('issues-sheet');
   await pressButton(page, 'Close');

@@ -22,8 +22,7 @@ export default {
   },
   captions: {
     idle: 'Records only between Start and Stop',
-    background: 'Recording continues with the screen off',
-    foreground: 'Keep Vegmeter open, or recording pauses',
+    recording: 'Recording continues with the screen off',
   },
   live: {
     elapsedTime: 'Elapsed time',
@@ -34,7 +33,7 @@ export default {
     showWholeTrack: 'Show the whole track',
     follow: 'Follow the vehicle',
     waiting: 'Waiting for GPS',
-    unavailable: 'Location is turned off',
+    unavailable: 'Location is off',
     stale: 'No GPS signal',
     inaccurate: 'GPS signal too weak',
   },
@@ -53,9 +52,8 @@ export default {
     'The last track stopped at the limit of {{limit}} points. Press Start to continue in a new track.',
   issues: {
     title: 'Warnings',
-    more_one: 'And {{count}} more warning',
-    more_other: 'And {{count}} more warnings',
-    show: 'Show',
+    show_one: 'Show',
+    show_other: 'Show {{count}}',
     change: 'Change',
     download: 'Download',
     location: {

@@ -1,4 +1,4 @@
-import en from '../en/tracking';
+import type en from '../en/tracking';
 
 export default {
   notificationTitle: 'Vegmeter sporer kjøringen',
@@ -6,7 +6,7 @@ export default {
   start: 'Start',
   stop: 'Stopp',
   newTrack: 'Ny sporing',
-  recordingBanner: 'Sporer',
+  recordingBanner: 'Sporing pågår',
   activities: {
     ploughing: 'Brøyting',
     salting: 'Salting',
@@ -24,8 +24,7 @@ export default {
   },
   captions: {
     idle: 'Sporer bare mellom Start og Stopp',
-    background: 'Sporingen fortsetter når skjermen er av',
-    foreground: 'Hold Vegmeter åpen mens du sporer',
+    recording: 'Sporingen fortsetter når skjermen er av',
   },
   live: {
     elapsedTime: 'Medgått tid',
@@ -48,16 +47,15 @@ export default {
     title: 'Stoppe sporingen?',
     message: 'Sporet lagres og lastes opp. Du kan ikke fortsette det senere.',
     confirm: 'Stopp sporingen',
-    cancel: 'Fortsett å spore',
+    cancel: 'Fortsett sporingen',
     saved: 'Sporet er lagret',
   },
   limitReached:
     'Forrige spor stoppet ved grensen på {{limit}} punkter. Trykk på Start for å fortsette i et nytt spor.',
   issues: {
-    title: 'Varsler',
-    more_one: 'Og {{count}} varsel til',
-    more_other: 'Og {{count}} varsler til',
-    show: 'Vis',
+    title: 'Advarsler',
+    show_one: 'Vis',
+    show_other: 'Vis {{count}}',
     change: 'Endre',
     download: 'Last ned',
     location: {
@@ -111,7 +109,7 @@ export default {
     tracks: 'Spor',
     emptyTitle: 'Ingen spor ennå',
     emptyMessage: 'Trykk på Start under Sporing for å lage det første.',
-    emptyReadOnly: 'Sporene vises her når mannskapene kjører dem.',
+    emptyReadOnly: 'Sporene vises her når en sjåfør starter sporing.',
     noMatchTitle: 'Ingen spor på disse datoene',
     noMatchMessage: 'Velg andre datoer, eller vis alle spor.',
     showAll: 'Vis alle spor',
@@ -140,7 +138,7 @@ export default {
       'Ingen strekninger. Kjøretøyet fulgte ingen veg i de nedlastede vegdataene.',
     noPoints: 'Ingen posisjoner ble lagret.',
     otherPhone:
-      'Denne sporingen pågår på en annen telefon, eller så har den telefonen sluttet å virke. Punktene som er lastet opp, er trygge.',
+      'Denne sporingen pågår på en annen telefon, eller så har den telefonen sluttet å virke. Punktene som er lastet opp, er tatt vare på.',
     interrupted:
       'Denne sporingen ble aldri stoppet. Sporet slutter ved det siste opplastede punktet.',
     offlineTitle: 'Kartet trenger nettforbindelse',

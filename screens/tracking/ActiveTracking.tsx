@@ -37,11 +37,7 @@ const ActiveTracking = () => {
         button={
           <RecordButton action="stop" onPress={() => setIsAsking(true)} />
         }
-        caption={t(
-          backgroundLocation === 'granted'
-            ? 'tracking.captions.background'
-            : 'tracking.captions.foreground',
-        )}
+        caption={t('tracking.captions.recording')}
       />
       {isAsking && (
         <StopTrackSheet

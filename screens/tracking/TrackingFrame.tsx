@@ -12,11 +12,12 @@ interface TrackingFrameProps {
   subtitle: string;
   summary: ReactNode;
   button: ReactNode;
+  /** Left out beside a warning, which needs its room and can contradict it. */
   caption: string;
 }
 
 /** What the Tracking tab shows both before and after Start. */
-const TrackingFrame = ({subtitle, ...content}: TrackingFrameProps) => {
+const TrackingFrame = ({subtitle, caption, ...content}: TrackingFrameProps) => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const openNewTrack = useOpenNewTrack();
@@ -41,6 +42,7 @@ const TrackingFrame = ({subtitle, ...content}: TrackingFrameProps) => {
       banners={<LiveBanners />}
       notices={<IssueList issues={issues} />}
       map={<LiveMap />}
+      caption={issues.length === 0 ? caption : null}
     />
   );
 };

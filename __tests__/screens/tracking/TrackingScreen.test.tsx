@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
 import {LIMITS} from '../../../models/limits';
 import {setForeground} from '../../support/appEvents';
@@ -68,6 +69,17 @@ describe('before Start', () => {
       screen.getByText('Enter a name of at most 80 characters.'),
     ).toBeOnTheScreen();
     expect(app.phone.backgroundLocation.isStarted()).toBe(false);
+  });
+
+  test('closing the stretch form asks before it drops a typed name', async () => {
+    await renderTrackingTab();
+    await pressButton('Start');
+    await enterText('Stretch name', 'Rv80 west');
+
+    await pressButton('Close');
+    await pressButton('Cancel');
+
+    expect(screen.getByDisplayValue('Rv80 west')).toBeOnTheScreen();
   });
 
   test('each missing permission is shown with its request', async () => {
@@ -151,18 +163,47 @@ describe('while recording', () => {
     expect(screen.getByRole('button', {name: 'Stop'})).toBeVisible();
   });
 
-  test('without background location it records, warns and keeps the screen on', async () => {
-    const app = await launchRecordingApp();
-    app.phone.permissions.setStatuses({backgroundLocation: 'blocked'});
-    await renderTrackingTab(app);
+  describe('without background location', () => {
+    const initialWindow = Dimensions.get('window');
 
-    await actAsync(() => driveOnE6(app, 252, 252));
+    async function renderForegroundRecording() {
+      const app = await launchRecordingApp();
+      app.phone.permissions.setStatuses({backgroundLocation: 'blocked'});
+      return renderTrackingTab(app);
+    }
 
-    expect(screen.getByLabelText('21 points')).toBeVisible();
-    expect(
-      screen.getByText('Keep Vegmeter open, or recording pauses'),
-    ).toBeVisible();
-    expect(app.phone.system.isKeptAwake).toBe(true);
+    afterEach(() => actAsync(() => Dimensions.set({window: initialWindow})));
+
+    test('it records, with a warning', async () => {
+      const app = await renderForegroundRecording();
+
+      await actAsync(() => driveOnE6(app, 252, 252));
+
+      expect(screen.getByLabelText('21 points')).toBeVisible();
+      expect(screen.getByText('Records only with the app open.')).toBeVisible();
+    });
+
+    test('another tab keeps the screen on', async () => {
+      const app = await renderForegroundRecording();
+
+      await openTab('Settings');
+
+      expect(app.phone.system.isKeptAwake).toBe(true);
+    });
+
+    test('with enlarged text, the warning is one line that opens the rest', async () => {
+      Dimensions.set({
+        window: {width: 390, height: 844, scale: 3, fontScale: 1.3},
+      });
+      await renderForegroundRecording();
+      expect(screen.queryByText('Records only with the app open.')).toBeNull();
+
+      await pressButton(/Background location is off/);
+
+      expect(
+        screen.getByText('Records only with the app open.'),
+      ).toBeOnTheScreen();
+    });
   });
 
   test('Stop stays in reach after the location permission is revoked', async () => {
