@@ -1,3 +1,4 @@
+import {isSameMinute} from 'date-fns/isSameMinute';
 import {useTranslation} from 'react-i18next';
 import {KMH_PER_MPS, type TrackSetup} from '../../models/track';
 import {useFormatter} from '../common/useFormatter';
@@ -5,7 +6,7 @@ import {useFormatter} from '../common/useFormatter';
 interface TrackTexts {
   /** `Ploughing · Truck 12`. */
   formatWork(setup: TrackSetup): string;
-  /** `21:04–21:13`. */
+  /** `21:04–21:13`, or `21:04` within one minute. */
   formatTimeSpan(start: number, end: number): string;
   /** `35 km/h`. */
   formatSpeed(speedMps: number): string;
@@ -23,7 +24,9 @@ export function useTrackTexts(): TrackTexts {
         .filter(Boolean)
         .join(' · '),
     formatTimeSpan: (start, end) =>
-      `${formatter.formatTime(start)}–${formatter.formatTime(end)}`,
+      isSameMinute(start, end)
+        ? formatter.formatTime(start)
+        : `${formatter.formatTime(start)}–${formatter.formatTime(end)}`,
     formatSpeed: speedMps =>
       `${formatter.formatNumber(speedMps * KMH_PER_MPS)} ${t('tracking.live.speedUnit')}`,
     formatProgress: (elapsedMs, distanceM) =>

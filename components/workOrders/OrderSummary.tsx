@@ -58,14 +58,12 @@ const OrderSummary = ({order, now}: OrderSummaryProps) => {
           message={t('workOrders.detail.conflict')}
         />
       )}
-      <View>
-        {isTitleTruncated && <Text variant="labelLarge">{title}</Text>}
-        {!!description && (
-          <SecondaryText variant="bodyLarge" selectable>
-            {description}
-          </SecondaryText>
-        )}
-      </View>
+      {isTitleTruncated && <Text variant="labelLarge">{title}</Text>}
+      {!!description && (
+        <SecondaryText variant="bodyLarge" selectable>
+          {description}
+        </SecondaryText>
+      )}
       {!!completionComment && (
         <InlineAlert
           tone="neutral"

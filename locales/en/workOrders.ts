@@ -19,6 +19,7 @@ export default {
   shortProgress: '{{done}} of {{total}}',
   optionalComment: 'Comment (optional)',
   list: {
+    title: 'Work Orders',
     openCount_one: '{{count}} open order',
     openCount_other: '{{count}} open orders',
     emptyTitle: 'No work orders',
@@ -27,6 +28,7 @@ export default {
     emptyReadOnlyMessage: 'Orders that are made in the portal appear here.',
     noMatchTitle: 'No orders match',
     noMatchMessage: 'Nothing is due on these dates.',
+    noOverdueMessage: 'Nothing is overdue.',
     showAll: 'Show all orders',
   },
   missing: {

@@ -17,6 +17,7 @@ export default {
   shortProgress: '{{done}} av {{total}}',
   optionalComment: 'Kommentar (valgfritt)',
   list: {
+    title: 'Arbeidsordrer',
     openCount_one: '{{count}} åpen ordre',
     openCount_other: '{{count}} åpne ordrer',
     emptyTitle: 'Ingen arbeidsordrer',
@@ -25,6 +26,7 @@ export default {
     emptyReadOnlyMessage: 'Ordrer som opprettes i portalen, vises her.',
     noMatchTitle: 'Ingen treff',
     noMatchMessage: 'Ingen ordrer har frist i denne perioden.',
+    noOverdueMessage: 'Ingen ordrer er over fristen.',
     showAll: 'Vis alle ordrer',
   },
   missing: {
@@ -60,7 +62,7 @@ export default {
     done: 'Utført',
     showObject: 'Egenskaper og historikk',
     undo: 'Angre',
-    undoTitle: 'Angre arbeidet på {{name}}?',
+    undoTitle: 'Angre «utført» på {{name}}?',
     undoMessage:
       'Registreringen slettes med kommentar og bilder, og objektet står igjen som ikke utført.',
     undoReopens: 'Ordren åpnes igjen.',

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import OptionSheet from '../../components/common/OptionSheet';
 import {useFormatter} from '../../components/common/useFormatter';
@@ -38,10 +37,6 @@ const StretchPicker = ({selectedName, onSelect}: StretchPickerProps) => {
       selectChoice: () => onSelect(stretch),
     })),
   ];
-  const openSheet = () => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
 
   return (
     choices.length > 0 && (
@@ -50,7 +45,7 @@ const StretchPicker = ({selectedName, onSelect}: StretchPickerProps) => {
           variant="tonal"
           icon="format-list-bulleted"
           label={t('tracking.setup.pick')}
-          onPress={openSheet}
+          onPress={() => setIsOpen(true)}
         />
         {isOpen && (
           <OptionSheet

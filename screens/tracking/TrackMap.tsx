@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {touchSize} from '../../components/common/theme';
 import {useRegistrationMarkers} from '../../components/registrations/useRegistrationMarkers';
 import {buildTrackMarker} from '../../components/tracking/buildTrackMarker';
 import type {Registration} from '../../models/registration';
@@ -49,7 +50,8 @@ const TrackMap = ({
   return (
     <RoadMap
       target={{coordinates}}
-      padding={{bottom: bottomPadding}}
+      // The layout's button covers the upper right corner.
+      padding={{bottom: bottomPadding, right: touchSize.primary}}
       lines={lines}
       markers={markers}
       onMarkerPress={id =>

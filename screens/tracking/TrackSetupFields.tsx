@@ -71,10 +71,6 @@ const TrackSetupFields = ({control, sourceOrderId}: TrackSetupFieldsProps) => {
       />
       <WorkOrderField workOrderId={workOrderId.value} onChange={changeOrder} />
       <SectionTitle title={t('tracking.setup.activity')} />
-      <ActivitySelector
-        selectedActivity={activity.value}
-        onSelect={activity.onChange}
-      />
       {route && route.activity !== activity.value && (
         <InlineAlert
           tone="warning"
@@ -83,6 +79,10 @@ const TrackSetupFields = ({control, sourceOrderId}: TrackSetupFieldsProps) => {
           })}
         />
       )}
+      <ActivitySelector
+        selectedActivity={activity.value}
+        onSelect={activity.onChange}
+      />
       <TextField
         ref={vehicleName.field.ref}
         label={t('tracking.setup.vehicle')}

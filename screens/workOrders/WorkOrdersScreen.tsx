@@ -30,7 +30,11 @@ const WorkOrdersScreen = () => {
       <StateMessage
         icon="calendar-check-outline"
         title={t('workOrders.list.noMatchTitle')}
-        message={t('workOrders.list.noMatchMessage')}>
+        message={t(
+          filter === 'overdue'
+            ? 'workOrders.list.noOverdueMessage'
+            : 'workOrders.list.noMatchMessage',
+        )}>
         <ActionButton
           variant="tonal"
           label={t('workOrders.list.showAll')}
@@ -53,7 +57,7 @@ const WorkOrdersScreen = () => {
   return (
     <Screen
       kind="tab"
-      title={t('common.tabs.workOrders')}
+      title={t('workOrders.list.title')}
       subtitle={
         hasOrders
           ? t('workOrders.list.openCount', {count: counts.openCount})
