@@ -134,6 +134,7 @@ test('without GPS, camera or space', async ({app, page, stack, captureApp}) => {
   await openRegister(app, await createAccount(stack));
   await app.setState({gps: 'lost', clockOffsetMs: STALE_FIX_OFFSET_MS});
   await pressButton(page, 'Create first registration');
+  await captureApp('form-locating');
   await pressButton(page, 'Take stamped photo');
   await captureApp('camera-no-gps');
   await app.setState({permissions: {camera: 'blocked'}});

@@ -47,7 +47,7 @@ export default {
     galleryHint: 'The camera is not allowed, so photos get no stamp.',
     remove: 'Remove photo {{number}}',
     removeTitle: 'Remove the photo?',
-    removeMessage: 'It is not kept anywhere else.',
+    removeMessage: 'Vegmeter keeps no other copy of it.',
     removeConfirm: 'Remove photo',
   },
   viewer: {

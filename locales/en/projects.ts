@@ -37,7 +37,7 @@ export default {
     save: 'Save project',
   },
   detail: {
-    noRegistrations: 'No registrations in this project yet.',
+    emptyMessage: 'New ones that are made inside the circle appear here.',
     delete: 'Delete project',
     deleteTitle: 'Delete the project?',
     deleteMessage:
@@ -48,6 +48,6 @@ export default {
     withoutProject: 'Photos without a project',
     emptyTitle: 'No photos here',
     emptyMessage:
-      'Photos that are kept with “Keep in project” in the camera appear here.',
+      'Photos that are kept in the project without a registration appear here.',
   },
 };

@@ -39,7 +39,7 @@ export default {
     save: 'Lagre prosjekt',
   },
   detail: {
-    noRegistrations: 'Ingen registreringer i prosjektet ennå.',
+    emptyMessage: 'Nye registreringer innenfor sirkelen vises her.',
     delete: 'Slett prosjektet',
     deleteTitle: 'Slette prosjektet?',
     deleteMessage:
@@ -50,6 +50,6 @@ export default {
     withoutProject: 'Bilder uten prosjekt',
     emptyTitle: 'Ingen bilder her',
     emptyMessage:
-      'Bilder som lagres med «Lagre i prosjekt» i kameraet, vises her.',
+      'Her vises bilder som er lagret i prosjektet uten en registrering.',
   },
 } satisfies typeof en;

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
 import ButtonRow from '../../components/common/ButtonRow';
-import {suggestProject} from '../../models/project';
 import {addPhotoToProject} from '../../redux/actions/photoActions';
 import {useAppDispatch} from '../../redux/hooks';
 import {useProjects} from '../../redux/queries/projectQueries';
@@ -29,7 +28,6 @@ const PhotoDestinations = ({
     null,
   );
   const closeSheet = () => setOpenSheet(null);
-  const suggestedProject = location && suggestProject(projects, location);
 
   const keepInProject = async (projectId: string | null) => {
     const project = projects.find(({id}) => id === projectId);
@@ -62,7 +60,7 @@ const PhotoDestinations = ({
       )}
       {openSheet === 'project' && (
         <ProjectSheet
-          projectId={suggestedProject?.id ?? null}
+          title={t('photos.review.keepInProject')}
           origin={location}
           onSelect={keepInProject}
           onClose={closeSheet}

@@ -15,6 +15,7 @@ import Screen from '../common/Screen';
 import type {ScreenProps} from '../common/ScreenProps';
 import RegistrationList from '../registrations/RegistrationList';
 import {useRegistrationCountText} from '../registrations/useRegistrationCountText';
+import EmptyProjectCard from './EmptyProjectCard';
 import MissingProjectScreen from './MissingProjectScreen';
 import PhotoListRow from './PhotoListRow';
 import ProjectMap from './ProjectMap';
@@ -40,6 +41,7 @@ const ProjectDetailScreen = ({
   const radiusText = t('projects.radius', {
     distance: formatter.formatDistance(project.radiusM),
   });
+  const facts = `${radiusText} · ${project.createdByName}`;
   const actions = [
     {
       icon: 'pencil-outline',
@@ -62,23 +64,20 @@ const ProjectDetailScreen = ({
         <View style={styles.map}>
           <ProjectMap project={project} />
         </View>
-        <View style={[styles.list, {borderColor: colors.divider}]}>
+        <View
+          style={[
+            isLandscape ? styles.sideList : styles.list,
+            {borderColor: colors.divider},
+          ]}>
           <RegistrationList
             filter={{projectId}}
             header={
               <>
-                <SecondaryText
-                  style={
-                    styles.facts
-                  }>{`${radiusText} · ${project.createdByName}`}</SecondaryText>
+                <SecondaryText style={styles.facts}>{facts}</SecondaryText>
                 <PhotoListRow projectId={projectId} />
               </>
             }
-            emptyState={
-              <SecondaryText variant="bodyLarge" style={styles.empty}>
-                {t('projects.detail.noRegistrations')}
-              </SecondaryText>
-            }
+            emptyState={<EmptyProjectCard />}
           />
         </View>
       </View>
@@ -100,8 +99,8 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   map: {flex: 2},
   list: {flex: 3, borderTopWidth: 1},
+  sideList: {flex: 3, borderLeftWidth: 1},
   facts: {marginVertical: spacing.md, marginHorizontal: spacing.xs},
-  empty: {padding: spacing.xl, textAlign: 'center'},
 });
 
 export default ProjectDetailScreen;

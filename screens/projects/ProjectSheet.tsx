@@ -6,7 +6,9 @@ import type {Coordinate} from '../../models/position';
 import {useProjectsQuery} from '../../redux/queries/projectQueries';
 
 interface ProjectSheetProps {
-  projectId: string | null;
+  title?: string;
+  /** The current choice. Without it, no option is marked. */
+  projectId?: string | null;
   /** Orders the projects by distance; without it, they are ordered by name. */
   origin: Coordinate | null;
   /** Names the choice of null; by default "No project". */
@@ -16,6 +18,7 @@ interface ProjectSheetProps {
 }
 
 const ProjectSheet = ({
+  title,
   projectId,
   origin,
   nullLabel,
@@ -25,6 +28,7 @@ const ProjectSheet = ({
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {data: projects = [], isLoading} = useProjectsQuery('');
+  const isDeleted = !!projectId && !projects.some(({id}) => id === projectId);
   const options = sortByDistance(projects, origin, ({center}) => center).map(
     ({id, name, center}) => ({
       value: id,
@@ -40,14 +44,12 @@ const ProjectSheet = ({
   return (
     !isLoading && (
       <OptionSheet<string | null>
-        title={t('projects.project')}
+        title={title ?? t('projects.project')}
         options={[
           {value: null, label: nullLabel ?? t('projects.none')},
           ...options,
         ]}
-        selectedValue={
-          projects.some(({id}) => id === projectId) ? projectId : null
-        }
+        selectedValue={isDeleted ? null : projectId}
         onSelect={onSelect}
         onClose={onClose}
       />

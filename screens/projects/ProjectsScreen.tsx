@@ -8,7 +8,6 @@ import StateMessage from '../../components/common/StateMessage';
 import {spacing} from '../../components/common/theme';
 import ProjectCard from '../../components/projects/ProjectCard';
 import {sortByDistance} from '../../models/geometry';
-import {getLastFix} from '../../models/positionState';
 import {useAppSelector} from '../../redux/hooks';
 import {
   useProjects,
@@ -17,7 +16,7 @@ import {
 import {selectCanWrite} from '../../redux/slices/sessionSlice';
 import Screen from '../common/Screen';
 import type {ScreenProps} from '../common/ScreenProps';
-import {usePosition} from '../common/usePosition';
+import {useListOrigin} from '../common/useListOrigin';
 import PhotoListRow from './PhotoListRow';
 
 /** A shorter list fits on the screen and needs no search field. */
@@ -26,7 +25,7 @@ const MIN_SEARCHABLE_COUNT = 8;
 const ProjectsScreen = ({navigation: {navigate}}: ScreenProps<'Projects'>) => {
   const {t} = useTranslation();
   const canWrite = useAppSelector(selectCanWrite);
-  const origin = getLastFix(usePosition());
+  const origin = useListOrigin();
   const [searchText, setSearchText] = useState('');
   const query = useProjectsQuery(searchText);
   const isSearchable =
