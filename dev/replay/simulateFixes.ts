@@ -1,6 +1,7 @@
 /** Seeded GPS recordings whose true distance is known. */
+import {bearingToAzimuth} from '@turf/helpers';
 import seedrandom from 'seedrandom';
-import {offsetCoordinate} from '../../models/geometry';
+import {getBearingDeg, offsetCoordinate} from '../../models/geometry';
 import type {Coordinate, Fix} from '../../models/position';
 import {SECOND_MS} from '../../utils/time';
 
@@ -21,6 +22,9 @@ export interface SimulationOptions {
   correlation?: number;
   /** The standard deviation of the reported speed; null reports none. */
   speedNoiseMps?: number | null;
+  /** The standard deviation of the reported heading; null reports none. */
+  headingNoiseDeg?: number | null;
+  accuracyM?: number;
   /** The true position after `distanceM`. The default is a straight line. */
   getCoordinate?(distanceM: number): Coordinate;
 }
@@ -33,6 +37,8 @@ export function simulateFixes(
     driftM = 3,
     correlation = 0.9,
     speedNoiseMps = 0.3,
+    headingNoiseDeg = null,
+    accuracyM = 5,
     getCoordinate = distanceM => offsetCoordinate(ORIGIN, distanceM, 30),
   }: SimulationOptions = {},
 ): Fix[] {
@@ -50,20 +56,24 @@ export function simulateFixes(
     .flatMap(phase => Array<Phase>(phase.durationS).fill(phase))
     .flatMap(({speedMps, hasSignal = true}, second) => {
       errorsM = errorsM.map(advanceError);
-      const northShifted = offsetCoordinate(
-        getCoordinate(distanceM),
-        errorsM[0],
-        0,
+      const coordinate = getCoordinate(distanceM);
+      const northShifted = offsetCoordinate(coordinate, errorsM[0], 0);
+      const bearingDeg = getBearingDeg(
+        getCoordinate(distanceM - 1),
+        coordinate,
       );
       distanceM += speedMps;
       const fix = {
         ...offsetCoordinate(northShifted, errorsM[1], 90),
-        accuracyM: 5,
+        accuracyM,
         speedMps:
           speedNoiseMps === null
             ? null
             : Math.abs(speedMps + speedNoiseMps * getGaussian()),
-        headingDeg: null,
+        headingDeg:
+          headingNoiseDeg === null
+            ? null
+            : bearingToAzimuth(bearingDeg + headingNoiseDeg * getGaussian()),
         recordedAt: second * SECOND_MS,
       };
       return hasSignal ? [fix] : [];
