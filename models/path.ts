@@ -17,9 +17,11 @@ export interface NearestEdge {
   /** The edge runs from `path[edgeIndex]` to `path[edgeIndex + 1]`. */
   edgeIndex: number;
   distanceM: number;
+  /** From the target to the nearest point of the edge. */
+  displacement: {eastM: number; northM: number};
 }
 
-interface PathProjection extends NearestEdge {
+interface PathProjection extends Omit<NearestEdge, 'displacement'> {
   coordinate: Coordinate;
   /** Distance along the path from its first vertex to `coordinate`. */
   offsetM: number;
@@ -54,8 +56,7 @@ export function getPathLengthM(path: Path): number {
  */
 export function findNearestEdge(path: Path, target: Coordinate): NearestEdge {
   const longitudeScale = getLongitudeScale(target.lat);
-  let edgeIndex = 0;
-  let minSquaredDistance = Infinity;
+  let nearest = {edgeIndex: 0, x: Infinity, y: Infinity};
   for (let index = 0; index < path.length - 1; index++) {
     const start = path[index];
     const end = path[index + 1];
@@ -68,14 +69,16 @@ export function findNearestEdge(path: Path, target: Coordinate): NearestEdge {
     const fraction = Math.min(Math.max(ratio, 0), 1);
     const x = startX + fraction * deltaX;
     const y = startY + fraction * deltaY;
-    if (x * x + y * y < minSquaredDistance) {
-      minSquaredDistance = x * x + y * y;
-      edgeIndex = index;
+    if (x * x + y * y < nearest.x * nearest.x + nearest.y * nearest.y) {
+      nearest = {edgeIndex: index, x, y};
     }
   }
+  const eastM = nearest.x * METRES_PER_DEGREE;
+  const northM = nearest.y * METRES_PER_DEGREE;
   return {
-    edgeIndex,
-    distanceM: Math.sqrt(minSquaredDistance) * METRES_PER_DEGREE,
+    edgeIndex: nearest.edgeIndex,
+    distanceM: Math.hypot(eastM, northM),
+    displacement: {eastM, northM},
   };
 }
 

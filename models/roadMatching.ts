@@ -39,10 +39,7 @@ export function findCandidates(
   radiusM: number,
 ): Candidate[] {
   return segments
-    .map(segment => {
-      const {edgeIndex, distanceM} = findNearestEdge(segment.path, coordinate);
-      return {segment, edgeIndex, distanceM};
-    })
+    .map(segment => ({segment, ...findNearestEdge(segment.path, coordinate)}))
     .filter(({distanceM}) => distanceM <= radiusM)
     .sort((first, second) => first.distanceM - second.distanceM);
 }

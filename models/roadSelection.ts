@@ -17,24 +17,32 @@ const MAX_STATIONARY_SPEED_MPS = 0.5;
 /** Below this speed, the GPS course is noise. */
 const MIN_HEADING_SPEED_MPS = 2;
 const MIN_VEHICLE_SPEED_MPS = 3;
+/** A plough clears a cycle path at 15 to 30 km/h. */
+const MAX_CYCLE_PATH_WORK_SPEED_MPS = 9;
 
 /** Even an exact fix lies a lane width from the centre line. */
 const MIN_POSITION_DEVIATION_M = 4;
+/** GPS error changes slowly: by about this share of its size from fix to fix. */
+const ERROR_CHANGE_RATIO = 0.25;
 /** Includes the lag of the GPS course in a curve. */
-const HEADING_DEVIATION_RAD = degreesToRadians(20);
-/** A plough clears a cycle path at 15 to 30 km/h; nothing does so at 80. */
-const CYCLE_PATH_SPEED_DEVIATION_MPS = 10;
+const MIN_HEADING_DEVIATION_RAD = degreesToRadians(7);
+/** The same velocity error turns the GPS course more at a lower speed. */
+const VELOCITY_DEVIATION_MPS = 0.5;
+
+/** Per fix. Both are below the distance cost of a carriageway 9 m away. */
+const CYCLE_PATH_WORK_COST = 0.2;
+const CYCLE_PATH_DRIVING_COST = 0.8;
 
 const MAX_JUNCTION_GAP_M = 1;
-/** Probability 1 in 3. */
-const TURN_COST = 1;
-/** Probability 1 in 150: a change between roads that do not meet. */
-const DISCONTINUITY_COST = 5;
-/** Probability 1 in 50: a vehicle leaves the carriageway for a cycle path. */
-const CYCLE_PATH_ENTRY_COST = 4;
+/** Probability 1 in 7. */
+const TURN_COST = 2;
+/** Probability 1 in 3,000: a change between roads that do not meet. */
+const DISCONTINUITY_COST = 8;
+/** Probability 1 in 400: a vehicle leaves the carriageway for a cycle path. */
+const CYCLE_PATH_ENTRY_COST = 6;
 
 interface Hypothesis {
-  segment: RoadSegment;
+  candidate: Candidate;
   cost: number;
 }
 
@@ -48,32 +56,46 @@ function getGaussianCost(value: number, standardDeviation: number): number {
   return (value / standardDeviation) ** 2 / 2;
 }
 
+function getPositionDeviationM({accuracyM}: Fix): number {
+  return Math.max(accuracyM || 0, MIN_POSITION_DEVIATION_M);
+}
+
 function isVehicleOnCyclePath(segment: RoadSegment, fix: Fix): boolean {
   return (
     segment.trafficGroup === 'G' && (fix.speedMps ?? 0) >= MIN_VEHICLE_SPEED_MPS
   );
 }
 
+function getCyclePathCost(segment: RoadSegment, fix: Fix): number {
+  if (!isVehicleOnCyclePath(segment, fix)) {
+    return 0;
+  }
+  return (fix.speedMps ?? 0) > MAX_CYCLE_PATH_WORK_SPEED_MPS
+    ? CYCLE_PATH_DRIVING_COST
+    : CYCLE_PATH_WORK_COST;
+}
+
 function getHeadingCost({segment, edgeIndex}: Candidate, fix: Fix): number {
-  if (fix.headingDeg === null || (fix.speedMps ?? 0) < MIN_HEADING_SPEED_MPS) {
+  const speedMps = fix.speedMps ?? 0;
+  if (fix.headingDeg === null || speedMps < MIN_HEADING_SPEED_MPS) {
     return 0;
   }
   const {path} = segment;
   const bearingDeg = getBearingDeg(path[edgeIndex], path[edgeIndex + 1]);
   // The sine treats both driving directions alike.
   const deviation = Math.sin(degreesToRadians(fix.headingDeg - bearingDeg));
-  return getGaussianCost(deviation, HEADING_DEVIATION_RAD);
+  return getGaussianCost(
+    deviation,
+    MIN_HEADING_DEVIATION_RAD + VELOCITY_DEVIATION_MPS / speedMps,
+  );
 }
 
 function getObservationCost(candidate: Candidate, fix: Fix): number {
-  const distanceCost = getGaussianCost(
-    candidate.distanceM,
-    Math.max(fix.accuracyM || 0, MIN_POSITION_DEVIATION_M),
+  return (
+    getGaussianCost(candidate.distanceM, getPositionDeviationM(fix)) +
+    getHeadingCost(candidate, fix) +
+    getCyclePathCost(candidate.segment, fix)
   );
-  const speedCost = isVehicleOnCyclePath(candidate.segment, fix)
-    ? getGaussianCost(fix.speedMps ?? 0, CYCLE_PATH_SPEED_DEVIATION_MPS)
-    : 0;
-  return distanceCost + getHeadingCost(candidate, fix) + speedCost;
 }
 
 function hasEndOn({path}: RoadSegment, other: RoadSegment): boolean {
@@ -82,7 +104,7 @@ function hasEndOn({path}: RoadSegment, other: RoadSegment): boolean {
   );
 }
 
-function getTransitionCost(
+function getRoadChangeCost(
   from: RoadSegment,
   to: RoadSegment,
   fix: Fix,
@@ -102,19 +124,30 @@ function getTransitionCost(
   );
 }
 
+/** On the right road, consecutive fixes lie about equally far to the same side. */
+function getErrorChangeCost(from: Candidate, to: Candidate, fix: Fix): number {
+  const changeM = Math.hypot(
+    to.displacement.eastM - from.displacement.eastM,
+    to.displacement.northM - from.displacement.northM,
+  );
+  return changeM / (ERROR_CHANGE_RATIO * getPositionDeviationM(fix));
+}
+
 /** `previous` is sorted by cost, which allows the early exit. */
 function getArrivalCost(
   previous: Hypothesis[],
-  segment: RoadSegment,
+  to: Candidate,
   fix: Fix,
 ): number {
   let minCost = Infinity;
-  for (const hypothesis of previous) {
-    if (hypothesis.cost >= minCost) {
+  for (const {candidate: from, cost} of previous) {
+    if (cost >= minCost) {
       break;
     }
-    const transitionCost = getTransitionCost(hypothesis.segment, segment, fix);
-    minCost = Math.min(minCost, hypothesis.cost + transitionCost);
+    const transitionCost =
+      getRoadChangeCost(from.segment, to.segment, fix) +
+      getErrorChangeCost(from, to, fix);
+    minCost = Math.min(minCost, cost + transitionCost);
   }
   return minCost;
 }
@@ -131,12 +164,11 @@ function updateHypotheses(
 ): Hypothesis[] {
   return candidates
     .map((candidate, index) => {
-      const {segment} = candidate;
       const priorCost =
         previous.length > 0
-          ? getArrivalCost(previous, segment, fix)
-          : getInitialCost(segment, index === 0);
-      return {segment, cost: priorCost + getObservationCost(candidate, fix)};
+          ? getArrivalCost(previous, candidate, fix)
+          : getInitialCost(candidate.segment, index === 0);
+      return {candidate, cost: priorCost + getObservationCost(candidate, fix)};
     })
     .sort((first, second) => first.cost - second.cost);
 }
@@ -176,5 +208,5 @@ export function selectRoad(
     return {segment: stationarySegment, hypotheses: previous.hypotheses};
   }
   const hypotheses = updateHypotheses(previous.hypotheses, candidates, fix);
-  return {segment: hypotheses[0]?.segment ?? null, hypotheses};
+  return {segment: hypotheses[0]?.candidate.segment ?? null, hypotheses};
 }

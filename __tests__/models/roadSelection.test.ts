@@ -92,10 +92,15 @@ test('drift onto a cycle path keeps a vehicle on the carriageway', () => {
   expect(new Set(roadIds)).toEqual(new Set(['mainRoad']));
 });
 
-test.each([3, 5, 8])(
-  'a plough that moves onto a cycle path at %d m/s gets it within 10 s',
-  speedMps => {
-    const fixes = buildDrive([0, 0, 0, ...Array(40).fill(9)], speedMps);
+test.each(
+  [3, 5, 8].flatMap(speedMps => [
+    {speedMps, approachM: [0, 0, 0]},
+    {speedMps, approachM: [0, 3, 6]},
+  ]),
+)(
+  'a plough that moves onto a cycle path by $approachM at $speedMps m/s gets it within 10 s',
+  ({speedMps, approachM}) => {
+    const fixes = buildDrive([...approachM, ...Array(40).fill(9)], speedMps);
 
     const roadIds = selectRoadIds([mainRoad, cyclePath], fixes);
 
@@ -109,6 +114,35 @@ test('a plough that starts on a cycle path keeps it through drift', () => {
   const roadIds = selectRoadIds([mainRoad, cyclePath], fixes);
 
   expect(new Set(roadIds)).toEqual(new Set(['cyclePath']));
+});
+
+test('a vehicle that stays on a cycle path at 40 km/h gets it within 20 s', () => {
+  const fixes = buildDrive([0, 3, 6, ...Array(40).fill(9)], 11);
+
+  const roadIds = selectRoadIds([mainRoad, cyclePath], fixes);
+
+  expect(new Set(roadIds.slice(3 + 19))).toEqual(new Set(['cyclePath']));
+});
+
+test('a lasting GPS error towards a cycle path keeps the carriageway at 40 km/h', () => {
+  const fixes = buildDrive([0, 2, 4, ...Array(40).fill(6)], 11);
+
+  const roadIds = selectRoadIds([mainRoad, cyclePath], fixes);
+
+  expect(new Set(roadIds)).toEqual(new Set(['mainRoad']));
+});
+
+test('a constant GPS error does not select a road that forks towards it', () => {
+  const forkingRoad = buildSegment({
+    id: 'forkingRoad',
+    roadCategory: 'K',
+    path: [getE6Coordinate(100), getE6Coordinate(500, 40)],
+  });
+  const fixes = buildDrive(Array(25).fill(8), 11);
+
+  const roadIds = selectRoadIds([mainRoad, forkingRoad], fixes);
+
+  expect(new Set(roadIds)).toEqual(new Set(['mainRoad']));
 });
 
 test('a plough that leaves the cycle path returns to the carriageway', () => {
