@@ -1,5 +1,5 @@
-/** A temporary copy: scaled down, or as it was if the picker cannot scale it. */
 export interface PickedImage {
+  /** URI of a temporary copy. */
   uri: string;
   sizeBytes: number;
   width: number;

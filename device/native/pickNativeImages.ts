@@ -1,5 +1,4 @@
 import {launchImageLibrary} from 'react-native-image-picker';
-import {ENCODING_BY_QUALITY} from '../../models/photo';
 import type {PickImages} from '../ImagePicker';
 
 export const pickNativeImages: PickImages = async maxCount => {
@@ -12,9 +11,6 @@ export const pickNativeImages: PickImages = async maxCount => {
     selectionLimit: maxCount,
     // Converts HEIC to JPEG, which Skia can decode.
     assetRepresentationMode: 'compatible',
-    // The picker scales off the JavaScript thread, and keeps the orientation.
-    maxWidth: ENCODING_BY_QUALITY.high.maxEdgePx,
-    maxHeight: ENCODING_BY_QUALITY.high.maxEdgePx,
   });
   if (errorCode) {
     throw new Error(`Image picker failed with ${errorCode}: ${errorMessage}`);

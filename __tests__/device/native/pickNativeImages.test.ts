@@ -8,15 +8,13 @@ const ASSET = {uri: 'file:///a.jpg', fileSize: 900, width: 40, height: 30};
 
 beforeEach(() => launchMock.mockResolvedValue({assets: [ASSET, ASSET]}));
 
-test('requests downscaled photos in a format that Skia decodes', async () => {
+test('requests photos in a format that Skia decodes', async () => {
   await pickNativeImages(3);
 
   expect(launchMock).toHaveBeenLastCalledWith({
     mediaType: 'photo',
     selectionLimit: 3,
     assetRepresentationMode: 'compatible',
-    maxWidth: 3264,
-    maxHeight: 3264,
   });
 });
 
