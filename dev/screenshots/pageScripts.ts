@@ -44,6 +44,10 @@ export async function waitForStablePage(
             now - startTime < stabilityTimeoutMs;
       }
       observer.disconnect();
+      document
+        .getAnimations()
+        .filter(animation => animation instanceof CSSTransition)
+        .forEach(transition => transition.finish());
       await document.fonts.ready;
     },
     [minQuietMs, STABILITY_TIMEOUT_MS, TILE_TIMEOUT_MS],
