@@ -194,8 +194,6 @@ test('check 11: a registration deleted in the app is absent from the portal', as
   await pressButton(page, 'Create first registration');
   await selectCategory(page, 'Damage', 'Guardrail');
   await page.getByRole('textbox', {name: 'Comment'}).fill(COMMENT);
-  // The form refuses a save until the first GPS fix has arrived.
-  await page.getByRole('button', {name: 'Adjust position'}).waitFor();
   await pressButton(page, 'Save registration');
   await pressButton(page, /Guardrail.*Synced/);
   await followLink(portal, 'Registrations');
