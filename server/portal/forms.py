@@ -35,6 +35,13 @@ class DateTimeInput(forms.DateTimeInput):
         super().__init__(attrs, format="%Y-%m-%dT%H:%M")
 
 
+class DateField(forms.DateField):
+    """Refuses a mistyped year, such as the 0027 that a browser makes of "27"."""
+
+    widget = DateInput
+    default_validators = [*DATE_VALIDATORS]
+
+
 class SearchField(forms.CharField):
     def __init__(self, placeholder: StrOrPromise) -> None:
         super().__init__(

@@ -8,7 +8,7 @@ from django.utils.translation import gettext_lazy as _
 
 from accounts.models import User
 from common import limits
-from portal.forms import DATE_VALIDATORS, DateInput, ProjectField
+from portal.forms import DateField, ProjectField
 from projects.models import Project
 from roads.references.locator import ReferenceLocator
 from roads.references.parsing import parse_label
@@ -29,8 +29,8 @@ def get_default_period() -> Period:
 class PeriodForm(forms.Form):
     """`start` and `end` are the first and the last day."""
 
-    start = forms.DateField(label=_("From"), widget=DateInput, validators=DATE_VALIDATORS)
-    end = forms.DateField(label=_("To"), widget=DateInput, validators=DATE_VALIDATORS)
+    start = DateField(label=_("From"))
+    end = DateField(label=_("To"))
 
     def __init__(self, query: QueryDict, default: Period | None = None, **defaults: Any) -> None:
         default = default or get_default_period()

@@ -10,7 +10,7 @@ from django.utils.translation import gettext_lazy as _
 from accounts.models import User
 from portal.conflicts import ConflictCheckMixin
 from portal.coverage.filters import MAX_DAY_COUNT
-from portal.forms import DateInput, ProjectField
+from portal.forms import DateField, ProjectField
 from portal.templatetags.portal_formats import format_distance, format_timestamp
 from roads.references.locator import ReferenceLocator
 from route_coverage.layout import build_layout
@@ -85,7 +85,8 @@ class RouteForm(ConflictCheckMixin, RangesForm):
             "schedule": _("Applies"),
             "starts_on": _("Applies from"),
         }
-        widgets = {"schedule": forms.RadioSelect, "starts_on": DateInput}
+        widgets = {"schedule": forms.RadioSelect}
+        field_classes = {"starts_on": DateField}
 
     def __init__(self, data: Any, user: User, **options: Any) -> None:
         super().__init__(data, **options)

@@ -11,7 +11,7 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import User
-from portal.forms import DATE_VALIDATORS, DateInput
+from portal.forms import DateField
 from portal.map.visible_records import VisibleRecords
 from projects.models import Project
 from registrations.models import Registration, RegistrationQuerySet, RegistrationType
@@ -46,12 +46,8 @@ class RecordFilterForm(forms.Form):
     """Filters what `user` may see. Invalid input matches nothing."""
 
     period = forms.ChoiceField(label=_("Period"), choices=PeriodChoice.choices, required=False)
-    start = forms.DateField(
-        label=_("From"), required=False, widget=DateInput(), validators=DATE_VALIDATORS
-    )
-    end = forms.DateField(
-        label=_("To"), required=False, widget=DateInput(), validators=DATE_VALIDATORS
-    )
+    start = DateField(label=_("From"), required=False)
+    end = DateField(label=_("To"), required=False)
     project = forms.ModelChoiceField(
         Project.objects.none(), label=_("Project"), required=False, empty_label=_("All projects")
     )

@@ -38,7 +38,7 @@ def _list_fields(category_names: Mapping[str, str]) -> list[ExportField[Any]]:
         ExportField(Column(_("Registered"), 20), attrgetter("created_at")),
         ExportField(Column(_("Type")), lambda row: type_names[row.type]),
         ExportField(Column(_("Category"), 24), lambda row: category_names.get(row.category)),
-        ExportField(Column(_("Road reference"), 26), attrgetter("road_ref_label")),
+        ExportField(Column(_("Road reference"), 26), attrgetter("reference")),
         ExportField(Column(_("Comment"), 50), attrgetter("comment")),
         ExportField(Column(_("Project"), 28), attrgetter("project_name")),
         ExportField(Column(_("Object"), 22), attrgetter("object_name")),

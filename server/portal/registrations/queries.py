@@ -16,7 +16,7 @@ from registry.models import RegistryObject
 from workorders.models import WorkOrder
 
 EXPORT_FIELD_NAMES = (
-    *("pk", "type", "category", "comment", "road_ref_label", "lat", "lon", "accuracy_m"),
+    *("pk", "type", "category", "comment", "reference", "lat", "lon", "accuracy_m"),
     *("created_at", "received_at", "edited_at", "resolved_at", "author_name", "photo_count"),
     *("project_name", "object_name", "work_order_title", "follow_up_title"),
 )
@@ -52,7 +52,7 @@ def annotate_details(registrations: RegistrationQuerySet, user: User) -> Registr
 def select_export_rows(registrations: RegistrationQuerySet, user: User) -> QuerySet[Any, Any]:
     """Returns named tuples of EXPORT_FIELD_NAMES, which load faster than model instances."""
     rows = annotate_details(registrations, user).annotate(
-        road_ref_label=KT("road_ref__label"), author_name=F("created_by__display_name")
+        reference=KT("road_ref__label"), author_name=F("created_by__display_name")
     )
     return rows.values_list(*EXPORT_FIELD_NAMES, named=True)
 

@@ -92,7 +92,7 @@ def change_project(request: PortalRequest, pk: UUID) -> HttpResponse:
     if form.is_valid():
         project = form.cleaned_data["project"]
         change_track_project(actor=request.user, track_id=pk, project_id=project and project.pk)
-        messages.success(request, _("The track's project is changed."))
+        messages.success(request, _("The track’s project is changed."))
     else:
         messages.error(request, _("That project no longer exists. Choose another."))
     return redirect("portal:tracks:detail", pk)

@@ -5,7 +5,7 @@ from django.utils.translation import gettext_lazy as _
 from django.utils.translation import pgettext_lazy
 
 from accounts.models import User
-from portal.forms import DATE_VALIDATORS, DateInput, ProjectField, SearchField
+from portal.forms import DateField, ProjectField, SearchField
 from portal.workorders.queries import list_orders_by_urgency
 from workorders.models import (
     IS_OPEN,
@@ -48,9 +48,7 @@ class OrderFilterForm(forms.Form):
         # Only a link from a report has a period.
         for name, label in (("start", _("Completed from")), ("end", _("Completed until"))):
             if name in data:
-                self.fields[name] = forms.DateField(
-                    label=label, required=False, widget=DateInput, validators=DATE_VALIDATORS
-                )
+                self.fields[name] = DateField(label=label, required=False)
 
     def filter_orders(self) -> WorkOrderQuerySet:
         orders = self._search_orders()

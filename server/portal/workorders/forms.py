@@ -9,7 +9,7 @@ from django.utils.translation import gettext_lazy as _
 
 from accounts.models import LicenceStatus, Role, User
 from portal.conflicts import ConflictCheckMixin
-from portal.forms import DateInput
+from portal.forms import DateField
 from projects.models import Project
 from registrations.findings import create_order_from_findings
 from workorders.models import DESCRIPTION_MAX_LENGTH, TITLE_MAX_LENGTH, WorkOrder
@@ -58,7 +58,7 @@ class OrderForm(ConflictCheckMixin, forms.Form):
         # The service checks the length, after it has normalised the browser's CRLF line breaks.
         widget=forms.Textarea({"rows": 5, "maxlength": DESCRIPTION_MAX_LENGTH}),
     )
-    due_date = forms.DateField(label=_("Due date"), required=False, widget=DateInput)
+    due_date = DateField(label=_("Due date"), required=False)
     registry_objects = IdListField()
     findings = IdListField()
 

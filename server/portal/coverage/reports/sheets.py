@@ -232,7 +232,7 @@ def build_registration_sheet(title: str, user: User, registrations: Registration
             row.created_at,
             type_names[row.type],
             category_names.get(row.category),
-            row.road_ref_label,
+            row.reference,
             row.author_name,
             row.photo_count or 0,
             row.comment,

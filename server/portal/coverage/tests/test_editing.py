@@ -62,6 +62,7 @@ def test_direction_defaults_by_activity(client, route_data, activity, expected):
         ("activity", "transport"),
         ("interval", "0.1"),
         ("interval", "nan"),
+        ("starts_on", "0027-01-05"),
         ("ranges_text", ";"),
         ("ranges_text", "E6"),
     ],
@@ -76,6 +77,13 @@ def test_project_of_another_organisation_is_refused(client, route_data):
     response = client.post(get_url("create"), route_data | {"project": ProjectFactory().pk})
 
     assert list(response.context["form"].errors) == ["project"]
+
+
+@pytest.mark.parametrize("url_name", ["create", "create-event"])
+def test_form_leads_a_new_organisation_to_its_first_project(client, sign_in, url_name):
+    sign_in()
+
+    assert "/portal/projects/new" in client.get(get_url(url_name)).text
 
 
 def test_edit_replaces_the_ranges(client, route, route_data):

@@ -156,3 +156,9 @@ def test_map_of_a_fresh_install_says_why_it_is_blank(client, sign_in):
     sign_in()
 
     assert "There is no road data yet." in client.get("/portal/map").text
+
+
+def test_list_of_a_new_organisation_does_not_blame_the_filters(client, sign_in):
+    sign_in()
+
+    assert "as soon as a phone has synced" in client.get("/portal/map").text

@@ -65,6 +65,7 @@ def test_one_object_too_many_names_the_limit(post_order, organisation):
     [
         ("title", lambda: " "),
         ("description", lambda: "x" * 4001),
+        ("due_date", lambda: "0027-03-01"),
         ("assignee", lambda: UserFactory().pk),
         ("project", lambda: ProjectFactory().pk),
         ("registry_objects", lambda: RegistryObjectFactory().pk),

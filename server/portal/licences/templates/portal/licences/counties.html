@@ -37,7 +37,7 @@
         </tbody>
       {% endtable %}
     {% else %}
-      {% empty_state "mdiRoadVariant" _("No counties yet") _("Ask the server's operator to fetch the first county. The app's navigator needs at least one.") %}{% endempty_state %}
+      {% empty_state "mdiRoadVariant" _("No counties yet") _("Ask the server’s operator to fetch the first county. The app’s navigator needs at least one.") %}{% endempty_state %}
     {% endif %}
   </div>
 {% endblock %}

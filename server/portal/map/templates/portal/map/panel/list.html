@@ -21,7 +21,7 @@
   {% for field in form %}
     {% if field.errors %}{% alert "error" %}<span id="{{ field.auto_id }}_error">{{ field.label }}: {{ field.errors|join:" " }}</span>{% endalert %}{% endif %}
   {% endfor %}
-  {% if form.is_filtered %}
+  {% if form.is_filtered and form.records.list_authors.exists %}
     {% empty_state "mdiMapSearchOutline" _("Nothing to show") _("No registrations or tracks match the period and the filters.") %}
       <a class="button" href="{% url 'portal:map:index' %}?period=all">{% translate "Show everything" %}</a>
     {% endempty_state %}
