@@ -102,6 +102,22 @@ test('a click where the search placed a reference shows that reference', async (
   await expect(popup).toHaveText(/^EV6 S12D1 m15[45]\d$/);
 });
 
+test('at 768 px the selected marker is above its card', async ({portal}) => {
+  await portal.setViewportSize({width: 768, height: 1024});
+  await signInToPortal(portal);
+  await portal.goto('/portal/map?period=all');
+  const marker = portal.locator('.map-marker.is-selected');
+
+  await portal.locator('[data-selection-key^=registration]').first().click();
+
+  await expect(async () => {
+    const markerBox = await marker.boundingBox();
+    const cardBox = await portal.locator('.map-selection').boundingBox();
+    expect(markerBox!.y + markerBox!.height).toBeLessThan(cardBox!.y);
+  }).toPass();
+  await expect(marker).toBeInViewport({ratio: 1});
+});
+
 test('a click on a cluster zooms to its markers', async ({portal}) => {
   await signInToPortal(portal);
   await portal.goto('/portal/map?period=all&view=67.25_15.4_7');

@@ -136,8 +136,12 @@ for (const language of ['en', 'nb'] as const) {
       await capture('licences-renew');
       await portal.goto(portal.url().replace('renew', 'revoke'));
       await capture('licences-revoke');
+      await portal.goto(portal.url().replace('revoke', 'issue'));
+      await capture('licences-issue');
       await portal.goto('/portal/licences/issue');
       await capture('licences-empty-selection');
+      await portal.goto('/portal/organisations/new');
+      await capture('organisation-new');
 
       await callFixture(stack, 'administration.create_failed_county');
       for (const path of ['audit-log', 'organisations', 'road-data']) {

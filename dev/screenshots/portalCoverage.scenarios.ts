@@ -9,6 +9,9 @@ test('routes', async ({portal, capturePortal}) => {
   await capturePortal('routes');
   await followLink(portal, /valley hills/);
   await capturePortal('route-missed', {fullPage: true});
+  await portal.getByRole('button', {name: 'Today'}).click();
+  await expect(portal.getByText(/did not apply in this period/)).toBeVisible();
+  await capturePortal('route-not-required');
 
   await portal.goBack();
   await followLink(portal, /Route 1/);
@@ -34,6 +37,10 @@ test('evidence', async ({portal, capturePortal}) => {
   await capturePortal('events');
   await followLink(portal, 'Report');
   await capturePortal('report', {fullPage: true});
+  await setPortalLanguage(portal, 'nb');
+  await capturePortal('report-nb', {fullPage: true});
+  await portal.goto('/portal/coverage');
+  await capturePortal('routes-nb');
 });
 
 test('editing', async ({portal, capturePortal, stack}) => {

@@ -39,7 +39,8 @@ declare global {
   }
 }
 
-const FIT_PADDING_PX = 36;
+/** The sides leave room for the zoom buttons and for a caption. */
+const FIT_PADDING_PX = L.point(76, 36);
 const CLICK_TOLERANCE_PX = 12;
 const MAX_CLICK_TOLERANCE_M = 500;
 /** Loads a margin around the viewport, so that its edge cuts no marker off. */
@@ -118,9 +119,8 @@ export class PortalMap {
 
   fitBounds(bounds: L.LatLngBounds, options?: L.FitBoundsOptions): void {
     if (bounds.isValid()) {
-      const padding = L.point(FIT_PADDING_PX, FIT_PADDING_PX);
       this.leaflet.fitBounds(bounds, {
-        padding,
+        padding: FIT_PADDING_PX,
         maxZoom: STREET_ZOOM,
         ...options,
       });

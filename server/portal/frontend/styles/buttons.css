@@ -97,7 +97,7 @@
   > button[aria-current] {
     background: var(--color-card);
     color: var(--color-text);
-    box-shadow: var(--shadow-card);
+    box-shadow: 0 0 0 1px var(--color-brand-text);
   }
 }
 

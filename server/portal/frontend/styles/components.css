@@ -37,9 +37,13 @@
 }
 
 .stats {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(6rem, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: var(--space-md);
+
+  > .stat {
+    flex: 1;
+  }
 }
 
 .stat {

@@ -197,6 +197,7 @@ textarea {
 
   select {
     font-weight: 600;
+    field-sizing: content;
   }
 
   select:has(option:checked:not(:first-child)) {

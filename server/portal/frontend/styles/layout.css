@@ -30,6 +30,7 @@
   flex: 1 1 16rem;
   gap: 2px;
   overflow-wrap: anywhere;
+  text-wrap: balance;
 }
 
 .back-link {

@@ -20,7 +20,7 @@
   flex-direction: column;
   min-width: 100%;
   padding: var(--space-xs);
-  border: 1px solid var(--color-divider);
+  border: 1px solid var(--color-subtle-outline);
   border-radius: var(--radius-card);
   background: var(--color-card);
   color: var(--color-text);

@@ -123,8 +123,12 @@
 }
 
 @media (width < 1100px) {
-  .table .wide-only {
+  .table :is(.wide-only, .avatar) {
     display: none;
+  }
+
+  .table :has(+ .wide-only:last-child) {
+    padding-right: var(--card-padding);
   }
   /* Headings and padding give way before a name is broken inside a word. */
   .table thead th {

@@ -7,7 +7,7 @@
   box-shadow: 1px 0 0 var(--color-divider);
 
   .stats {
-    grid-template-columns: repeat(3, auto);
+    flex-wrap: nowrap;
     gap: var(--space-sm);
   }
 
@@ -51,15 +51,18 @@
 .filter-bar.map-filters {
   gap: var(--space-sm) 0.375rem;
 
+  .filter {
+    font-size: var(--font-caption);
+  }
+
   select {
     max-width: 14rem;
     min-height: 2.25rem;
-    padding: 0 1.625rem 0 var(--space-md);
+    padding: 0 1.375rem 0 0.625rem;
     background-position:
-      right 15px center,
-      right 11px center;
+      right 13px center,
+      right 9px center;
     background-size: 4px 4px;
-    field-sizing: content;
   }
 
   .filter-date {

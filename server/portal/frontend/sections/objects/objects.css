@@ -90,6 +90,14 @@
   }
 }
 
+@media (width < 1100px) {
+  .map-form > .map {
+    --map-height: 18rem;
+
+    order: -1;
+  }
+}
+
 @media (width >= 1100px) {
   .map-form {
     --map-height: max(24rem, 100dvh - 10rem);

@@ -16,6 +16,8 @@
     background: var(--color-neutral-container);
     aspect-ratio: 4 / 3;
     object-fit: cover;
+    /* Keeps the stamp of a portrait photo in view. */
+    object-position: left bottom;
   }
 
   > a:hover img {

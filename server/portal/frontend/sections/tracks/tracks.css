@@ -21,8 +21,8 @@
   }
 }
 
-.stats.track-stats {
-  grid-template-columns: repeat(4, minmax(max-content, 1fr));
+.track-stats {
+  white-space: nowrap;
 }
 
 .track-point {

@@ -63,10 +63,6 @@ html:has(.order-actions) {
 }
 
 .object-picker {
-  .filter {
-    flex: 1 1 9rem;
-  }
-
   > form {
     gap: var(--space-sm);
   }
@@ -78,6 +74,11 @@ html:has(.order-actions) {
   .map {
     flex: 1;
     height: auto;
+  }
+
+  /* A finding lies above the objects. Leaflet sets the z-index inline. */
+  .map-marker:not(.tone-neutral) {
+    z-index: 9000 !important;
   }
 
   .map-marker.is-selected .map-badge {

@@ -14,9 +14,9 @@
     {% with title=registration|registration_title:category_names %}
     <tr>
       {% if can_order %}
-        <td class="shrink">
+        <td class="select-cell">
           {% if registration.type != "work_performed" %}
-            <input type="checkbox" name="finding" value="{{ registration.pk }}" aria-label="{{ title }} {{ registration.road_ref_label }}">
+            <label><input type="checkbox" name="finding" value="{{ registration.pk }}" aria-label="{{ title }} {{ registration.road_ref_label }}"></label>
           {% endif %}
         </td>
       {% endif %}

@@ -1,6 +1,7 @@
 {% extends "portal/map/selection/card.html" %}
-{% load i18n portal_formats portal_ui %}
+{% load i18n portal_formats portal_records portal_ui %}
 {% block content %}
+<p class="secondary user-text">{{ track|track_description }}</p>
 <dl class="rows">
   {% include "portal/tracks/time_rows.html" %}
   {% row _("Distance") %}{{ track.distance_m|distance }}{% endrow %}
