@@ -64,11 +64,11 @@ function continueRange(
     endedAt: recordedAt,
     lastSeq: seq,
   };
-  const hasStoodStill = previous.recordedAt - endedAt > MAX_STANDSTILL_MS;
-  if (!isUTurn && !hasStoodStill) {
+  const hasLongStandstill = previous.recordedAt - endedAt > MAX_STANDSTILL_MS;
+  if (!isUTurn && !hasLongStandstill) {
     return [extended];
   }
-  const startedAt = hasStoodStill ? previous.recordedAt : endedAt;
+  const startedAt = hasLongStandstill ? previous.recordedAt : endedAt;
   return [
     current,
     {

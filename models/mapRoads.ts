@@ -89,17 +89,17 @@ export function joinSegments(segments: readonly RoadSegment[]): MapRoad[] {
   return roads;
 }
 
-/** The highest class first, and within a class the longest reach. */
+/** The highest class first, and within a class the longest chord. */
 export function sortByImportance(roads: readonly MapRoad[]): MapRoad[] {
   return roads
     .map(road => ({
       road,
       rank: ROAD_CLASSES.indexOf(road.roadClass),
-      reachM: getDistanceM(road.path[0], road.path[road.path.length - 1]),
+      chordLengthM: getDistanceM(road.path[0], road.path[road.path.length - 1]),
     }))
     .sort(
       (first, second) =>
-        second.rank - first.rank || second.reachM - first.reachM,
+        second.rank - first.rank || second.chordLengthM - first.chordLengthM,
     )
     .map(({road}) => road);
 }

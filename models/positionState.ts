@@ -4,7 +4,7 @@ import {getMatchedReference, type RoadMatch} from './roadMatching';
 import type {RoadReference} from './roadReference';
 
 export const STALE_FIX_AGE_MS = 10 * SECOND_MS;
-const MAX_GOOD_ACCURACY_M = 25;
+const LOW_ACCURACY_THRESHOLD_M = 25;
 
 export interface MatchedPosition {
   status: 'fresh' | 'stale';
@@ -21,7 +21,7 @@ export type PositionState =
   | MatchedPosition;
 
 export function isLowAccuracy({accuracyM}: {accuracyM: number}): boolean {
-  return accuracyM > MAX_GOOD_ACCURACY_M;
+  return accuracyM > LOW_ACCURACY_THRESHOLD_M;
 }
 
 /** The latest fix of any age: for a map centre, never for a record. */

@@ -39,8 +39,11 @@ function findMissedStretches(
   spans: Span[],
 ): MissedStretch[] {
   const wholeRoute: Interval = [0, getRouteLengthM(ranges)];
-  const undriven = subtractIntervals(wholeRoute, spans.map(getSpanInterval));
-  const missed = sliceRoute(ranges, undriven).map(range => ({
+  const undrivenIntervals = subtractIntervals(
+    wholeRoute,
+    spans.map(getSpanInterval),
+  );
+  const missed = sliceRoute(ranges, undrivenIntervals).map(range => ({
     ...range,
     direction: 0,
   }));
@@ -49,7 +52,7 @@ function findMissedStretches(
       span => getSpanDirection(span) === direction,
     );
     const gaps = subtractIntervals(wholeRoute, [
-      ...undriven,
+      ...undrivenIntervals,
       ...laneSpans.map(getSpanInterval),
     ]).filter(([start, end]) => end - start > MIN_ONE_DIRECTION_M);
     missed.push(
@@ -104,17 +107,19 @@ export function buildProgressLines(
         return {id, coordinates: slicePath(paths[index], start, end), ...style};
       }),
     );
-  const undriven = missed.filter(part => !part.direction).map(getRangeInterval);
+  const undrivenIntervals = missed
+    .filter(part => !part.direction)
+    .map(getRangeInterval);
   const oneLaneLeft = missed
     .filter(part => part.direction)
     .map(getRangeInterval);
   return [
     ...buildLines(
       'covered',
-      subtractIntervals([0, getRouteLengthM(ranges)], undriven),
+      subtractIntervals([0, getRouteLengthM(ranges)], undrivenIntervals),
       {},
     ),
-    ...buildLines('remaining', undriven, {tone: 'error'}),
+    ...buildLines('remaining', undrivenIntervals, {tone: 'error'}),
     ...buildLines('remaining-lane', oneLaneLeft, {
       tone: 'error',
       isDashed: true,

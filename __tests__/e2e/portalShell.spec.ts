@@ -56,14 +56,14 @@ test('a dialog focuses Cancel and returns the focus on Escape', async ({
     portal.getByRole('link', {name: 'Truck 12'}),
   );
   await portal.waitForURL(/people\/.+/);
-  const opener = portal.getByRole('button', {name: 'Deactivate'});
+  const deactivateButton = portal.getByRole('button', {name: 'Deactivate'});
 
-  await activateByKeyboard(portal, opener);
+  await activateByKeyboard(portal, deactivateButton);
   await expect(portal.getByRole('button', {name: 'Cancel'})).toBeFocused();
   await auditPortalPage(portal);
   await portal.keyboard.press('Escape');
 
-  await expect(opener).toBeFocused();
+  await expect(deactivateButton).toBeFocused();
 });
 
 test('a filter survives a language change', async ({portal, stack}) => {

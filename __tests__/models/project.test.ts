@@ -20,11 +20,11 @@ test('suggests the nearest of the projects that contain the position', () => {
 });
 
 test('skips a nearer project whose radius does not reach the position', () => {
-  const containing = buildProject(900, 1000);
+  const containingProject = buildProject(900, 1000);
 
-  expect(suggestProject([buildProject(100, 50), containing], POSITION)).toBe(
-    containing,
-  );
+  expect(
+    suggestProject([buildProject(100, 50), containingProject], POSITION),
+  ).toBe(containingProject);
 });
 
 test('suggests a project whose radius equals the distance', () => {

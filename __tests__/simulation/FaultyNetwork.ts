@@ -69,9 +69,9 @@ export class FaultyNetwork implements ServerConnection {
   openSocket = () => () => {};
 
   httpAdapter = async (config: RequestConfig): Promise<AxiosResponse> => {
-    await this.delayRandomly();
+    await this.injectRandomDelay();
     return this.sendRequest(config, this.pickFault()).finally(() =>
-      this.delayRandomly(),
+      this.injectRandomDelay(),
     );
   };
 
@@ -134,7 +134,7 @@ export class FaultyNetwork implements ServerConnection {
   }
 
   /** Lets edits, kills and sign-outs happen in the middle of a request. */
-  private async delayRandomly(): Promise<void> {
+  private async injectRandomDelay(): Promise<void> {
     if (this.hasFaults && this.random.getBoolean(DELAY_PROBABILITY)) {
       const delayMs = this.random.getInteger(1, MAX_DELAY_MS);
       await new Promise<void>(resolve =>

@@ -24,7 +24,7 @@ export function listSeeds(defaultCount: number): number[] {
 }
 
 /** Signs in every user of every phone in turn. */
-async function visitSessions(
+async function forEachSession(
   {phones}: Simulation,
   visit: (phone: SimulatedPhone) => Promise<void>,
 ): Promise<void> {
@@ -88,7 +88,7 @@ async function waitForUploads(
 }
 
 async function assertRecovery(simulation: Simulation): Promise<void> {
-  await visitSessions(simulation, async phone => {
+  await forEachSession(simulation, async phone => {
     await phone.stopTrack();
     await waitForUploads(simulation, phone);
     await assertEmptyOutbox(phone);
@@ -97,7 +97,7 @@ async function assertRecovery(simulation: Simulation): Promise<void> {
   for (const organisation of simulation.organisations) {
     await assertServerRecords(simulation, organisation);
   }
-  await visitSessions(simulation, async phone => {
+  await forEachSession(simulation, async phone => {
     await assertConvergence(simulation, phone);
     assertNoOrphanFiles(simulation, phone);
   });

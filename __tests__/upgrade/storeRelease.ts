@@ -71,7 +71,7 @@ async function driveTrack(
   return id;
 }
 
-async function workOffline(
+async function createPendingRecords(
   app: NodeApp,
   {order, object}: Pick<Manifest, 'order' | 'object'>,
 ): Promise<void> {
@@ -118,7 +118,7 @@ runScript(async () => {
   await userServices.sync.syncNow();
 
   phone.network.setOnline(false);
-  await workOffline(app, {order, object});
+  await createPendingRecords(app, {order, object});
   const outputDirectory = path.join(RELEASES_DIRECTORY, version);
   await writePhone(phone, outputDirectory);
 

@@ -68,14 +68,14 @@ export function buildRoadOverlays(
     zIndex: Z_INDEX.roadFill + ROAD_CLASSES.indexOf(road.roadClass),
   };
   // Without its casing, a pale fill would be invisible on light land.
-  const single = {...fill, color: dark ? fill.color : casingColor};
+  const uncasedLine = {...fill, color: dark ? fill.color : casingColor};
   if (road.roadClass === 'path') {
-    return [{...single, dashPatternDp: PATH_DASH_PATTERN_DP}];
+    return [{...uncasedLine, dashPatternDp: PATH_DASH_PATTERN_DP}];
   }
   if (road.isTunnel) {
     return [
       {
-        ...single,
+        ...uncasedLine,
         dashPatternDp: TUNNEL_DASH_PATTERN_DP,
         zIndex: Z_INDEX.roadCasing,
       },
@@ -88,7 +88,9 @@ export function buildRoadOverlays(
     widthDp: fill.widthDp + 2 * CASING_WIDTH_DP,
     zIndex: Z_INDEX.roadCasing,
   };
-  return hasCasings && zoom >= style.minCasingZoom ? [casing, fill] : [single];
+  return hasCasings && zoom >= style.minCasingZoom
+    ? [casing, fill]
+    : [uncasedLine];
 }
 
 export function buildCircleOverlay(

@@ -5,16 +5,16 @@ import IconAction from '../common/IconAction';
 import SecondaryText from '../common/SecondaryText';
 import {spacing, useAppTheme} from '../common/theme';
 import MapCard from './MapCard';
-import {useRouteSummary, type RouteSituation} from './useRouteSummary';
+import {useRouteSummary, type RouteSummaryInput} from './useRouteSummary';
 
-interface RouteCardProps extends RouteSituation {
+interface RouteCardProps extends RouteSummaryInput {
   onEnd(): void;
 }
 
-const RouteCard = ({onEnd, ...situation}: RouteCardProps) => {
+const RouteCard = ({onEnd, ...summaryInput}: RouteCardProps) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
-  const {title, note, bearingDeg} = useRouteSummary(situation);
+  const {title, note, bearingDeg} = useRouteSummary(summaryInput);
 
   return (
     <MapCard style={styles.card}>
@@ -25,7 +25,7 @@ const RouteCard = ({onEnd, ...situation}: RouteCardProps) => {
             variant="labelMedium"
             numberOfLines={2}
             style={{color: colors.brandText}}>
-            {situation.route.destination.label}
+            {summaryInput.route.destination.label}
           </Text>
         </View>
         <IconAction

@@ -12,7 +12,7 @@ import {
 import {useFormatter} from '../common/useFormatter';
 import {useMinutesText} from './useMinutesText';
 
-export interface RouteSituation {
+export interface RouteSummaryInput {
   route: ActiveRoute;
   line: RouteLine | null;
   fix: Fix | null;
@@ -31,7 +31,7 @@ export function useRouteSummary({
   line,
   fix,
   isOnline,
-}: RouteSituation): RouteSummary {
+}: RouteSummaryInput): RouteSummary {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const formatMinutes = useMinutesText();

@@ -11,7 +11,7 @@ export async function downloadAreas(
   const availableCodes = areas.map(({areaCode}) => areaCode);
   for (const areaCode of areaCodes ?? availableCodes) {
     const area = areas.find(
-      listed => Number(listed.areaCode) === Number(areaCode),
+      listedArea => Number(listedArea.areaCode) === Number(areaCode),
     );
     if (!area) {
       throw new UsageError(

@@ -14,7 +14,7 @@ const USAGE =
   'Usage: npm run -s replay -- [--areas 18,46 | --track] FILE.csv...';
 const SERVER_URL = getLoopbackUrl(Number(process.env.SERVER_PORT ?? 8000));
 
-function explainSignInError(error: unknown): never {
+function convertSignInError(error: unknown): never {
   throw error instanceof ApiError
     ? new UsageError(
         `Sign-in at ${SERVER_URL} failed with code ${error.code}. Start the server with npm run dev.`,
@@ -29,7 +29,7 @@ async function replayLabels(
   const {services} = await launchNodeApp(
     SERVER_URL,
     resolveLogin('fieldWorker'),
-  ).catch(explainSignInError);
+  ).catch(convertSignInError);
   await downloadAreas(services, areaCodes);
   const labels = await Promise.all(
     files.map(fixes => matchFixes(services.roads.network, fixes)),

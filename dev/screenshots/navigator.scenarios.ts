@@ -5,13 +5,13 @@ import {expect, test} from './screenshotTest';
 const TOWN_REFERENCE = 'EV6 S13D1 m420';
 const SEARCH_PLACEHOLDER = 'Road, reference or object';
 
-async function searchFor(page: Page, text: string): Promise<void> {
+async function enterSearchText(page: Page, text: string): Promise<void> {
   await page.getByRole('button', {name: 'Search'}).click();
   await page.getByPlaceholder(SEARCH_PLACEHOLDER).fill(text);
 }
 
 async function startRouteTo(page: Page, label: string): Promise<void> {
-  await searchFor(page, label);
+  await enterSearchText(page, label);
   await page.getByRole('button', {name: label}).click();
   await expect(page.getByRole('button', {name: 'End route'})).toBeVisible();
 }
@@ -80,7 +80,7 @@ test('long press', async ({page, captureApp}) => {
 
 test('search', async ({app, page, captureApp}) => {
   const searchField = page.getByPlaceholder(SEARCH_PLACEHOLDER);
-  await searchFor(page, '');
+  await enterSearchText(page, '');
   await captureApp('search-intro');
 
   await searchField.fill('strand');
@@ -117,6 +117,6 @@ test('route', async ({app, page, captureApp}) => {
   await captureApp('route-offline', {landscape: true});
   await endButton.click();
 
-  await searchFor(page, '');
+  await enterSearchText(page, '');
   await captureApp('search-recent');
 });

@@ -5,7 +5,7 @@ import {callFixture, createAccount} from '../stack/fixtures';
 import {openTab, waitForText} from './appSteps';
 import {expect, test} from './screenshotTest';
 
-function breakDatabaseReads(
+function injectDatabaseFault(
   page: Page,
   outcome: 'pending' | 'rejected',
 ): Promise<void> {
@@ -19,7 +19,7 @@ function breakDatabaseReads(
 
 test('loading', async ({app, page, captureApp, stack}) => {
   await app.openSignedIn(await createAccount(stack));
-  await breakDatabaseReads(page, 'pending');
+  await injectDatabaseFault(page, 'pending');
 
   await openTab(page, 'Register');
   await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
@@ -28,7 +28,7 @@ test('loading', async ({app, page, captureApp, stack}) => {
 
 test('failed load', async ({app, page, captureApp, stack}) => {
   await app.openSignedIn(await createAccount(stack));
-  await breakDatabaseReads(page, 'rejected');
+  await injectDatabaseFault(page, 'rejected');
 
   await openTab(page, 'Register');
   await waitForText(page, 'Could not load');

@@ -9,18 +9,18 @@ import {PYTHON_PATH} from './paths';
 import {findFreePort} from './ports';
 import {UsageError} from './runScript';
 
-const INSTALL_ADVICE =
+const INSTALL_INSTRUCTION =
   "The server's packages are missing. Run: python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.txt";
 
-function explainFailure<Result>(
+function convertToUsageError<Result>(
   check: Promise<Result>,
-  advice: string,
+  instruction: string,
 ): Promise<Result> {
   return check.catch(({message}: Error) => {
     throw new UsageError(
       message.includes('ModuleNotFoundError')
-        ? INSTALL_ADVICE
-        : `${advice} (${message})`,
+        ? INSTALL_INSTRUCTION
+        : `${instruction} (${message})`,
     );
   });
 }
@@ -28,14 +28,14 @@ function explainFailure<Result>(
 /** Rejects with one line that says what to install or start. */
 export async function checkBackingServices(): Promise<void> {
   if (!existsSync(PYTHON_PATH)) {
-    throw new UsageError(INSTALL_ADVICE);
+    throw new UsageError(INSTALL_INSTRUCTION);
   }
   await Promise.all([
-    explainFailure(
+    convertToUsageError(
       hasDatabase(DEVELOPMENT_DATABASE_NAME),
       'Cannot connect to PostgreSQL. Start it and create your role with "sudo -u postgres createuser --createdb $USER", or set DATABASE_URL.',
     ),
-    explainFailure(
+    convertToUsageError(
       pingRedis(),
       'Cannot connect to Redis. Start redis-server, or set REDIS_URL.',
     ),
@@ -46,7 +46,7 @@ export async function checkPortIsFree(
   port: number,
   variableName: string,
 ): Promise<void> {
-  await explainFailure(
+  await convertToUsageError(
     findFreePort(port),
     `Port ${port} is in use. Stop the program that uses it, or set ${variableName}.`,
   );
@@ -54,7 +54,7 @@ export async function checkPortIsFree(
 
 export async function ensureDatabase(name: string): Promise<void> {
   if (!(await hasDatabase(name))) {
-    await explainFailure(
+    await convertToUsageError(
       createDatabase(name),
       `Cannot create the database ${name}. Give your PostgreSQL role the CREATEDB attribute.`,
     );

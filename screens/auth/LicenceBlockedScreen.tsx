@@ -39,7 +39,7 @@ const LicenceBlockedScreen = ({navigation}: ScreenProps<'LicenceBlocked'>) => {
   // Only a revocation has a reason in the administrator's own words.
   const reason = cause === 'revoked' ? licence.check?.reason : undefined;
 
-  const checkAgain = async () => {
+  const recheckLicence = async () => {
     setIsChecking(true);
     await dispatch(checkLicence());
     setIsChecking(false);
@@ -88,7 +88,7 @@ const LicenceBlockedScreen = ({navigation}: ScreenProps<'LicenceBlocked'>) => {
           <ActionButton
             label={t('auth.licence.checkAgain')}
             isLoading={isChecking}
-            onPress={checkAgain}
+            onPress={recheckLicence}
           />
         )}
         <SignOutButton />

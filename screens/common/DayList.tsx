@@ -50,7 +50,7 @@ const DayList = <Item extends {id: string}>({
     );
   }
 
-  const startsDay = (index: number) =>
+  const isFirstOfDay = (index: number) =>
     index === 0 || !isSameDay(getTime(items[index]), getTime(items[index - 1]));
 
   return (
@@ -60,7 +60,7 @@ const DayList = <Item extends {id: string}>({
       data={items}
       renderItem={({item, index}) => (
         <View style={styles.row}>
-          {startsDay(index) && (
+          {isFirstOfDay(index) && (
             <SectionTitle title={formatter.formatDayHeading(getTime(item))} />
           )}
           {renderItem(item)}

@@ -63,7 +63,7 @@ const FormScreen = <Input extends FieldValues, Output>({
         />
       }>
       <ScrollContent>{children}</ScrollContent>
-      {guard.isAsking && (
+      {guard.needsConfirmation && (
         <ConfirmationSheet
           isDestructive
           title={t('common.discard.title')}

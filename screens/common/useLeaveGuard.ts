@@ -8,7 +8,7 @@ import {Keyboard} from 'react-native';
 
 export interface LeaveGuard {
   /** The user has tried to leave, and the screen must ask. */
-  isAsking: boolean;
+  needsConfirmation: boolean;
   confirmLeave(): void;
   cancelLeave(): void;
   /** Lets the next navigation through, as after a save. */
@@ -33,7 +33,7 @@ export function useLeaveGuard(isDirty: boolean): LeaveGuard {
   });
 
   return {
-    isAsking: blockedAction !== null,
+    needsConfirmation: blockedAction !== null,
     confirmLeave() {
       setBlockedAction(null);
       if (blockedAction) {

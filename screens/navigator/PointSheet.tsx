@@ -38,7 +38,7 @@ const PointSheet = ({coordinate, onClose}: PointSheetProps) => {
   const sharedText = [reference?.label, reference?.roadName, coordinateText]
     .filter(Boolean)
     .join('\n');
-  const closeAfter = (action: () => unknown) => () => {
+  const closeAfterAction = (action: () => unknown) => () => {
     action();
     onClose();
   };
@@ -53,7 +53,7 @@ const PointSheet = ({coordinate, onClose}: PointSheetProps) => {
           variant="tonal"
           icon="content-copy"
           label={t('navigator.copy')}
-          onPress={closeAfter(() => dispatch(copyText(label)))}
+          onPress={closeAfterAction(() => dispatch(copyText(label)))}
           style={styles.button}
         />
         <ActionButton
@@ -68,13 +68,15 @@ const PointSheet = ({coordinate, onClose}: PointSheetProps) => {
         variant="tonal"
         icon="directions"
         label={t('navigator.routeHere')}
-        onPress={closeAfter(() => dispatch(startRoute({...coordinate, label})))}
+        onPress={closeAfterAction(() =>
+          dispatch(startRoute({...coordinate, label})),
+        )}
       />
       {canWrite && (
         <ActionButton
           icon="map-marker-plus"
           label={t('navigator.newRegistrationHere')}
-          onPress={closeAfter(() =>
+          onPress={closeAfterAction(() =>
             navigation.navigate('RegistrationForm', {coordinate}),
           )}
         />

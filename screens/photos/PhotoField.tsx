@@ -38,7 +38,7 @@ const PhotoField = ({photos, onChange}: PhotoFieldProps) => {
     null,
   );
   const max = LIMITS.photosPerRegistration;
-  const hasRoom = photos.length < max;
+  const canAddPhoto = photos.length < max;
   // A quick shot would otherwise be stamped before GPS has started.
   useKeepGpsOn();
 
@@ -53,7 +53,7 @@ const PhotoField = ({photos, onChange}: PhotoFieldProps) => {
         title={t('photos.field.title', {count: photos.length, max})}
       />
       <PhotoGrid photos={photos} onRemove={setPhotoToRemove} />
-      {hasRoom && isCameraBlocked && (
+      {canAddPhoto && isCameraBlocked && (
         <>
           <GalleryButton
             maxCount={max - photos.length}
@@ -66,7 +66,7 @@ const PhotoField = ({photos, onChange}: PhotoFieldProps) => {
           />
         </>
       )}
-      {hasRoom && !isCameraBlocked && (
+      {canAddPhoto && !isCameraBlocked && (
         <ActionButton
           variant="tonal"
           icon="camera-plus"

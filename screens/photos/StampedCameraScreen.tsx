@@ -67,7 +67,7 @@ const StampedCameraScreen = ({
           />
         )}
       </PhotoReview>
-      {guard.isAsking && (
+      {guard.needsConfirmation && (
         <ConfirmationSheet
           isDestructive
           title={t('photos.review.discardTitle')}

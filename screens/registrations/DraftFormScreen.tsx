@@ -66,7 +66,9 @@ const DraftFormScreen = ({
         </>
       }>
       <ScrollContent>{children}</ScrollContent>
-      {guard.isAsking && <LeaveDraftSheet draft={draft} guard={guard} />}
+      {guard.needsConfirmation && (
+        <LeaveDraftSheet draft={draft} guard={guard} />
+      )}
     </Screen>
   );
 };

@@ -18,11 +18,11 @@ const LeaveDraftSheet = ({draft, guard}: LeaveDraftSheetProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
 
-  const keepAndLeave = async () =>
+  const keepDraftAndLeave = async () =>
     (await dispatch(keepDraft(draft)))
       ? guard.confirmLeave()
       : guard.cancelLeave();
-  const discardAndLeave = () => {
+  const discardDraftAndLeave = () => {
     dispatch(discardDraft(draft));
     guard.confirmLeave();
   };
@@ -36,13 +36,13 @@ const LeaveDraftSheet = ({draft, guard}: LeaveDraftSheetProps) => {
       </SecondaryText>
       <ActionButton
         label={t('registrations.draft.keep')}
-        onPress={keepAndLeave}
+        onPress={keepDraftAndLeave}
         style={styles.keepButton}
       />
       <ActionButton
         variant="dangerText"
         label={t('registrations.draft.discard')}
-        onPress={discardAndLeave}
+        onPress={discardDraftAndLeave}
       />
     </Sheet>
   );

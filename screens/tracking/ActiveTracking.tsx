@@ -16,7 +16,7 @@ const ActiveTracking = () => {
   const dispatch = useAppDispatch();
   const {navigate} = useNavigation();
   const {location, backgroundLocation} = useAppSelector(selectPermissions);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isStopSheetOpen, setIsStopSheetOpen] = useState(false);
   const subtitle = useRecorderState(({recording}) =>
     recording
       ? `${recording.track.name} · ${t(`tracking.activities.${recording.track.activity}`)}`
@@ -35,14 +35,17 @@ const ActiveTracking = () => {
         subtitle={subtitle}
         summary={<RecordingFigures />}
         button={
-          <RecordButton action="stop" onPress={() => setIsAsking(true)} />
+          <RecordButton
+            action="stop"
+            onPress={() => setIsStopSheetOpen(true)}
+          />
         }
         caption={t('tracking.captions.recording')}
       />
-      {isAsking && (
+      {isStopSheetOpen && (
         <StopTrackSheet
           onStopped={trackId => navigate('TrackDetail', {trackId})}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsStopSheetOpen(false)}
         />
       )}
     </>

@@ -12,7 +12,7 @@ const StopRecordingCard = () => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const track = useRecordingTrack();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isStopSheetOpen, setIsStopSheetOpen] = useState(false);
 
   return (
     track && (
@@ -22,12 +22,12 @@ const StopRecordingCard = () => {
           variant="danger"
           icon="stop"
           label={t('tracking.stop')}
-          onPress={() => setIsAsking(true)}
+          onPress={() => setIsStopSheetOpen(true)}
         />
-        {isAsking && (
+        {isStopSheetOpen && (
           <StopTrackSheet
             onStopped={() => dispatch(showToast(t('tracking.stopSheet.saved')))}
-            onClose={() => setIsAsking(false)}
+            onClose={() => setIsStopSheetOpen(false)}
           />
         )}
       </>

@@ -18,7 +18,7 @@ const TrackDetailScreen = ({route}: ScreenProps<'TrackDetail'>) => {
   const {formatWork} = useTrackTexts();
   const user = useAppSelector(selectUser);
   const query = useTrackQuery(route.params.trackId);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const track = query.currentData;
 
   if (!track) {
@@ -37,7 +37,7 @@ const TrackDetailScreen = ({route}: ScreenProps<'TrackDetail'>) => {
   const deleteAction = {
     icon: 'delete-outline',
     label: t('tracking.detail.delete'),
-    onPress: () => setIsAsking(true),
+    onPress: () => setIsDeleteSheetOpen(true),
   };
 
   return (
@@ -46,13 +46,13 @@ const TrackDetailScreen = ({route}: ScreenProps<'TrackDetail'>) => {
       subtitle={formatWork(track)}
       actions={canDelete ? [deleteAction] : []}>
       <TrackDetails key={track.id} track={track} />
-      {isAsking && (
+      {isDeleteSheetOpen && (
         <DeleteSheet
           title={t('tracking.detail.deleteTitle')}
           message={t('tracking.detail.deleteMessage')}
           confirmLabel={t('tracking.detail.delete')}
           onDelete={() => dispatch(deleteTrack(track.id))}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsDeleteSheetOpen(false)}
         />
       )}
     </Screen>

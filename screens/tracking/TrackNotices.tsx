@@ -14,13 +14,13 @@ interface TrackNoticesProps {
 const TrackNotices = ({track}: TrackNoticesProps) => {
   const {t} = useTranslation();
   const isDriver = useAppSelector(selectCanWrite);
-  const isRecordedHere = useRecordingTrackId() === track.id;
+  const isRecordingLocally = useRecordingTrackId() === track.id;
   const isRecording = track.state === 'recording';
 
   return (
     <>
       {track.syncState === 'failed' && <FailedUploadLink />}
-      {isRecording && isDriver && !isRecordedHere && (
+      {isRecording && isDriver && !isRecordingLocally && (
         <InlineAlert
           tone="info"
           icon="cellphone"

@@ -30,7 +30,7 @@ const OrderItemSheet = ({order, item, onClose}: OrderItemSheetProps) => {
   const location = useObjectTexts().formatLocation(item, useListOrigin());
   const [isUndoing, setIsUndoing] = useState(false);
   const {doneEntry} = item;
-  const closeBefore = (action: () => void) => () => {
+  const closeBeforeAction = (action: () => void) => () => {
     onClose();
     action();
   };
@@ -47,7 +47,7 @@ const OrderItemSheet = ({order, item, onClose}: OrderItemSheetProps) => {
             tone="success"
             title={t('workOrders.entry.title')}
             description={`${formatter.formatDateTime(doneEntry.createdAt)} · ${doneEntry.createdByName}`}
-            onPress={closeBefore(() =>
+            onPress={closeBeforeAction(() =>
               navigate('RegistrationDetail', {registrationId: doneEntry.id}),
             )}
           />
@@ -56,13 +56,13 @@ const OrderItemSheet = ({order, item, onClose}: OrderItemSheetProps) => {
           icon="directions"
           title={t('registry.route')}
           description={location}
-          onPress={closeBefore(actions.openRoute)}
+          onPress={closeBeforeAction(actions.openRoute)}
         />
         <ListRow
           icon={getKindIcon(item.kind)}
           title={t('workOrders.item.showObject')}
           description={getKindName(i18n, item.kind)}
-          onPress={closeBefore(() =>
+          onPress={closeBeforeAction(() =>
             navigate('ObjectDetail', {objectId: item.id}),
           )}
         />
@@ -70,7 +70,7 @@ const OrderItemSheet = ({order, item, onClose}: OrderItemSheetProps) => {
       {actions.canMarkDone && (
         <ActionButton
           label={actions.markDoneLabel}
-          onPress={closeBefore(actions.openDoneForm)}
+          onPress={closeBeforeAction(actions.openDoneForm)}
         />
       )}
       {actions.canUndo && (

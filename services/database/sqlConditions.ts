@@ -20,10 +20,10 @@ export interface PageOptions {
 export function joinConditions(
   conditions: (SqlCondition | null | undefined)[],
 ): SqlCondition {
-  const present = conditions.filter(condition => !!condition);
+  const presentConditions = conditions.filter(condition => !!condition);
   return {
-    sql: present.map(({sql}) => `(${sql})`).join(' AND ') || '1',
-    params: present.flatMap(({params}) => params),
+    sql: presentConditions.map(({sql}) => `(${sql})`).join(' AND ') || '1',
+    params: presentConditions.flatMap(({params}) => params),
   };
 }
 

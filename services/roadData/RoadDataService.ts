@@ -136,7 +136,7 @@ export class RoadDataService {
     signal: AbortSignal,
   ): Promise<DownloadFailure | null> {
     const areas = await fetchRoadAreas(this.context.api, signal);
-    const area = areas.find(listed => listed.areaCode === areaCode);
+    const area = areas.find(listedArea => listedArea.areaCode === areaCode);
     if (!area) {
       return 'serverError';
     }

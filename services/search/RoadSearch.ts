@@ -23,10 +23,13 @@ import type {RoadNetwork} from '../roadData/RoadNetwork';
 type Municipalities = RoadArea['municipalities'];
 
 /** A word after the first may also start a municipality: "storgata bodø". */
-function buildNameTerms(text: string, known: Municipalities): NameTerm[] {
+function buildNameTerms(
+  text: string,
+  knownMunicipalities: Municipalities,
+): NameTerm[] {
   return getSearchWords(text).map((word, index) => ({
     word,
-    municipalities: (index === 0 ? [] : known)
+    municipalities: (index === 0 ? [] : knownMunicipalities)
       .filter(({name}) =>
         getSearchWords(name).some(part => part.startsWith(word)),
       )

@@ -99,8 +99,10 @@ export class OutboxSender {
   private async isSuperseded(item: OutboxItem): Promise<boolean> {
     const laterItems = await listLaterItems(this.context.database, item);
     return laterItems.some(
-      later =>
-        !hasAttachment(item) || hasAttachment(later) || later.op === 'delete',
+      laterItem =>
+        !hasAttachment(item) ||
+        hasAttachment(laterItem) ||
+        laterItem.op === 'delete',
     );
   }
 }

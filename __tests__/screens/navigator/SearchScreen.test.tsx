@@ -6,7 +6,7 @@ import {createProject} from '../../support/registrationBuilders';
 import {actAsync} from '../../support/renderApp';
 import {enterText, pressButton} from '../../support/userActions';
 
-async function searchFor(text: string) {
+async function enterSearchText(text: string) {
   await pressButton('Search');
   await enterText('Road, reference or object', text);
 }
@@ -15,7 +15,7 @@ test('choosing a reference shows the route to it', async () => {
   const app = await renderNavigator();
   await driveThrough(app, getE6Coordinate(600));
 
-  await searchFor('E6 141 4200');
+  await enterSearchText('E6 141 4200');
   await pressButton(/EV6 S141D1 m4200/);
 
   expect(screen.getByText('3.6 km · 3 min')).toBeVisible();
@@ -23,7 +23,7 @@ test('choosing a reference shows the route to it', async () => {
 
 test('a chosen result is offered as a recent search', async () => {
   await renderNavigator();
-  await searchFor('folla');
+  await enterSearchText('folla');
   await pressButton(/Follaveien/);
   await pressButton('End route');
 
@@ -35,7 +35,7 @@ test('a chosen result is offered as a recent search', async () => {
 test('the server adds roads in counties that are not stored', async () => {
   await renderNavigator();
 
-  await searchFor('veien');
+  await enterSearchText('veien');
 
   expect(await screen.findByText('Tromsøysundvegen')).toBeVisible();
   expect(screen.getAllByText('Follaveien')).toHaveLength(1);
@@ -45,7 +45,7 @@ test('stored results do not wait for a slow server', async () => {
   const {server} = await renderNavigator();
   server.faults.add({type: 'holdResponse', path: '/search'});
 
-  await searchFor('E6 S141 m7000');
+  await enterSearchText('E6 S141 m7000');
 
   expect(
     await screen.findByText('There is no m7000. The range is m0–6000.'),
@@ -57,7 +57,7 @@ test('finds a project offline', async () => {
   await setOnline(app, false);
   await actAsync(() => createProject(app, {name: 'Sørfold bridges'}));
 
-  await searchFor('sorfold');
+  await enterSearchText('sorfold');
 
   expect(await screen.findByText('Sørfold bridges')).toBeVisible();
 });
@@ -65,7 +65,7 @@ test('finds a project offline', async () => {
 test('an empty offline result says that only stored counties were searched', async () => {
   await setOnline(await renderNavigator(), false);
 
-  await searchFor('Tromsøysundvegen');
+  await enterSearchText('Tromsøysundvegen');
 
   expect(
     await screen.findByText(/only the counties stored on this phone/),
@@ -81,7 +81,7 @@ test('finds an object offline', async () => {
   await actAsync(() => app.userServices.sync.syncNow());
   await setOnline(app, false);
 
-  await searchFor('culvert 78');
+  await enterSearchText('culvert 78');
 
   expect(await screen.findByText('Culvert 7896')).toBeVisible();
 });

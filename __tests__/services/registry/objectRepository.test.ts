@@ -205,7 +205,7 @@ test.each([13, 16, 19])(
         {center: CENTER, zoom},
         {width: 390 + 2 * marginDp, height: 700 + 2 * marginDp},
       );
-    const countInView = (marginDp: number) =>
+    const countObjectsInView = (marginDp: number) =>
       objects.filter(object => isInBounds(object, getView(marginDp).bounds))
         .length;
 
@@ -219,7 +219,7 @@ test.each([13, 16, 19])(
       (sum, cluster) => sum + cluster.objectCount,
       0,
     );
-    expect(objectCount).toBeGreaterThanOrEqual(countInView(0));
-    expect(objectCount).toBeLessThanOrEqual(countInView(64));
+    expect(objectCount).toBeGreaterThanOrEqual(countObjectsInView(0));
+    expect(objectCount).toBeLessThanOrEqual(countObjectsInView(64));
   },
 );

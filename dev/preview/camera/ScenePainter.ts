@@ -75,7 +75,7 @@ export class ScenePainter {
   }
 
   /** Fills the surface between two lines that run along the road. */
-  fillBetween(
+  fillBetweenLines(
     first: ScenePoint[],
     second: ScenePoint[],
     style: string | CanvasGradient,

@@ -58,7 +58,7 @@ export function drawRoadSurface(painter: ScenePainter): void {
     '#565f69',
     '#4c545d',
   ]);
-  painter.fillBetween(
+  painter.fillBetweenLines(
     painter.buildLine(-HALF_WIDTH_M, 0, 0.06),
     painter.buildLine(HALF_WIDTH_M, 0, 0.06),
     asphalt,
@@ -69,7 +69,7 @@ export function drawRoadSurface(painter: ScenePainter): void {
   // Snow stays at the edges and between the wheel tracks.
   for (const rightM of [-3.2, -1.6, 0, 1.6, 3.2]) {
     for (let spreadM = 0.1; spreadM < 0.55; spreadM += 0.06) {
-      painter.fillBetween(
+      painter.fillBetweenLines(
         painter.buildLine(rightM - spreadM, 0, 0.05),
         painter.buildLine(rightM + spreadM, 0, 0.05),
         `rgb(238 244 250 / ${Math.abs(rightM) > 3 ? 18 : 5}%)`,
@@ -92,8 +92,8 @@ export function drawRoadSurface(painter: ScenePainter): void {
   }
   for (const side of [-1, 1]) {
     const crest = painter.buildLine(side * 5, 0.55, 0.05);
-    painter.fillBetween(crest, painter.buildLine(side * 7), '#f7fafd');
-    painter.fillBetween(
+    painter.fillBetweenLines(crest, painter.buildLine(side * 7), '#f7fafd');
+    painter.fillBetweenLines(
       painter.buildLine(side * 4.2, 0, 0.08),
       crest,
       side < 0 ? '#cfdcec' : '#e6eef7',
@@ -117,7 +117,7 @@ export function drawGuardrail(painter: ScenePainter): void {
       upM - 0.05 * getDamage(aheadM),
       aheadM,
     ]);
-  painter.fillBetween(
+  painter.fillBetweenLines(
     painter.buildLine(3.95),
     painter.buildLine(4.25),
     'rgb(90 120 165 / 16%)',
@@ -138,6 +138,6 @@ export function drawGuardrail(painter: ScenePainter): void {
     );
   }
   for (const [fromM, toM, color] of BEAM_FACES) {
-    painter.fillBetween(buildBeamLine(fromM), buildBeamLine(toM), color);
+    painter.fillBetweenLines(buildBeamLine(fromM), buildBeamLine(toM), color);
   }
 }

@@ -33,7 +33,7 @@ function addPressListeners(
 ): void {
   let timerId: number | undefined;
   let isHandled = false;
-  const reportOnce = (position: LatLng, isLong: boolean): void => {
+  const reportPressOnce = (position: LatLng, isLong: boolean): void => {
     if (!isHandled) {
       isHandled = true;
       onPress(position, isLong);
@@ -44,15 +44,15 @@ function addPressListeners(
   });
   map.on('mousedown', ({latlng}) => {
     timerId = window.setTimeout(
-      reportOnce,
+      reportPressOnce,
       LONG_PRESS_DURATION_MS,
       latlng,
       true,
     );
   });
   map.on('mouseup mouseout dragstart unload', () => clearTimeout(timerId));
-  map.on('contextmenu', ({latlng}) => reportOnce(latlng, true));
-  map.on('click', ({latlng}) => reportOnce(latlng, false));
+  map.on('contextmenu', ({latlng}) => reportPressOnce(latlng, true));
+  map.on('click', ({latlng}) => reportPressOnce(latlng, false));
 }
 
 const LeafletMapView = ({ref, ...props}: LeafletMapViewProps) => {

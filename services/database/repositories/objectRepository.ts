@@ -20,7 +20,7 @@ import {
   joinConditions,
   type SqlCondition,
 } from '../sqlConditions';
-import {findRareMatches} from './objectWordRepository';
+import {findIndexedMatches} from './objectWordRepository';
 
 const NEARBY_RADIUS_M = 1500;
 const NEAREST_CELL_COUNT = 100;
@@ -183,10 +183,13 @@ export async function listObjects(
   options: NearestOptions,
 ): Promise<ObjectSummary[]> {
   const {origin, limit} = options;
-  const rareMatches = await findRareMatches(database, filter.text ?? '');
-  const condition = joinConditions([rareMatches, buildFilterCondition(filter)]);
+  const indexedMatches = await findIndexedMatches(database, filter.text ?? '');
+  const condition = joinConditions([
+    indexedMatches,
+    buildFilterCondition(filter),
+  ]);
   const objects =
-    origin && !rareMatches
+    origin && !indexedMatches
       ? await selectAroundOrigin(database, condition, origin, limit)
       : null;
   return objects ?? selectObjects(database, condition, options);

@@ -6,7 +6,7 @@ import {buildPlaceholders, MAX_VARIABLE_COUNT} from '../sqlBuilders';
 import type {SqlCondition} from '../sqlConditions';
 
 /** More matches take longer to look up than to find around the origin. */
-const MAX_RARE_MATCH_COUNT = 2000;
+const MAX_INDEXED_MATCH_COUNT = 2000;
 
 function buildForObjects(
   ids: string[],
@@ -37,7 +37,7 @@ export function buildWordInserts(ids: string[]): SqlStatement[] {
 }
 
 /** A condition that names the objects matching `text`. Null for many matches or no words. */
-export async function findRareMatches(
+export async function findIndexedMatches(
   database: Database,
   text: string,
 ): Promise<SqlCondition | null> {
@@ -51,9 +51,9 @@ export async function findRareMatches(
   }>(
     `SELECT COUNT(*) AS matchCount, GROUP_CONCAT(docid) AS rowIds
     FROM (SELECT docid FROM object_words WHERE object_words MATCH ? LIMIT ?)`,
-    [prefixes.join(' '), MAX_RARE_MATCH_COUNT + 1],
+    [prefixes.join(' '), MAX_INDEXED_MATCH_COUNT + 1],
   );
-  return matchCount <= MAX_RARE_MATCH_COUNT
+  return matchCount <= MAX_INDEXED_MATCH_COUNT
     ? {sql: `rowid IN (${rowIds ?? ''})`, params: []}
     : null;
 }

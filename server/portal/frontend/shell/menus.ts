@@ -1,12 +1,12 @@
 /** Closes `menu` on Escape, and when a click or the focus goes elsewhere. */
 export function mountMenu(menu: HTMLDetailsElement, signal: AbortSignal): void {
-  const closeFromOutside = (event: Event) => {
+  const closeOnOutsideEvent = (event: Event) => {
     if (!event.composedPath().includes(menu)) {
       menu.open = false;
     }
   };
-  document.addEventListener('click', closeFromOutside, {signal});
-  document.addEventListener('focusin', closeFromOutside, {signal});
+  document.addEventListener('click', closeOnOutsideEvent, {signal});
+  document.addEventListener('focusin', closeOnOutsideEvent, {signal});
   menu.addEventListener('keydown', event => {
     if (event.key === 'Escape') {
       menu.open = false;

@@ -14,21 +14,21 @@ interface LiveHandlers {
 function throttleRefresh(refresh: () => void): () => void {
   let isPending = false;
   let isThrottled = false;
-  const runPending = () => {
+  const runPendingRefresh = () => {
     if (isPending && !isThrottled && !document.hidden) {
       isPending = false;
       isThrottled = true;
       refresh();
       setTimeout(() => {
         isThrottled = false;
-        runPending();
+        runPendingRefresh();
       }, MIN_REFRESH_INTERVAL_MS);
     }
   };
-  document.addEventListener('visibilitychange', runPending);
+  document.addEventListener('visibilitychange', runPendingRefresh);
   return () => {
     isPending = true;
-    runPending();
+    runPendingRefresh();
   };
 }
 

@@ -112,7 +112,7 @@ export class ObjectPicker {
       this.field.value = [...ids].join();
       this.field.dispatchEvent(new Event('input', {bubbles: true}));
       // A deselected row stays in the list, so that it can be selected again.
-      if (hasGrown && this.showsSelection()) {
+      if (hasGrown && this.isSelectionShown()) {
         this.followsList = false;
         this.filters.requestSubmit();
       }
@@ -140,13 +140,13 @@ export class ObjectPicker {
     ];
   }
 
-  private showsSelection(): boolean {
+  private isSelectionShown(): boolean {
     return new FormData(this.filters).get('scope') === 'selected';
   }
 
   /** The filters are hidden, and do not apply, while the list shows the selection. */
   private buildUrl(name: 'featuresUrl' | 'idsUrl'): string {
-    const entries = this.showsSelection()
+    const entries = this.isSelectionShown()
       ? []
       : [...new FormData(this.filters)];
     const query = new URLSearchParams(entries.map(entry => entry.map(String)));
