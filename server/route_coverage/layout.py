@@ -51,8 +51,10 @@ def build_layout(ranges: Iterable[ReferenceRange], locator: ReferenceLocator) ->
             is_junction=is_junction_part(part.stretch) and high - low <= MAX_JUNCTION_M,
         )
         stored_ranges.append(asdict(route_range) | {"path": _encode_path(part, locator)})
-        underground = intersect_intervals([(low, high)], locator.get_tunnel_intervals(part.stretch))
-        tunnels += [sort_ends(*map(route_range.get_position, metres)) for metres in underground]
+        tunnel_metres = intersect_intervals(
+            [(low, high)], locator.get_tunnel_intervals(part.stretch)
+        )
+        tunnels += [sort_ends(*map(route_range.get_position, metres)) for metres in tunnel_metres]
         length_m += route_range.length_m
         check_route_limits(len(stored_ranges), length_m)
     stored_tunnels = [
@@ -72,9 +74,9 @@ def _split_ranges(
 ) -> Iterator[tuple[ReferenceRange, bool]]:
     """Yields each new part of `ranges`, and whether it is one-way."""
     used: defaultdict[Stretch, list[Interval]] = defaultdict(list)
-    for whole in ranges:
-        stretch = whole.stretch
-        requested = sort_ends(whole.from_metre, whole.to_metre)
+    for source_range in ranges:
+        stretch = source_range.stretch
+        requested = sort_ends(source_range.from_metre, source_range.to_metre)
         unused = subtract_intervals([requested], used[stretch])
         used[stretch].append(requested)
         existing = intersect_intervals(unused, locator.get_intervals(stretch))
@@ -87,7 +89,7 @@ def _split_ranges(
             *((metres, False) for metres in intersect_intervals(existing, two_way)),
             *((metres, True) for metres in subtract_intervals(existing, two_way)),
         ]
-        step = 1 if whole.to_metre >= whole.from_metre else -1
+        step = 1 if source_range.to_metre >= source_range.from_metre else -1
         for metres, is_one_way in sorted(parts)[::step]:
             if metres[1] - metres[0] >= 1:
                 yield ReferenceRange(stretch, *metres[::step]), is_one_way

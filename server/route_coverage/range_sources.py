@@ -116,7 +116,7 @@ def _join_ranges(ranges: list[ReferenceRange]) -> list[ReferenceRange]:
 def _drop_repeats(ranges: list[ReferenceRange]) -> list[ReferenceRange]:
     """Also drops the other side of each roundabout, which a single trip could never cover."""
     used: defaultdict[Stretch, list[Interval]] = defaultdict(list)
-    kept = []
+    unique_ranges = []
     is_on_new_road = False
     for part in ranges:
         metres = sort_ends(part.from_metre, part.to_metre)
@@ -131,8 +131,10 @@ def _drop_repeats(ranges: list[ReferenceRange]) -> list[ReferenceRange]:
         if is_on_new_road:
             used[part.stretch] += unused
             step = 1 if part.to_metre > part.from_metre else -1
-            kept += [ReferenceRange(part.stretch, *ends[::step]) for ends in unused[::step]]
-    return kept
+            unique_ranges += [
+                ReferenceRange(part.stretch, *ends[::step]) for ends in unused[::step]
+            ]
+    return unique_ranges
 
 
 def _trim_ends(ranges: list[ReferenceRange]) -> list[ReferenceRange]:

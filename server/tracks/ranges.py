@@ -90,13 +90,13 @@ def _continue_range(
         return [replace(current, last_seq=point.seq)]
 
     extended = replace(current, to_metre=metre, ended_at=point.recorded_at, last_seq=point.seq)
-    has_stood_still = previous.recorded_at - current.ended_at > MAX_STANDSTILL
-    if not is_u_turn and not has_stood_still:
+    has_long_standstill = previous.recorded_at - current.ended_at > MAX_STANDSTILL
+    if not is_u_turn and not has_long_standstill:
         return [extended]
     following = replace(
         extended,
         from_metre=current.to_metre,
-        started_at=previous.recorded_at if has_stood_still else current.ended_at,
+        started_at=previous.recorded_at if has_long_standstill else current.ended_at,
         first_seq=point.seq,
         is_connected=True,
     )

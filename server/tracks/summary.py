@@ -35,8 +35,8 @@ def extend_summary(track: Track) -> None:
 def _list_next_points(track: Track) -> list[Point]:
     first_seq = track.point_count
     stored = track.points.filter(seq__range=(first_seq, first_seq + limits.POINTS_PER_UPLOAD))
-    numbered = enumerate(stored.list_values(), first_seq)
-    return [point for _, point in takewhile(lambda pair: pair[0] == pair[1].seq, numbered)]
+    numbered_points = enumerate(stored.list_values(), first_seq)
+    return [point for _, point in takewhile(lambda pair: pair[0] == pair[1].seq, numbered_points)]
 
 
 def _replace_last_leg(track: Track, points: list[Point]) -> None:

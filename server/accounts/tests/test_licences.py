@@ -89,9 +89,9 @@ def test_audit_log_is_append_only(user, method_name):
 
 
 def test_expiring_licences_exclude_expired_revoked_and_distant_ones():
-    soon = timezone.now() + timedelta(days=10)
-    expiring_user = UserFactory(licence__valid_until=soon)
-    UserFactory(licence__valid_until=soon, licence__status="revoked")
+    valid_until = timezone.now() + timedelta(days=10)
+    expiring_user = UserFactory(licence__valid_until=valid_until)
+    UserFactory(licence__valid_until=valid_until, licence__status="revoked")
     UserFactory(licence__status="expired")
     UserFactory()
 

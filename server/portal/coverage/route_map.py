@@ -45,9 +45,11 @@ class RouteGeometry:
         self._lines = [MeasuredLine(decode_polyline(stored["path"])) for stored in route.ranges]
 
     def slice_lines(self, intervals: list[Interval]) -> Iterator[tuple[RouteRange, Vertices]]:
-        for whole, line in zip(self._ranges, self._lines, strict=True):
-            for part in slice_route([whole], intervals):
-                fractions = ((end_m - whole.start_m) / whole.length_m for end_m in part.interval)
+        for route_range, line in zip(self._ranges, self._lines, strict=True):
+            for part in slice_route([route_range], intervals):
+                fractions = (
+                    (end_m - route_range.start_m) / route_range.length_m for end_m in part.interval
+                )
                 yield part, line.slice_vertices(*fractions)
 
     def build_end_markers(self) -> list[Marker]:
@@ -101,9 +103,9 @@ def _classify_by_age(coverage: Coverage) -> Iterator[tuple[AgeClass, list[Interv
         missed = find_missed_stretches(
             route.route_ranges, spans, is_each_direction=route.is_each_direction
         )
-        older = merge_intervals(stretch.range.interval for stretch in missed)
-        yield age, subtract_intervals(remaining, older)
-        remaining = older
+        older_intervals = merge_intervals(stretch.range.interval for stretch in missed)
+        yield age, subtract_intervals(remaining, older_intervals)
+        remaining = older_intervals
         if not remaining:
             return
     yield (

@@ -128,7 +128,7 @@ def parse_header(cells: list[str], *, has_sheet_kind: bool = False) -> Header | 
         if not required <= indexes.keys():
             for column in required | optional:
                 indexes.pop(column, None)
-    return Header(cells, indexes, _name_attributes(cells, indexes))
+    return Header(cells, indexes, _get_attribute_names(cells, indexes))
 
 
 def _match_columns(cells: list[str], has_sheet_kind: bool) -> dict[Column, int]:
@@ -150,7 +150,7 @@ def _get_header_key(cell: str) -> str:
     return _QUALIFIER_PATTERN.sub("", fold_name(name)).replace(" ", "")
 
 
-def _name_attributes(cells: list[str], indexes: dict[Column, int]) -> dict[int, str]:
+def _get_attribute_names(cells: list[str], indexes: dict[Column, int]) -> dict[int, str]:
     used_indexes = {index for column, index in indexes.items() if column != Column.MUNICIPALITY}
     is_report = Column.SECTION in indexes
     name_counts: Counter[str] = Counter()

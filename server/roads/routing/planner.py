@@ -57,8 +57,8 @@ def find_route(origin: tuple[float, float], destination: tuple[float, float]) ->
     destination_snaps = _snap_position(graph, destination, "destination")
     departures = _list_departures(origin_snaps)
     arrivals = _list_arrivals(destination_snaps)
-    direct = _find_direct_option(origin_snaps, destination_snaps)
-    direct_cost_s = direct.cost_s if direct else math.inf
+    direct_option = _find_direct_option(origin_snaps, destination_snaps)
+    direct_cost_s = direct_option.cost_s if direct_option else math.inf
     distance_m = get_distance_m(origin, destination)
 
     for max_cost_s in (FIRST_PASS_BASE_COST_S + distance_m * FIRST_PASS_COST_S_PER_M, math.inf):
@@ -70,8 +70,8 @@ def find_route(origin: tuple[float, float], destination: tuple[float, float]) ->
         if path:
             first_leg, last_leg = departures[path.first_node].leg, arrivals[path.last_node].leg
             return Route([first_leg, *_load_legs(path.edges), last_leg])
-        if direct and direct_cost_s <= max_cost_s:
-            return Route([direct.leg])
+        if direct_option and direct_cost_s <= max_cost_s:
+            return Route([direct_option.leg])
     raise RouteError("no_route", "No drivable route connects the origin and the destination.")
 
 
@@ -124,13 +124,13 @@ def _list_arrivals(snaps: list[Snap]) -> dict[str, Option]:
 
 
 def _select_cheapest_per_node(options: Iterable[tuple[str, Option]]) -> dict[str, Option]:
-    cheapest: dict[str, Option] = {}
+    cheapest_by_node: dict[str, Option] = {}
     for node, option in options:
         if option.leg.is_permitted and (
-            node not in cheapest or option.cost_s < cheapest[node].cost_s
+            node not in cheapest_by_node or option.cost_s < cheapest_by_node[node].cost_s
         ):
-            cheapest[node] = option
-    return cheapest
+            cheapest_by_node[node] = option
+    return cheapest_by_node
 
 
 def _find_direct_option(origin_snaps: list[Snap], destination_snaps: list[Snap]) -> Option | None:

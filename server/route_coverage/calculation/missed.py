@@ -21,12 +21,12 @@ def find_missed_stretches(
     route: Sequence[RouteRange], spans: Sequence[Span], *, is_each_direction: bool
 ) -> list[MissedStretch]:
     whole_route = [(0, route[-1].interval[1])]
-    undriven = subtract_intervals(whole_route, (span.interval for span in spans))
-    missed = [MissedStretch(part, 0) for part in slice_route(route, undriven)]
+    undriven_intervals = subtract_intervals(whole_route, (span.interval for span in spans))
+    missed = [MissedStretch(part, 0) for part in slice_route(route, undriven_intervals)]
     for lane in split_into_lanes(route, spans, is_each_direction=is_each_direction):
         if lane.direction:
             gaps = subtract_intervals(
-                whole_route, [*undriven, *(span.interval for span in lane.spans)]
+                whole_route, [*undriven_intervals, *(span.interval for span in lane.spans)]
             )
             long_gaps = [(start, end) for start, end in gaps if end - start > MIN_ONE_DIRECTION_M]
             parts = slice_route(lane.ranges, long_gaps)

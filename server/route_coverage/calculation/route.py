@@ -55,11 +55,16 @@ def slice_route(route: Sequence[RouteRange], intervals: Iterable[Interval]) -> l
     """Returns the parts of `route` that lie within the position `intervals`."""
     parts = []
     for start_m, end_m in intervals:
-        for whole in route:
-            low, high = round(max(start_m, whole.start_m)), round(min(end_m, whole.interval[1]))
-            if low < high and (low, high) == whole.interval:
-                parts.append(whole)
+        for route_range in route:
+            low, high = (
+                round(max(start_m, route_range.start_m)),
+                round(min(end_m, route_range.interval[1])),
+            )
+            if low < high and (low, high) == route_range.interval:
+                parts.append(route_range)
             elif low < high:
-                from_metre, to_metre = whole.get_metre(low), whole.get_metre(high)
-                parts.append(replace(whole, from_metre=from_metre, to_metre=to_metre, start_m=low))
+                from_metre, to_metre = route_range.get_metre(low), route_range.get_metre(high)
+                parts.append(
+                    replace(route_range, from_metre=from_metre, to_metre=to_metre, start_m=low)
+                )
     return parts

@@ -76,9 +76,9 @@ def test_covered_share_is_that_of_the_distinct_metres_driven(route_spans):
 
 @given(st.lists(spans))
 def test_each_direction_never_gives_a_higher_share_than_either(route_spans):
-    either, each = (
+    either_share, each_share = (
         get_covered_share(ROUTE, find_missed_stretches(ROUTE, route_spans, **rule), **rule)
         for rule in ({"is_each_direction": False}, {"is_each_direction": True})
     )
 
-    assert 0 <= each <= either <= 1
+    assert 0 <= each_share <= either_share <= 1

@@ -37,9 +37,9 @@ def mirrored_counties(django_db_setup, django_db_blocker):
 
 def is_station_found(api_client, station):
     results = api_client.get("/search", {"q": station["expected_label"]}).json()["results"]
-    official = Coordinate(float(station["lat"]), float(station["lon"]))
+    expected_coordinate = Coordinate(float(station["lat"]), float(station["lon"]))
     return any(
-        get_distance_m(official, Coordinate(result["lat"], result["lon"])) <= 10
+        get_distance_m(expected_coordinate, Coordinate(result["lat"], result["lon"])) <= 10
         for result in results[:1]
     )
 

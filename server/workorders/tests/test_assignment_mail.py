@@ -28,12 +28,12 @@ def broker_timeout(monkeypatch):
     """Makes the broker hang until the test ends. The event is set when a send has failed."""
     test_end, timeout = Event(), Event()
 
-    def wait_and_fail():
+    def fail_after_test_end():
         test_end.wait(10)
         timeout.set()
         raise OperationalError
 
-    task = Mock(delay=wait_and_fail, **{"app.conf.task_always_eager": False})
+    task = Mock(delay=fail_after_test_end, **{"app.conf.task_always_eager": False})
     monkeypatch.setattr("workorders.services.send_assignment_mails", task)
     yield timeout
     test_end.set()

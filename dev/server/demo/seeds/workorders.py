@@ -129,8 +129,8 @@ def create_demo_data() -> None:
     points_by_label = {point.label: point for point in build_demo_drive(DRIVE_SPACING_M)}
     now = timezone.localtime()
     for demo_order in ORDERS:
-        morning = now.replace(hour=7, minute=20) + timedelta(days=demo_order.assigned_day)
-        order = _create_order(demo_order, assigned_at=min(morning, now))
+        scheduled_at = now.replace(hour=7, minute=20) + timedelta(days=demo_order.assigned_day)
+        order = _create_order(demo_order, assigned_at=min(scheduled_at, now))
         if demo_order.done_count:
             _perform_work(order, demo_order, points_by_label)
     PendingAssignmentMail.objects.all().delete()

@@ -57,12 +57,14 @@ def render_order_pdf(user: User, order: WorkOrder) -> bytes:
             _("Work performed"), user, registrations.filter(work_order=order)
         ),
     ]
-    parties = [
+    subtitle_parts = [
         order.project.name if order.project else "",
         order.organisation.name,
         order.assignee.display_name,
     ]
-    return render_document(_("Work order"), order.title, " · ".join(filter(None, parties)), story)
+    return render_document(
+        _("Work order"), order.title, " · ".join(filter(None, subtitle_parts)), story
+    )
 
 
 def _list_figures(order: WorkOrder, items: list[WorkOrderItem]) -> list[tuple[str, str, str]]:

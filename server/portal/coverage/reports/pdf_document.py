@@ -163,7 +163,9 @@ def _build_row(
     return [
         build_text(
             _format_value(value, column),
-            text_style if column.decimal_places is None else style.align_right(text_style),
+            text_style
+            if column.decimal_places is None
+            else style.build_right_aligned_style(text_style),
         )
         for value, column in zip(values, columns, strict=True)
     ]

@@ -50,7 +50,7 @@ def register_fonts() -> None:
 
 
 @cache
-def align_right(style: ParagraphStyle) -> ParagraphStyle:
+def build_right_aligned_style(style: ParagraphStyle) -> ParagraphStyle:
     return ParagraphStyle(f"{style.name}-right", style, alignment=TA_RIGHT)
 
 
