@@ -8,7 +8,7 @@ import {
 import type {MapMarker} from './mapOverlay';
 import type {Coordinate} from './position';
 
-/** Fewer markers stay separate: their icons say more than a count. */
+/** Fewer markers are not clustered, since a count would hide their icons. */
 const MIN_CLUSTERED_MARKER_COUNT = 20;
 const CLUSTER_RADIUS_DP = 40;
 

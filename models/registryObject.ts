@@ -33,7 +33,7 @@ export interface RegistryObject extends ObjectSummary {
   /** The id in NVDB or in the imported file, or empty. */
   externalId: string;
   attributes: Record<string, string>;
-  /** The latest time among the object's done entries. */
+  /** The time of its most recent done entry. */
   lastWorkAt: number | null;
 }
 

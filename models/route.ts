@@ -6,7 +6,7 @@ import type {Coordinate, Fix} from './position';
 const ARRIVAL_RADIUS_M = 30;
 const MAX_ROUTE_DEVIATION_M = 40;
 const MIN_REQUEST_INTERVAL_MS = 10 * SECOND_MS;
-/** From the same origin, the server would give the same answer. */
+/** From the same origin, the server would return the same response. */
 const MIN_REROUTE_DISTANCE_M = 50;
 const MIN_REFUSAL_RETRY_DISTANCE_M = 500;
 

@@ -60,7 +60,7 @@ for (const {login, expectedRoute} of CRAWLS) {
   test(`every page of the ${login} passes the audit`, async ({portal}) => {
     test.slow();
     await signInToPortal(portal, login);
-    // Bokmål has the longer words, so it is the harder case for the layout.
+    // Bokmål has the longer words, so it is the worst case for overflow.
     await setPortalLanguage(portal, 'nb');
 
     const routes = await crawlPortal(portal, auditPortalPage);

@@ -1,4 +1,4 @@
-/** What happens to a rendered app without a touch. */
+/** Device and sync events for a rendered app. */
 import {getE6Coordinate} from '../../dev/fakeServer/roadFixture';
 import type {FixInput} from '../../dev/standIns/FakePhone';
 import {actAsync} from './renderApp';

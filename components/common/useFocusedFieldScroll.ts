@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
-/** Room for the hint or error under a field. */
+/** The height of the hint or error under a field. */
 const FIELD_MARGIN = 36;
 
 /**

@@ -5,7 +5,7 @@ import DetailRow from '../common/DetailRow';
 import RowGroup from '../common/RowGroup';
 import SectionTitle from '../common/SectionTitle';
 
-/** An NVDB object can have dozens, which would push the history out of reach. */
+/** An NVDB object can have dozens, which would move the history far below the viewport. */
 const COLLAPSED_COUNT = 5;
 
 interface AttributeListProps {

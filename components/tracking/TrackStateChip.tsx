@@ -16,7 +16,7 @@ interface TrackStateChipProps {
 const TrackStateChip = ({track: {state, syncState}}: TrackStateChipProps) => {
   const {t} = useTranslation();
 
-  // A recording track has unsent points most of the time, which is no news.
+  // A recording track usually has unsent points, so its `syncState` is not shown.
   return state === 'synced' ||
     (state !== 'recording' && syncState !== 'synced') ? (
     <SyncStateChip state={syncState} />

@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.lg,
     paddingHorizontal: spacing.sm,
   },
-  // The button lies on the curve, which leaves the map room beside a warning.
+  // The button lies on the curve, which leaves height for both the map and a warning.
   compactFooter: {
     gap: spacing.xs,
     marginTop: -CURVE_HEIGHT,

@@ -16,7 +16,7 @@ import {useOrderTexts} from './useOrderTexts';
 interface WorkOrderCardProps {
   order: WorkOrder;
   now: number;
-  /** Anyone else sees the assignee's name, and no news. */
+  /** If false, the card names the assignee and never marks the order as new. */
   isAssignee: boolean;
   onPress(): void;
 }

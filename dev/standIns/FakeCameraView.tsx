@@ -6,7 +6,7 @@ import {createTestImage} from './testImage';
 
 export const FAKE_CAMERA_TEST_ID = 'camera';
 
-/** What the lens sees. A test replaces `captureFrame` with `jest.spyOn`. */
+/** The source of captured images. A test replaces `captureFrame` with `jest.spyOn`. */
 export const fakeSensor = {
   captureFrame: (): Promise<string> => createTestImage(),
 };

@@ -30,7 +30,7 @@ export class NativeBackgroundLocation implements BackgroundLocation {
 
   /**
    * Call once per launch of the UI. Android drops the library's native
-   * listeners with the activity, while the JavaScript runtime lives on.
+   * listeners with the activity, while the JavaScript runtime persists.
    */
   initialize(): Promise<unknown> {
     // A reset would discard the configuration of a recording in progress.

@@ -4,7 +4,7 @@ import designTokens from '../../assets/designTokens.json';
 import {CHART_AXIS_WIDTH, type LineChartProps} from '../LineChart';
 
 const SECTION_COUNT = 2;
-/** Room for half of the top and bottom labels. */
+/** Fits half the height of the top and bottom labels. */
 const VERTICAL_PADDING = 8;
 /** The library adds this to the plot height and the paddings. */
 const LIBRARY_EXTRA_HEIGHT = 5;

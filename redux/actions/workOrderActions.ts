@@ -35,7 +35,7 @@ export function undoDoneEntry(id: string): AppThunk<boolean> {
   return runOrderOperation(orders => orders.deleteRegistration(id));
 }
 
-/** The user did not ask for this write, so a failure only leaves the badge on. */
+/** This write is automatic, so a failure only leaves the badge on. */
 export function markOrderRead(order: WorkOrder): AppThunk {
   return (_dispatch, _getState, services) =>
     services

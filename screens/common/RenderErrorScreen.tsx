@@ -8,7 +8,7 @@ interface RenderErrorScreenProps {
   onRestart(): void;
 }
 
-/** Replaces navigation after a render error. The services run on, so Stop stays in reach. */
+/** Replaces navigation after a render error. The services keep running, so it offers Stop. */
 const RenderErrorScreen = ({onRestart}: RenderErrorScreenProps) => {
   const {t} = useTranslation();
   const isRecording = !!useRecordingTrackId();

@@ -15,7 +15,7 @@ import {shadow, spacing, useAppTheme} from '../../components/common/theme';
 import {useIsKeyboardVisible} from '../../components/common/useIsKeyboardVisible';
 import StatusBanners from './StatusBanners';
 
-/** In a lower window, the keyboard, header and footer leave no room for a field. */
+/** In a lower window, the keyboard, header and footer leave too little height for a field. */
 const MIN_TYPING_HEIGHT = 480;
 
 interface ScreenLayoutProps extends Pick<

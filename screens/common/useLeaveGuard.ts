@@ -7,7 +7,7 @@ import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 export interface LeaveGuard {
-  /** The user has tried to leave, and the screen must ask. */
+  /** A navigation is blocked until `confirmLeave` or `cancelLeave`. */
   needsConfirmation: boolean;
   confirmLeave(): void;
   cancelLeave(): void;

@@ -17,7 +17,7 @@ function advanceOrigin(
   return hasMoved ? {lat: fix.lat, lon: fix.lon} : origin;
 }
 
-/** The position to sort by. It ignores GPS drift, so that rows stay under the finger. */
+/** The position to sort by. It ignores GPS drift, which would reorder the rows. */
 export function useListOrigin(): Coordinate | null {
   const {position} = useServices().roads;
   const [origin, setOrigin] = useState(() =>

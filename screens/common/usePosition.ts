@@ -16,7 +16,7 @@ export function usePosition(): PositionState {
   return useSyncExternalStore(subscribe, position.getState);
 }
 
-/** The last fix when the screen opened, so that nothing moves under the finger. */
+/** The last fix when the screen opened. Later fixes do not change it. */
 export function useInitialFix(): Fix | null {
   const {position} = useServices().roads;
   const [fix] = useState(() => getLastFix(position.getState()));

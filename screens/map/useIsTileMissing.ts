@@ -26,7 +26,7 @@ export function useIsTileMissing(
   const [isMissing, setIsMissing] = useState(false);
   const [check, setCheck] = useState<TileCheck | null>(null);
 
-  // A pending check is not restarted: in follow mode the camera never rests.
+  // A pending check is not restarted: in follow mode the camera moves continuously.
   if (camera && (!check || check.isComplete)) {
     if (camera !== check?.camera) {
       setCheck({camera, delayMs: TILE_TIMEOUT_MS, isComplete: false});

@@ -17,7 +17,7 @@ import {useSearch} from './useSearch';
 const SearchScreen = ({navigation}: ScreenProps<'Search'>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  // A fixed origin keeps the rows from moving under the finger.
+  // A fixed origin keeps the order of the rows stable.
   const origin = useInitialFix();
   const [input, setInput] = useState('');
   const text = input.trim();

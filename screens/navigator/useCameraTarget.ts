@@ -16,7 +16,7 @@ import {SECOND_MS} from '../../utils/time';
 import {useServices} from '../common/ServicesContext';
 import type {NavigatorCamera} from './useNavigatorCamera';
 
-// A driver must not need to touch the screen to get the map back.
+// Following resumes without input, so that a driver need not touch the screen.
 const AUTO_RECENTRE_DELAY_MS = 15 * SECOND_MS;
 const AUTO_RECENTRE_SPEED_MPS = 3;
 /** Keeps a route clear of the buttons and the scale. */

@@ -25,7 +25,7 @@ const LocationPickerScreen = ({
   const dispatch = useAppDispatch();
   const {requestId, startsWithKeyboard} = route.params;
   const [location, setLocation] = useState(route.params.location);
-  // The map stays still while the pin is dragged.
+  // The camera does not move while the pin is dragged.
   const [center, setCenter] = useState<Coordinate | null>(location);
   const latestPin = useRef<Coordinate>(null);
 

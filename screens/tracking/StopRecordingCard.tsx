@@ -7,7 +7,7 @@ import {showToast} from '../../redux/slices/noticeSlice';
 import StopTrackSheet from './StopTrackSheet';
 import {useRecordingTrack} from './useRecorderState';
 
-/** Stop for the Licence Blocked screen, where the Tracking tab is out of reach. */
+/** Stop for the Licence Blocked screen, where the Tracking tab is unavailable. */
 const StopRecordingCard = () => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();

@@ -12,7 +12,7 @@ interface TrackingFrameProps {
   subtitle: string;
   summary: ReactNode;
   button: ReactNode;
-  /** Left out beside a warning, which needs its room and can contradict it. */
+  /** Left out beside a warning, which needs its height and can contradict it. */
   caption: string;
 }
 

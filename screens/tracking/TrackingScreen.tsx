@@ -36,7 +36,7 @@ const TrackingScreen = ({route, navigation}: TrackingScreenProps) => {
     }
   }, [hasLocation, isRecording, navigation, openNewTrack, workOrderId]);
 
-  // Stop must stay in reach, also after the role or a permission has changed.
+  // Stop must stay available, also after the role or a permission has changed.
   if (isRecording) {
     return <ActiveTracking />;
   }

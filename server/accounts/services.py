@@ -55,7 +55,7 @@ def issue_licence(
 def renew_licence(
     *, user: User, valid_until: datetime, actor: User | None, reason: str = ""
 ) -> Licence | None:
-    """Returns None for a missing or revoked licence, so a bulk renewal reinstates nobody."""
+    """Returns None for a missing or revoked licence, so a bulk renewal reinstates none."""
     licence = _lock_unrevoked_licence(user)
     if licence is not None:
         licence.valid_until = valid_until

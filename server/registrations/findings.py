@@ -45,7 +45,7 @@ def refresh_findings(order: WorkOrder, **kwargs: Any) -> None:
     if order.deleted:
         _update_findings(findings, order, follow_up_order=None, resolved_at=None)
         return
-    # A partial completion does not say which of the findings without an object were dealt with.
+    # A partial completion does not say which of the findings without an object are resolved.
     completed_at = None if order.is_partial else order.completed_at
     item = order.items.filter(registry_object=OuterRef("registry_object"))
     resolved_at = Case(

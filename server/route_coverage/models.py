@@ -248,7 +248,7 @@ class Passage(models.Model):
 
 
 class PendingTrack(models.Model):
-    """A track whose passages are out of date. It outlasts a job that was never queued."""
+    """A track whose passages are out of date. The row persists if its job is never queued."""
 
     track = models.OneToOneField(
         Track, primary_key=True, on_delete=models.CASCADE, related_name="+"

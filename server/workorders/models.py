@@ -185,7 +185,7 @@ class WorkOrderEvent(AppendOnlyModel):
 
 
 class PendingAssignmentMail(models.Model):
-    """Stored with the assignment, so that the e-mail outlasts an outage of Redis or SMTP."""
+    """Stored with the assignment, so that an outage of Redis or SMTP cannot lose the e-mail."""
 
     work_order = models.ForeignKey(WorkOrder, on_delete=models.CASCADE, related_name="+")
     recipient = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")

@@ -92,7 +92,7 @@ export class PhotoFiles {
     return getPhotoPath(this.context.user.id, photoId, variant);
   }
 
-  /** On a full disk, the images that can be fetched again make room. */
+  /** On a full disk, evicts the images that can be fetched again. */
   private async writeFile(path: string, base64: string): Promise<void> {
     const {fileSystem} = this.context.device;
     try {

@@ -26,7 +26,7 @@ export class PhotoService {
     private readonly files: PhotoFiles,
   ) {}
 
-  /** The user's registrations with room for `photo`: nearby ones, then recent ones. */
+  /** The user's registrations that can take `photo`: nearby ones, then recent ones. */
   async listAttachTargets({lat, lon}: CapturedPhoto): Promise<Registration[]> {
     const {database, user} = this.context;
     const nearby =

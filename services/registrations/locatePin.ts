@@ -8,7 +8,7 @@ export async function locatePin(
   network: RoadNetwork,
   {lat, lon}: Coordinate,
 ): Promise<RecordLocation> {
-  // Unreadable road data must not cost a record its coordinates.
+  // With unreadable road data, the record still gets its coordinates.
   const roadRef = await network
     .findNearest({lat, lon})
     .then(getMatchedReference, () => null);

@@ -25,7 +25,7 @@ export class RoadMatcher {
 
   constructor(private readonly network: RoadNetwork) {}
 
-  /** Never rejects: unreadable road data must not cost a record its coordinates. */
+  /** Never rejects: with unreadable road data, a record still gets its coordinates. */
   matchFix(fix: Fix): Promise<RoadMatch> {
     return this.selectMatch(fix).catch(() => ({status: 'noData'}));
   }

@@ -72,7 +72,7 @@ export class RecordingWriter {
         buildTrackChange(stored.track, 'update', {hasPoints: true}),
       );
     }
-    // An outbox commit reloads lists and wakes the sync engine: too much for every fix.
+    // An outbox commit reloads lists and starts a sync run, which is too slow for every fix.
     await (write.changes.length > 0
       ? this.context.outbox.commit(write.statements, write.changes)
       : this.context.database.executeBatch(write.statements));

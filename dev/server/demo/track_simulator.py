@@ -1,4 +1,4 @@
-"""Believable tracks along any sequence of road positions."""
+"""Simulated tracks along any sequence of road positions."""
 
 import math
 import random

@@ -57,7 +57,7 @@ class NvdbClient:
         return self.iterate_records(SEGMENTS_PATH, {"fylke": county_code, **SEGMENT_PARAMETERS})
 
     def iterate_records(self, path: str, parameters: Parameters) -> Iterator[Record]:
-        """Yields the records of every page. A short page may have a successor."""
+        """Yields the records of every page. A partial page does not end the paging."""
         page_parameters = dict(parameters)
         while True:
             records, cursor = self._fetch_page(path, page_parameters)

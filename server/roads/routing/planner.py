@@ -17,7 +17,7 @@ SNAP_RADII_M = (50, 400, MAX_SNAP_DISTANCE_M)
 SNAP_MARGIN_M = 100
 # High enough that such a road is chosen only when the nearest one leads nowhere.
 SNAP_PENALTY_S_PER_M = 100
-# Most routes cost less than this; the limit spares a short route a search of the whole network.
+# Most routes cost less than this; the limit avoids searching the whole graph for a short route.
 FIRST_PASS_BASE_COST_S = 900
 FIRST_PASS_COST_S_PER_M = 0.25
 

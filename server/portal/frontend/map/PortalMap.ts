@@ -39,7 +39,7 @@ declare global {
   }
 }
 
-/** The sides leave room for the zoom buttons and for a caption. */
+/** The horizontal padding clears the zoom buttons and a caption. */
 const FIT_PADDING_PX = L.point(76, 36);
 const CLICK_TOLERANCE_PX = 12;
 const MAX_CLICK_TOLERANCE_M = 500;
