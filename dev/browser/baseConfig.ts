@@ -21,7 +21,7 @@ function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
 
-export const LAUNCH_OPTIONS = {
+const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
     '--disable-gpu',

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 /** Three valid rows, and three that are rejected for two causes. */
-export const OBJECT_FILE_CONTENT = [
+const OBJECT_FILE_CONTENT = [
   'Id;Objekttype;Navn;Breddegrad;Lengdegrad;Vegreferanse;Materiale',
   '1;Stikkrenne;Sjøgata inlet;67,2501;15,4010;;Betong',
   '2;Kum;Storgata drain;67,2512;15,4032;;Betong',

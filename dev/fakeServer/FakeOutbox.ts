@@ -4,11 +4,11 @@ import type {PostBody} from './Router';
 
 type OutboxItem = PostBody<'/sync/outbox'>;
 
-export interface ReceivedItem<Payload> extends Omit<OutboxItem, 'payload'> {
+interface ReceivedItem<Payload> extends Omit<OutboxItem, 'payload'> {
   payload: Payload;
 }
 
-export interface EntityHandler<Payload> {
+interface EntityHandler<Payload> {
   store: {markChanged(id: string): void};
   /** Runs once per item id. It refuses an item by throwing `HttpError`. */
   applyItem(item: ReceivedItem<Payload>, user: User): void;

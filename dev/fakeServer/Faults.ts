@@ -31,7 +31,7 @@ export type Fault =
   | {type: 'offline'}
   | {type: 'timeout'};
 
-export type ActiveFault = Fault & RequestFilter & {removal: Promise<void>};
+type ActiveFault = Fault & RequestFilter & {removal: Promise<void>};
 
 export class Faults {
   private readonly removers = new Map<ActiveFault, Unsubscribe>();

@@ -6,7 +6,7 @@ import type {Command, ProcessGroup} from './ProcessGroup';
 
 const MODULE_DIRECTORIES = ['server', 'dev/server', '.'];
 
-export interface DjangoServerOptions {
+interface DjangoServerOptions {
   processes: ProcessGroup;
   port: number;
   databaseName: string;

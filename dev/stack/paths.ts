@@ -6,7 +6,7 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const PYTHON_PATH = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
 
 /** Recorded NVDB data and basemap polygons. The directory is optional. */
-export const REFERENCE_DATA_DIRECTORY = path.resolve(
+const REFERENCE_DATA_DIRECTORY = path.resolve(
   ROOT_DIRECTORY,
   process.env.REFERENCE_DATA_DIRECTORY ?? '../shared',
 );

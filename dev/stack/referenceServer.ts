@@ -17,7 +17,7 @@ import {
   type ScratchServer,
 } from './ScratchServer';
 
-export const REFERENCE_AREA_CODES = ['18', '46', '50', '55'];
+const REFERENCE_AREA_CODES = ['18', '46', '50', '55'];
 
 export function getReferencePath(relativePath: string): string {
   const filePath = findReferencePath(relativePath);

@@ -12,7 +12,7 @@ export interface TestStack {
   mailDirectory: string;
 }
 
-export interface TestStackOptions {
+interface TestStackOptions {
   /** Adds the preview and the portal's bundle. */
   hasFrontend?: boolean;
   /** Adds the demo accounts and their records. */

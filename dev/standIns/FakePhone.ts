@@ -18,7 +18,7 @@ import {SqlJsStorage} from './SqlJsStorage';
 
 export type FixInput = Coordinate & Partial<Fix>;
 
-export interface FakePhoneOptions {
+interface FakePhoneOptions {
   clock: Clock;
   connection: ServerConnection;
   graphics: Graphics;

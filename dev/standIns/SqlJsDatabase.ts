@@ -4,7 +4,7 @@ import type {FakeDisk} from './FakeDisk';
 
 const MAX_VARIABLE_COUNT = 999;
 
-export interface SqlJsDatabaseOptions {
+interface SqlJsDatabaseOptions {
   connection: Connection;
   disk: FakeDisk;
   /** Called before each statement. An exception fails that statement. */

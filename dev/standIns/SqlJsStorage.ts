@@ -4,7 +4,7 @@ import {EventEmitter} from '../../utils/EventEmitter';
 import {FakeDisk} from './FakeDisk';
 import {SqlJsDatabase} from './SqlJsDatabase';
 
-export interface StatementEvent {
+interface StatementEvent {
   sql: string;
   connection: Connection;
 }

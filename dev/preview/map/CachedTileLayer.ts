@@ -2,6 +2,7 @@ import {GridLayer, type Coords, type DoneCallback} from 'leaflet';
 import type {FileSystem} from '../../../device/FileSystem';
 import type {TileOverlay} from '../../../device/MapView';
 import {getTileKey, type Tile} from '../../../models/mapTile';
+import {readBlobAsBase64} from '../readBlobAsBase64';
 
 const TILE_SIZE_PX = 512;
 /** How far react-native-maps on Android looks for a tile to enlarge. */
@@ -10,15 +11,6 @@ const MAX_ENLARGED_LEVELS = 3;
 function getAncestorTile(tile: Tile, zoom: number): Tile {
   const scale = 2 ** (tile.zoom - zoom);
   return {zoom, x: Math.floor(tile.x / scale), y: Math.floor(tile.y / scale)};
-}
-
-function readBlobAsBase64(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).split(',')[1]);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
 }
 
 /** Reads and fills the tile directory as `UrlTile` of react-native-maps does. */

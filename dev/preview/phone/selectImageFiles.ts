@@ -1,13 +1,5 @@
 import type {GalleryImage} from '../../standIns/FakeImagePicker';
-
-export function readBlobAsBase64(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).split(',')[1]);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}
+import {readBlobAsBase64} from '../readBlobAsBase64';
 
 async function readImage(file: File): Promise<GalleryImage> {
   const {width, height} = await createImageBitmap(file);
