@@ -68,7 +68,7 @@ export function formatRoad(road: Road): string {
     : name;
 }
 
-/** A label without its metre: `EV6 S141D1` or `EV10 S14D1 m8735 KD1`. */
+/** A label without its metre: `EV6 S141D1` or `EV10 S14D1 m2460 KD1`. */
 export function formatStretch(stretch: Stretch): string {
   const {section, subsection, part} = stretch;
   const name = `${formatRoad(stretch)} S${section}D${subsection}`;

@@ -81,7 +81,7 @@ HEADER_NAMES = {
 }
 # On a sheet that is named after a kind, these hold a subtype and stay attributes.
 AMBIGUOUS_KIND_NAMES = ["type", "kategori", "category"]
-# What precedes each column in a label such as `EV10 S14D1 m8735 KD1 m7-20`.
+# What precedes each column in a label such as `EV10 S14D1 m2460 KD1 m7-20`.
 REFERENCE_PREFIXES = {
     Column.CATEGORY: "",
     Column.PHASE: "",

@@ -53,7 +53,7 @@ def test_coverage_follows_the_roads_and_not_the_bounding_box(api_client, point_m
 
 def test_page_holds_each_field_of_a_segment(api_client):
     coordinates = [(67, 15), (67.001, 15)]
-    label = "EV10 S14D2 m8735 KD1 m0.25-7.5"
+    label = "EV10 S14D2 m2460 KD1 m0.25-7.5"
     publish_records(
         [
             build_record(
@@ -69,7 +69,7 @@ def test_page_holds_each_field_of_a_segment(api_client):
             "roadNumber": 10,
             "section": 14,
             "subsection": 2,
-            "part": {"type": "KD", "number": 1, "anchorMetre": 8735},
+            "part": {"type": "KD", "number": 1, "anchorMetre": 2460},
             "fromMetre": 0.25,
             "toMetre": 7.5,
             "municipality": 1841,

@@ -49,13 +49,13 @@ def test_part_direction_overrides_section_direction():
 
 
 def test_junction_part_takes_precedence_over_side_facility():
-    record = build_record("EV10 S14D1 m8735 KD2 m0-7")
+    record = build_record("EV10 S14D1 m2460 KD2 m0-7")
     record["vegsystemreferanse"]["sideanlegg"] = {"sideanleggsdel": 1, "meter": 30}
 
     values = normalise_record(record)
 
     assert (values["part_type"], values["part_number"]) == ("KD", 2)
-    assert (values["anchor_metre"], values["from_metre"], values["to_metre"]) == (8735, 0, 7)
+    assert (values["anchor_metre"], values["from_metre"], values["to_metre"]) == (2460, 0, 7)
 
 
 @pytest.mark.parametrize(
