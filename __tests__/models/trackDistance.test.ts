@@ -54,15 +54,24 @@ describe.each([
       expect(getRelativeError(Array(10).fill(cycle).flat())).toBeLessThan(0.02);
     });
 
-    test('a tunnel is one gap, whose length is in the distance', () => {
+    describe('a tunnel', () => {
       const road = {durationS: 100, speedMps: 20};
+      const phases = [road, {...road, hasSignal: false}, road];
 
-      const figures = replayPhases([road, {...road, hasSignal: false}, road]);
+      test('is one gap of its own length', () => {
+        const {gapCount, gapDistanceM} = replayPhases(phases);
 
-      expect(figures.gapCount).toBe(1);
-      expect(figures.pointCount).toBeLessThanOrEqual(200);
-      expect(figures.gapDistanceM).toBeCloseTo(2020, -2);
-      expect(figures.distanceM).toBeCloseTo(5980, -2);
+        expect(gapCount).toBe(1);
+        expect(gapDistanceM).toBeCloseTo(2020, -2);
+      });
+
+      test('gets no points', () => {
+        expect(replayPhases(phases).pointCount).toBeLessThanOrEqual(200);
+      });
+
+      test('counts in the distance', () => {
+        expect(replayPhases(phases).distanceM).toBeCloseTo(5980, -2);
+      });
     });
   },
 );

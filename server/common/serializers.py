@@ -15,7 +15,7 @@ class UserTextField(serializers.CharField):
     """Text typed on a phone. `max_length` counts code points.
 
     PostgreSQL cannot store NUL or a lone surrogate. They are replaced rather than refused, because
-    the user saved the text offline and may be days past correcting it.
+    the user may have saved the text offline, days before the upload.
     """
 
     def __init__(self, **kwargs: Any) -> None:
