@@ -26,6 +26,8 @@ export const localApi = createApi({
   baseQuery: runLocalRead,
   tagTypes: CHANGE_TOPICS,
   keepUnusedDataFor: 0,
+  // By default, one pending query such as a photo download delays every reload.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

@@ -143,6 +143,21 @@ test("the viewer fetches a colleague's photo when coverage returns", async () =>
   ).toBeOnTheScreen();
 });
 
+test('a saved registration is listed while a thumbnail download is pending', async () => {
+  const app = await launchReader('field_worker');
+  app.server.faults.add({type: 'holdResponse', path: '/photos/'});
+  await openRegister(app);
+
+  await actAsync(() =>
+    createRegistration(app, {
+      type: 'deviation',
+      category: 'deviation.friction',
+    }),
+  );
+
+  expect(screen.getByText('Low friction')).toBeOnTheScreen();
+});
+
 test('an open registration that is deleted elsewhere says so', async () => {
   const app = await launchReader('supervisor');
   await openRegister(app);
