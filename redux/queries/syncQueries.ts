@@ -6,16 +6,18 @@ import {
 import {localApi, queryDatabase} from './localApi';
 
 const EMPTY_COUNTS: OutboxCounts = {pendingCount: 0, failedCount: 0};
+/** Pulling a deleted track also removes its outbox items. */
+const OUTBOX_TAGS = ['outbox', 'tracks'] as const;
 
 const syncApi = localApi.injectEndpoints({
   endpoints: build => ({
     outboxCounts: build.query<OutboxCounts, void>({
       query: queryDatabase(countOutboxRecords),
-      providesTags: ['outbox'],
+      providesTags: OUTBOX_TAGS,
     }),
     failedUploads: build.query<FailedUpload[], void>({
       query: queryDatabase(listFailedUploads),
-      providesTags: ['outbox'],
+      providesTags: OUTBOX_TAGS,
     }),
   }),
 });

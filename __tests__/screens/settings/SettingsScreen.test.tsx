@@ -11,6 +11,7 @@ import {createRegistration} from '../../support/registrationBuilders';
 import {actAsync, renderApp} from '../../support/renderApp';
 import {storeRoadData} from '../../support/roadData';
 import {restartApp, type SignedInApp} from '../../support/testApp';
+import {recordTrack} from '../../support/tracking';
 import {
   enterText,
   openTab,
@@ -106,6 +107,22 @@ test('a blocked permission opens the system settings', async () => {
   expect(app.phone.permissions.settingsOpenCount).toBe(1);
 });
 
+test('the pending count drops when a pull deletes the edited track', async () => {
+  const {server, userServices} = app;
+  await actAsync(() => recordTrack(app));
+  const [{id}] = server.tracks.listRecords();
+  server.faults.add({type: 'status', status: 500, path: '/sync/outbox'});
+  await actAsync(() =>
+    userServices.tracking.tracks.changeProject(id, crypto.randomUUID()),
+  );
+  await screen.findByText('1 pending');
+
+  server.tracks.updateRecord(id, {deleted: true});
+  await actAsync(() => userServices.sync.pullAll());
+
+  expect(screen.queryByText('1 pending')).toBeNull();
+});
+
 test('sign-out uploads pending records first', async () => {
   await queueFailingChange(500);
   await pressButton('Sign out');
@@ -116,6 +133,15 @@ test('sign-out uploads pending records first', async () => {
 });
 
 test('sign-out leads to the sign-in screen', async () => {
+  await pressButton('Sign out');
+
+  await pressButton('Sign out');
+
+  expect(screen.getByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
+});
+
+test('sign-out without pending records does not wait for the server', async () => {
+  app.server.faults.add({type: 'holdResponse'});
   await pressButton('Sign out');
 
   await pressButton('Sign out');
