@@ -221,6 +221,18 @@ test('a reassigned order is removed, and ignores the previous assignee', async (
   );
 });
 
+test('removedIds omits an order that the user was never sent', async () => {
+  const colleague = await backend.createAccount({orgId: worker.user.orgId});
+  const since = (await worker.client.get('/workorders')).data.cursor;
+  await createOrder({assigneeId: colleague.user.id, objectIds});
+
+  const {data: page} = await worker.client.get('/workorders', {
+    params: {since},
+  });
+
+  expect(page).toMatchObject({items: [], removedIds: []});
+});
+
 test('a done entry for a deleted order is stored', async () => {
   await deleteOrder({orderId});
 

@@ -1,9 +1,12 @@
+import type {User} from '../../services/api/types';
 import {createNotFoundError} from './HttpError';
 
 interface Entry<Item> {
   orgId: string;
   item: Item;
   changeIndex: number;
+  /** The users who have pulled the record. Only they are told of its removal. */
+  recipientIds: Set<string>;
 }
 
 export interface PullPage<Item> {
@@ -21,11 +24,17 @@ export class RecordStore<Item extends {id: string}> {
 
   /** Inserts or replaces. Another organisation's id answers 404. */
   saveRecord(orgId: string, item: Item): Item {
-    if ((this.entries.get(item.id)?.orgId ?? orgId) !== orgId) {
+    const stored = this.entries.get(item.id);
+    if (stored && stored.orgId !== orgId) {
       throw createNotFoundError();
     }
     this.lastChangeIndex += 1;
-    this.entries.set(item.id, {orgId, item, changeIndex: this.lastChangeIndex});
+    this.entries.set(item.id, {
+      orgId,
+      item,
+      changeIndex: this.lastChangeIndex,
+      recipientIds: stored?.recipientIds ?? new Set(),
+    });
     return item;
   }
 
@@ -67,22 +76,23 @@ export class RecordStore<Item extends {id: string}> {
   }
 
   getPullPage(
-    orgId: string,
+    user: User,
     since: string | undefined,
     isVisible: (item: Item) => boolean = () => true,
   ): PullPage<Item> {
     // As on Django, an unreadable cursor restarts the pull.
     const sinceIndex = Number(since) || 0;
     const changes = [...this.entries.values()]
-      .filter(entry => entry.orgId === orgId)
+      .filter(entry => entry.orgId === user.orgId)
       .filter(entry => entry.changeIndex > sinceIndex)
+      .filter(entry => entry.recipientIds.has(user.id) || isVisible(entry.item))
       .sort((first, second) => first.changeIndex - second.changeIndex);
     const page = changes.slice(0, this.pageSize);
     const items = page.map(entry => entry.item);
-    const hiddenItems = since ? items.filter(item => !isVisible(item)) : [];
+    page.forEach(entry => entry.recipientIds.add(user.id));
     return {
       items: items.filter(isVisible),
-      removedIds: hiddenItems.map(item => item.id),
+      removedIds: items.filter(item => !isVisible(item)).map(item => item.id),
       cursor: String(page.at(-1)?.changeIndex ?? sinceIndex),
       hasMore: changes.length > page.length,
     };

@@ -22,7 +22,7 @@ export function addMaintenanceRoutes(
 ): MaintenanceState {
   const maintenanceRoutes = new RecordStore<Route>();
   server.router.get('/maintenance-routes', ({user, query}) =>
-    maintenanceRoutes.getPullPage(user.orgId, query.since, route =>
+    maintenanceRoutes.getPullPage(user, query.since, route =>
       server.canSeeProject(user, route.projectId),
     ),
   );

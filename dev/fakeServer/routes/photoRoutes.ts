@@ -92,7 +92,7 @@ export function addPhotoRoutes(
 ): void {
   const {photos, photoFiles} = state;
   router.get('/photos', ({user, query}) =>
-    photos.getPullPage(user.orgId, query.since, photo =>
+    photos.getPullPage(user, query.since, photo =>
       isPhotoVisible(state, user, photo),
     ),
   );

@@ -58,7 +58,7 @@ function addCategoryRoutes(
         }),
       );
     }
-    return categories.getPullPage(user.orgId, query.since);
+    return categories.getPullPage(user, query.since);
   });
 }
 
@@ -67,9 +67,7 @@ function addProjectRoutes(
   {projects, canSeeProject}: RegistrationState,
 ): void {
   server.router.get('/projects', ({user, query}) =>
-    projects.getPullPage(user.orgId, query.since, ({id}) =>
-      canSeeProject(user, id),
-    ),
+    projects.getPullPage(user, query.since, ({id}) => canSeeProject(user, id)),
   );
   server.outbox.setHandler<Schemas['ProjectPayloadRequest']>('project', {
     store: projects,
@@ -129,7 +127,7 @@ function deleteRegistration(
 function addRecordRoutes(server: ServerCore, state: RegistrationState): void {
   const {registrations} = state;
   server.router.get('/registrations', ({user, query}) =>
-    registrations.getPullPage(user.orgId, query.since, registration =>
+    registrations.getPullPage(user, query.since, registration =>
       state.canSeeRegistration(user, registration),
     ),
   );

@@ -154,9 +154,7 @@ function addReadRoutes(
       : server.canSeeProject(user, track.projectId);
 
   server.router.get('/tracks', ({user, query}) =>
-    tracks.getPullPage(user.orgId, query.since, track =>
-      isVisible(user, track),
-    ),
+    tracks.getPullPage(user, query.since, track => isVisible(user, track)),
   );
   server.router.get('/tracks/{id}', ({user, params}) => {
     const track = tracks.getRecord(user.orgId, params.id);

@@ -32,14 +32,10 @@ export function addWorkOrderRoutes(
       );
 
   server.router.get('/workorders', ({user, query}) =>
-    orders.getPullPage(user.orgId, query.since, order =>
-      canSeeOrder(user, order),
-    ),
+    orders.getPullPage(user, query.since, order => canSeeOrder(user, order)),
   );
   server.router.get('/objects', ({user, query}) =>
-    objects.getPullPage(user.orgId, query.since, ({id}) =>
-      canSeeObject(user, id),
-    ),
+    objects.getPullPage(user, query.since, ({id}) => canSeeObject(user, id)),
   );
   server.outbox.setHandler<Schemas['WorkOrderTransitionRequest']>('workOrder', {
     store: orders,
