@@ -27,16 +27,7 @@ class PullPagination(BasePagination):
         cursor = Cursor.decode(request.query_params.get("since", ""), scope, snapshot)
         started_snapshot = cursor.started_snapshot or snapshot
 
-        keys = _select_keys(queryset, cursor)[: page_size + 1]
-        is_restricted = user.has_restricted_access(queryset.model)
-        if is_restricted:
-            delivered_ids = Delivery.objects.filter(user=user).values("record_id")
-            delivered = queryset.model.objects.filter(
-                organisation=user.organisation_id, pk__in=delivered_ids
-            )
-            delivered_keys = _select_keys(delivered, cursor)[: page_size + 1]
-            keys = keys.union(delivered_keys).order_by(*KEY_FIELDS)
-
+        keys = select_changed_keys(user, queryset, cursor, page_size + 1)
         self.has_more = len(keys) > page_size
         if self.has_more:
             transaction_id, record_id = keys[page_size - 1]
@@ -47,7 +38,7 @@ class PullPagination(BasePagination):
 
         record_ids = [record_id for _, record_id in keys[:page_size]]
         records = queryset.in_bulk(record_ids)
-        if is_restricted:
+        if user.has_restricted_access(queryset.model):
             Delivery.objects.add_records(user.pk, records)
         self.removed_ids = [record_id for record_id in record_ids if record_id not in records]
         return [records[record_id] for record_id in record_ids if record_id in records]
@@ -86,6 +77,20 @@ class PullPagination(BasePagination):
                 "schema": {"type": "string"},
             }
         ]
+
+
+def select_changed_keys(
+    user: Any, visible_records: QuerySet[Any], cursor: Cursor, limit: int
+) -> QuerySet[Any, Any]:
+    """Returns the first keys after `cursor` of `visible_records` and of those sent to `user`."""
+    keys = _select_keys(visible_records, cursor)[:limit]
+    if not user.has_restricted_access(visible_records.model):
+        return keys
+    delivered_ids = Delivery.objects.filter(user=user).values("record_id")
+    delivered = visible_records.model.objects.filter(
+        organisation=user.organisation_id, pk__in=delivered_ids
+    )
+    return keys.union(_select_keys(delivered, cursor)[:limit]).order_by(*KEY_FIELDS)[:limit]
 
 
 def _select_keys(records: QuerySet[Any], cursor: Cursor) -> QuerySet[Any, Any]:

@@ -4,7 +4,8 @@ import asyncio
 import json
 import logging
 import time
-from contextlib import suppress
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
 from enum import IntEnum
 from importlib import import_module
 from typing import Any
@@ -19,6 +20,7 @@ from accounts.models import AccessToken, LicenceStatus, Role, User
 from accounts.permissions import CanReadFieldData
 from common.errors import DATABASE_OUTAGE_ERRORS
 from common.live import REVIEWER_AUDIENCE, Topic, get_group_name
+from sync.topic_filter import TopicFilter
 from sync.topic_throttle import TopicThrottle
 
 logger = logging.getLogger(__name__)
@@ -39,6 +41,7 @@ class CloseCode(IntEnum):
 
 class LiveConsumer(AsyncJsonWebsocketConsumer):
     throttle_interval_s = 0
+    topic_filter: TopicFilter
 
     def __init__(self) -> None:
         super().__init__()
@@ -72,26 +75,31 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
     def is_allowed(self, user: User) -> bool:
         return user.role in CanReadFieldData.roles
 
-    async def authorise_user(self) -> User | None:
-        """Returns the user, or closes the socket. Each batch repeats it, to notice a revocation."""
+    @asynccontextmanager
+    async def close_on_database_outage(self) -> AsyncIterator[None]:
         try:
-            user = await self.load_user()
+            yield
         except DATABASE_OUTAGE_ERRORS as error:
             logger.warning("Closing a live socket because the database failed: %r", error)
             await self.close(CloseCode.UNAVAILABLE)
-            return None
+
+    async def authorise_user(self) -> User | None:
+        """Returns the user, or closes the socket. Each batch repeats it, to notice a revocation."""
+        user = await self.load_user()
         if user is not None and self.is_allowed(user):
             return user
         await self.close(CloseCode.UNAUTHENTICATED if user is None else CloseCode.FORBIDDEN)
         return None
 
     async def join_organisation(self) -> None:
-        if user := await self.authorise_user():
-            # Channels leaves the groups in this list on disconnect.
-            self.groups = _list_group_names(user)
-            await self.join_groups()
-            self.renewal_task = asyncio.create_task(self.renew_memberships())
-            await self.send_json({"type": "ready"})
+        async with self.close_on_database_outage():
+            if user := await self.authorise_user():
+                self.topic_filter = await database_sync_to_async(TopicFilter)(user)
+                # Channels leaves the groups in this list on disconnect.
+                self.groups = _list_group_names(user)
+                await self.join_groups()
+                self.renewal_task = asyncio.create_task(self.renew_memberships())
+                await self.send_json({"type": "ready"})
 
     async def join_groups(self) -> None:
         for group_name in self.groups:
@@ -109,18 +117,27 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             self.flush_task = asyncio.create_task(self.flush_topics())
 
     async def flush_topics(self) -> None:
-        while self.pending_topics:
-            topics = self.throttle.acquire_topics(self.pending_topics, time.monotonic())
-            self.pending_topics -= topics
-            if Topic.LICENCE in topics:
-                # Sent before the authorisation, which closes the socket of a revoked licence.
-                await self.send_change(Topic.LICENCE)
-            if topics and not await self.authorise_user():
-                return
-            for topic in sorted(topics - {Topic.LICENCE}):
-                await self.send_change(topic)
-            await asyncio.sleep(BATCH_INTERVAL_SECONDS)
-        self.flush_task = None
+        async with self.close_on_database_outage():
+            while self.pending_topics:
+                topics = self.throttle.acquire_topics(self.pending_topics, time.monotonic())
+                self.pending_topics -= topics
+                if topics and not await self.send_batch(topics):
+                    return
+                await asyncio.sleep(BATCH_INTERVAL_SECONDS)
+            self.flush_task = None
+
+    async def send_batch(self, topics: set[str]) -> bool:
+        """Returns False if the user has lost access, which closes the socket."""
+        if Topic.LICENCE in topics:
+            # Sent before the authorisation, which closes the socket of a revoked licence.
+            await self.send_change(Topic.LICENCE)
+        user = await self.authorise_user()
+        if user is None:
+            return False
+        select_topics = database_sync_to_async(self.topic_filter.select_topics)
+        for topic in sorted(await select_topics(user, topics - {Topic.LICENCE})):
+            await self.send_change(topic)
+        return True
 
     async def send_change(self, topic: str) -> None:
         await self.send_json({"type": "changed", "topic": topic})
