@@ -52,7 +52,10 @@ def search_map(request: PortalRequest) -> JsonResponse:
     values = clean_parameters(SearchForm(request.GET))
     origin = (values["lat"], values["lon"])
     results = search_all(text=values["text"], user=request.user, origin=origin)
-    context = {"results": results[:MAX_SEARCH_RESULT_COUNT]}
+    context = {
+        "results": results[:MAX_SEARCH_RESULT_COUNT],
+        "has_more": len(results) > MAX_SEARCH_RESULT_COUNT,
+    }
     return JsonResponse({"html": render_to_string("portal/map/search_results.html", context)})
 
 

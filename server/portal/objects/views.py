@@ -51,6 +51,7 @@ def show_object(request: PortalRequest, pk: UUID) -> HttpResponse:
         "attributes": sorted(registry_object.attributes.items()),
         "features": [replace(build_object_marker(registry_object), tone="brand")],
         "orders": orders[:LISTED_ORDER_COUNT],
+        "order_count": orders.count(),
         **build_timeline_context(request, registrations.filter(registry_object=pk)),
     }
     return render(request, "portal/objects/detail.html", context)

@@ -51,8 +51,12 @@ def show_project(request: PortalRequest, pk: UUID) -> HttpResponse:
     category_names = load_category_names(user)
     markers = [build_registration_marker(registration, category_names) for registration in newest]
     photos = Photo.objects.visible_to(user).exclude_deleted().filter(project=pk, registration=None)
+    map_notice = ""
+    if registrations[MAPPED_REGISTRATION_COUNT:].exists():
+        map_notice = _("Showing the newest %(count)s registrations.") % {"count": len(newest)}
     context = {
         "project": project,
+        "map_notice": map_notice,
         "features": [build_project_circle(project), *markers],
         "registrations": newest[:LISTED_RECORD_COUNT],
         "category_names": category_names,

@@ -41,7 +41,14 @@ def build_map_context(order: WorkOrder, records: OrderRecords, user: User) -> di
         find_box_bounds(tracks),
     ]
     bounds = merge_bounds(filter(None, extents)) if any(extents) else None
-    return {"features": [*lines, *markers], "bounds": bounds}
+    notices = []
+    if records.findings[MAPPED_FINDING_COUNT:].exists():
+        notices.append(
+            _("Showing the newest %(count)s findings.") % {"count": MAPPED_FINDING_COUNT}
+        )
+    if tracks[MAPPED_TRACK_COUNT:].exists():
+        notices.append(_("Showing the newest %(count)s tracks.") % {"count": MAPPED_TRACK_COUNT})
+    return {"features": [*lines, *markers], "bounds": bounds, "map_notice": " ".join(notices)}
 
 
 @allow_roles(*READER_ROLES)

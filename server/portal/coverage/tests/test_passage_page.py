@@ -2,7 +2,7 @@ import pytest
 
 from portal.coverage.tests.pages import get_url, open_page, read_text
 from portal.tests.pages import count_page_queries
-from route_coverage.tests.factories import DAY, build_drive, get_time, record_track
+from route_coverage.tests.factories import DAY, build_drive, create_route, get_time, record_track
 
 
 def list_passes(client, metre):
@@ -107,3 +107,10 @@ def test_client_does_not_learn_the_driver_of_another_projects_track(client, gran
 
     assert "Unnamed vehicle" in text
     assert track.created_by.display_name not in text
+
+
+def test_map_says_when_it_omits_routes(client, supervisor, route, monkeypatch):
+    monkeypatch.setattr("portal.coverage.views.passages.MAX_DRAWN_ROUTE_COUNT", 1)
+    create_route(project=route.project)
+
+    assert "Showing 1 of 2 routes." in read_text(open_page(client, "passages"))

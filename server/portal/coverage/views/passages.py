@@ -2,6 +2,7 @@ from typing import Any
 
 from django.http import HttpResponse
 from django.shortcuts import render
+from django.utils.translation import gettext as _
 
 from portal.access import READER_ROLES, PortalRequest, allow_roles
 from portal.coverage.filters import PassageFilterForm
@@ -19,8 +20,12 @@ MAX_DRAWN_ROUTE_COUNT = 30
 @allow_roles(*READER_ROLES)
 def list_passages(request: PortalRequest) -> HttpResponse:
     form = PassageFilterForm(request.GET)
-    route_lines = build_route_lines(filter_routes(request)[:MAX_DRAWN_ROUTE_COUNT])
+    routes = filter_routes(request)
+    route_lines = build_route_lines(routes[:MAX_DRAWN_ROUTE_COUNT])
     context: dict[str, Any] = {"filter_form": form, "route_lines": route_lines, "markers": []}
+    if (route_count := routes.count()) > MAX_DRAWN_ROUTE_COUNT:
+        counts = {"drawn_count": MAX_DRAWN_ROUTE_COUNT, "route_count": route_count}
+        context["map_notice"] = _("Showing %(drawn_count)s of %(route_count)s routes.") % counts
     if form.is_valid() and (location := form.cleaned_data["reference"]):
         period = form.get_period()
         page = get_page(request, filter_passages_at(request.user, location, period))

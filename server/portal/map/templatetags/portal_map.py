@@ -24,6 +24,7 @@ def render_map(
     features: Iterable[Feature] = (),
     features_url: str = "",
     bounds: Bounds | None = None,
+    notice: str = "",
     lat_input: str = "",
     lon_input: str = "",
     radius_input: str = "",
@@ -33,10 +34,9 @@ def render_map(
     """A Leaflet map that opens on `bounds`, or else on `features`.
 
     `features_url` is requested for each viewport. The `_input` arguments are the ids of form fields
-    that a pin on the map is bound to.
+    that a pin on the map is bound to. `notice` says what a limit left out of `features`.
     """
     serialised_features = serialise_features(features)
-    notice = ""
     if not bounds and not serialised_features:
         bounds = _find_home_bounds(context["user"])
         if bounds is None:

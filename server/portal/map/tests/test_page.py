@@ -152,6 +152,14 @@ def test_search_result_keeps_markup_as_text(client, worker):
     assert "Outlet &lt;b&gt;7&lt;/b&gt;" in response.json()["html"]
 
 
+def test_search_says_when_it_omits_results(client, worker):
+    RegistryObjectFactory.create_batch(9, organisation=worker.organisation, name="Outlet")
+
+    response = client.get("/portal/map/search", {"text": "outlet", "lat": 67, "lon": 15})
+
+    assert "There are more results." in response.json()["html"]
+
+
 def test_map_of_a_fresh_install_says_why_it_is_blank(client, sign_in):
     sign_in()
 

@@ -146,3 +146,11 @@ def test_query_count_does_not_grow_with_the_history(client, culvert):
     add_history(culvert)
 
     assert count_page_queries(client, url) == expected
+
+
+def test_object_page_says_when_it_omits_orders(client, organisation, monkeypatch):
+    monkeypatch.setattr("portal.objects.views.LISTED_ORDER_COUNT", 2)
+    culvert = RegistryObjectFactory(organisation=organisation)
+    WorkOrderFactory.create_batch(3, organisation=organisation, registry_objects=[culvert])
+
+    assert "Showing 2 of 3 work orders." in client.get(f"{URL}/{culvert.pk}").text

@@ -118,3 +118,10 @@ def test_query_count_does_not_grow_with_the_projects_records(client, project):
     add_records(project)
 
     assert count_page_queries(client, url) == expected
+
+
+def test_map_says_when_it_omits_registrations(client, project, monkeypatch):
+    monkeypatch.setattr("portal.projects.views.MAPPED_REGISTRATION_COUNT", 2)
+    RegistrationFactory.create_batch(3, organisation=project.organisation, project=project)
+
+    assert "Showing the newest 2 registrations." in client.get(f"{URL}/{project.pk}").text

@@ -130,3 +130,22 @@ def test_client_gets_no_name_of_an_object_that_left_the_order(client, api_client
     edit_order(order, project=project, object_ids=[])
 
     assertNotContains(client.get(get_url(order)), "Depot gate")
+
+
+@pytest.mark.parametrize(
+    ("limit_name", "notice"),
+    [
+        ("MAPPED_FINDING_COUNT", "Showing the newest 2 findings."),
+        ("MAPPED_TRACK_COUNT", "Showing the newest 2 tracks."),
+    ],
+)
+@pytest.mark.parametrize(("record_count", "expected"), [(2, False), (3, True)])
+def test_map_says_when_it_omits_records(
+    client, order, monkeypatch, limit_name, notice, record_count, expected
+):
+    monkeypatch.setattr(f"portal.workorders.detail_map.{limit_name}", 2)
+    for _ in range(record_count):
+        RegistrationFactory(created_by=order.assignee, follow_up_order=order)
+        create_track(order.assignee, work_order_id=order.pk)
+
+    assert (notice in client.get(get_url(order)).text) is expected

@@ -24,3 +24,4 @@
 {% empty %}
   <p class="secondary small">{% translate "Nothing found. Try a road name, an object or a reference such as EV6 S12D1 m400." %}</p>
 {% endfor %}
+{% if has_more %}<p class="secondary small">{% translate "There are more results. Type more to narrow the search." %}</p>{% endif %}

@@ -31,7 +31,14 @@
           {% row _("Last work") %}{{ registry_object.last_work_at|timestamp }}{% endrow %}
         </dl>
       {% endcard %}
-      {% if orders %}{% card _("Work orders") %}{% include "portal/workorders/order_list.html" %}{% endcard %}{% endif %}
+      {% if orders %}
+        {% card _("Work orders") %}
+          {% include "portal/workorders/order_list.html" %}
+          {% if order_count > orders|length %}
+            <p class="secondary small">{% blocktranslate with listed_count=orders|length %}Showing {{ listed_count }} of {{ order_count }} work orders.{% endblocktranslate %}</p>
+          {% endif %}
+        {% endcard %}
+      {% endif %}
       {% if attributes %}
         {% card _("Attributes") %}
           <dl class="rows">{% for name, value in attributes %}{% row name %}{{ value|default:"–" }}{% endrow %}{% endfor %}</dl>

@@ -20,7 +20,7 @@
   </nav>
   <div class="columns">
     <div class="stack">
-      <div class="detail-map">{% map _("The project’s area and latest registrations") features=features %}</div>
+      <div class="detail-map">{% map _("The project’s area and latest registrations") features=features notice=map_notice %}</div>
       {% include "portal/projects/latest_registrations.html" %}
       {% if page.rows %}
         {% card _("Photos without a registration") %}{% photo_gallery page.rows %}{% include "portal/partials/pagination.html" %}{% endcard %}

@@ -24,7 +24,7 @@
     <div class="stack order-records">
       {% if bounds %}
         {% url "portal:workorders:features" order.pk as features_url %}
-        <div class="detail-map">{% map _("The order on the map") features=features features_url=features_url bounds=bounds %}</div>
+        <div class="detail-map">{% map _("The order on the map") features=features features_url=features_url bounds=bounds notice=map_notice %}</div>
       {% endif %}
       {% include "portal/workorders/detail_tabs.html" %}
     </div>
