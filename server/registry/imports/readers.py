@@ -61,8 +61,10 @@ def convert_to_utf8(content: bytes) -> bytes:
 def _decode_text(content: bytes) -> str:
     if content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
         return content.decode("utf-16")
-    try:
+    if content.startswith(codecs.BOM_UTF8):
         return content.decode("utf-8-sig")
+    try:
+        return content.decode()
     except UnicodeDecodeError:
         return content.decode(max(CODE_PAGES, key=partial(_count_norwegian_letters, content)))
 

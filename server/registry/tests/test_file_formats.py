@@ -152,8 +152,9 @@ def test_file_without_position_columns_fails(content):
         b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(500),
         VARIANTS["workbook"][:1000],
         replace_in_workbook(VARIANTS["workbook"], b"</sheetData>", b""),
+        VARIANTS["utf8_bom"] + "3,culvert,Sætra,67.27,15.42".encode("cp1252"),
     ],
-    ids=["xls_or_encrypted", "truncated", "malformed_sheet"],
+    ids=["xls_or_encrypted", "truncated", "malformed_sheet", "invalid_utf8_after_bom"],
 )
 def test_unreadable_file_fails(content):
     assert read_failure(content).failure == "unreadable_file"
