@@ -12,7 +12,7 @@ from PIL import ImageColor
 Color = tuple[int, ...]
 
 # Part of the cache key: increment it when a change alters the tiles.
-STYLE_VERSION = 1
+STYLE_VERSION = 2
 THEMES = ("light", "dark")
 MIN_ZOOM = 3
 MAX_ZOOM = 20

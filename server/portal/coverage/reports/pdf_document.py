@@ -20,6 +20,7 @@ from reportlab.platypus import (
     CondPageBreak,
     Flowable,
     Frame,
+    KeepInFrame,
     LongTable,
     PageTemplate,
     Paragraph,
@@ -47,6 +48,7 @@ rl_config.useA85 = 0
 MAX_TABLE_ROW_COUNT = 5000
 MASTHEAD_HEIGHT = 22 * mm
 BANNER_PADDING = 7 * mm
+MAX_TITLE_HEIGHT = 80 * mm
 FOOTER_HEIGHT = 20 * mm
 MAX_FOOTER_TITLE_LENGTH = 60
 # The shapes of assets/logo.svg, on its grid of 96 units.
@@ -69,19 +71,21 @@ class NumberedCanvas(Canvas):
 
 
 def render_document(kind: str, title: str, subtitle: str, story: list[Flowable]) -> bytes:
+    titles: list[Flowable] = [build_text(title, style.TITLE), build_text(subtitle, style.SUBTITLE)]
     heading = Table(
-        [[[build_text(title, style.TITLE), build_text(subtitle, style.SUBTITLE)]]],
+        [[KeepInFrame(0, MAX_TITLE_HEIGHT, titles)]],
         [CONTENT_WIDTH],
         style=[("LEFTPADDING", (0, 0), (0, 0), 0)],
     )
     banner_height = MASTHEAD_HEIGHT + heading.wrap(CONTENT_WIDTH, PAGE_HEIGHT)[1] + BANNER_PADDING
     created = _("Created %(time)s") % {"time": format_full_time(timezone.now())}
+    footer_title = Truncator(style.name_missing_characters(title)).chars(MAX_FOOTER_TITLE_LENGTH)
 
     def decorate_page(canvas: Canvas, document: BaseDocTemplate) -> None:
         if canvas.getPageNumber() == 1:
             _draw_banner(canvas, kind, banner_height)
             heading.drawOn(canvas, MARGIN, PAGE_HEIGHT - banner_height + BANNER_PADDING)
-        _draw_footer(canvas, f"{Truncator(title).chars(MAX_FOOTER_TITLE_LENGTH)} · {created}")
+        _draw_footer(canvas, f"{footer_title} · {created}")
 
     output = BytesIO()
     height = PAGE_HEIGHT - MARGIN - FOOTER_HEIGHT
@@ -221,7 +225,8 @@ def _draw_footer(canvas: Canvas, text: str) -> None:
     canvas.line(MARGIN, 16 * mm, PAGE_WIDTH - MARGIN, 16 * mm)
     canvas.setFillColor(COLORS["secondaryText"])
     canvas.setFont(style.REGULAR_FONT, 7)
-    canvas.drawString(MARGIN, 12 * mm, text)
+    line = build_text(text, style.FOOTER)
+    line.drawOn(canvas, MARGIN, 14.5 * mm - line.wrap(CONTENT_WIDTH, FOOTER_HEIGHT)[1])
     canvas.doForm(f"page{canvas.getPageNumber()}")
     canvas.drawString(MARGIN, 8.5 * mm, ROAD_DATA_CREDIT)
     canvas.restoreState()

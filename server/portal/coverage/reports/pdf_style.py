@@ -1,8 +1,10 @@
 """The app's colours and typeface, for ReportLab."""
 
 import json
+import unicodedata
 from functools import cache
 from html import escape
+from itertools import groupby
 
 from django.conf import settings
 from reportlab.lib.colors import HexColor
@@ -15,6 +17,7 @@ from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Flowable, Paragraph
 
 from common.exports.tables import replace_forbidden_characters
+from common.fonts import find_font_path, list_font_paths
 
 HEX_COLORS: dict[str, str] = json.loads(
     (settings.ASSETS_DIRECTORY / "designTokens.json").read_text()
@@ -22,6 +25,9 @@ HEX_COLORS: dict[str, str] = json.loads(
 COLORS = {name: HexColor(value) for name, value in HEX_COLORS.items()}
 
 REGULAR_FONT, SEMI_BOLD_FONT, BOLD_FONT = "Figtree-Regular", "Figtree-SemiBold", "Figtree-Bold"
+WEIGHTS_BY_FONT = {REGULAR_FONT: "Regular", SEMI_BOLD_FONT: "SemiBold", BOLD_FONT: "Bold"}
+# ReportLab gives a higher code point the wrong text for searching and copying.
+MAX_CODE_POINT = 0xFFFF
 PAGE_WIDTH, PAGE_HEIGHT = A4
 MARGIN = 16 * mm
 CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
@@ -33,6 +39,7 @@ STRONG = ParagraphStyle("strong", BODY, fontName=BOLD_FONT)
 SECONDARY = ParagraphStyle("secondary", BODY, textColor=COLORS["secondaryText"])
 WARNING = ParagraphStyle("warning", STRONG, textColor=COLORS["warning"], spaceAfter=6)
 NOTE = ParagraphStyle("note", SECONDARY, fontSize=7.5, leading=10, spaceBefore=2)
+FOOTER = ParagraphStyle("footer", SECONDARY, fontSize=7)
 COLUMN_HEADING = ParagraphStyle(
     "column", SECONDARY, fontName=SEMI_BOLD_FONT, fontSize=7.5, leading=10
 )
@@ -45,8 +52,8 @@ SUBTITLE = ParagraphStyle("subtitle", BODY, fontSize=10.5, leading=15, textColor
 
 @cache
 def register_fonts() -> None:
-    for name in (REGULAR_FONT, SEMI_BOLD_FONT, BOLD_FONT):
-        registerFont(TTFont(name, settings.ASSETS_DIRECTORY / "fonts" / f"{name}.ttf"))
+    for path in {path for weight in WEIGHTS_BY_FONT.values() for path in list_font_paths(weight)}:
+        registerFont(TTFont(path.stem, path))
 
 
 @cache
@@ -57,8 +64,34 @@ def build_right_aligned_style(style: ParagraphStyle) -> ParagraphStyle:
 def build_text(text: str, style: ParagraphStyle = BODY) -> Paragraph:
     """`text` is shown as it is: ReportLab would otherwise read it as markup."""
     register_fonts()
-    return Paragraph(escape(replace_forbidden_characters(text)), style)
+    weight = WEIGHTS_BY_FONT[style.fontName]
+    return Paragraph(_build_markup(name_missing_characters(text, weight), weight), style)
 
 
 def build_paragraphs(text: str) -> list[Flowable]:
     return [build_text(line) for line in text.splitlines()]
+
+
+def name_missing_characters(text: str, weight: str = "Regular") -> str:
+    """Replaces each character that no font has, such as most emoji, with its Unicode name."""
+
+    def name_if_missing(character: str) -> str:
+        is_printable = ord(character) <= MAX_CODE_POINT and find_font_path(character, weight)
+        if is_printable or character.isspace():
+            return character
+        name = unicodedata.name(character, "").lower() or f"U+{ord(character):04X}"
+        return f"[{name}]"
+
+    composed_text = unicodedata.normalize("NFC", replace_forbidden_characters(text))
+    return "".join(map(name_if_missing, composed_text))
+
+
+def _build_markup(text: str, weight: str) -> str:
+    _primary_path, fallback_path = list_font_paths(weight)
+    markup = ""
+    for path, characters in groupby(text, lambda character: find_font_path(character, weight)):
+        run = escape("".join(characters))
+        markup += (
+            f'<font name="{fallback_path.stem}">{run}</font>' if path == fallback_path else run
+        )
+    return markup

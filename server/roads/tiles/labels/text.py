@@ -3,11 +3,12 @@
 import math
 from dataclasses import dataclass
 from functools import cache, lru_cache
+from pathlib import Path
 
 import numpy as np
-from django.conf import settings
 from PIL import Image, ImageDraw, ImageFont
 
+from common.fonts import find_font_path, list_font_paths
 from roads.tiles.mercator import PIXELS_PER_DP, Points
 from roads.tiles.style import Color
 
@@ -31,15 +32,18 @@ class Glyph:
 
 
 @cache
-def _load_font(font: Font) -> ImageFont.FreeTypeFont:
-    path = settings.ASSETS_DIRECTORY / "fonts" / f"Figtree-{font.weight}.ttf"
-    size = font.size_dp * GLYPH_SCALE
-    return ImageFont.truetype(path, size, layout_engine=ImageFont.Layout.BASIC)
+def _load_face(path: Path, size_dp: float) -> ImageFont.FreeTypeFont:
+    return ImageFont.truetype(path, size_dp * GLYPH_SCALE, layout_engine=ImageFont.Layout.BASIC)
+
+
+def _select_face(character: str, font: Font) -> ImageFont.FreeTypeFont:
+    path = find_font_path(character, font.weight) or list_font_paths(font.weight)[0]
+    return _load_face(path, font.size_dp)
 
 
 @lru_cache(maxsize=4096)
 def _measure_advance(character: str, font: Font) -> float:
-    return _load_font(font).getlength(character) / GLYPH_SCALE + font.letter_spacing_dp
+    return _select_face(character, font).getlength(character) / GLYPH_SCALE + font.letter_spacing_dp
 
 
 @lru_cache(maxsize=16_384)
@@ -58,7 +62,7 @@ def _render_glyph_mask(character: str, font: Font, halo_dp: float) -> Image.Imag
         (half_size, half_size),
         character,
         fill=255,
-        font=_load_font(font),
+        font=_select_face(character, font),
         anchor="mm",
         stroke_width=halo_dp * GLYPH_SCALE,
     )

@@ -10,6 +10,7 @@ from roads.tests.factories import build_record
 from roads.tiles.labels.candidates import iterate_street_labels
 from roads.tiles.labels.label import draw_label
 from roads.tiles.labels.placement import BLOCK_SIZE_DP, get_block_corner, place_labels
+from roads.tiles.labels.text import Font, Glyph, draw_glyph
 from roads.tiles.paths import MeasuredPath
 from roads.tiles.source import build_published_source
 from roads.tiles.style import get_colors
@@ -23,6 +24,12 @@ def list_labels(zoom):
 def list_street_candidates(points_dp):
     path = MeasuredPath(np.array(points_dp, dtype=float))
     return list(iterate_street_labels("Sjøgata", "local", path, 16))
+
+
+def render_character(character):
+    image = Image.new("RGB", (80, 80))
+    draw_glyph(image, Glyph(character, 20, 20, 0), Font("SemiBold", 13), (255, 255, 255))
+    return image.tobytes()
 
 
 def publish_street_grid():
@@ -105,3 +112,10 @@ def test_municipality_name_is_placed_at_its_town(load_features):
     town_dp = get_block_corner(get_tile((0, 0), 10)).convert_to_dp(get_world_point((0, 0)))
     assert label.text == "Fauske"
     assert math.dist(label.center, town_dp) < 40
+
+
+def test_every_sami_letter_has_a_glyph():
+    missing_glyph = render_character("\U0010fffd")
+    letters = "áâčđǥǧïǩŋõšŧžʒǯ"
+
+    assert missing_glyph not in map(render_character, letters + letters.upper())
