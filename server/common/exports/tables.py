@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from decimal import ROUND_HALF_UP, Decimal
 
 from django.utils import timezone
 
@@ -47,5 +48,11 @@ def normalise_value(value: Value, column: Column) -> Value:
         # timezone.localtime() would look up the active zone for each value, which is slow.
         return value.astimezone(timezone.get_default_timezone()).replace(microsecond=0)
     if isinstance(value, float) and column.decimal_places is not None:
-        return round(value, column.decimal_places or None)
+        return _round_half_up(value, column.decimal_places)
     return value
+
+
+def _round_half_up(value: float, decimal_places: int) -> float:
+    """Rounds as `floatformat` does on the pages and in the PDFs. `round` gives 2.2 for 2.25."""
+    digits = Decimal(str(value)).scaleb(decimal_places).to_integral_value(ROUND_HALF_UP)
+    return float(digits.scaleb(-decimal_places)) if decimal_places else int(digits)

@@ -23,6 +23,8 @@ from common.exports.tables import (
 
 # Below the heading row.
 MAX_ROW_COUNT = 1_048_575
+# XlsxWriter silently truncates a longer text.
+MAX_CELL_LENGTH = 32_767
 # XlsxWriter holds each row height in memory, so later rows are left for the program to fit.
 MAX_FITTED_ROW_COUNT = 5000
 LINE_HEIGHT_PT = 15

@@ -56,6 +56,14 @@ def test_xlsx_gives_a_value_its_number_format(value, decimal_places, expected):
     assert cell.number_format == expected
 
 
+@pytest.mark.parametrize(
+    ("value", "decimal_places", "expected"),
+    [(2.25, 1, 2.3), (1.005, 2, 1.01), (2.5, 0, 3), (1e40, 1, 1e40)],
+)
+def test_xlsx_rounds_half_up_as_pages_and_pdfs_do(value, decimal_places, expected):
+    assert export_workbook(value, decimal_places=decimal_places).active["A2"].value == expected
+
+
 def test_xlsx_row_is_as_high_as_its_wrapped_text():
     worksheet = export_workbook("Bent guardrail\nPost", width=10).active
 

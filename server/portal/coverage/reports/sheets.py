@@ -1,11 +1,14 @@
 """The tables of the reports. The spreadsheet has them all, and the PDFs print some of them."""
 
 from collections.abc import Iterable
+from itertools import zip_longest
+from textwrap import wrap
 
 from django.utils.translation import gettext as _
 
 from accounts.models import User
 from common.exports.tables import Column, Sheet, Value
+from common.exports.xlsx import MAX_CELL_LENGTH
 from portal.coverage.history import list_field_changes
 from portal.coverage.presentation import (
     format_full_time,
@@ -145,6 +148,7 @@ def build_event_sheet(report: ProjectReport) -> Sheet:
 
 
 def build_change_sheet(report: ProjectReport) -> Sheet:
+    """The ranges of a route can exceed a cell, and then continue in the next row."""
     columns = [
         Column(_("Time"), 24),
         Column(_("Changed by"), 22),
@@ -161,11 +165,14 @@ def build_change_sheet(report: ProjectReport) -> Sheet:
             change.name,
             change.get_action_display(),
             str(label),
-            old_value or None,
-            new_value or None,
+            old_part,
+            new_part,
         )
         for change in report.changes.iterator(FETCH_SIZE)
         for label, old_value, new_value in list_field_changes(change)
+        for old_part, new_part in zip_longest(
+            wrap(old_value, MAX_CELL_LENGTH), wrap(new_value, MAX_CELL_LENGTH)
+        )
     )
     return Sheet(_("Changes to the requirements"), columns, rows)
 

@@ -162,6 +162,21 @@ def test_pdf_says_when_a_table_is_incomplete(client, supervisor, route, monkeypa
     assert "Weather events Only the first 2 rows are printed." in text
 
 
+def test_spreadsheet_keeps_a_changed_value_that_exceeds_a_cell(client, supervisor, route):
+    labels = [f"1841 KV{number} S1D1 m100 KD1 m0–100" for number in range(1000, 2000)]
+    route.changes.create(
+        organisation=route.organisation,
+        project=route.project,
+        actor=supervisor,
+        action="deleted",
+        old_values={"ranges": labels},
+    )
+
+    sheets = read_sheets(open_page(client, "project-xlsx", route.project_id))
+
+    assert " ".join(row[5] for row in sheets["Changes to the requirements"]).split(", ") == labels
+
+
 def test_pdf_pages_name_the_page_count(client, supervisor, route):
     order = WorkOrderFactory(organisation=route.organisation, description="Line\n" * 70)
 
