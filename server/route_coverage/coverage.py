@@ -12,6 +12,7 @@ from django.utils import timezone
 from roads.references.positions import Interval
 from route_coverage.calculation.missed import (
     MissedStretch,
+    contains_whole_cycle,
     find_missed_stretches,
     get_covered_share,
 )
@@ -34,6 +35,8 @@ class Coverage:
     windows: list[Interval]
     # Whether the requirement still applied at the time of the calculation.
     is_open: bool
+    # False if no passage fell due in the period. The stretches in `missed` are then only undriven.
+    is_passage_required: bool
     spans: list[Span]
     # Rounded down to one decimal, so that 100 means that nothing was missed.
     covered_percent: float
@@ -68,22 +71,21 @@ def calculate_coverage(route: MaintenanceRoute, period: Period) -> Coverage:
     ranges, is_each_direction = route.route_ranges, route.is_each_direction
     missed = find_missed_stretches(ranges, period_spans, is_each_direction=is_each_direction)
     share = get_covered_share(ranges, missed, is_each_direction=is_each_direction)
+    overruns = find_overruns(
+        ranges, spans, windows, max_interval_s=max_interval_s, is_each_direction=is_each_direction
+    )
+    has_whole_cycle = contains_whole_cycle((start_time, end_time), requirements, max_interval_s)
     return Coverage(
         route=route,
         period=period,
         measured_until=measured_until,
         windows=windows,
         is_open=measured_until == now and any(end > end_time for _, end in requirements),
+        is_passage_required=has_whole_cycle or bool(overruns),
         spans=period_spans,
         covered_percent=math.floor(round(share * 1000, 6)) / 10,
         missed=missed,
-        overruns=find_overruns(
-            ranges,
-            spans,
-            windows,
-            max_interval_s=max_interval_s,
-            is_each_direction=is_each_direction,
-        ),
+        overruns=overruns,
     )
 
 

@@ -70,7 +70,7 @@ class Scale:
 
 def build_chart(coverage: Coverage, trips: dict[UUID, Trip]) -> Chart:
     scale = Scale(coverage)
-    missed = (stretch.range.interval for stretch in coverage.missed if coverage.windows)
+    missed = (stretch.range.interval for stretch in coverage.missed if coverage.is_passage_required)
     return Chart(
         lines=[
             TripLine(

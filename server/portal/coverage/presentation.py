@@ -31,7 +31,7 @@ def get_status(coverage: Coverage) -> Status:
         return Status(label, "neutral", "mdiMinusCircleOutline")
     if any(coverage.is_ongoing(overrun) for overrun in coverage.overruns):
         return Status(_("Overdue now"), "error", "mdiClockAlertOutline")
-    if coverage.missed:
+    if coverage.missed and coverage.is_passage_required:
         return Status(_("Not fully covered"), "error", "mdiAlertCircle")
     if coverage.overruns:
         return Status(_("Cycle time exceeded"), "warning", "mdiClockAlertOutline")
@@ -40,8 +40,8 @@ def get_status(coverage: Coverage) -> Status:
 
 
 def get_gap_status(coverage: Coverage) -> Status:
-    """A stretch without a passage is missed only if the requirement applied."""
-    if coverage.windows:
+    """A stretch without a passage is missed only if a passage fell due in the period."""
+    if coverage.is_passage_required:
         return Status(_("Missed"), "error", "mdiAlert")
     return Status(_("Not driven"), "neutral", "mdiMinus")
 

@@ -1,8 +1,9 @@
 """Finds the parts of a route that no span covers."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
+from roads.references.positions import Interval, merge_intervals
 from route_coverage.calculation.intervals import subtract_intervals
 from route_coverage.calculation.route import RouteRange, slice_route
 from route_coverage.calculation.spans import Span, split_into_lanes
@@ -45,3 +46,14 @@ def get_covered_share(
 
     missed_m = sum(count_lane_metres(*stretch) for stretch in missed)
     return 1 - missed_m / sum(count_lane_metres(route_range) for route_range in route)
+
+
+def contains_whole_cycle(
+    period: Interval, requirements: Iterable[Interval], max_interval_s: float
+) -> bool:
+    """Returns whether `period` holds a whole requirement, or `max_interval_s` of one."""
+    period_start, period_end = period
+    return any(
+        min(end, period_end) - max(start, period_start) >= min(end - start, max_interval_s)
+        for start, end in merge_intervals(requirements)
+    )

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import date, datetime, time, timedelta
 
 import pytest
 from django.utils import timezone
@@ -163,3 +163,13 @@ def test_requirement_does_not_apply_before_its_first_day():
     route = create_route(schedule="always", starts_on=DAY + timedelta(days=1))
 
     assert list_durations(route) == []
+
+
+@pytest.mark.parametrize(
+    ("day", "expected"), [(date(2026, 3, 29), 3 * HOUR), (date(2025, 10, 26), 5 * HOUR)]
+)
+def test_overrun_across_a_daylight_saving_change_lasts_the_elapsed_time(route, day, expected):
+    start, end = (timezone.make_aware(datetime.combine(day, time(hour))) for hour in (0, 6))
+    create_event(route.project, start, end)
+
+    assert list_durations(route, Period.from_dates(day, day)) == [expected]

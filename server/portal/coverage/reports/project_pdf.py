@@ -52,7 +52,8 @@ def render_project_pdf(report: ProjectReport) -> bytes:
 
 def _list_map_layers(report: ProjectReport) -> list[MapLayer]:
     covered, missed = [], []
-    for coverage in (route.coverage for route in report.routes if route.coverage.windows):
+    coverages = [route.coverage for route in report.routes if route.coverage.is_passage_required]
+    for coverage in coverages:
         geometry = RouteGeometry(coverage.route)
         gaps = [stretch.range.interval for stretch in coverage.missed]
         driven = subtract_intervals([(0, coverage.route.length_m)], gaps)

@@ -183,7 +183,7 @@ class ProjectReport:
             trips = build_trips(self.user, coverage.spans)
             chart = build_chart(coverage, trips)
             # Nothing is missed while nothing is required. Dropping the spans bounds the memory.
-            missed = coverage.missed if coverage.windows else []
+            missed = coverage.missed if coverage.is_passage_required else []
             yield RouteReport(replace(coverage, spans=[], missed=missed), [*trips.values()], chart)
 
     @cached_property
