@@ -114,6 +114,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # Ends the pool's exponential backoff, which would outlast a long outage by minutes.
     "reconnect_timeout": 5,
 }
+# JIT compilation of a visibility filter takes several times as long as the query itself.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Live updates and background jobs
