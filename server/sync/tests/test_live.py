@@ -1,8 +1,10 @@
 import asyncio
 import threading
+from unittest.mock import Mock
 
 import pytest
 from channels.db import database_sync_to_async
+from django.db import OperationalError
 
 from accounts.models import AccessToken, Role
 from accounts.services import revoke_licence
@@ -146,6 +148,18 @@ async def test_revoked_token_receives_no_further_topic(user, key):
         await run_sync(ProjectFactory, created_by=user)
 
         assert await socket.receive_message() == {"close": 4401}
+
+
+async def test_database_outage_closes_an_open_socket(user, key, monkeypatch):
+    async with open_app_socket(key) as socket:
+        await socket.receive_message()
+
+        monkeypatch.setattr(
+            "sync.consumers.AppConsumer.load_user", Mock(side_effect=OperationalError)
+        )
+        await run_sync(ProjectFactory, created_by=user)
+
+        assert await socket.receive_message() == {"close": 4503}
 
 
 async def test_licence_revocation_is_announced_before_the_socket_closes(user, key):
