@@ -62,9 +62,11 @@ export function useDraftForm({
     const projectId = await dispatch(findSuggestedProjectId(location));
     return getValues('isProjectChosen') ? {location} : {location, projectId};
   };
-  // A restored draft was started somewhere else, so no fix is taken for it.
+  // The vehicle can have moved since a restored draft or its photo was made.
+  const wasStartedEarlier =
+    isRestored || initialDraft.addedPhotos.some(photo => photo.stampText);
   const isLocating = useEarlyFix(
-    !isRestored && !draft.location,
+    !wasStartedEarlier && !draft.location,
     async location => {
       // A value that the form fills in by itself does not start a stored draft.
       const applyChanges = status === 'untouched' ? setValues : updateDraft;

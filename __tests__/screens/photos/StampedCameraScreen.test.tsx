@@ -98,6 +98,21 @@ test('a new registration gets the position at the shutter', async () => {
   expect(await screen.findByText('EV6 S141D1 m4219')).toBeOnTheScreen();
 });
 
+test('a photo from a tunnel does not get the position after the exit', async () => {
+  const app = await renderOnRoad();
+  await actAsync(() => app.clock.advance(30_000));
+  await takePhoto();
+  await actAsync(() => app.clock.advance(30_000));
+  await driveToMetre(app, 5500);
+
+  await pressButton('New registration');
+
+  expect(screen.queryByText('EV6 S141D1 m5500')).toBeNull();
+  expect(
+    screen.getByRole('button', {name: 'Use my position'}),
+  ).toBeOnTheScreen();
+});
+
 test('a photo is added to an existing registration', async () => {
   const app = await launchAppWithRoadData();
   const registrationId = await createRegistration(app);

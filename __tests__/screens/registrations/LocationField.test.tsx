@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
-import {driveToMetre} from '../../support/appEvents';
+import {driveThrough, driveToMetre} from '../../support/appEvents';
 import {
   dragPin,
   getMapProps,
@@ -189,6 +189,24 @@ describe('without a fresh fix', () => {
     await driveToMetre(app, 4230);
 
     expect(await saveForm(app)).toMatchObject({roadRef: {metre: 4230}});
+  });
+
+  test('a coarse first fix gives way to an accurate one', async () => {
+    const app = await openFormInTunnel();
+
+    await driveThrough(app, {...getE6Coordinate(3900), accuracyM: 400});
+    await driveToMetre(app, 4230);
+
+    expect(await saveForm(app)).toMatchObject({roadRef: {metre: 4230}});
+  });
+
+  test('a coarse fix is taken when no accurate one follows', async () => {
+    const app = await openFormInTunnel();
+
+    await driveThrough(app, {...getE6Coordinate(4230), accuracyM: 40});
+    await actAsync(() => app.clock.advance(9_000));
+
+    expect(await saveForm(app)).toMatchObject({accuracyM: 40});
   });
 
   test('a fix that is taken starts no draft', async () => {
