@@ -107,7 +107,9 @@ class User(AbstractBaseUser, PermissionsMixin):
     @transaction.atomic
     def save(self, **kwargs: Any) -> None:
         self.email = normalise_email(self.email)
-        if self._password is not None or not self.is_active:
+        # A phone learns the role only at sign-in.
+        has_new_role = User.objects.filter(pk=self.pk).exclude(role=self.role).exists()
+        if self._password is not None or not self.is_active or has_new_role:
             self.tokens.all().delete()
         super().save(**kwargs)
 

@@ -49,7 +49,9 @@ export class SessionService {
       headers: {Authorization: `Bearer ${token}`},
     });
     await saveLicenceCheck(this.context, user.id, check);
-    if (this.current.get()?.user.id !== user.id) {
+    // Running services keep the role that they were started with.
+    const previousUser = this.current.get()?.user;
+    if (previousUser?.id !== user.id || previousUser.role !== user.role) {
       await this.closeSession();
     }
     await device.secureStore.setItem(TOKEN_KEY, token);

@@ -5,7 +5,9 @@ import {
   queueChange,
 } from '../../support/outboxItems';
 import {createServices} from '../../../services/createServices';
+import {createRegistration} from '../../support/registrationBuilders';
 import {
+  createEnvironment,
   launchApp,
   launchSignedInApp,
   restartApp,
@@ -115,4 +117,14 @@ test('signing in again uploads the work done while the token was refused', async
   await signIn(app);
 
   expect(getAppliedIds(app)).toEqual(['a', 'b']);
+});
+
+test('signing in again applies a changed role to the services', async () => {
+  const app = await launchSignedInApp(createEnvironment({role: 'supervisor'}));
+  app.server.accounts.createUser({...app.user, role: 'field_worker'});
+
+  await createRegistration(await signIn(app));
+  await flushPromises();
+
+  expect(app.server.registrations.listRecords()).toHaveLength(1);
 });

@@ -101,6 +101,16 @@ def test_password_change_revokes_tokens(api_client):
     assert post_with_key(api_client, key).json()["code"] == "invalid_token"
 
 
+def test_role_change_revokes_tokens(api_client):
+    user = UserFactory()
+    key = AccessToken.objects.issue_key(user)
+
+    user.role = Role.SUPERVISOR
+    user.save()
+
+    assert post_with_key(api_client, key).json()["code"] == "invalid_token"
+
+
 def test_password_hash_upgrade_keeps_tokens(api_client):
     user = UserFactory()
     outdated_hash = make_password(PASSWORD, salt="short")
