@@ -1,6 +1,12 @@
 import {type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {
+  Keyboard,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {Modalize} from 'react-native-modalize';
 import {Portal, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,11 +16,12 @@ import {MAX_CONTENT_WIDTH, spacing, useAppTheme} from './theme';
 
 interface SheetProps {
   title: string;
+  style?: StyleProp<ViewStyle>;
   onClose(): void;
   children: ReactNode;
 }
 
-const SheetModal = ({title, onClose, children}: SheetProps) => {
+const SheetModal = ({title, style, onClose, children}: SheetProps) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -42,7 +49,7 @@ const SheetModal = ({title, onClose, children}: SheetProps) => {
       }}
       overlayStyle={styles.overlay}
       handleStyle={{backgroundColor: colors.divider}}
-      modalStyle={[styles.modal, {backgroundColor: colors.card}]}>
+      modalStyle={[styles.modal, {backgroundColor: colors.card}, style]}>
       <View
         testID="sheet"
         role="dialog"

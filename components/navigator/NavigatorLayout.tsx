@@ -7,10 +7,14 @@ import {useIsLandscape} from '../common/useIsLandscape';
 
 const MARGIN = spacing.md;
 const INITIAL_HEADER_HEIGHT = 152;
-const LANDSCAPE_COLUMN_WIDTH = 336;
+export const LANDSCAPE_COLUMN_WIDTH = 336;
+/** The part of the map that a point's sheet covers in portrait. */
+const SHEET_HEIGHT = 260;
 
 interface NavigatorLayoutProps {
   renderMap(padding: MapPadding): ReactNode;
+  /** Hides the cards, which leave no room for the pin beside its sheet. */
+  hasPointSheet: boolean;
   panel: ReactNode;
   banners: ReactNode;
   footer: ReactNode;
@@ -20,6 +24,7 @@ interface NavigatorLayoutProps {
 /** Places the cards over the map: on top in portrait, at the left in landscape. */
 const NavigatorLayout = ({
   renderMap,
+  hasPointSheet,
   panel,
   banners,
   footer,
@@ -29,25 +34,38 @@ const NavigatorLayout = ({
   const {top, left, right} = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT);
   const [footerHeight, setFooterHeight] = useState(touchSize.primary);
-  const padding = useMemo(
-    () =>
-      isLandscape
-        ? {
-            top,
-            right: right + touchSize.camera,
-            bottom: 0,
-            left: left + MARGIN + LANDSCAPE_COLUMN_WIDTH,
-          }
-        : {top: top + headerHeight, right, bottom: MARGIN + footerHeight, left},
-    [footerHeight, headerHeight, isLandscape, left, right, top],
-  );
+  const padding = useMemo(() => {
+    if (isLandscape) {
+      return {
+        top,
+        right: right + touchSize.camera,
+        bottom: 0,
+        left: left + MARGIN + LANDSCAPE_COLUMN_WIDTH,
+      };
+    }
+    return hasPointSheet
+      ? {top, right, bottom: SHEET_HEIGHT, left}
+      : {top: top + headerHeight, right, bottom: MARGIN + footerHeight, left};
+  }, [
+    footerHeight,
+    hasPointSheet,
+    headerHeight,
+    isLandscape,
+    left,
+    right,
+    top,
+  ]);
 
   return (
     <View style={styles.fill}>
       {renderMap(padding)}
       <View
         pointerEvents="box-none"
-        style={[styles.overlay, {top: Math.max(top, MARGIN), left, right}]}>
+        style={[
+          styles.overlay,
+          {top: Math.max(top, MARGIN), left, right},
+          hasPointSheet && styles.hidden,
+        ]}>
         <View
           pointerEvents="box-none"
           style={[
@@ -86,6 +104,7 @@ const NavigatorLayout = ({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  hidden: {opacity: 0},
   overlay: {
     position: 'absolute',
     bottom: MARGIN,

@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useAppTheme} from '../../components/common/theme';
 import NavigatorLayout from '../../components/navigator/NavigatorLayout';
 import SearchButton from '../../components/navigator/SearchButton';
+import type {Coordinate} from '../../models/position';
 import {useAppSelector} from '../../redux/hooks';
 import {selectDestination} from '../../redux/slices/routeSlice';
 import FocusedStatusBar from '../common/FocusedStatusBar';
@@ -9,6 +11,7 @@ import StatusBanners from '../common/StatusBanners';
 import {useKeepAwake} from '../common/useKeepAwake';
 import NavigatorButtons from './NavigatorButtons';
 import NavigatorMap from './NavigatorMap';
+import PointSheet from './PointSheet';
 import PositionPanel from './PositionPanel';
 import RouteFooter from './RouteFooter';
 import {useNavigatorCamera} from './useNavigatorCamera';
@@ -18,6 +21,7 @@ const NavigatorContent = () => {
   const {dark} = useAppTheme();
   const destination = useAppSelector(selectDestination);
   const camera = useNavigatorCamera();
+  const [selectedPoint, setSelectedPoint] = useState<Coordinate>();
   useKeepAwake();
 
   return (
@@ -25,8 +29,14 @@ const NavigatorContent = () => {
       <FocusedStatusBar isOverDarkContent={dark} />
       <NavigatorLayout
         renderMap={padding => (
-          <NavigatorMap camera={camera} padding={padding} />
+          <NavigatorMap
+            camera={camera}
+            padding={padding}
+            selectedPoint={selectedPoint}
+            onSelectPoint={setSelectedPoint}
+          />
         )}
+        hasPointSheet={!!selectedPoint}
         panel={<PositionPanel />}
         banners={<StatusBanners shape="pill" />}
         footer={
@@ -38,6 +48,12 @@ const NavigatorContent = () => {
         }
         buttons={<NavigatorButtons camera={camera} />}
       />
+      {selectedPoint && (
+        <PointSheet
+          coordinate={selectedPoint}
+          onClose={() => setSelectedPoint(undefined)}
+        />
+      )}
     </>
   );
 };

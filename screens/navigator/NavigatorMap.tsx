@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useIsLandscape} from '../../components/common/useIsLandscape';
 import {
   STREET_ZOOM,
   type MapPadding,
@@ -9,25 +8,27 @@ import type {Coordinate} from '../../models/position';
 import {getLastFix} from '../../models/positionState';
 import {usePosition} from '../common/usePosition';
 import RoadMap from '../map/RoadMap';
-import PointSheet from './PointSheet';
 import {useCameraTarget} from './useCameraTarget';
 import type {NavigatorCamera} from './useNavigatorCamera';
 import {useNavigatorLayers} from './useNavigatorLayers';
 
 const ZOOM_TOLERANCE = 0.3;
-/** The part of the map that `PointSheet` covers in portrait. */
-const SHEET_HEIGHT = 260;
 
 interface NavigatorMapProps {
   camera: NavigatorCamera;
   padding: MapPadding;
+  selectedPoint: Coordinate | undefined;
+  onSelectPoint(coordinate: Coordinate): void;
 }
 
-const NavigatorMap = ({camera, padding}: NavigatorMapProps) => {
-  const isLandscape = useIsLandscape();
+const NavigatorMap = ({
+  camera,
+  padding,
+  selectedPoint,
+  onSelectPoint,
+}: NavigatorMapProps) => {
   const position = usePosition();
   const [region, setRegion] = useState<MapRegion | null>(null);
-  const [selectedPoint, setSelectedPoint] = useState<Coordinate>();
   const target = useCameraTarget(camera, position);
   const layers = useNavigatorLayers(region);
 
@@ -42,29 +43,17 @@ const NavigatorMap = ({camera, padding}: NavigatorMapProps) => {
   };
 
   return (
-    <>
-      <RoadMap
-        {...layers}
-        showsScale
-        target={selectedPoint ? {center: selectedPoint} : target}
-        padding={
-          selectedPoint && !isLandscape
-            ? {...padding, bottom: SHEET_HEIGHT}
-            : padding
-        }
-        ownPosition={getLastFix(position)}
-        pin={selectedPoint}
-        onLongPress={setSelectedPoint}
-        onUserPan={() => camera.setMode('free')}
-        onRegionChange={updateRegion}
-      />
-      {selectedPoint && (
-        <PointSheet
-          coordinate={selectedPoint}
-          onClose={() => setSelectedPoint(undefined)}
-        />
-      )}
-    </>
+    <RoadMap
+      {...layers}
+      showsScale
+      target={selectedPoint ? {center: selectedPoint} : target}
+      padding={padding}
+      ownPosition={getLastFix(position)}
+      pin={selectedPoint}
+      onLongPress={onSelectPoint}
+      onUserPan={() => camera.setMode('free')}
+      onRegionChange={updateRegion}
+    />
   );
 };
 

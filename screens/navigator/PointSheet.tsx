@@ -1,9 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ActionButton from '../../components/common/ActionButton';
 import Sheet from '../../components/common/Sheet';
 import {spacing} from '../../components/common/theme';
+import {useIsLandscape} from '../../components/common/useIsLandscape';
+import {LANDSCAPE_COLUMN_WIDTH} from '../../components/navigator/NavigatorLayout';
 import PointDetails from '../../components/navigator/PointDetails';
 import {useMatchText} from '../../components/navigator/useMatchText';
 import {formatCoordinate} from '../../models/geometry';
@@ -26,6 +29,8 @@ const PointSheet = ({coordinate, onClose}: PointSheetProps) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const canWrite = useAppSelector(selectCanWrite);
+  const isLandscape = useIsLandscape();
+  const insets = useSafeAreaInsets();
   const getMatchText = useMatchText();
   const {currentData: match, isLoading} = useNearestRoadQuery(coordinate);
 
@@ -46,6 +51,12 @@ const PointSheet = ({coordinate, onClose}: PointSheetProps) => {
   return (
     <Sheet
       title={match ? getMatchText(match) : t('navigator.selectedPoint')}
+      style={
+        isLandscape && [
+          styles.sideSheet,
+          {marginLeft: insets.left + spacing.md},
+        ]
+      }
       onClose={onClose}>
       <PointDetails coordinate={coordinate} match={match} />
       <View style={styles.row}>
@@ -86,6 +97,8 @@ const PointSheet = ({coordinate, onClose}: PointSheetProps) => {
 };
 
 const styles = StyleSheet.create({
+  // A centred sheet would cover the pin.
+  sideSheet: {alignSelf: 'flex-start', maxWidth: LANDSCAPE_COLUMN_WIDTH},
   row: {flexDirection: 'row', gap: spacing.md},
   button: {flex: 1},
 });

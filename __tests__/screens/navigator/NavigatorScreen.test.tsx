@@ -152,6 +152,15 @@ describe('a long press', () => {
     expect(phone.system.clipboardText).toBe('EV6 S141D100 m500');
   });
 
+  test("gives the pin the panel's part of the map", async () => {
+    await renderNavigator();
+    const paddingWithPanel = getMapProps().padding.top;
+
+    await longPressMap(getE6Coordinate(2500));
+
+    expect(getMapProps().padding.top).toBeLessThan(paddingWithPanel);
+  });
+
   test('shares the reference with its name and coordinates', async () => {
     const {phone} = await renderNavigator();
     await longPressMap(getE6Coordinate(1000));
