@@ -205,17 +205,23 @@ test('lastWorkAt is the latest undeleted entry, whatever the upload order', asyn
   expect((await pullRecord('/objects', objectIds[0])).lastWorkAt).toBe(TIME);
 });
 
-test('a reassigned order is removed, and ignores the previous assignee', async () => {
+test('a reassigned order is removed for its previous assignee', async () => {
   const colleague = await backend.createAccount({orgId: worker.user.orgId});
   const since = (await worker.client.get('/workorders')).data.cursor;
+  await updateOrder({orderId, assigneeId: colleague.user.id});
+
+  const response = await worker.client.get('/workorders', {params: {since}});
+
+  expect(response.data.removedIds).toEqual([orderId]);
+});
+
+test("a reassigned order ignores its previous assignee's transition", async () => {
+  const colleague = await backend.createAccount({orgId: worker.user.orgId});
   await updateOrder({orderId, assigneeId: colleague.user.id});
 
   const response = await sendTransition('start');
 
   expect(response.status).toBe(200);
-  expect(
-    (await worker.client.get('/workorders', {params: {since}})).data.removedIds,
-  ).toEqual([orderId]);
   expect((await pullRecord('/workorders', orderId, colleague)).status).toBe(
     'assigned',
   );

@@ -19,13 +19,22 @@ def get_key_figure(client, project, label):
     return next(figure for figure in report.key_figures if figure.label == label)
 
 
+def read_report_formats(client, project):
+    return (
+        read_text(open_page(client, "report", project=project.pk)),
+        read_pdf_text(open_page(client, "project-pdf", project.pk)),
+        read_sheets(open_page(client, "project-xlsx", project.pk)),
+    )
+
+
 def create_registration(project, **fields):
     return RegistrationFactory(
         organisation=project.organisation, project=project, created_at=get_time("12:00"), **fields
     )
 
 
-def test_totals_agree_between_the_page_the_pdf_and_the_spreadsheet(client, supervisor, route):
+@pytest.fixture
+def project_with_work(supervisor, route):
     create_event(route.project, "01:00", "04:00")
     for start in ("01:00", "03:30"):
         record_track(route, build_drive(0, 2690, start))
@@ -35,6 +44,10 @@ def test_totals_agree_between_the_page_the_pdf_and_the_spreadsheet(client, super
         organisation=route.organisation, project=route.project, completed_at=get_time("12:00")
     )
     create_registration(route.project)
+    return route.project
+
+
+def test_key_figures_agree_in_every_format(client, project_with_work):
     expected_figures = {
         "Kilometres of work": 7.2,
         "Hours of work": 0.2,
@@ -44,24 +57,33 @@ def test_totals_agree_between_the_page_the_pdf_and_the_spreadsheet(client, super
         "Registrations": 1,
     }
 
-    page_text = read_text(open_page(client, "report", project=route.project_id))
-    pdf_text = read_pdf_text(open_page(client, "project-pdf", route.project_id))
-    sheets = read_sheets(open_page(client, "project-xlsx", route.project_id))
+    page_text, pdf_text, sheets = read_report_formats(client, project_with_work)
 
     assert expected_figures.items() <= dict(sheets["Summary"]).items()
+    for text in (page_text, pdf_text):
+        assert "7.2 Kilometres of work 0.20 Hours of work 1 Missed stretches 2 Overruns" in text
+        assert "1 Completed orders 1 Registrations" in text
+
+
+def test_work_per_activity_agrees_in_every_format(client, project_with_work):
+    page_text, pdf_text, sheets = read_report_formats(client, project_with_work)
+
     assert sheets["Work per activity"] == [
         ("Ploughing", 2, 5.4, 0, 0.15),
         ("Salting", 1, 1.8, 0, 0.05),
         ("Total work", 3, 7.2, 0, 0.2),
         ("Transport (not work)", 1, 3, 0, 0.08),
     ]
+    for text in (page_text, pdf_text):
+        assert "Ploughing 2 5.4 0.0 0.15 Salting 1 1.8 0.0 0.05 Total work 3 7.2 0.0 0.20" in text
+
+
+def test_route_coverage_agrees_in_every_format(client, project_with_work):
+    page_text, pdf_text, sheets = read_report_formats(client, project_with_work)
+
     assert [row[3:] for row in sheets["Coverage"]] == [(3, 90, 300, 2)]
     assert "3.0 km 90% 300 m 2" in page_text
     assert "3.0 90.0 300 2" in pdf_text
-    for text in (page_text, pdf_text):
-        assert "7.2 Kilometres of work 0.20 Hours of work 1 Missed stretches 2 Overruns" in text
-        assert "1 Completed orders 1 Registrations" in text
-        assert "Ploughing 2 5.4 0.0 0.15 Salting 1 1.8 0.0 0.05 Total work 3 7.2 0.0 0.20" in text
 
 
 def test_track_over_midnight_counts_only_on_the_day_it_starts(client, supervisor, route):
