@@ -15,7 +15,7 @@ const createRoute = defineFixture(
 const deleteRoute = defineFixture(
   'route_coverage.delete_route',
   (server, {routeId}: {routeId: string}) => {
-    server.maintenanceRoutes.updateRecord(routeId, {deleted: true});
+    server.maintenanceRoutes.patchRecord(routeId, {deleted: true});
   },
 );
 

@@ -116,17 +116,17 @@ test.each([
   ['client', false, false],
 ] as const)(
   'another %s sees the order: %s, and its object: %s',
-  async (role, seesOrder, seesObject) => {
+  async (role, isOrderVisible, isObjectVisible) => {
     const account = await backend.createAccount({
       orgId: worker.user.orgId,
       role,
     });
 
     expect(!!(await pullRecord('/workorders', orderId, account))).toBe(
-      seesOrder,
+      isOrderVisible,
     );
     expect(!!(await pullRecord('/objects', objectIds[0], account))).toBe(
-      seesObject,
+      isObjectVisible,
     );
   },
 );

@@ -43,8 +43,8 @@ describe.each(readdirSync(RELEASES_DIRECTORY))(
       environment = createEnvironment(manifest.user);
       const {clock, phone, server, user} = environment;
       clock.setTime(manifest.time);
-      server.objects.saveRecord(user.orgId, manifest.object);
-      server.workOrders.saveRecord(user.orgId, manifest.order);
+      server.objects.upsertRecord(user.orgId, manifest.object);
+      server.workOrders.upsertRecord(user.orgId, manifest.order);
       await restorePhone(phone, directory, manifest);
       await phone.secureStore.setItem(
         manifest.tokenKey,

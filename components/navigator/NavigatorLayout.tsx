@@ -13,7 +13,7 @@ const SHEET_HEIGHT = 260;
 
 interface NavigatorLayoutProps {
   renderMap(padding: MapPadding): ReactNode;
-  /** Hides the cards, which leave no room for the pin beside its sheet. */
+  /** Hides the cards, which would cover the pin while its sheet is open. */
   hasPointSheet: boolean;
   panel: ReactNode;
   banners: ReactNode;

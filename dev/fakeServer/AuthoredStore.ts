@@ -43,7 +43,7 @@ export class AuthoredStore<
     if (stored?.deleted) {
       return stored;
     }
-    return this.saveRecord(user.orgId, {
+    return this.upsertRecord(user.orgId, {
       ...fields,
       ...(stored && {createdAt: stored.createdAt}),
       id,
@@ -58,7 +58,7 @@ export class AuthoredStore<
     const stored = this.findOwnRecord(user, id);
     if (stored) {
       const updatedAt = this.getTimestamp();
-      this.saveRecord(user.orgId, {...stored, deleted: true, updatedAt});
+      this.upsertRecord(user.orgId, {...stored, deleted: true, updatedAt});
     } else {
       this.tombstoneIds.add(id);
     }

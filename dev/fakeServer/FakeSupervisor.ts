@@ -32,7 +32,7 @@ export class FakeSupervisor {
   ) {}
 
   createObject(fields: ObjectFields & {orgId: string}): RegistryObject {
-    return this.records.objects.saveRecord(fields.orgId, {
+    return this.records.objects.upsertRecord(fields.orgId, {
       id: crypto.randomUUID(),
       kind: 'culvert',
       name: 'Culvert 1',
@@ -51,7 +51,7 @@ export class FakeSupervisor {
   /** Also removes the object from open orders. */
   deleteObject({objectId}: {objectId: string}): void {
     const {objects, orders} = this.records;
-    const {orgId} = objects.updateRecord(objectId, {deleted: true});
+    const {orgId} = objects.patchRecord(objectId, {deleted: true});
     for (const {id, status, objectIds} of orders.listRecords(orgId)) {
       if (status !== 'completed' && objectIds.includes(objectId)) {
         this.updateOrder({
@@ -71,7 +71,7 @@ export class FakeSupervisor {
     const now = this.server.getTimestamp();
     const id = crypto.randomUUID();
     const findingObjectIds = this.records.linkFindings(id, findingIds);
-    this.records.orders.saveRecord(orgId, {
+    this.records.orders.upsertRecord(orgId, {
       id,
       orgId,
       title: 'Clear culverts',
@@ -97,7 +97,7 @@ export class FakeSupervisor {
 
   /** Changes only the given fields. */
   updateOrder({orderId, ...fields}: OrderFields & {orderId: string}): void {
-    const order = this.records.orders.updateRecord(orderId, {});
+    const order = this.records.orders.patchRecord(orderId, {});
     const {assigneeId = order.assigneeId, objectIds = []} = fields;
     if (objectIds.some(id => !order.objectIds.includes(id))) {
       this.records.overruleCompletion(orderId);

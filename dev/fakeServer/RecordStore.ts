@@ -23,7 +23,7 @@ export class RecordStore<Item extends {id: string}> {
   private readonly entries = new Map<string, Entry<Item>>();
 
   /** Inserts or replaces. Another organisation's id answers 404. */
-  saveRecord(orgId: string, item: Item): Item {
+  upsertRecord(orgId: string, item: Item): Item {
     const stored = this.entries.get(item.id);
     if (stored && stored.orgId !== orgId) {
       throw createNotFoundError();
@@ -39,18 +39,18 @@ export class RecordStore<Item extends {id: string}> {
   }
 
   /** Edits a record of any organisation, as a test's stand-in for the portal. */
-  updateRecord(id: string, changes: Partial<Item>): Item {
+  patchRecord(id: string, changes: Partial<Item>): Item {
     const entry = this.entries.get(id);
     if (!entry) {
       throw createNotFoundError();
     }
-    return this.saveRecord(entry.orgId, {...entry.item, ...changes});
+    return this.upsertRecord(entry.orgId, {...entry.item, ...changes});
   }
 
   /** Makes the next pull return the record again, if it exists. */
   markChanged(id: string): void {
     if (this.entries.has(id)) {
-      this.updateRecord(id, {});
+      this.patchRecord(id, {});
     }
   }
 

@@ -46,7 +46,7 @@ export class WorkOrderRecords {
   constructor(private readonly server: ServerCore & RegistrationState) {}
 
   saveOrder(id: string, changes: Partial<WorkOrder>): WorkOrder {
-    const previous = this.orders.updateRecord(id, {});
+    const previous = this.orders.patchRecord(id, {});
     const edited = {...previous, ...changes};
     const doneTimes = new Map(
       edited.objectIds.map(objectId => [
@@ -54,7 +54,7 @@ export class WorkOrderRecords {
         this.getLastWorkTime(objectId, id),
       ]),
     );
-    const order = this.orders.updateRecord(id, {
+    const order = this.orders.patchRecord(id, {
       ...changes,
       ...deriveStatus(edited, this.completionTimes.get(id), [
         ...doneTimes.values(),
@@ -125,7 +125,7 @@ export class WorkOrderRecords {
     const order = this.orders.listRecords().find(({id}) => id === workOrderId);
     if (type === 'work_performed' && order && objectId) {
       this.saveOrder(order.id, {startedAt: order.startedAt ?? createdAt});
-      this.objects.updateRecord(objectId, {
+      this.objects.patchRecord(objectId, {
         lastWorkAt: this.getLastWorkTime(objectId),
       });
     }
@@ -136,7 +136,7 @@ export class WorkOrderRecords {
     const followUp = {workOrderId, title: '', resolvedAt: null};
     return findingIds.flatMap(
       id =>
-        this.server.registrations.updateRecord(id, {followUp}).objectId ?? [],
+        this.server.registrations.patchRecord(id, {followUp}).objectId ?? [],
     );
   }
 
@@ -171,7 +171,7 @@ export class WorkOrderRecords {
       if (followUp?.workOrderId === order.id) {
         const doneAt = doneTimes.get(objectId);
         const resolvedAt = doneAt === undefined ? completedAt : doneAt;
-        registrations.updateRecord(id, {
+        registrations.patchRecord(id, {
           followUp: order.deleted
             ? null
             : {...followUp, title: order.title, resolvedAt},

@@ -100,14 +100,14 @@ export function checkLicence(): AppThunk {
 export function uploadBeforeSignOut(): AppThunk<number> {
   return async (_dispatch, _getState, services) => {
     const {database, sync, tracking} = services.getUserServices();
-    const countPending = async () =>
+    const readPendingCount = async () =>
       (await countOutboxRecords(database)).pendingCount;
     await tracking.recorder.stopTrack();
     // A sync also pulls, which takes minutes when each request times out.
-    if ((await countPending()) > 0) {
+    if ((await readPendingCount()) > 0) {
       await sync.syncNow();
     }
-    return countPending();
+    return readPendingCount();
   };
 }
 

@@ -30,7 +30,7 @@ export class SessionService {
     });
   }
 
-  /** Rejects, and signs nobody out, while the secure store is locked. */
+  /** Rejects, and keeps the stored session, while the secure store is locked. */
   async restoreSession(): Promise<void> {
     const {keyValueStore, secureStore} = this.context.device;
     const user = await readJson<User>(keyValueStore, USER_KEY);

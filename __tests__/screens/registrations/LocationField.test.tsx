@@ -191,7 +191,7 @@ describe('without a fresh fix', () => {
     expect(await saveForm(app)).toMatchObject({roadRef: {metre: 4230}});
   });
 
-  test('a coarse first fix gives way to an accurate one', async () => {
+  test('an accurate fix replaces a coarse first one', async () => {
     const app = await openFormInTunnel();
 
     await driveThrough(app, {...getE6Coordinate(3900), accuracyM: 400});

@@ -164,7 +164,7 @@ test('an open registration that is deleted elsewhere says so', async () => {
   await pressButton(/Guardrail/);
   const [{id}] = app.server.registrations.listRecords();
 
-  app.server.registrations.updateRecord(id, {deleted: true});
+  app.server.registrations.patchRecord(id, {deleted: true});
   await actAsync(() => app.userServices.sync.syncNow());
 
   expect(
@@ -183,7 +183,7 @@ test.each([
     title: 'Replace posts',
     resolvedAt,
   };
-  app.server.registrations.updateRecord(id, {followUp});
+  app.server.registrations.patchRecord(id, {followUp});
   await app.userServices.sync.syncNow();
   await openRegister(app);
 

@@ -79,7 +79,7 @@ test("the detail shows attributes, and a colleague's entry with its photo", asyn
     user: environment.server.accounts.createUser(),
   });
   const {order, objects} = assignOrder(colleagueEnvironment, [4200]);
-  environment.server.objects.updateRecord(objects[0].id, {
+  environment.server.objects.patchRecord(objects[0].id, {
     attributes: {Material: 'Concrete'},
   });
   const colleague = await launchSignedInApp(colleagueEnvironment);

@@ -117,7 +117,7 @@ test('the pending count drops when a pull deletes the edited track', async () =>
   );
   await screen.findByText('1 pending');
 
-  server.tracks.updateRecord(id, {deleted: true});
+  server.tracks.patchRecord(id, {deleted: true});
   await actAsync(() => userServices.sync.pullAll());
 
   expect(screen.queryByText('1 pending')).toBeNull();

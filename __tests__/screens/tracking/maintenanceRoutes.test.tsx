@@ -65,7 +65,7 @@ test('a deleted route is no longer offered, even after it was driven', async () 
   const {app, route} = await launchAppWithRoute();
   await recordTrack(app, {name: route.name, maintenanceRouteId: route.id});
   await recordTrack(app, {name: 'E6 north'});
-  app.server.maintenanceRoutes.updateRecord(route.id, {deleted: true});
+  app.server.maintenanceRoutes.patchRecord(route.id, {deleted: true});
   await app.userServices.sync.syncNow();
   await renderTrackingTab(app);
 

@@ -89,7 +89,7 @@ test("an offline edit keeps the finding's work order", async () => {
     title: 'Replace posts',
     resolvedAt: null,
   };
-  app.server.registrations.updateRecord(id, {followUp});
+  app.server.registrations.patchRecord(id, {followUp});
   await syncOnline(app);
   app.phone.network.setOnline(false);
 

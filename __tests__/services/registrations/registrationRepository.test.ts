@@ -88,7 +88,7 @@ describe("the organisation's categories", () => {
     const {id} = app.server.categories
       .listRecords()
       .find(({key}) => key === 'damage.guardrail')!;
-    app.server.categories.updateRecord(id, changes);
+    app.server.categories.patchRecord(id, changes);
     await app.userServices.sync.syncNow();
   }
 

@@ -101,7 +101,7 @@ test.each([
     );
     await app.userServices.sync.syncNow();
 
-    app.server.objects.updateRecord(renamed.id, {name: 'Inlet'});
+    app.server.objects.patchRecord(renamed.id, {name: 'Inlet'});
     app.server.supervisor.deleteObject({objectId: deleted.id});
 
     expect(await listNames({text})).toEqual(expectedNames);

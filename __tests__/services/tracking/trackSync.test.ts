@@ -204,7 +204,7 @@ describe('project', () => {
     const id = await startTrack(app);
     await driveOnE6(app, 0, 240);
 
-    app.server.tracks.updateRecord(id, {projectId});
+    app.server.tracks.patchRecord(id, {projectId});
     await app.userServices.sync.syncNow();
 
     expect(await readTrack(app, id)).toMatchObject({projectId, pointCount: 20});

@@ -7,11 +7,11 @@ import type {RegistrationState} from './registrationRoutes';
 
 type Route = Schemas['MaintenanceRoute'];
 
-export type RouteFields = Partial<Route> & Pick<Route, 'projectId'>;
+type RouteFields = Partial<Route> & Pick<Route, 'projectId'>;
 
 const DEFAULT_LENGTH_M = 600;
 
-export interface MaintenanceState {
+interface MaintenanceState {
   maintenanceRoutes: RecordStore<Route>;
   /** Stands in for the portal. The default route is `EV6 S141D1 m0–600`. */
   createMaintenanceRoute(orgId: string, fields: RouteFields): Route;
@@ -38,7 +38,7 @@ export function addMaintenanceRoutes(
   return {
     maintenanceRoutes,
     createMaintenanceRoute: (orgId, fields) =>
-      maintenanceRoutes.saveRecord(orgId, {
+      maintenanceRoutes.upsertRecord(orgId, {
         id: crypto.randomUUID(),
         name: 'Route 1',
         activity: 'salting',

@@ -51,7 +51,7 @@ async function storePhoto(
   const bytes = new Uint8Array(await (form.get('file') as File).arrayBuffer());
   const id = String(form.get('id'));
   if (state.photos.findOwnRecord(user, id)) {
-    return state.photos.updateRecord(id, {});
+    return state.photos.patchRecord(id, {});
   }
   const {deleted, ...links} = resolveLinks(state, user, {
     registrationId: getText('registrationId'),
@@ -69,7 +69,7 @@ async function storePhoto(
     lon: getNumber('lon'),
   });
   state.photoFiles.set(id, bytes);
-  return deleted ? state.photos.updateRecord(id, {deleted}) : photo;
+  return deleted ? state.photos.patchRecord(id, {deleted}) : photo;
 }
 
 /** An attached photo is visible with its registration. */
@@ -121,7 +121,7 @@ export function addPhotoRoutes(
       }
       const photo = photos.resolveReference(user, entityId);
       if (photo && !photos.findOwnRecord(user, entityId)?.deleted) {
-        photos.updateRecord(entityId, resolveLinks(state, user, payload));
+        photos.patchRecord(entityId, resolveLinks(state, user, payload));
       }
     },
   });

@@ -48,7 +48,7 @@ function addCategoryRoutes(
   server.router.get('/categories', ({user, query}) => {
     if (categories.listRecords(user.orgId).length === 0) {
       defaultCategories.forEach((category, sortOrder) =>
-        categories.saveRecord(user.orgId, {
+        categories.upsertRecord(user.orgId, {
           ...category,
           type: category.type as RegistrationType,
           id: crypto.randomUUID(),

@@ -75,7 +75,7 @@ function createTrack(
     .listRecords(user.orgId)
     .filter(track => track.createdBy === user.id && track.state === 'recording')
     .filter(track => track.startedAt < startedAt)
-    .forEach(({id}) => tracks.updateRecord(id, {state: 'interrupted'}));
+    .forEach(({id}) => tracks.patchRecord(id, {state: 'interrupted'}));
   return tracks.saveOwnRecord(user, batch.id, {
     ...EMPTY_TOTALS,
     name: batch.name,
@@ -108,7 +108,7 @@ function addUploadRoute(server: Server, state: TrackState): void {
       state.tracks.findOwnRecord(user, id) ??
       createTrack(server, state, user, batch);
     if (track.deleted) {
-      return state.tracks.updateRecord(id, {});
+      return state.tracks.patchRecord(id, {});
     }
     const points = state.trackPoints.get(id) ?? [];
     for (const point of batch.points) {
@@ -126,7 +126,7 @@ function addUploadRoute(server: Server, state: TrackState): void {
       summary.pointCount > track.pointCount ? 'recording' : track.state;
     const stoppedState =
       summary.pointCount === finalPointCount ? 'synced' : 'stopped';
-    return state.tracks.updateRecord(id, {
+    return state.tracks.patchRecord(id, {
       ...summary,
       state: finalPointCount === null ? unstoppedState : stoppedState,
       startedAt: track.startedAt,
