@@ -54,10 +54,7 @@ const StampedCameraScreen = ({
         ) : (
           <PhotoDestinations
             capture={review}
-            onSaved={() => {
-              releasePhoto(review);
-              closeCamera();
-            }}
+            onSaved={closeCamera}
             onNewRegistration={() => {
               guard.allowLeave();
               navigation.replace('RegistrationForm', {

@@ -2,6 +2,10 @@ import {LIMITS} from '../../models/limits';
 import type {CapturedPhoto, PhotoLinks} from '../../models/photo';
 import type {Registration} from '../../models/registration';
 import type {UserContext} from '../contexts';
+import {
+  buildDraftDelete,
+  listDrafts,
+} from '../database/repositories/draftRepository';
 import {findPhoto} from '../database/repositories/photoRepository';
 import {
   findRegistration,
@@ -88,6 +92,11 @@ export class PhotoService {
     }
     const buildWrite = stored ? buildPhotoMove : buildPhotoCreate;
     const {statements, changes} = buildWrite(this.context, photo, links);
-    await this.context.outbox.commit(statements, changes);
+    // The camera holds a photo in a draft until it is saved.
+    const draftDeletes = (await listDrafts(this.context.database))
+      .filter(({draft}) => draft.addedPhotos.some(({id}) => id === photo.id))
+      .map(({draft}) => buildDraftDelete(draft.id));
+    await this.context.outbox.commit([...statements, ...draftDeletes], changes);
+    this.context.changes.emit(['drafts']);
   }
 }

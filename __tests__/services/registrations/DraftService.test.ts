@@ -41,6 +41,16 @@ test('a new draft takes no position from an invalid fix', async () => {
   expect(await openDraft()).toMatchObject({location: null});
 });
 
+test("keeping a photo in a project deletes the camera's draft", async () => {
+  const {database, registrations} = app.userServices;
+  const photo = await createPhoto(app);
+  await registrations.drafts.createPhotoDraft({photo, location: null});
+
+  await registrations.photos.addToProject(photo, null);
+
+  expect(await listDrafts(database)).toEqual([]);
+});
+
 test('saving a registration deletes its draft', async () => {
   const {database, registrations} = app.userServices;
   const draft = await openDraft();
