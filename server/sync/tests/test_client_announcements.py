@@ -35,14 +35,14 @@ def receive_first_topic(client_user, monkeypatch):
     monkeypatch.setattr("sync.consumers.BATCH_INTERVAL_SECONDS", 0)
     key = AccessToken.objects.issue_key(client_user)
 
-    async def write_and_receive(*writes):
+    async def receive_topic_after_writes(*writes):
         async with open_app_socket(key) as socket:
             await socket.receive_message()
             for write in writes:
                 await database_sync_to_async(write)()
             return (await socket.receive_message())["topic"]
 
-    return write_and_receive
+    return receive_topic_after_writes
 
 
 async def test_client_is_told_only_of_a_change_in_a_granted_project(project, receive_first_topic):

@@ -79,7 +79,7 @@ def render_document(kind: str, title: str, subtitle: str, story: list[Flowable])
     )
     banner_height = MASTHEAD_HEIGHT + heading.wrap(CONTENT_WIDTH, PAGE_HEIGHT)[1] + BANNER_PADDING
     created = _("Created %(time)s") % {"time": format_full_time(timezone.now())}
-    footer_title = Truncator(style.name_missing_characters(title)).chars(MAX_FOOTER_TITLE_LENGTH)
+    footer_title = Truncator(style.replace_missing_characters(title)).chars(MAX_FOOTER_TITLE_LENGTH)
 
     def decorate_page(canvas: Canvas, document: BaseDocTemplate) -> None:
         if canvas.getPageNumber() == 1:

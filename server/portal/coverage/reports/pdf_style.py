@@ -65,17 +65,17 @@ def build_text(text: str, style: ParagraphStyle = BODY) -> Paragraph:
     """`text` is shown as it is: ReportLab would otherwise read it as markup."""
     register_fonts()
     weight = WEIGHTS_BY_FONT[style.fontName]
-    return Paragraph(_build_markup(name_missing_characters(text, weight), weight), style)
+    return Paragraph(_build_markup(replace_missing_characters(text, weight), weight), style)
 
 
 def build_paragraphs(text: str) -> list[Flowable]:
     return [build_text(line) for line in text.splitlines()]
 
 
-def name_missing_characters(text: str, weight: str = "Regular") -> str:
+def replace_missing_characters(text: str, weight: str = "Regular") -> str:
     """Replaces each character that no font has, such as most emoji, with its Unicode name."""
 
-    def name_if_missing(character: str) -> str:
+    def replace_character(character: str) -> str:
         is_printable = ord(character) <= MAX_CODE_POINT and find_font_path(character, weight)
         if is_printable or character.isspace():
             return character
@@ -83,7 +83,7 @@ def name_missing_characters(text: str, weight: str = "Regular") -> str:
         return f"[{name}]"
 
     composed_text = unicodedata.normalize("NFC", replace_forbidden_characters(text))
-    return "".join(map(name_if_missing, composed_text))
+    return "".join(map(replace_character, composed_text))
 
 
 def _build_markup(text: str, weight: str) -> str:

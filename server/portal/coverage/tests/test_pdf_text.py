@@ -8,11 +8,11 @@ from workorders.tests.factories import WorkOrderFactory
 def read_order_text(client, organisation):
     """Returns the text in the PDF of an order with the given fields."""
 
-    def create_and_read(**fields):
+    def read_text_of_new_order(**fields):
         order = WorkOrderFactory(organisation=organisation, **fields)
         return read_pdf_text(open_page(client, "order-pdf", order.pk))
 
-    return create_and_read
+    return read_text_of_new_order
 
 
 @pytest.mark.parametrize("text", ["Ruoŧŧa Ŧ ǥǧǩʒǯ", "Fall 5 ‰, ⌀600 ✓", "Жовтень", "ŧ<b>&amp;ŧ"])
