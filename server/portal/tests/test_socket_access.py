@@ -9,6 +9,7 @@ from accounts.models import AccessToken, Role
 from accounts.tests.factories import OrganisationFactory, UserFactory
 from common.live import get_group_name
 from portal.tests.access.rules import ANONYMOUS, APP_READERS, PUBLIC
+from projects.tests.factories import ProjectFactory
 from sync.routing import APPLICATIONS_BY_PATTERN
 from sync.tests.sockets import open_app_socket, open_portal_socket
 
@@ -44,9 +45,11 @@ async def receive_first_change(prepare_socket, role):
     async with await prepare_socket(user) as socket:
         if (message := await socket.receive_message()) != {"type": "ready"}:
             return message
+        # A client is told only of a change that they can see.
+        await sync_to_async(ProjectFactory)(organisation=user.organisation, clients=[user])
         other_organisation = await sync_to_async(OrganisationFactory)()
         await send_change(other_organisation.pk, "objects")
-        await send_change(user.organisation_id, "tracks")
+        await send_change(user.organisation_id, "projects")
         return await socket.receive_message()
 
 
@@ -61,5 +64,5 @@ async def test_socket_announces_the_own_organisation_to_readers_only(prepare_soc
     assert messages == {
         ANONYMOUS: {"close": 4401},
         Role.LICENCE_ADMIN: {"close": 4403},
-        **{role: {"type": "changed", "topic": "tracks"} for role in APP_READERS},
+        **{role: {"type": "changed", "topic": "projects"} for role in APP_READERS},
     }
