@@ -1,39 +1,33 @@
-"""The font files of the PDFs and the map tiles."""
+"""The fonts of the PDFs and the map tiles."""
 
 from functools import cache
-from importlib.metadata import distribution
-from pathlib import Path
+from io import BytesIO
 
+import pymupdf_fonts
 from django.conf import settings
 from reportlab.pdfbase.ttfonts import TTFontFile
 
-# Figtree lacks some Sámi letters, Cyrillic and most symbols.
-FALLBACK_FILE_NAMES_BY_WEIGHT = {
-    "Regular": "DejaVuSans.ttf",
-    "SemiBold": "DejaVuSans.ttf",
-    "Bold": "DejaVuSans-Bold.ttf",
-}
+# FiraGO has the Sámi letters, Cyrillic and symbols that Figtree lacks.
+FALLBACK_NAMES_BY_WEIGHT = {"Regular": "figo", "SemiBold": "figo", "Bold": "figbo"}
 
 
-@cache
-def list_font_paths(weight: str) -> tuple[Path, Path]:
+def list_font_names(weight: str) -> tuple[str, str]:
     """Returns the primary font and then the fallback font."""
-    fallback_directory = distribution("matplotlib").locate_file("matplotlib/mpl-data/fonts/ttf")
-    return (
-        settings.ASSETS_DIRECTORY / "fonts" / f"Figtree-{weight}.ttf",
-        Path(str(fallback_directory), FALLBACK_FILE_NAMES_BY_WEIGHT[weight]),
-    )
+    return f"Figtree-{weight}", FALLBACK_NAMES_BY_WEIGHT[weight]
 
 
-def find_font_path(character: str, weight: str) -> Path | None:
+def open_font(name: str) -> BytesIO:
+    if name in FALLBACK_NAMES_BY_WEIGHT.values():
+        return BytesIO(pymupdf_fonts.myfont(name))
+    return BytesIO((settings.ASSETS_DIRECTORY / "fonts" / f"{name}.ttf").read_bytes())
+
+
+def find_font_name(character: str, weight: str) -> str | None:
     """Returns the first font that has a glyph for `character`."""
-    return _load_paths_by_character(weight).get(character)
+    names = list_font_names(weight)
+    return next((name for name in names if ord(character) in _load_code_points(name)), None)
 
 
 @cache
-def _load_paths_by_character(weight: str) -> dict[str, Path]:
-    return {
-        chr(code_point): path
-        for path in reversed(list_font_paths(weight))
-        for code_point in TTFontFile(path).charToGlyph
-    }
+def _load_code_points(name: str) -> set[int]:
+    return set(TTFontFile(open_font(name)).charToGlyph)

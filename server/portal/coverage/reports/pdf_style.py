@@ -17,7 +17,7 @@ from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Flowable, Paragraph
 
 from common.exports.tables import replace_forbidden_characters
-from common.fonts import find_font_path, list_font_paths
+from common.fonts import find_font_name, list_font_names, open_font
 
 HEX_COLORS: dict[str, str] = json.loads(
     (settings.ASSETS_DIRECTORY / "designTokens.json").read_text()
@@ -52,8 +52,8 @@ SUBTITLE = ParagraphStyle("subtitle", BODY, fontSize=10.5, leading=15, textColor
 
 @cache
 def register_fonts() -> None:
-    for path in {path for weight in WEIGHTS_BY_FONT.values() for path in list_font_paths(weight)}:
-        registerFont(TTFont(path.stem, path))
+    for name in {name for weight in WEIGHTS_BY_FONT.values() for name in list_font_names(weight)}:
+        registerFont(TTFont(name, open_font(name)))
 
 
 @cache
@@ -76,7 +76,7 @@ def replace_missing_characters(text: str, weight: str = "Regular") -> str:
     """Replaces each character that no font has, such as most emoji, with its Unicode name."""
 
     def replace_character(character: str) -> str:
-        is_printable = ord(character) <= MAX_CODE_POINT and find_font_path(character, weight)
+        is_printable = ord(character) <= MAX_CODE_POINT and find_font_name(character, weight)
         if is_printable or character.isspace():
             return character
         name = unicodedata.name(character, "").lower() or f"U+{ord(character):04X}"
@@ -87,11 +87,9 @@ def replace_missing_characters(text: str, weight: str = "Regular") -> str:
 
 
 def _build_markup(text: str, weight: str) -> str:
-    _primary_path, fallback_path = list_font_paths(weight)
+    _primary_name, fallback_name = list_font_names(weight)
     markup = ""
-    for path, characters in groupby(text, lambda character: find_font_path(character, weight)):
+    for name, characters in groupby(text, lambda character: find_font_name(character, weight)):
         run = escape("".join(characters))
-        markup += (
-            f'<font name="{fallback_path.stem}">{run}</font>' if path == fallback_path else run
-        )
+        markup += f'<font name="{name}">{run}</font>' if name == fallback_name else run
     return markup

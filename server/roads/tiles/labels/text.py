@@ -3,12 +3,11 @@
 import math
 from dataclasses import dataclass
 from functools import cache, lru_cache
-from pathlib import Path
 
 import numpy as np
 from PIL import Image, ImageDraw, ImageFont
 
-from common.fonts import find_font_path, list_font_paths
+from common.fonts import find_font_name, list_font_names, open_font
 from roads.tiles.mercator import PIXELS_PER_DP, Points
 from roads.tiles.style import Color
 
@@ -32,13 +31,14 @@ class Glyph:
 
 
 @cache
-def _load_face(path: Path, size_dp: float) -> ImageFont.FreeTypeFont:
-    return ImageFont.truetype(path, size_dp * GLYPH_SCALE, layout_engine=ImageFont.Layout.BASIC)
+def _load_face(name: str, size_dp: float) -> ImageFont.FreeTypeFont:
+    size = size_dp * GLYPH_SCALE
+    return ImageFont.truetype(open_font(name), size, layout_engine=ImageFont.Layout.BASIC)
 
 
 def _select_face(character: str, font: Font) -> ImageFont.FreeTypeFont:
-    path = find_font_path(character, font.weight) or list_font_paths(font.weight)[0]
-    return _load_face(path, font.size_dp)
+    name = find_font_name(character, font.weight) or list_font_names(font.weight)[0]
+    return _load_face(name, font.size_dp)
 
 
 @lru_cache(maxsize=4096)
