@@ -7,6 +7,14 @@ import {
 } from '../../models/permission';
 import {EventEmitter} from '../../utils/EventEmitter';
 
+/** The permissions that each request prompts for on a phone. */
+const PROMPTED_NAMES: Record<PermissionName, PermissionName[]> = {
+  location: ['location', 'preciseLocation'],
+  preciseLocation: ['location', 'preciseLocation'],
+  backgroundLocation: ['location', 'preciseLocation', 'backgroundLocation'],
+  camera: ['camera'],
+};
+
 export function buildPermissionStatuses(
   status: PermissionStatus,
 ): PermissionStatuses {
@@ -37,8 +45,10 @@ export class FakePermissions implements Permissions {
 
   async requestPermission(name: PermissionName): Promise<PermissionStatus> {
     this.requestedNames.push(name);
-    if (this.statuses[name] === 'requestable') {
-      this.statuses[name] = this.responses[name];
+    for (const promptedName of PROMPTED_NAMES[name]) {
+      if (this.statuses[promptedName] === 'requestable') {
+        this.statuses[promptedName] = this.responses[promptedName];
+      }
     }
     this.requests.emit();
     return this.statuses[name];
