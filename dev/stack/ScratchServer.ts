@@ -21,6 +21,8 @@ export class ScratchServer extends DjangoServer {
   readonly dataDirectory: string;
   /** Holds one file for each e-mail that the server sends. */
   readonly mailDirectory: string;
+  /** Its files take precedence over the Django apps' static files. */
+  readonly staticDirectory: string;
   readonly fixtureUrl: string;
 
   constructor(
@@ -35,6 +37,7 @@ export class ScratchServer extends DjangoServer {
     super({processes, port, databaseName});
     this.dataDirectory = path.join(tmpdir(), databaseName);
     this.mailDirectory = path.join(this.dataDirectory, 'mail');
+    this.staticDirectory = path.join(this.dataDirectory, 'static');
     this.fixtureUrl = getLoopbackUrl(fixturePort);
     Object.assign(this.environment, {
       DATA_DIRECTORY: this.dataDirectory,
@@ -43,6 +46,7 @@ export class ScratchServer extends DjangoServer {
       EMAIL_URL: `filemail:///${this.mailDirectory}`,
       // A test must never reach the real NVDB.
       NVDB_BASE_URL: `${this.url}/no-nvdb`,
+      STATICFILES_DIRS: this.staticDirectory,
     });
   }
 
@@ -95,6 +99,7 @@ export async function createScratchServer(
   try {
     await mkdir(LOG_DIRECTORY, {recursive: true});
     await mkdir(server.mailDirectory, {recursive: true});
+    await mkdir(server.staticDirectory, {recursive: true});
     await setUp(server);
   } catch (error) {
     await server.stop();

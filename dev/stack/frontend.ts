@@ -24,12 +24,23 @@ export async function buildPortalBundle(
   await processes.runCommand(buildPortalCommand());
 }
 
+/**
+ * A separate build with its own mode and output directory, so that tests can
+ * run while `npm run dev` watches and writes the default bundle.
+ */
+export async function buildTestPortalBundle({
+  processes,
+  staticDirectory,
+}: ScratchServer): Promise<void> {
+  await processes.runCommand(
+    buildPortalCommand('--mode=test', `--outDir=${staticDirectory}/portal`),
+  );
+}
+
 export async function watchPortalBundle(
   processes: ProcessGroup,
 ): Promise<void> {
-  await processes.startService(
-    buildPortalCommand('--watch', '--no-emptyOutDir'),
-  );
+  await processes.startService(buildPortalCommand('--watch'));
 }
 
 function buildPreviewCommand(serverUrl: string, ...args: string[]): Command {

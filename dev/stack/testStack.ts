@@ -1,5 +1,5 @@
 import {loadDemoBasemap, startDemoNvdbServer} from './demoData';
-import {buildPortalBundle, startBuiltPreview} from './frontend';
+import {buildTestPortalBundle, startBuiltPreview} from './frontend';
 import {findFreePort, getLoopbackUrl} from './ports';
 import {createScratchServer, type ScratchServer} from './ScratchServer';
 
@@ -62,7 +62,7 @@ export async function setUpTestStack(
   const scratchServer = await createScratchServer(async server => {
     await Promise.all([
       loadData(server, options),
-      options.hasFrontend && buildPortalBundle(server.processes),
+      options.hasFrontend && buildTestPortalBundle(server),
       options.hasFrontend && startBuiltPreview(server, previewPort),
     ]);
     await Promise.all([server.startServing(), server.startWorker()]);
