@@ -41,6 +41,9 @@ export default {
     start: 'Start order',
     complete: 'Complete order',
     reopen: 'Reopen order',
+    reopenTitle: 'Reopen the order?',
+    reopenMessage: 'The order is completed. Reopen it only if work remains.',
+    reopenConfirm: 'Reopen',
     track: 'Track',
     trackLabel: 'Track this order',
     conflict:

@@ -39,6 +39,10 @@ export default {
     start: 'Start ordren',
     complete: 'Fullfør ordren',
     reopen: 'Åpne ordren igjen',
+    reopenTitle: 'Åpne ordren igjen?',
+    reopenMessage:
+      'Ordren er fullført. Åpne den bare hvis det gjenstår arbeid.',
+    reopenConfirm: 'Åpne igjen',
     track: 'Sporing',
     trackLabel: 'Sporing for denne ordren',
     conflict:

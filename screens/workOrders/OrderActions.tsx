@@ -4,8 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import {spacing} from '../../components/common/theme';
 import type {WorkOrder} from '../../models/workOrder';
-import {reopenOrder, startOrder} from '../../redux/actions/workOrderActions';
+import {startOrder} from '../../redux/actions/workOrderActions';
 import {useAppDispatch} from '../../redux/hooks';
+import ReopenButton from './ReopenButton';
 
 interface OrderActionsProps {
   order: WorkOrder;
@@ -20,13 +21,7 @@ const OrderActions = ({
   const {navigate} = useNavigation();
 
   if (status === 'completed') {
-    return (
-      <ActionButton
-        variant="tonal"
-        label={t('workOrders.detail.reopen')}
-        onPress={() => dispatch(reopenOrder(workOrderId))}
-      />
-    );
+    return <ReopenButton workOrderId={workOrderId} />;
   }
   const primaryAction =
     status === 'assigned'

@@ -64,6 +64,8 @@ test('an order without objects is started, completed without a comment and reope
   await screen.findByText('Complete the order?');
   await pressButton('Complete order');
   await pressButton('Reopen order');
+  await screen.findByText('Reopen the order?');
+  await pressButton('Reopen');
 
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
   expect(environment.server.outbox.appliedItems).toMatchObject(
