@@ -35,7 +35,7 @@ beforeEach(async () => {
 function markDone(id: string, fields = {}) {
   return app.userServices.workOrders.orders.markDone(
     {id: orderId, projectId: null},
-    {id, lat: 67.25, lon: 15.4},
+    {id, lat: 67.25, lon: 15.4, roadRef: null},
     fields,
   );
 }

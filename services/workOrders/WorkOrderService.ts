@@ -25,8 +25,8 @@ import {buildUpdate, buildUpsert} from '../database/sqlBuilders';
 import {type LocalWrite, mergeWrites} from '../localWrite';
 import type {RegistrationServices} from '../registrations/createRegistrationServices';
 import type {OpenedDraft} from '../registrations/DraftService';
-import {locatePin} from '../registrations/locatePin';
 import type {RegistrationInput} from '../registrations/RegistrationService';
+import {locateObject} from './locateObject';
 
 type TransitionFields = Omit<
   Schemas['WorkOrderTransitionRequest'],
@@ -35,7 +35,7 @@ type TransitionFields = Omit<
 
 export type EntryOrder = Pick<WorkOrder, 'id' | 'projectId'>;
 
-export type EntryObject = Pick<ObjectSummary, 'id' | 'lat' | 'lon'>;
+export type EntryObject = Pick<ObjectSummary, 'id' | 'lat' | 'lon' | 'roadRef'>;
 
 /** The assignee's actions. Each one commits in a single transaction. */
 export class WorkOrderService {
@@ -144,7 +144,7 @@ export class WorkOrderService {
       comment: '',
       ...fields,
       type: 'work_performed',
-      location: location ?? (await locatePin(roads.network, object)),
+      location: location ?? (await locateObject(roads.network, object)),
       projectId: order.projectId,
       objectId: object.id,
       workOrderId: order.id,

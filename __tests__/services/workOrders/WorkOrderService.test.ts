@@ -85,6 +85,17 @@ test.each([
   });
 });
 
+test("a done entry outside the stored counties gets the object's reference", async () => {
+  const {order, objects} = await receiveOrder([1000]);
+
+  const id = await orders.markDone(order, objects[0]);
+
+  expect((await readRegistration(id))?.location.roadRef).toMatchObject({
+    label: 'EV6 S141D1 m1000',
+    metre: 1000,
+  });
+});
+
 test('a second entry for a done object does not complete the order', async () => {
   const {order, objects} = await receiveOrder();
   await orders.markDone(order, objects[0]);
