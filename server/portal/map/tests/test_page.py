@@ -99,6 +99,13 @@ def test_night_track_is_shown_on_both_days_and_counted_on_the_first(
     assert client.get(context["urls"]["tracks"]).context["track_count"] == expected_count
 
 
+@pytest.mark.parametrize(("count", "expected_label"), [(1, "registration"), (2, "registrations")])
+def test_registration_total_has_the_plural_form_of_its_count(client, worker, count, expected_label):
+    RegistrationFactory.create_batch(count, created_by=worker)
+
+    assert f">{expected_label}<" in client.get("/portal/map?period=all").content.decode()
+
+
 def test_totals_leave_out_deleted_records(client, worker):
     for is_deleted in (False, True):
         RegistrationFactory(created_by=worker, deleted=is_deleted)
