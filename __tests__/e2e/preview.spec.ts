@@ -31,3 +31,14 @@ test('the control panel moves the vehicle off the road', async ({page}) => {
   const phone = page.frameLocator('iframe');
   await expect(phone.getByText('Not on road network')).toBeVisible();
 });
+
+test('moving the clock past the offline window blocks the open app', async ({
+  page,
+}) => {
+  await selectOption(page, 'Network', 'Offline');
+
+  await page.getByRole('button', {name: '+1 day'}).click({clickCount: 8});
+
+  const phone = page.frameLocator('iframe');
+  await expect(phone.getByText('Licence check required')).toBeVisible();
+});

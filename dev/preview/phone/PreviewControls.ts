@@ -60,8 +60,8 @@ export class PreviewControls {
   }
 
   async setState(changes: ControlChanges): Promise<void> {
-    // A user leaves the app to change a permission in the system settings.
-    if (changes.permissions) {
+    // A user leaves the app to change a permission or the clock in the system settings.
+    if (changes.permissions || changes.clockOffsetMs !== undefined) {
       this.phone.lifecycle.setForeground(false);
     }
     this.applyState(changes);

@@ -39,6 +39,8 @@ body,
 #root {
   display: flex;
   isolation: isolate;
+  /* A phone selects only text that is marked `selectable`. */
+  user-select: none;
 }
 
 /* A phone draws neither permanent scroll bars nor a focus ring in text fields. */
