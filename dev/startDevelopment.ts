@@ -27,6 +27,7 @@ import {
   ensureDatabase,
 } from './stack/prerequisites';
 import {ProcessGroup} from './stack/ProcessGroup';
+import {checkRoadSource, DEMO_SOURCE} from './stack/roadSource';
 import {exitHandlers, runScript} from './stack/runScript';
 
 const {env} = process;
@@ -35,6 +36,7 @@ const PORTS = {
   PREVIEW_PORT: Number(env.PREVIEW_PORT ?? 5173),
   RCT_METRO_PORT: Number(env.RCT_METRO_PORT ?? 8081),
 };
+const LOG_LEVEL = env.LOG_LEVEL ?? 'WARNING';
 const DATA_DIRECTORY = path.resolve(
   ROOT_DIRECTORY,
   env.DATA_DIRECTORY ?? 'server/var',
@@ -50,9 +52,13 @@ async function checkPrerequisites(): Promise<void> {
 /** The database's comment records the source, so that each is mirrored once. */
 async function mirrorRoadData(server: DjangoServer): Promise<void> {
   const counties = env.NVDB_COUNTIES?.split(',') ?? ['--all'];
-  const source = `${env.NVDB_BASE_URL ?? 'demo district'} ${counties}`;
-  if ((await getDatabaseComment(DATABASE_NAME)) === source) {
+  const source = `${env.NVDB_BASE_URL ?? DEMO_SOURCE} ${counties}`;
+  const mirroredSource = await getDatabaseComment(DATABASE_NAME);
+  if (mirroredSource === source) {
     return;
+  }
+  if (typeof mirroredSource === 'string') {
+    checkRoadSource(DATABASE_NAME, mirroredSource, source);
   }
   const basemapDirectory = findReferencePath('basemap');
   if (!env.NVDB_BASE_URL) {
@@ -80,6 +86,7 @@ async function startServices(server: DjangoServer): Promise<void> {
   await Promise.all([
     server.startWebServer(
       `--host=${env.SERVER_HOST ?? '127.0.0.1'}`,
+      `--log-level=${LOG_LEVEL.toLowerCase()}`,
       '--reload',
       '--reload-dir=server',
       '--timeout-graceful-shutdown=2',
@@ -118,7 +125,7 @@ runScript(async () => {
     processes,
     port: PORTS.SERVER_PORT,
     databaseName: DATABASE_NAME,
-    environment: {LOG_LEVEL: env.LOG_LEVEL ?? 'WARNING'},
+    environment: {LOG_LEVEL},
   });
   console.log(`Preparing the database ${DATABASE_NAME}`);
   await Promise.all([prepareDatabase(server), buildPortalBundle(processes)]);

@@ -2,6 +2,8 @@ import path from 'node:path';
 import type {DjangoServer} from './DjangoServer';
 import {findFreePort, getLoopbackUrl} from './ports';
 
+const COUNTIES_PATH = '/omrader/api/v4/fylker';
+
 /** Starts a stand-in for NVDB with `python ARGS...`, and points `server` at it. */
 export async function startNvdbServer(
   server: DjangoServer,
@@ -12,7 +14,7 @@ export async function startNvdbServer(
   server.environment.NVDB_BASE_URL = url;
   await server.processes.startService(
     server.buildCommand('nvdb', [...args, `--port=${port}`]),
-    url,
+    url + COUNTIES_PATH,
   );
 }
 
