@@ -11,6 +11,9 @@ test.each([
     'a title and empty rows',
     'Drive 1\n\nLat,LON,Speed MPS\n,,\n67.25,15.39,11.5',
   ],
+  ['full column names', 'Latitude,Longitude,speed_mps\n67.25,15.39,11.5'],
+  ['a space before a quote', 'lat, lon, speed_mps\n"67.25", "15.39", "11.5"'],
+  ['tabs and an empty cell', 'lat\tnote\tlon\tspeed_mps\n67.25\t\t15.39\t11.5'],
   ['tabs and another order', 'speed_mps\tlon\tlat\n11.5\t15.39\t67.25\n'],
 ])('reads %s', (_name, text) => {
   expect(parseText(text)).toMatchObject([
@@ -37,4 +40,12 @@ test('keeps the row of a failed measurement', () => {
   expect(parseText('lat,lon,speed_mps\nNaN,nan,NaN')).toMatchObject([
     {fix: {lat: NaN, lon: NaN, speedMps: null}},
   ]);
+});
+
+test('refuses a file without time_s when the time is required', () => {
+  const content = Buffer.from('time,lat,lon\n08:00:10,67,15');
+
+  expect(() => parseFixRows(content, {isTimeRequired: true})).toThrow(
+    'line 2: missing time_s',
+  );
 });

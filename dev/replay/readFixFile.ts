@@ -5,6 +5,11 @@ import {SECOND_MS} from '../../utils/time';
 import {UsageError} from '../stack/runScript';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const COLUMN_ALIASES = new Map([
+  ['latitude', 'lat'],
+  ['longitude', 'lon'],
+  ['lng', 'lon'],
+]);
 const DEFAULT_ACCURACY_M = 5;
 const MAX_MAGNITUDES: Record<string, number> = {lat: 90, lon: 180};
 
@@ -14,6 +19,11 @@ export interface FixRow {
   expectedLabel: string;
 }
 
+interface FixFileOptions {
+  /** Refuses a row without `time_s`. By default, rows are 1 s apart. */
+  isTimeRequired?: boolean;
+}
+
 interface CsvRow {
   record: string[];
   info: Info;
@@ -21,7 +31,8 @@ interface CsvRow {
 
 /** `Speed MPS` and `speed_mps` name the same column. */
 function foldColumnName(name: string): string {
-  return name.toLowerCase().replace(/[^a-z]/g, '');
+  const foldedName = name.toLowerCase().replace(/[^a-z]/g, '');
+  return COLUMN_ALIASES.get(foldedName) ?? foldedName;
 }
 
 function isHeader({record}: CsvRow): boolean {
@@ -36,6 +47,7 @@ function parseTable(content: Buffer): CsvRow[] {
       bom: true,
       delimiter,
       info: true,
+      ltrim: delimiter !== '\t',
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
@@ -52,7 +64,7 @@ function parseTable(content: Buffer): CsvRow[] {
 function convertRow(
   columnNames: string[],
   {record, info}: CsvRow,
-  index: number,
+  defaultTimeS: number | null,
 ): FixRow {
   const getText = (name: string): string =>
     record[columnNames.indexOf(foldColumnName(name))]?.trim() ?? '';
@@ -72,6 +84,10 @@ function convertRow(
   const findMeasurement = (name: string): number | null =>
     Number.isNaN(findNumber(name)) ? null : findNumber(name);
 
+  const timeS = findNumber('time_s') ?? defaultTimeS;
+  if (timeS === null) {
+    throw new Error(`line ${info.lines}: missing time_s, the time in seconds`);
+  }
   return {
     fix: {
       lat: getNumber('lat'),
@@ -79,23 +95,31 @@ function convertRow(
       accuracyM: findNumber('accuracy_m') ?? DEFAULT_ACCURACY_M,
       speedMps: findMeasurement('speed_mps'),
       headingDeg: findMeasurement('heading_deg'),
-      recordedAt: (findNumber('time_s') ?? index) * SECOND_MS,
+      recordedAt: timeS * SECOND_MS,
     },
     expectedLabel: getText('expected_label'),
   };
 }
 
-export function parseFixRows(content: Buffer): FixRow[] {
+export function parseFixRows(
+  content: Buffer,
+  {isTimeRequired}: FixFileOptions = {},
+): FixRow[] {
   const [header, ...rows] = parseTable(content);
   const columnNames = header.record.map(foldColumnName);
   return rows
     .filter(row => !isHeader(row))
-    .map((row, index) => convertRow(columnNames, row, index));
+    .map((row, index) =>
+      convertRow(columnNames, row, isTimeRequired ? null : index),
+    );
 }
 
-export function readFixFile(filePath: string): FixRow[] {
+export function readFixFile(
+  filePath: string,
+  options?: FixFileOptions,
+): FixRow[] {
   try {
-    return parseFixRows(readFileSync(filePath));
+    return parseFixRows(readFileSync(filePath), options);
   } catch (error) {
     throw new UsageError(`${filePath}: ${(error as Error).message}`);
   }

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import {parseArgs} from 'node:util';
 import type {Fix} from '../../models/position';
 import {ApiError} from '../../services/api/ApiError';
@@ -13,6 +14,8 @@ import {replayTrack} from './replayTrack';
 const USAGE =
   'Usage: npm run -s replay -- [--areas 18,46 | --track] FILE.csv...';
 const SERVER_URL = getLoopbackUrl(Number(process.env.SERVER_PORT ?? 8000));
+// npm runs a script in the project root, with the caller's directory in INIT_CWD.
+const WORKING_DIRECTORY = process.env.INIT_CWD ?? '.';
 
 function convertSignInError(error: unknown): never {
   throw error instanceof ApiError
@@ -37,16 +40,29 @@ async function replayLabels(
   return labels.flat();
 }
 
+function parseCommandLine(): {
+  values: {areas?: string; track?: boolean};
+  positionals: string[];
+} {
+  try {
+    return parseArgs({
+      allowPositionals: true,
+      options: {areas: {type: 'string'}, track: {type: 'boolean'}},
+    });
+  } catch {
+    throw new UsageError(USAGE);
+  }
+}
+
 runScript(async () => {
-  const {values, positionals} = parseArgs({
-    allowPositionals: true,
-    options: {areas: {type: 'string'}, track: {type: 'boolean'}},
-  });
+  const {values, positionals} = parseCommandLine();
   if (positionals.length === 0) {
     throw new UsageError(USAGE);
   }
   const files = positionals.map(filePath =>
-    readFixFile(filePath).map(({fix}) => fix),
+    readFixFile(path.resolve(WORKING_DIRECTORY, filePath), {
+      isTimeRequired: values.track,
+    }).map(({fix}) => fix),
   );
   const lines = values.track
     ? files.map(fixes => JSON.stringify(replayTrack(fixes)))
