@@ -122,6 +122,14 @@ ORDERS = [
         assigned_day=0,
         due_day=1,
     ),
+    DemoOrder(
+        title="Replace cracked grates",
+        description="Two new grates are at the depot.",
+        assigned_day=0,
+        due_day=12,
+        object_kind="manhole",
+        object_count=2,
+    ),
 ]
 
 
