@@ -1,14 +1,23 @@
 import {getE6Coordinate} from '../../dev/fakeServer/roadFixture';
 import {flushPromises} from '../../dev/standIns/FakeClock';
+import {offsetCoordinate} from '../../models/geometry';
 import {LIMITS} from '../../models/limits';
 import type {Track, TrackPoint, TrackSetup} from '../../models/track';
 import {listPoints} from '../../services/database/repositories/trackPointRepository';
 import {findTrack} from '../../services/database/repositories/trackRepository';
+import {SECOND_MS} from '../../utils/time';
 import {launchAppWithRoadData} from './roadData';
-import {emitFixes, type TestApp, type TestEnvironment} from './testApp';
+import {
+  emitFixes,
+  type SignedInApp,
+  type TestApp,
+  type TestEnvironment,
+} from './testApp';
 
 /** The distance between the fixes of `driveOnE6`, each of which becomes a point. */
 export const STEP_M = 12;
+
+export const TRACK_UPLOAD = {path: '/tracks', method: 'post'} as const;
 
 export const TRACK_SETUP: TrackSetup = {
   name: 'E6 north',
@@ -57,6 +66,23 @@ export async function recordTrack(
 ): Promise<string> {
   const id = await startTrack(app, overrides);
   await driveOnE6(app, 0, 240);
+  await stopTrack(app);
+  return id;
+}
+
+export async function syncOnline(app: SignedInApp): Promise<void> {
+  app.phone.network.setOnline(true);
+  await app.userServices.sync.run();
+}
+
+/** Leaves the phone offline with a stopped track of 2,499 points. */
+export async function recordLongTrack(app: TestApp): Promise<string> {
+  app.phone.network.setOnline(false);
+  const id = await startTrack(app);
+  for (let index = 0; index < 2500; index++) {
+    app.clock.setTime(app.clock.now() + SECOND_MS);
+    app.phone.emitFix(offsetCoordinate(getE6Coordinate(0), index * 12, 0));
+  }
   await stopTrack(app);
   return id;
 }

@@ -1,51 +1,32 @@
 import {getE6Coordinate} from '../../../dev/fakeServer/roadFixture';
 import {flushPromises} from '../../../dev/standIns/FakeClock';
-import {offsetCoordinate} from '../../../models/geometry';
 import type {Schemas} from '../../../services/api/types';
-import {DAY_MS, MINUTE_MS, SECOND_MS} from '../../../utils/time';
+import {MINUTE_MS, SECOND_MS} from '../../../utils/time';
 import {countPendingRecords} from '../../support/outboxItems';
 import {createProject} from '../../support/registrationBuilders';
 import {launchAppWithRoadData} from '../../support/roadData';
 import {
   addPhone,
   launchSignedInApp,
-  restartApp,
   type SignedInApp,
-  type TestApp,
 } from '../../support/testApp';
 import {
   driveOnE6,
   readPoints,
   readTrack,
+  recordLongTrack,
   recordTrack,
   startTrack,
   stopTrack,
+  syncOnline,
+  TRACK_UPLOAD,
 } from '../../support/tracking';
-
-const UPLOAD = {path: '/tracks', method: 'post'} as const;
 
 function listBatches({server}: SignedInApp): Schemas['TrackBatchRequest'][] {
   const requests = server
-    .getRequests(UPLOAD.path)
-    .filter(({method}) => method === UPLOAD.method);
+    .getRequests(TRACK_UPLOAD.path)
+    .filter(({method}) => method === TRACK_UPLOAD.method);
   return requests.map(({body}) => body as Schemas['TrackBatchRequest']);
-}
-
-async function syncOnline(app: SignedInApp): Promise<void> {
-  app.phone.network.setOnline(true);
-  await app.userServices.sync.run();
-}
-
-/** Leaves the phone offline with a stopped track of 2,499 points. */
-async function recordLongTrack(app: TestApp): Promise<string> {
-  app.phone.network.setOnline(false);
-  const id = await startTrack(app);
-  for (let index = 0; index < 2500; index++) {
-    app.clock.setTime(app.clock.now() + SECOND_MS);
-    app.phone.emitFix(offsetCoordinate(getE6Coordinate(0), index * 12, 0));
-  }
-  await stopTrack(app);
-  return id;
 }
 
 describe('upload', () => {
@@ -93,7 +74,7 @@ describe('upload', () => {
     const app = await launchSignedInApp();
     const id = await recordLongTrack(app);
     app.server.faults.add({
-      ...UPLOAD,
+      ...TRACK_UPLOAD,
       type: 'timeout',
       matches: ({body}) =>
         (body as Schemas['TrackBatchRequest']).points.length > 500,
@@ -111,7 +92,7 @@ describe('upload', () => {
       const app = await launchSignedInApp();
       const id = await startTrack(app);
       await driveOnE6(app, 0, 240);
-      app.server.faults.add({...UPLOAD, type, count: 1});
+      app.server.faults.add({...TRACK_UPLOAD, type, count: 1});
       await stopTrack(app);
       expect(await readTrack(app, id)).toMatchObject({
         state: 'stopped',
@@ -169,7 +150,7 @@ describe('pending count', () => {
     const app = await launchSignedInApp();
     await recordLongTrack(app);
     app.server.faults.add({
-      ...UPLOAD,
+      ...TRACK_UPLOAD,
       type: 'offline',
       matches: ({body}) =>
         (body as Schemas['TrackBatchRequest']).points[0]?.seq === 2000,
@@ -269,70 +250,4 @@ describe('another phone', () => {
     expect(await readTrack(app, id)).toBeNull();
     expect(await readPoints(app, id)).toEqual([]);
   });
-});
-
-describe('a track that is deleted before its upload', () => {
-  async function deleteUnsentTrack(record = recordTrack) {
-    const app = await launchSignedInApp();
-    app.phone.network.setOnline(false);
-    const id = await record(app);
-    await app.userServices.tracking.tracks.deleteTrack(id);
-    return {app, id};
-  }
-
-  test('is hidden at once', async () => {
-    const {app, id} = await deleteUnsentTrack();
-
-    expect(await readTrack(app, id)).toBeNull();
-  });
-
-  test('reaches the server with every batch', async () => {
-    const {app, id} = await deleteUnsentTrack(recordLongTrack);
-
-    await syncOnline(app);
-
-    expect(app.server.tracks.getRecord(app.user.orgId, id)).toMatchObject({
-      deleted: true,
-      pointCount: 2499,
-    });
-  });
-
-  test('leaves no points on the phone after the sync', async () => {
-    const {app, id} = await deleteUnsentTrack();
-
-    await syncOnline(app);
-
-    expect(await readPoints(app, id)).toEqual([]);
-  });
-
-  test('leaves the outbox although the server refuses its points', async () => {
-    const {app} = await deleteUnsentTrack();
-    app.server.faults.add({...UPLOAD, type: 'status', status: 400});
-
-    await syncOnline(app);
-
-    expect(await countPendingRecords(app)).toBe(0);
-  });
-});
-
-test('a recording track cannot be deleted', async () => {
-  const app = await launchSignedInApp();
-  const id = await startTrack(app);
-
-  await expect(
-    app.userServices.tracking.tracks.deleteTrack(id),
-  ).rejects.toThrow('must be stopped');
-});
-
-test('after 30 days, only the points of a synced track are deleted', async () => {
-  const app = await launchSignedInApp();
-  const syncedId = await recordTrack(app);
-  app.phone.network.setOnline(false);
-  const pendingId = await recordTrack(app);
-  app.clock.setTime(app.clock.now() + 31 * DAY_MS);
-
-  const restarted = await restartApp(app);
-
-  expect(await readPoints(restarted, syncedId)).toHaveLength(0);
-  expect(await readPoints(restarted, pendingId)).toHaveLength(20);
 });
