@@ -1,14 +1,18 @@
 import type {Services} from '../../services/createServices';
-import {fetchRoadAreas} from '../../services/roadData/roadDataApi';
+import {
+  fetchRoadAreas,
+  type RoadArea,
+} from '../../services/roadData/roadDataApi';
 import {UsageError} from '../stack/runScript';
 
-/** Without `areaCodes`, downloads every county that the server has. */
+/** Returns the downloaded areas: without `areaCodes`, all that the server has. */
 export async function downloadAreas(
   {api, roads}: Services,
   areaCodes?: string[],
-): Promise<void> {
+): Promise<RoadArea[]> {
   const areas = await fetchRoadAreas(api);
   const availableCodes = areas.map(({areaCode}) => areaCode);
+  const downloadedAreas: RoadArea[] = [];
   for (const areaCode of areaCodes ?? availableCodes) {
     const area = areas.find(
       listedArea => Number(listedArea.areaCode) === Number(areaCode),
@@ -25,5 +29,7 @@ export async function downloadAreas(
         `The download of area ${areaCode} ended with status ${failedDownload.status}.`,
       );
     }
+    downloadedAreas.push(area);
   }
+  return downloadedAreas;
 }
